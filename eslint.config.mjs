@@ -1,0 +1,88 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const toolingImports = {
+  regex: '^(\\.\\.?/)+(dev|test)/',
+  message: 'App source must not import from dev/ or test/.',
+};
+const nativeAdapterImports = {
+  regex: '^(\\.\\.?/)+(src/)?native/',
+  message: 'Only index.js imports src/native/. Use the Services interfaces.',
+};
+const nativeLibraryImports = {
+  group: [
+    '@react-native-clipboard/*',
+    '@react-native-documents/*',
+    'huefold-native',
+    'react-native-fs',
+    'react-native-haptic-feedback',
+    'react-native-image-picker',
+    'react-native-linear-gradient',
+    'react-native-mmkv',
+    'react-native-nitro-*',
+    'react-native-share',
+  ],
+  message: 'Phone-only libraries are imported in src/native/ alone.',
+};
+
+const restrictImports = (...patterns) => ({
+  'no-restricted-imports': ['error', { patterns }],
+});
+
+export default defineConfig(
+  {
+    ignores: [
+      'android',
+      'ios',
+      'build',
+      'test-results',
+      'modules/*/nitrogen/generated',
+    ],
+  },
+  js.configs.recommended,
+  typescript.configs.strict,
+  {
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    rules: restrictImports(
+      toolingImports,
+      nativeAdapterImports,
+      nativeLibraryImports,
+    ),
+  },
+  {
+    files: ['index.js', 'src/native/**/*.{ts,tsx}'],
+    rules: restrictImports(toolingImports),
+  },
+  {
+    files: ['src/{components,navigation,screens}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*\\))$/i]',
+          message: 'Colour literals belong in src/theme/.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.config.js', 'test/**/*.{js,ts,tsx}'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+);

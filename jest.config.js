@@ -1,0 +1,20 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@shopify',
+  'culori',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  // Runs Skia's real CPU rasteriser (CanvasKit) behind the library's API.
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js'],
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx,js}'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+  testTimeout: 60_000,
+};
