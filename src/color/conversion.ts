@@ -1,0 +1,123 @@
+import type { Color, ColorSpace } from '../document/types';
+import { clamp } from '../utils/math';
+
+// The painter calls these conversions on the UI thread, where only worklets
+// run, so they cannot come from culori. Matrices: CSS Color 4.
+
+export type Vector3 = [number, number, number];
+/** Row-major. */
+export type Matrix3 = [Vector3, Vector3, Vector3];
+
+export interface OklabColor {
+  l: number;
+  a: number;
+  b: number;
+  alpha: number;
+}
+
+const LINEAR_RGB_TO_LMS: Record<ColorSpace, Matrix3> = {
+  srgb: [
+    [0.412221469471, 0.536332537262, 0.051445993268],
+    [0.211903495818, 0.680699550645, 0.107396953537],
+    [0.08830245919, 0.281718839136, 0.629978701674],
+  ],
+  p3: [
+    [0.48137985275, 0.462118371011, 0.056501776239],
+    [0.228831941811, 0.653216819384, 0.117951238805],
+    [0.083945752323, 0.224165270978, 0.691888976699],
+  ],
+};
+
+export const LMS_TO_LINEAR_RGB: Record<ColorSpace, Matrix3> = {
+  srgb: [
+    [4.076741636076, -3.307711539258, 0.230969903182],
+    [-1.268437973285, 2.609757349288, -0.341319376003],
+    [-0.004196076139, -0.703418617936, 1.707614694075],
+  ],
+  p3: [
+    [3.127768971362, -2.257135762592, 0.12936679123],
+    [-1.091009018438, 2.413331710307, -0.322322691869],
+    [-0.026010801939, -0.508041331704, 1.534052133643],
+  ],
+};
+
+const LMS_TO_OKLAB: Matrix3 = [
+  [0.210454268309, 0.793617774702, -0.004072043012],
+  [1.977998532431, -2.428592242049, 0.450593709617],
+  [0.025904042466, 0.782771712458, -0.808675754923],
+];
+
+export const OKLAB_TO_LMS: Matrix3 = [
+  [1, 0.396337777376, 0.21580375731],
+  [1, -0.105561345816, -0.063854172826],
+  [1, -0.08948417753, -1.291485548019],
+];
+
+function multiplyVector(matrix: Matrix3, [x, y, z]: Vector3): Vector3 {
+  'worklet';
+  const [first, second, third] = matrix;
+  return [
+    first[0] * x + first[1] * y + first[2] * z,
+    second[0] * x + second[1] * y + second[2] * z,
+    third[0] * x + third[1] * y + third[2] * z,
+  ];
+}
+
+/** The sRGB transfer function (IEC 61966-2-1), which Display P3 shares. */
+export function decodeGamma(encoded: number): number {
+  'worklet';
+  return encoded <= 0.04045
+    ? encoded / 12.92
+    : Math.pow((encoded + 0.055) / 1.055, 2.4);
+}
+
+function encodeGamma(linear: number): number {
+  'worklet';
+  return linear <= 0.0031308
+    ? linear * 12.92
+    : 1.055 * Math.pow(linear, 1 / 2.4) - 0.055;
+}
+
+export function convertToOklab(color: Color): OklabColor {
+  'worklet';
+  const [long, medium, short] = multiplyVector(LINEAR_RGB_TO_LMS[color.space], [
+    decodeGamma(color.r),
+    decodeGamma(color.g),
+    decodeGamma(color.b),
+  ]);
+  const [l, a, b] = multiplyVector(LMS_TO_OKLAB, [
+    Math.cbrt(long),
+    Math.cbrt(medium),
+    Math.cbrt(short),
+  ]);
+  return { l, a, b, alpha: color.a };
+}
+
+/** Channels outside the gamut of `space` are clipped. */
+export function convertFromOklab(oklab: OklabColor, space: ColorSpace): Color {
+  'worklet';
+  const [long, medium, short] = multiplyVector(OKLAB_TO_LMS, [
+    oklab.l,
+    oklab.a,
+    oklab.b,
+  ]);
+  const [red, green, blue] = multiplyVector(LMS_TO_LINEAR_RGB[space], [
+    Math.pow(long, 3),
+    Math.pow(medium, 3),
+    Math.pow(short, 3),
+  ]);
+  return {
+    r: clamp(encodeGamma(red), 0, 1),
+    g: clamp(encodeGamma(green), 0, 1),
+    b: clamp(encodeGamma(blue), 0, 1),
+    a: clamp(oklab.alpha, 0, 1),
+    space,
+  };
+}
+
+export function convertToSpace(color: Color, space: ColorSpace): Color {
+  'worklet';
+  return color.space === space
+    ? color
+    : convertFromOklab(convertToOklab(color), space);
+}

@@ -1,0 +1,10 @@
+import type { Color } from '../document/types';
+import { convertToSpace } from './conversion';
+
+/** Formats `color` for a React Native style, which takes sRGB only. */
+export function formatViewColor(color: Color): string {
+  'worklet';
+  const { r, g, b, a } = convertToSpace(color, 'srgb');
+  const channels = [r, g, b].map(channel => Math.round(channel * 255));
+  return `rgba(${channels.join(', ')}, ${a.toFixed(3)})`;
+}

@@ -1,0 +1,101 @@
+import * as v from 'valibot';
+import { EFFECT_TYPES } from '../effects/registry';
+import { MOTION_STYLES } from '../motion/registry';
+import type { NumberRange } from '../utils/math';
+import { ASPECT_RATIOS } from './aspectRatio';
+import {
+  DURATION_SEC_RANGE,
+  GRID_SIZE_RANGE,
+  INFLUENCE_RANGE,
+  INTENSITY_RANGE,
+  MAX_EFFECT_LAYER_COUNT,
+  POINT_COUNT_RANGE,
+  SWATCH_COUNT_RANGE,
+  UNIT_RANGE,
+} from './limits';
+import type { Project } from './types';
+
+export const SCHEMA_VERSION = 1;
+export const DEFAULT_SOFTNESS = 0.7;
+
+const createNumberSchema = ({ min, max }: NumberRange) =>
+  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+
+const createIntegerSchema = (range: NumberRange) =>
+  v.pipe(createNumberSchema(range), v.integer());
+
+const unitSchema = createNumberSchema(UNIT_RANGE);
+const integerSchema = v.pipe(v.number(), v.safeInteger());
+
+const colorSchema = v.object({
+  r: unitSchema,
+  g: unitSchema,
+  b: unitSchema,
+  a: unitSchema,
+  space: v.picklist(['srgb', 'p3']),
+});
+
+const swatchSchema = v.object({
+  ...colorSchema.entries,
+  locked: v.optional(v.boolean()),
+});
+
+const pointSchema = v.object({
+  id: v.string(),
+  x: unitSchema,
+  y: unitSchema,
+  color: colorSchema,
+  influence: createNumberSchema(INFLUENCE_RANGE),
+  swatchIndex: v.optional(v.pipe(integerSchema, v.minValue(0))),
+  pinned: v.optional(v.boolean()),
+});
+
+const effectLayerSchema = v.object({
+  id: v.string(),
+  type: v.picklist(EFFECT_TYPES),
+  visible: v.boolean(),
+  order: integerSchema,
+  opacity: unitSchema,
+  params: v.record(v.string(), v.pipe(v.number(), v.finite())),
+});
+
+const motionSchema = v.object({
+  enabled: v.boolean(),
+  intensity: createIntegerSchema(INTENSITY_RANGE),
+  durationSec: createNumberSchema(DURATION_SEC_RANGE),
+  style: v.picklist(MOTION_STYLES),
+  seed: integerSchema,
+});
+
+export const projectSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  createdAt: v.string(),
+  updatedAt: v.string(),
+  aspectRatio: v.picklist(ASPECT_RATIOS),
+  backgroundColor: colorSchema,
+  meshCols: createIntegerSchema(GRID_SIZE_RANGE),
+  meshRows: createIntegerSchema(GRID_SIZE_RANGE),
+  points: v.pipe(
+    v.array(pointSchema),
+    v.minLength(POINT_COUNT_RANGE.min),
+    v.maxLength(POINT_COUNT_RANGE.max),
+  ),
+  palette: v.pipe(
+    v.array(swatchSchema),
+    v.minLength(SWATCH_COUNT_RANGE.min),
+    v.maxLength(SWATCH_COUNT_RANGE.max),
+  ),
+  effects: v.pipe(
+    v.array(effectLayerSchema),
+    v.maxLength(MAX_EFFECT_LAYER_COUNT),
+    v.sortItems((first, second) => first.order - second.order),
+  ),
+  motion: motionSchema,
+  flow: v.optional(unitSchema, 0),
+  flowSeed: v.optional(integerSchema, 0),
+  softness: v.optional(unitSchema, DEFAULT_SOFTNESS),
+  thumbnailPath: v.nullable(v.string()),
+  sourcePresetId: v.nullable(v.string()),
+  schemaVersion: v.literal(SCHEMA_VERSION),
+}) satisfies v.GenericSchema<unknown, Project>;

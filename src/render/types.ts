@@ -1,0 +1,31 @@
+import type { SkSurface } from '@shopify/react-native-skia';
+import type { ColorSpace, Design } from '../document/types';
+import type { Rect, Size } from '../utils/geometry';
+
+/** Everything that determines the pixels of one frame. */
+export interface FrameRequest {
+  design: Design;
+  timeSec: number;
+  /**
+   * Pixel size of the whole artwork. It sets the shape, whatever
+   * `design.aspectRatio` is: points keep their fractional positions, and no
+   * effect is stretched.
+   */
+  size: Size;
+  /** The part of `size` to draw, in whole pixels: a tile or a zoomed view. */
+  region?: Rect;
+  colorSpace: ColorSpace;
+  /** Treats the background fill as opaque, for outputs without alpha. */
+  flattenAlpha?: boolean;
+}
+
+/**
+ * Creates an 8-bit surface in the GPU context and colour space of the canvas
+ * that the painter draws on. Throws when the surface cannot be allocated.
+ */
+export type SurfaceFactory = (width: number, height: number) => SkSurface;
+
+/** Tightly packed 8-bit RGBA rows with straight alpha. */
+export interface PixelBuffer extends Size {
+  pixels: Uint8Array;
+}

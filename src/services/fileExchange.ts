@@ -1,0 +1,27 @@
+/** A file from outside the app, readable through `FileExchange.readFile`. */
+export interface ExternalFile {
+  uri: string;
+  name: string;
+  byteCount: number;
+}
+
+export type DialogOutcome = 'completed' | 'cancelled';
+
+/** The system's pickers and share sheet. A cancelled pick resolves to null. */
+export interface FileExchange {
+  pickDocument(): Promise<ExternalFile | null>;
+  pickImageFile(): Promise<ExternalFile | null>;
+  /** Reads the file's first `maxByteCount` bytes, or all of a shorter file. */
+  readFile(file: ExternalFile, maxByteCount: number): Promise<Uint8Array>;
+  /** Copies the `FileStore` file at `path` to a location that the user picks. */
+  saveFile(path: string, mimeType: string): Promise<DialogOutcome>;
+  shareFile(path: string, mimeType: string): Promise<DialogOutcome>;
+  /**
+   * Reports files that the system hands to the app, including the one that
+   * launched it. Returns the unsubscribe function.
+   */
+  subscribeToIncomingFiles(
+    onFile: (file: ExternalFile) => void,
+    onError: (error: unknown) => void,
+  ): () => void;
+}

@@ -1,0 +1,18 @@
+export interface Position {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rect extends Position, Size {}
+
+/** Returns the largest size with `aspect` (width / height) inside `bounds`. */
+export function fitAspectInside(aspect: number, bounds: Size): Size {
+  'worklet';
+  const width = Math.min(bounds.width, bounds.height * aspect);
+  return { width, height: width / aspect };
+}

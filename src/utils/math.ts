@@ -1,0 +1,14 @@
+export interface NumberRange {
+  min: number;
+  max: number;
+}
+
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
+
+export function lerp(start: number, end: number, fraction: number): number {
+  'worklet';
+  return start + (end - start) * fraction;
+}

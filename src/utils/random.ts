@@ -1,0 +1,16 @@
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
+
+/** Returns a uniformly distributed number in [0, 1), like `Math.random`. */
+export type RandomSource = () => number;
+
+const SEED_COUNT = 10_000;
+
+export function createRandomSource(seed: number): RandomSource {
+  const generator = mersenne(seed);
+  return () => uniformFloat64(generator);
+}
+
+export function createSeed(): number {
+  return Math.floor(Math.random() * SEED_COUNT);
+}
