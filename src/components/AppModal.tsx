@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+interface AppModalProps {
+  /** Read by screen readers. */
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A transparent full-window layer, visible while mounted. iOS cannot present a
+ * modal while another is closing, so a flow of several steps keeps one mounted
+ * and changes its children.
+ */
+export function AppModal({ label, onClose, children }: AppModalProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </Modal>
+  );
+}

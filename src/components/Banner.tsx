@@ -1,0 +1,55 @@
+import {
+  Image,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ImageSourcePropType,
+} from 'react-native';
+import { createThemedStyles } from '../theme/theme';
+import { RADIUS } from '../theme/tokens';
+import { AppText } from './AppText';
+
+const SHORT_WINDOW_HEIGHT = 500;
+
+interface BannerProps {
+  title: string;
+  subtitle: string;
+  /** Stretched to the banner, and dark behind the text. */
+  image: ImageSourcePropType;
+}
+
+export function Banner({ title, subtitle, image }: BannerProps) {
+  const styles = useStyles();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+
+  return (
+    <View style={[styles.banner, isShortWindow && styles.shortBanner]}>
+      <Image
+        aria-hidden
+        source={image}
+        resizeMode="stretch"
+        style={styles.image}
+      />
+      <AppText role="heading" variant="display" color="artworkLight">
+        {title}
+      </AppText>
+      <AppText variant="label" color="artworkLight">
+        {subtitle}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: {
+    minHeight: 136,
+    justifyContent: 'flex-end',
+    paddingHorizontal: 18,
+    paddingVertical: 15,
+    borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
+    backgroundColor: colors.bar,
+  },
+  shortBanner: { minHeight: 0 },
+  image: { ...StyleSheet.absoluteFill, width: 'auto', height: 'auto' },
+}));

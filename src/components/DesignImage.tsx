@@ -1,0 +1,61 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { fromByteArray } from 'base64-js';
+import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Design } from '../document/types';
+import { useServices } from '../providers/servicesContext';
+import type { FrameRequest } from '../render/types';
+import { createThemedStyles } from '../theme/theme';
+import type { Size } from '../utils/geometry';
+
+const CACHE_TIME_MS = 10_000;
+
+interface DesignImageProps {
+  design: Design;
+  /** The render's size in pixels. `style` sets the size on screen. */
+  pixelSize: Size;
+  timeSec?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A small still of `design`, rendered in the background and kept in memory. */
+export function DesignImage({
+  design,
+  pixelSize,
+  timeSec = 0,
+  style,
+}: DesignImageProps) {
+  const styles = useStyles();
+  const { renderer } = useServices();
+  const request: FrameRequest = {
+    design,
+    timeSec,
+    size: pixelSize,
+    colorSpace: 'srgb',
+    flattenAlpha: true,
+  };
+  const { data: uri } = useQuery({
+    queryKey: ['designImage', request],
+    queryFn: async () => {
+      const bytes = await renderer.renderImage(request, {
+        format: 'jpeg',
+        quality: 92,
+      });
+      return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+    },
+    placeholderData: keepPreviousData,
+    gcTime: CACHE_TIME_MS,
+  });
+
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {uri !== undefined && (
+        <Image source={{ uri }} fadeDuration={0} style={styles.image} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.track },
+  image: { width: '100%', height: '100%' },
+}));

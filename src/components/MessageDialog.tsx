@@ -1,0 +1,83 @@
+import { ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { createThemedStyles } from '../theme/theme';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Button, type ButtonVariant } from './Button';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+
+interface DialogAction {
+  label: string;
+  variant?: ButtonVariant;
+  onPress: () => void;
+}
+
+interface MessageDialogProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  actions: DialogAction[];
+  onDismiss: () => void;
+}
+
+/**
+ * A question or an error, visible while mounted. It is not a native modal, so
+ * it can appear as a `Sheet` closes, but never above an open one.
+ */
+export function MessageDialog({
+  icon,
+  title,
+  message,
+  actions,
+  onDismiss,
+}: MessageDialogProps) {
+  const styles = useStyles();
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel="Dismiss"
+        contentContainerStyle={styles.dialog}
+      >
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          <IconBadge icon={icon} size={44} />
+          <AppText role="heading" variant="title" numberOfLines={3}>
+            {title}
+          </AppText>
+          <AppText color="textMuted">{message}</AppText>
+          <View style={styles.actions}>
+            {actions.map(action => (
+              <Button key={action.label} {...action} style={styles.action} />
+            ))}
+          </View>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  dialog: {
+    alignSelf: 'center',
+    width: 380,
+    maxWidth: '88%',
+    maxHeight: '92%',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.panel,
+  },
+  content: { gap: SPACING.sm, padding: SPACING.lg },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+  },
+  action: { flexGrow: 1 },
+}));

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/tokens';
+import { Chip } from './Chip';
+import type { IconName } from './Icon';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A row of chips that share its width, and wrap when they do not fit. */
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={styles.segment}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  segment: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

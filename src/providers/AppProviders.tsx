@@ -1,0 +1,49 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useMemo, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Services } from '../services/services';
+import { createSettingsStore } from '../store/settingsStore';
+import { createPaperTheme } from '../theme/libraryThemes';
+import { useTheme } from '../theme/theme';
+import { ServicesContext } from './servicesContext';
+import { SettingsContext } from './settingsContext';
+
+function createQueryClient(): QueryClient {
+  // Every query is local; the default network mode would pause them offline.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps) {
+  const [queryClient] = useState(createQueryClient);
+  const [settingsStore] = useState(() =>
+    createSettingsStore(services.keyValueStore),
+  );
+  const theme = useTheme();
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <SettingsContext value={settingsStore}>
+            <QueryClientProvider client={queryClient}>
+              <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+            </QueryClientProvider>
+          </SettingsContext>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

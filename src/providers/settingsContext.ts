@@ -1,0 +1,12 @@
+import { useStore, type StoreApi } from 'zustand';
+import type { Settings } from '../store/settingsStore';
+import { createRequiredContext } from '../utils/requiredContext';
+
+export const [SettingsContext, useSettingsStore] =
+  createRequiredContext<StoreApi<Settings>>('SettingsContext');
+
+export function useSettings<Selected>(
+  selector: (settings: Settings) => Selected,
+): Selected {
+  return useStore(useSettingsStore(), selector);
+}
