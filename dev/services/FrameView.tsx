@@ -1,0 +1,84 @@
+import { useLayoutEffect, useRef } from 'react';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import {
+  createPainter,
+  disposePainter,
+  paintFrame,
+} from '../../src/render/painter';
+import type {
+  FrameViewProps,
+  ViewFrame,
+} from '../../src/services/platformViews';
+import { createWebGlTarget } from '../webGlTarget';
+
+/** Creates a canvas element in `container`, and the functions that draw on and remove it. */
+function createCanvasPresenter(container: HTMLElement) {
+  const canvas = container.appendChild(document.createElement('canvas'));
+  canvas.style.cssText = 'position: absolute; border-radius: inherit';
+  const target = createWebGlTarget(canvas);
+  const painter = createPainter(target.createSurface);
+  const colorSpace = matchMedia('(color-gamut: p3)').matches ? 'p3' : 'srgb';
+  const webGl = canvas.getContext('webgl2') as WebGL2RenderingContext;
+  webGl.drawingBufferColorSpace = colorSpace === 'p3' ? 'display-p3' : 'srgb';
+
+  return {
+    presentFrame(frame: ViewFrame | null) {
+      canvas.hidden = frame === null;
+      if (!frame) {
+        return;
+      }
+      const { x, y, width, height } = frame.destination;
+      Object.assign(canvas.style, {
+        left: `${x}px`,
+        top: `${y}px`,
+        width: `${width}px`,
+        height: `${height}px`,
+      });
+      const surface = target.getCanvasSurface(frame.request.region);
+      paintFrame(painter, surface.getCanvas(), {
+        ...frame.request,
+        colorSpace,
+      });
+      surface.flush();
+    },
+
+    dispose() {
+      disposePainter(painter);
+      target.dispose();
+      canvas.remove();
+    },
+  };
+}
+
+export function FrameView({ frame, cornerRadius }: FrameViewProps) {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const presenterRef = useRef<ReturnType<typeof createCanvasPresenter>>(null);
+
+  useLayoutEffect(() => {
+    const presenter =
+      containerRef.current && createCanvasPresenter(containerRef.current);
+    presenterRef.current = presenter;
+    return () => {
+      presenterRef.current = null;
+      presenter?.dispose();
+    };
+  }, []);
+
+  useAnimatedReaction(
+    () => frame.get(),
+    viewFrame => presenterRef.current?.presentFrame(viewFrame),
+    [frame],
+  );
+
+  return (
+    <div
+      ref={containerRef}
+      style={{
+        position: 'absolute',
+        inset: 0,
+        borderRadius: cornerRadius,
+        pointerEvents: 'none',
+      }}
+    />
+  );
+}

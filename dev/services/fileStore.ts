@@ -1,0 +1,6 @@
+import type { FileStore } from '../../src/services/fileStore';
+
+// SCAFFOLD(gallery)
+export function createBrowserFileStore(): FileStore {
+  return {} as FileStore;
+}

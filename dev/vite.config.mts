@@ -1,0 +1,88 @@
+import { transformAsync } from '@babel/core';
+import { fileURLToPath } from 'node:url';
+import { defineConfig, type Plugin } from 'vite';
+
+const PROJECT_ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+// Libraries ship their browser builds as `.web.*` files. The app has none.
+const EXTENSIONS = [
+  '.web.mjs',
+  '.web.js',
+  '.mjs',
+  '.js',
+  '.ts',
+  '.tsx',
+  '.json',
+];
+
+/** Runs the same worklet transform as Metro, so Reanimated hooks find their inputs. */
+function createWorkletsPlugin(): Plugin {
+  return {
+    name: 'worklets',
+    enforce: 'pre',
+    transform: {
+      filter: {
+        id: { include: /\.tsx?$/, exclude: /node_modules/ },
+        code: /react-native-(reanimated|gesture-handler|worklets)/,
+      },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          configFile: false,
+          sourceMaps: true,
+          presets: ['@babel/preset-typescript'],
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+          ],
+        });
+        return result?.code ? { code: result.code, map: result.map } : null;
+      },
+    },
+  };
+}
+
+function createEntryPagePlugin(): Plugin {
+  return {
+    name: 'entry-page',
+    configureServer(server) {
+      server.middlewares.use((request, _response, next) => {
+        if (request.url === '/') {
+          request.url = '/dev/index.html';
+        }
+        next();
+      });
+    },
+  };
+}
+
+export default defineConfig(({ mode }) => {
+  const define = {
+    global: 'globalThis',
+    __DEV__: String(mode !== 'production'),
+  };
+  return {
+    root: PROJECT_ROOT,
+    appType: 'mpa',
+    define,
+    plugins: [createWorkletsPlugin(), createEntryPagePlugin()],
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      entries: ['{dev,test}/**/*.html', 'dev/**/*.worker.ts'],
+      exclude: ['@sqlite.org/sqlite-wasm'],
+      rolldownOptions: {
+        resolve: { extensions: EXTENSIONS },
+        moduleTypes: { '.js': 'jsx' },
+        transform: { define },
+      },
+    },
+    server: { watch: { ignored: ['**/{android,ios,build,test-results}/**'] } },
+    worker: {
+      format: 'es',
+      rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+    },
+    build: { rolldownOptions: { moduleTypes: { '.js': 'jsx' } } },
+  };
+});

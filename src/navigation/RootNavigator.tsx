@@ -1,0 +1,37 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { StatusBar } from 'react-native';
+import { IncomingFileHandler } from '../screens/document/IncomingFileHandler';
+import { EditorScreen } from '../screens/editor/EditorScreen';
+import { ExportRecovery } from '../screens/export/ExportRecovery';
+import { ImageImportScreen } from '../screens/import/ImageImportScreen';
+import { createNavigationTheme } from '../theme/libraryThemes';
+import { useTheme } from '../theme/theme';
+import { HomeTabs } from './HomeTabs';
+import type { RootStackParams } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: 'fade_from_bottom' }}
+      >
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="ImageImport" component={ImageImportScreen} />
+      </Stack.Navigator>
+      <IncomingFileHandler />
+      <ExportRecovery />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,6 @@
+import { PageBackground } from '../../components/PageBackground';
+
+// SCAFFOLD(color)
+export function ImageImportScreen() {
+  return <PageBackground>{null}</PageBackground>;
+}
