@@ -14,9 +14,13 @@ export interface BrowserHost {
 export async function runWithBrowser<Result>(
   task: (host: BrowserHost) => Promise<Result>,
 ): Promise<Result> {
+  // Vite reads this to serve the production builds of React and the libraries.
+  process.env.NODE_ENV = 'production';
   const { createServer } = await import('vite');
   const server = await createServer({
     configFile: VITE_CONFIG_PATH,
+    mode: 'production',
+    cacheDir: 'node_modules/.vite-production',
     logLevel: 'error',
     server: { host: '127.0.0.1', port: 0, hmr: false, watch: null },
   });
