@@ -1,4 +1,9 @@
-// SCAFFOLD(motion): one file per style.
-export const MOTION_STYLES = ['drift', 'swirl', 'pulse'] as const;
+import { drift } from './drift';
+import { pulse } from './pulse';
+import { swirl } from './swirl';
 
-export type MotionStyle = (typeof MOTION_STYLES)[number];
+export const MOTION_DEFINITIONS = { drift, swirl, pulse };
+
+export type MotionStyle = keyof typeof MOTION_DEFINITIONS;
+
+export const MOTION_STYLES = Object.keys(MOTION_DEFINITIONS) as MotionStyle[];

@@ -1,0 +1,18 @@
+import { shallow } from 'zustand/shallow';
+import type { Motion, ProjectEdit } from '../document/types';
+
+export function updateMotion(changes: Partial<Motion>): ProjectEdit {
+  return project => {
+    const motion = { ...project.motion, ...changes };
+    return shallow(motion, project.motion) ? project : { ...project, motion };
+  };
+}
+
+export function togglePointPin(pointId: string): ProjectEdit {
+  return project => ({
+    ...project,
+    points: project.points.map(point =>
+      point.id === pointId ? { ...point, pinned: !point.pinned } : point,
+    ),
+  });
+}
