@@ -12,12 +12,15 @@ interface ArtworkCardProps {
   caption?: string;
   /** Fills the picture area. */
   picture: ReactNode;
+  pictureAspect?: number;
   /** Shows the animated badge. Null for a still design. */
   loopDurationSec: number | null;
   /** An `IconButton` beside the title. */
   accessory: ReactNode;
   onPress: () => void;
   onLongPress: () => void;
+  /** Offers the long press to screen readers as a named action. */
+  longPressLabel?: string;
 }
 
 /** One cell of the Gallery or preset grid. */
@@ -25,10 +28,12 @@ export function ArtworkCard({
   title,
   caption,
   picture,
+  pictureAspect = 1,
   loopDurationSec,
   accessory,
   onPress,
   onLongPress,
+  longPressLabel,
 }: ArtworkCardProps) {
   const styles = useStyles();
   const labelParts = [title, caption, loopDurationSec !== null && 'animated'];
@@ -39,9 +44,15 @@ export function ArtworkCard({
         aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={onPress}
         onLongPress={onLongPress}
+        accessibilityActions={
+          longPressLabel ? [{ name: 'longpress', label: longPressLabel }] : []
+        }
+        onAccessibilityAction={onLongPress}
         style={styles.card}
       >
-        <View style={styles.picture}>{picture}</View>
+        <View style={[styles.picture, { aspectRatio: pictureAspect }]}>
+          {picture}
+        </View>
         {loopDurationSec !== null && (
           <View style={styles.badge}>
             <Icon name="play" size={10} color="artworkLight" />
@@ -62,20 +73,17 @@ export function ArtworkCard({
         </View>
       </PressableScale>
       <View style={styles.overlay}>
-        <View style={styles.pictureSpacer} />
+        <View style={[styles.pictureSpacer, { aspectRatio: pictureAspect }]} />
         <View style={styles.accessory}>{accessory}</View>
       </View>
     </View>
   );
 }
 
-const PICTURE_ASPECT = 1;
-
 const useStyles = createThemedStyles(({ colors, surfaces }) => ({
   cell: { margin: GRID_GUTTER / 2 },
   card: { ...surfaces.card, borderWidth: 0 },
   picture: {
-    aspectRatio: PICTURE_ASPECT,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
     overflow: 'hidden',
@@ -102,6 +110,6 @@ const useStyles = createThemedStyles(({ colors, surfaces }) => ({
   },
   // The accessory is a sibling of the card, since screen readers cannot reach nested buttons.
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  pictureSpacer: { aspectRatio: PICTURE_ASPECT, pointerEvents: 'none' },
+  pictureSpacer: { pointerEvents: 'none' },
   accessory: { flex: 1, alignSelf: 'flex-end', justifyContent: 'center' },
 }));
