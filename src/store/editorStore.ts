@@ -23,6 +23,7 @@ export interface EditorActions {
   undo(): void;
   redo(): void;
   selectPoint(pointId: string | null): void;
+  selectTool(tool: EditorTool): void;
   setPlaying(isPlaying: boolean): void;
 }
 
@@ -49,6 +50,7 @@ export function createEditorActions(
     undo: () => store.setState(undoEdit),
     redo: () => store.setState(redoEdit),
     selectPoint: selectedPointId => store.setState({ selectedPointId }),
+    selectTool: activeTool => store.setState({ activeTool }),
     setPlaying: isPlaying => store.setState({ isPlaying }),
   };
 }

@@ -1,38 +1,35 @@
-import { View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
-import { LiveCanvas } from '../../components/liveCanvas/LiveCanvas';
-import { createBlankProject } from '../../document/blankProject';
+import { useQuery } from '@tanstack/react-query';
+import { StatusBar } from 'react-native';
 import type { RootScreenProps } from '../../navigation/routes';
-import { EditorContext, useCreateEditor } from './editorContext';
-import { MeshPanel } from './mesh/MeshPanel';
+import { useServices } from '../../providers/servicesContext';
+import { Workspace } from './Workspace';
 
-const SIZE = { width: 390, height: 480 };
+function StoredProjectEditor({ projectId }: { projectId: string }) {
+  const { projects } = useServices();
+  const { data: project } = useQuery({
+    queryKey: ['editorProject', projectId],
+    queryFn: () => projects.get(projectId),
+    gcTime: 0,
+  });
+  // SCAFFOLD(editor)
+  return project && <Workspace initialProject={project} />;
+}
 
-// SCAFFOLD(editor)
-export function EditorScreen({ route }: RootScreenProps<'Editor'>) {
-  const editor = useCreateEditor(
-    'newProject' in route.params
-      ? route.params.newProject
-      : createBlankProject(),
-  );
-  const artworkRect = useDerivedValue(() => ({
-    x: 20,
-    y: 20,
-    width: 350,
-    height: 440,
-  }));
+export function EditorScreen({ route: { params } }: RootScreenProps<'Editor'>) {
   return (
-    <EditorContext value={editor}>
-      <View style={SIZE}>
-        <LiveCanvas
-          design={editor.liveProject}
-          loopPhase={editor.loopPhase}
-          artworkRect={artworkRect}
-          viewSize={SIZE}
-          cornerRadius={12}
+    <>
+      <StatusBar barStyle="light-content" />
+      {'newProject' in params ? (
+        <Workspace
+          key={params.newProject.id}
+          initialProject={params.newProject}
         />
-      </View>
-      <MeshPanel />
-    </EditorContext>
+      ) : (
+        <StoredProjectEditor
+          key={params.projectId}
+          projectId={params.projectId}
+        />
+      )}
+    </>
   );
 }

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { SPACING } from '../../theme/tokens';
+import { useEditor, useEditorState } from './editorContext';
+import { ExportButton } from './ExportButton';
+import { PlaybackButton } from './motion/PlaybackButton';
+
+/** Below this width at normal text size, Export drops its label to leave room for the name. */
+const COMPACT_WIDTH = 360;
+
+export function TopBar({ width }: { width: number }) {
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const { undo, redo } = useEditor();
+  const name = useEditorState(state => state.project.name);
+  const canUndo = useEditorState(state => state.undoStack.length > 0);
+  const canRedo = useEditorState(state => state.redoStack.length > 0);
+
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon="chevron-back"
+        label="Back"
+        color="onStage"
+        onPress={navigation.goBack}
+      />
+      <AppText
+        role="heading"
+        variant="heading"
+        color="onStage"
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {name}
+      </AppText>
+      <View style={styles.actions}>
+        <IconButton
+          icon="arrow-undo"
+          label="Undo"
+          color="onStage"
+          disabled={!canUndo}
+          onPress={undo}
+        />
+        <IconButton
+          icon="arrow-redo"
+          label="Redo"
+          color="onStage"
+          disabled={!canRedo}
+          onPress={redo}
+        />
+        <PlaybackButton />
+      </View>
+      <ExportButton isCompact={width < COMPACT_WIDTH * fontScale} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.sm,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
+  },
+  name: { flex: 1 },
+  actions: { flexDirection: 'row', marginRight: SPACING.xs },
+});

@@ -1,0 +1,62 @@
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_BAR_HEIGHT } from '../../components/FloatingBar';
+import type { Project } from '../../document/types';
+import { createThemedStyles } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { EditorContext, useCreateEditor } from './editorContext';
+import { getEditorLayout } from './editorLayout';
+import { Stage } from './stage/Stage';
+import { ToolDock } from './ToolDock';
+import { TopBar } from './TopBar';
+
+interface WorkspaceProps {
+  initialProject: Project;
+}
+
+/** Both layouts share one tree, so rotating the device keeps every component's state. */
+export function Workspace({ initialProject }: WorkspaceProps) {
+  const styles = useStyles();
+  const editor = useCreateEditor(initialProject);
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const layout = getEditorLayout(windowSize);
+  const hasInspector = layout.kind === 'inspector';
+  const bottomInset = Math.max(insets.bottom, SPACING.md);
+  const stageWidth =
+    windowSize.width -
+    insets.left -
+    insets.right -
+    (hasInspector ? layout.inspectorWidth : 0);
+  // The keyboard may cover what lies below the panel, which leaves the canvas more room.
+  const heightBelowPanel = hasInspector
+    ? insets.bottom
+    : FLOATING_BAR_HEIGHT + bottomInset;
+
+  return (
+    <EditorContext value={editor}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-heightBelowPanel}
+        style={[styles.workspace, hasInspector && styles.sideBySide]}
+      >
+        <View
+          style={[
+            styles.stageColumn,
+            { paddingTop: insets.top, paddingLeft: insets.left },
+          ]}
+        >
+          <TopBar width={stageWidth} />
+          <Stage />
+        </View>
+        <ToolDock layout={layout} bottomInset={bottomInset} />
+      </KeyboardAvoidingView>
+    </EditorContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  workspace: { flex: 1, backgroundColor: colors.stage },
+  sideBySide: { flexDirection: 'row' },
+  stageColumn: { flex: 1 },
+}));
