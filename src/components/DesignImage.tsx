@@ -4,16 +4,20 @@ import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Design } from '../document/types';
 import { useServices } from '../providers/servicesContext';
 import type { FrameRequest } from '../render/types';
+import type { ImageEncoding } from '../services/backgroundRenderer';
 import { createThemedStyles } from '../theme/theme';
 import type { Size } from '../utils/geometry';
 
 const CACHE_TIME_MS = 10_000;
+const JPEG_QUALITY = 92;
 
 interface DesignImageProps {
   design: Design;
   /** The render's size in pixels. `style` sets the size on screen. */
   pixelSize: Size;
   timeSec?: number;
+  /** Keeps a translucent fill translucent instead of flattening it. */
+  hasAlpha?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +26,7 @@ export function DesignImage({
   design,
   pixelSize,
   timeSec = 0,
+  hasAlpha = false,
   style,
 }: DesignImageProps) {
   const styles = useStyles();
@@ -31,16 +36,17 @@ export function DesignImage({
     timeSec,
     size: pixelSize,
     colorSpace: 'srgb',
-    flattenAlpha: true,
+    flattenAlpha: !hasAlpha,
+  };
+  const encoding: ImageEncoding = {
+    format: hasAlpha ? 'png' : 'jpeg',
+    quality: JPEG_QUALITY,
   };
   const { data: uri } = useQuery({
     queryKey: ['designImage', request],
-    queryFn: async () => {
-      const bytes = await renderer.renderImage(request, {
-        format: 'jpeg',
-        quality: 92,
-      });
-      return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+    queryFn: async ({ signal }) => {
+      const bytes = await renderer.renderImage(request, encoding, { signal });
+      return `data:image/${encoding.format};base64,${fromByteArray(bytes)}`;
     },
     placeholderData: keepPreviousData,
     gcTime: CACHE_TIME_MS,

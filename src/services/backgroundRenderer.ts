@@ -6,12 +6,39 @@ export interface ImageEncoding {
   quality: number;
 }
 
-/** Paints and encodes off the JS and UI threads, one task at a time. */
+export interface RenderOptions {
+  /** Aborting rejects the call at once, and drops its task if it has not started. */
+  signal?: AbortSignal;
+  /** Runs before every queued task that is not urgent. */
+  isUrgent?: boolean;
+}
+
+export interface StillOptions {
+  signal: AbortSignal;
+  /** `fraction` is the share of tiles painted so far. */
+  onPaintProgress(fraction: number): void;
+  onEncodeStart(estimatedDurationMs: number): void;
+}
+
+/**
+ * Paints and encodes off the JS and UI threads. Painting waits while the app is
+ * in the background. Encoded files carry no wide-gamut profile.
+ */
 export interface BackgroundRenderer {
-  renderPixels(request: FrameRequest): Promise<PixelBuffer>;
+  renderPixels(
+    request: FrameRequest,
+    options?: RenderOptions,
+  ): Promise<PixelBuffer>;
   /** Returns an encoded file of a frame that fits in one texture. */
   renderImage(
     request: FrameRequest,
     encoding: ImageEncoding,
+    options?: RenderOptions,
+  ): Promise<Uint8Array>;
+  /** Returns an encoded file of any size, painted in tiles. Other calls do not wait for it. */
+  renderStill(
+    request: FrameRequest,
+    encoding: ImageEncoding,
+    options: StillOptions,
   ): Promise<Uint8Array>;
 }

@@ -9,11 +9,17 @@ export interface VideoOptions {
   bitsPerSecond: number;
 }
 
-/** Writes one H.264 MP4 at a time, in BT.709 limited range. */
+/**
+ * Writes one H.264 MP4 at a time, in BT.709 limited range. A call rejects with
+ * `StorageFullError` when the device has no storage left.
+ */
 export interface VideoEncoder {
   /** Resolves to `refused`, leaving no file, when the size or rate is unsupported. */
   start(options: VideoOptions): Promise<'started' | 'refused'>;
-  /** Takes an opaque sRGB frame. Resolves when the encoder can take another. */
+  /**
+   * Takes ownership of an opaque sRGB frame, and resolves when the encoder can
+   * take another. iOS may refuse a size only here, by rejecting the first frame.
+   */
   append(frame: PixelBuffer): Promise<void>;
   finish(): Promise<void>;
   /** Stops encoding and deletes the partial file. Valid in any state. */

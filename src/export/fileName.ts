@@ -1,0 +1,47 @@
+const FALLBACK_STEM = 'Untitled';
+
+/** File systems allow 255 bytes, and pickers append a counter to a duplicate. */
+const MAX_STEM_BYTE_COUNT = 120;
+
+// Path and URI syntax, characters that FAT and Windows reject, control codes
+// and unpaired surrogates.
+const UNSAFE_CHARACTERS = /[/\\:*?"<>|%#\p{Cc}\p{Cs}]/gu;
+// These can make a name display with a false extension.
+const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const LEADING_DOTS_AND_SPACES = /^[. ]+/;
+const TRAILING_DOTS_AND_SPACES = /[. ]+$/;
+const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?= *(\.|$))/i;
+
+function getUtf8ByteCount(character: string): number {
+  const escaped = encodeURIComponent(character);
+  return escaped.startsWith('%') ? escaped.length / '%XX'.length : 1;
+}
+
+function truncateToByteCount(text: string, maxByteCount: number): string {
+  let truncated = '';
+  let byteCount = 0;
+  for (const character of text) {
+    byteCount += getUtf8ByteCount(character);
+    if (byteCount > maxByteCount) {
+      break;
+    }
+    truncated += character;
+  }
+  return truncated;
+}
+
+/** Returns a file name that every platform accepts. `extension` has no dot. */
+export function createSafeFileName(name: string, extension: string): string {
+  const sanitized = name
+    .replace(UNSAFE_CHARACTERS, ' ')
+    .replace(BIDI_CONTROLS, '')
+    .replace(/\s+/g, ' ')
+    .replace(/\.{2,}/g, '.')
+    .replace(LEADING_DOTS_AND_SPACES, '')
+    .replace(WINDOWS_DEVICE_NAME, '$1_');
+  const stem = truncateToByteCount(sanitized, MAX_STEM_BYTE_COUNT).replace(
+    TRAILING_DOTS_AND_SPACES,
+    '',
+  );
+  return `${stem || FALLBACK_STEM}.${extension}`;
+}

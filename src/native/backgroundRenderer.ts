@@ -1,0 +1,67 @@
+import {
+  createWorkletRuntime,
+  runOnRuntimeAsync,
+  type WorkletRuntime,
+} from 'react-native-worklets';
+import {
+  createRenderContext,
+  releaseGpuResources,
+  type RenderContext,
+} from '../export/renderer/renderContext';
+import {
+  runRenderTask,
+  type TaskInput,
+  type TaskName,
+  type TaskOutput,
+} from '../export/renderer/renderTasks';
+import { createThreadedRenderer } from '../export/renderer/threadedRenderer';
+import type { BackgroundRenderer } from '../services/backgroundRenderer';
+import { createSurfaceFactory } from './surfaceFactory';
+
+/** Captured values are copied for each call, so lasting state is a runtime global. */
+interface RuntimeGlobals {
+  renderContext?: RenderContext;
+  gc?: () => void;
+}
+
+function runTaskOnRuntime<Name extends TaskName>(
+  name: Name,
+  input: TaskInput<Name>,
+): TaskOutput<Name> {
+  'worklet';
+  const globals = globalThis as RuntimeGlobals;
+  // The shaders write the requested colour space and `readPixels` converts
+  // nothing, so surfaces with one tag serve both spaces.
+  globals.renderContext ??= createRenderContext(createSurfaceFactory('srgb'));
+  return runRenderTask(globals.renderContext, name, input);
+}
+
+function resetRuntime(): void {
+  'worklet';
+  const globals = globalThis as RuntimeGlobals;
+  if (globals.renderContext) {
+    releaseGpuResources(globals.renderContext);
+    globals.renderContext = undefined;
+  }
+  // Hermes collects only while allocating, so an idle runtime would keep its buffers.
+  globals.gc?.();
+}
+
+export function createWorkletRenderer(): BackgroundRenderer {
+  // A runtime cannot be terminated, so it is reused once its last task has ended.
+  const idleRuntimes: WorkletRuntime[] = [];
+
+  return createThreadedRenderer(() => {
+    const runtime =
+      idleRuntimes.pop() ?? createWorkletRuntime({ name: 'renderer' });
+    return {
+      runTask: (name, input) =>
+        runOnRuntimeAsync(runtime, runTaskOnRuntime, name, input),
+      dispose() {
+        void runOnRuntimeAsync(runtime, resetRuntime).then(() =>
+          idleRuntimes.push(runtime),
+        );
+      },
+    };
+  });
+}
