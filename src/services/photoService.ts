@@ -10,6 +10,8 @@ export type PhotoPickResult =
 /** Measuring and decoding reject when the platform cannot read the image. */
 export interface PhotoService {
   pickPhoto(): Promise<PhotoPickResult>;
+  /** Opens the app's page in the system settings, where the platform has one. */
+  openAccessSettings?(): Promise<void>;
   /** Returns the upright pixel size from the header, without decoding. */
   measurePhoto(file: ExternalFile): Promise<Size>;
   /** Returns upright sRGB pixels, downscaled to at most `maxLongEdge`. */
