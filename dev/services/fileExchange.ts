@@ -1,6 +1,77 @@
-import type { FileExchange } from '../../src/services/fileExchange';
+import { DOCUMENT_EXTENSION } from '../../src/document/documentType';
+import type {
+  DialogOutcome,
+  ExternalFile,
+  FileExchange,
+} from '../../src/services/fileExchange';
+import { createExternalFile, pickBrowserFile } from './fileInput';
+import { getStoredFile } from './opfsPaths';
 
-// SCAFFOLD(gallery)
+const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+
+/** Copies the bytes, because the app may delete the original during a download. */
+async function copyStoredFile(path: string, mimeType: string): Promise<File> {
+  const file = await getStoredFile(path);
+  return new File([await file.arrayBuffer()], file.name, { type: mimeType });
+}
+
+function downloadFile(file: File): DialogOutcome {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file);
+  link.download = file.name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
+  return 'completed';
+}
+
+/** Browsers share few file types, and some have no share sheet; the rest download. */
+async function shareOrDownloadFile(file: File): Promise<DialogOutcome> {
+  const shareData = { files: [file] };
+  if (!navigator.canShare?.(shareData)) {
+    return downloadFile(file);
+  }
+  try {
+    await navigator.share(shareData);
+    return 'completed';
+  } catch (error) {
+    const isCancelled =
+      error instanceof DOMException && error.name === 'AbortError';
+    return isCancelled ? 'cancelled' : downloadFile(file);
+  }
+}
+
+function subscribeToDroppedFiles(onFile: (file: ExternalFile) => void) {
+  const acceptFileDrag = (event: DragEvent) => {
+    if (event.dataTransfer?.types.includes('Files')) {
+      event.preventDefault();
+    }
+  };
+  const handleDrop = (event: DragEvent) => {
+    acceptFileDrag(event);
+    for (const file of event.dataTransfer?.files ?? []) {
+      onFile(createExternalFile(file));
+    }
+  };
+  window.addEventListener('dragover', acceptFileDrag);
+  window.addEventListener('drop', handleDrop);
+  return () => {
+    window.removeEventListener('dragover', acceptFileDrag);
+    window.removeEventListener('drop', handleDrop);
+  };
+}
+
 export function createBrowserFileExchange(): FileExchange {
-  return {} as FileExchange;
+  return {
+    pickDocument: () => pickBrowserFile(`.${DOCUMENT_EXTENSION}`),
+    pickImageFile: () => pickBrowserFile('image/*'),
+    async readFile(file, maxByteCount) {
+      const blob = await (await fetch(file.uri)).blob();
+      return new Uint8Array(await blob.slice(0, maxByteCount).arrayBuffer());
+    },
+    saveFile: async (path, mimeType) =>
+      downloadFile(await copyStoredFile(path, mimeType)),
+    shareFile: async (path, mimeType) =>
+      shareOrDownloadFile(await copyStoredFile(path, mimeType)),
+    subscribeToIncomingFiles: subscribeToDroppedFiles,
+  };
 }

@@ -1,6 +1,90 @@
-import type { FileStore } from '../../src/services/fileStore';
+import { StorageFullError, type FileStore } from '../../src/services/fileStore';
+import {
+  getDirectoryHandle,
+  getFileHandle,
+  getStoredFile,
+  resolvePath,
+} from './opfsPaths';
 
-// SCAFFOLD(gallery)
+function isDomException(error: unknown, name: string): boolean {
+  return error instanceof DOMException && error.name === name;
+}
+
+function ignoreNotFound(error: unknown): null {
+  if (isDomException(error, 'NotFoundError')) {
+    return null;
+  }
+  throw error;
+}
+
+async function writeBytes(path: string, bytes: Uint8Array, isAppend: boolean) {
+  try {
+    const handle = await getFileHandle(path, { create: true });
+    const position = isAppend ? (await handle.getFile()).size : 0;
+    const stream = await handle.createWritable({ keepExistingData: isAppend });
+    await stream.write({
+      type: 'write',
+      position,
+      data: bytes as BufferSource,
+    });
+    await stream.close();
+  } catch (cause) {
+    throw isDomException(cause, 'QuotaExceededError')
+      ? new StorageFullError(`No storage quota is left for ${path}`, { cause })
+      : cause;
+  }
+}
+
+/** Keeps files in the origin's private file system, where they survive a reload. */
 export function createBrowserFileStore(): FileStore {
-  return {} as FileStore;
+  const objectUrlsByPath = new Map<string, string>();
+
+  function revokeObjectUrl(path: string) {
+    const objectUrl = objectUrlsByPath.get(path);
+    if (objectUrl) {
+      URL.revokeObjectURL(objectUrl);
+      objectUrlsByPath.delete(path);
+    }
+  }
+
+  async function deleteFile(path: string) {
+    revokeObjectUrl(path);
+    const { directory, fileName } = await resolvePath(path);
+    await directory.removeEntry(fileName).catch(ignoreNotFound);
+  }
+
+  return {
+    async writeFile(path, bytes) {
+      revokeObjectUrl(path);
+      try {
+        await writeBytes(path, bytes, false);
+      } catch (error) {
+        await deleteFile(path);
+        throw error;
+      }
+    },
+    appendFile(path, bytes) {
+      revokeObjectUrl(path);
+      return writeBytes(path, bytes, true);
+    },
+    deleteFile,
+    async listFiles(directoryName) {
+      const directory = await getDirectoryHandle(directoryName);
+      const fileNames = await Array.fromAsync(directory.keys());
+      return fileNames.map(fileName => `${directoryName}/${fileName}`);
+    },
+    async getFileSize(path) {
+      return (await getStoredFile(path)).size;
+    },
+    async getImageUri(path) {
+      const file = await getStoredFile(path).catch(ignoreNotFound);
+      // A reload in the middle of a first write leaves an empty file.
+      if (!file || file.size === 0) {
+        return null;
+      }
+      const objectUrl = objectUrlsByPath.get(path) ?? URL.createObjectURL(file);
+      objectUrlsByPath.set(path, objectUrl);
+      return objectUrl;
+    },
+  };
 }

@@ -1,4 +1,3 @@
-import type { AspectRatio } from '../document/aspectRatio';
 import type { Project } from '../document/types';
 
 /** What the Gallery shows of a project, available without parsing its JSON. */
@@ -6,19 +5,29 @@ export interface ProjectSummary {
   id: string;
   name: string;
   updatedAt: string;
-  aspectRatio: AspectRatio;
   /** Null when motion is off. */
   loopDurationSec: number | null;
-  /** Null until a thumbnail of the latest save has been rendered. */
+  /** Increases with each `put`. */
+  revision: number;
   thumbnailPath: string | null;
+  /** The revision that the file at `thumbnailPath` shows. */
+  thumbnailRevision: number | null;
 }
+
+/** Raised by `get` when the stored JSON is not a valid project. */
+export class UnreadableProjectError extends Error {}
 
 /** Operations complete in call order, and reject when the database fails. */
 export interface ProjectRepository {
   get(id: string): Promise<Project | null>;
-  /** Stores `project` with the `updatedAt` that it carries. */
+  /**
+   * Stores `project` with the `updatedAt` that it carries. Its `thumbnailPath`
+   * is ignored, since only `setThumbnail` changes that.
+   */
   put(project: Project): Promise<void>;
   /** Newest first. */
   list(): Promise<ProjectSummary[]>;
   delete(id: string): Promise<void>;
+  /** Returns false, changing nothing, unless the project is still at `revision`. */
+  setThumbnail(id: string, revision: number, path: string): Promise<boolean>;
 }
