@@ -19,3 +19,16 @@ export const MAX_LONG_EDGE: Record<ExportFormat, number> = {
 export function getLongEdges(format: ExportFormat): number[] {
   return LONG_EDGES.filter(longEdge => longEdge <= MAX_LONG_EDGE[format]);
 }
+
+export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {
+  png: 'image/png',
+  webp: 'image/webp',
+  mp4: 'video/mp4',
+};
+
+/** The maximum is lossless. */
+export const WEBP_QUALITY_RANGE = { min: 50, max: 100 };
+
+export const FRAME_RATES = [30, 60];
+
+export const LOOP_COUNTS = [1, 2, 3];

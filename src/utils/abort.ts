@@ -4,6 +4,12 @@ export class AbortError extends Error {
   }
 }
 
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new AbortError();
+  }
+}
+
 /**
  * Settles as `operation` does, or rejects with `AbortError` as soon as `signal`
  * aborts. `operation` is not called when `signal` has already aborted.

@@ -1,4 +1,4 @@
-import { AbortError, runUntilAborted } from '../../utils/abort';
+import { runUntilAborted, throwIfAborted } from '../../utils/abort';
 import { isAppInForeground, subscribeToAppState } from '../../utils/appState';
 
 function waitForAppStateChange(): Promise<void> {
@@ -14,9 +14,7 @@ export async function waitForForeground(signal?: AbortSignal): Promise<void> {
   while (!isAppInForeground()) {
     await runUntilAborted(waitForAppStateChange, signal);
   }
-  if (signal?.aborted) {
-    throw new AbortError();
-  }
+  throwIfAborted(signal);
 }
 
 /**

@@ -1,0 +1,33 @@
+import { StorageFullError } from '../services/fileStore';
+import {
+  getErrorMessage,
+  toUserFacingError,
+  UserFacingError,
+} from '../utils/errors';
+import type { Size } from '../utils/geometry';
+import { formatSize } from './labels';
+
+export const EXPORT_FAILED_MESSAGE = 'Export failed';
+export const OUT_OF_MEMORY_MESSAGE = 'Not enough memory—try a lower resolution';
+
+// An error loses its class between threads, and each engine words this differently.
+const ALLOCATION_FAILURE_PATTERN = /alloc|out ?of ?memory|\bOOM\b/i;
+
+export function describeExportError(
+  error: unknown,
+  size: Size,
+): UserFacingError {
+  if (error instanceof StorageFullError) {
+    return new UserFacingError(
+      'Not enough storage',
+      'This device is full. Free some space or choose a lower resolution.',
+    );
+  }
+  if (ALLOCATION_FAILURE_PATTERN.test(getErrorMessage(error))) {
+    return new UserFacingError(
+      OUT_OF_MEMORY_MESSAGE,
+      `This device ran out of memory at ${formatSize(size)}.`,
+    );
+  }
+  return toUserFacingError(error, EXPORT_FAILED_MESSAGE);
+}

@@ -1,0 +1,32 @@
+import type { Size } from '../utils/geometry';
+import { LONG_EDGES } from './formats';
+
+/** Covers the rounding of a short edge to an even number. */
+const ASPECT_TOLERANCE = 0.01;
+
+export function getLongEdge({ width, height }: Size): number {
+  return Math.max(width, height);
+}
+
+/** Keeps the shape of `size`, with both edges rounded to even numbers. */
+export function scaleToLongEdge(size: Size, longEdge: number): Size {
+  const scaleEdge = (edge: number) =>
+    2 * Math.max(1, Math.round((edge * longEdge) / getLongEdge(size) / 2));
+  return { width: scaleEdge(size.width), height: scaleEdge(size.height) };
+}
+
+/** Returns `size`, then the same shape at each lower long edge. */
+export function listFallbackSizes(size: Size): Size[] {
+  const lowerSizes = LONG_EDGES.filter(edge => edge < getLongEdge(size))
+    .reverse()
+    .map(edge => scaleToLongEdge(size, edge));
+  return [size, ...lowerSizes];
+}
+
+export function hasAspect(size: Size, aspect: number): boolean {
+  return Math.abs(size.width / size.height / aspect - 1) < ASPECT_TOLERANCE;
+}
+
+export function isSameSize(first: Size, second: Size): boolean {
+  return first.width === second.width && first.height === second.height;
+}
