@@ -41,6 +41,12 @@ export const LMS_TO_LINEAR_RGB: Record<ColorSpace, Matrix3> = {
   ],
 };
 
+export const LINEAR_SRGB_TO_P3: Matrix3 = [
+  [0.822461968714, 0.177538031286, 0],
+  [0.033194198851, 0.966805801149, 0],
+  [0.017082630721, 0.072397440664, 0.910519928615],
+];
+
 const LMS_TO_OKLAB: Matrix3 = [
   [0.210454268309, 0.793617774702, -0.004072043012],
   [1.977998532431, -2.428592242049, 0.450593709617],
@@ -78,18 +84,28 @@ function encodeGamma(linear: number): number {
     : 1.055 * Math.pow(linear, 1 / 2.4) - 0.055;
 }
 
-export function convertToOklab(color: Color): OklabColor {
+export function convertLinearToOklab(
+  linear: Vector3,
+  space: ColorSpace,
+): Vector3 {
   'worklet';
-  const [long, medium, short] = multiplyVector(LINEAR_RGB_TO_LMS[color.space], [
-    decodeGamma(color.r),
-    decodeGamma(color.g),
-    decodeGamma(color.b),
-  ]);
-  const [l, a, b] = multiplyVector(LMS_TO_OKLAB, [
+  const [long, medium, short] = multiplyVector(
+    LINEAR_RGB_TO_LMS[space],
+    linear,
+  );
+  return multiplyVector(LMS_TO_OKLAB, [
     Math.cbrt(long),
     Math.cbrt(medium),
     Math.cbrt(short),
   ]);
+}
+
+export function convertToOklab(color: Color): OklabColor {
+  'worklet';
+  const [l, a, b] = convertLinearToOklab(
+    [decodeGamma(color.r), decodeGamma(color.g), decodeGamma(color.b)],
+    color.space,
+  );
   return { l, a, b, alpha: color.a };
 }
 

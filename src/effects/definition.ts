@@ -1,4 +1,6 @@
 import type { IconName } from '../components/Icon';
+import type { ShaderPass } from '../render/types';
+import type { Position } from '../utils/geometry';
 
 /** A continuous value, shown as a slider. */
 export interface RangeParameter {
@@ -34,9 +36,21 @@ export type EffectParameter = (
   appliesWhen?: { key: string; values: number[] };
 };
 
-export interface EffectDefinition {
+export interface PassContext {
+  /** Texels per artwork unit of the picture below the layer. */
+  inputDensity: number;
+  /** Half of the artwork's width and height, in artwork units. */
+  halfExtent: Position;
+}
+
+/** The functions are worklets, and receive a value in range for every parameter. */
+export interface EffectDefinition<Key extends string = string> {
   label: string;
   icon: IconName;
   /** Keyed by the name used in `EffectLayer.params`, in display order. */
-  parameters: Record<string, EffectParameter>;
+  parameters: Record<Key, EffectParameter>;
+  /** Each pass samples the output of the one before it. */
+  createPasses(params: Record<Key, number>, context: PassContext): ShaderPass[];
+  /** For an effect that removes detail: lets the layers below it be drawn smaller. */
+  getMaxInputDensity?(params: Record<Key, number>): number;
 }

@@ -1,19 +1,22 @@
+import { blur } from './blur';
+import { chromatic } from './chromatic';
 import type { EffectDefinition } from './definition';
+import { glass } from './glass';
+import { grain } from './grain';
+import { vignette } from './vignette';
+import { warp } from './warp';
 
-// SCAFFOLD(render): one file per effect.
-export const EFFECTS = {
-  glass: { label: 'Glass', icon: 'prism', parameters: {} },
-  grain: { label: 'Grain', icon: 'film', parameters: {} },
-  blur: { label: 'Blur', icon: 'water', parameters: {} },
-  chromatic: {
-    label: 'Chromatic aberration',
-    icon: 'color-filter',
-    parameters: {},
-  },
-  warp: { label: 'Noise warp', icon: 'finger-print', parameters: {} },
-  vignette: { label: 'Vignette', icon: 'aperture', parameters: {} },
-} satisfies Record<string, EffectDefinition>;
+const DEFINITIONS = {
+  glass,
+  grain,
+  blur,
+  chromatic,
+  warp,
+  vignette,
+};
 
-export type EffectType = keyof typeof EFFECTS;
+export type EffectType = keyof typeof DEFINITIONS;
+
+export const EFFECTS: Record<EffectType, EffectDefinition> = DEFINITIONS;
 
 export const EFFECT_TYPES = Object.keys(EFFECTS) as EffectType[];

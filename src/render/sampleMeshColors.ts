@@ -1,11 +1,84 @@
+import {
+  AlphaType,
+  BlendMode,
+  ColorType,
+  processUniforms,
+  Skia,
+  type SkShader,
+} from '@shopify/react-native-skia';
 import type { Color, Design } from '../document/types';
 import type { Position } from '../utils/geometry';
+import { compileShader } from './compileShader';
+import { solveMesh } from './mesh/meshPass';
+import { MESH_SHADER } from './mesh/meshShader';
+import { getBlendSpace } from './mesh/pointColors';
+
+const TRANSPARENT: Color = { r: 0, g: 0, b: 0, a: 0, space: 'srgb' };
+
+const SAMPLING_SHADER = `
+${MESH_SHADER}
+
+half4 main(float2 fraction) {
+  return getMeshColor(fraction);
+}
+`;
+
+/** Evaluates `shader` on the CPU. Returns four bytes per position, with straight alpha. */
+function readShaderPixels(shader: SkShader, positions: Position[]) {
+  const width = positions.length;
+  const surface = Skia.Surface.Make(width, 1);
+  if (!surface) {
+    throw new Error(`Surface allocation failed for ${width}x1`);
+  }
+  const canvas = surface.getCanvas();
+  const paint = Skia.Paint();
+  paint.setAntiAlias(false);
+  paint.setBlendMode(BlendMode.Src);
+  paint.setShader(shader);
+  positions.forEach(({ x, y }, index) => {
+    // Puts (x, y) at the centre of pixel `index`.
+    canvas.save();
+    canvas.translate(index + 0.5 - x, 0.5 - y);
+    canvas.drawRect({ x: x - 0.5, y: y - 0.5, width: 1, height: 1 }, paint);
+    canvas.restore();
+  });
+  const pixels = canvas.readPixels(0, 0, {
+    width,
+    height: 1,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  paint.dispose();
+  surface.dispose();
+  if (!pixels) {
+    throw new Error(`readPixels failed for ${width}x1`);
+  }
+  return pixels;
+}
 
 /** Returns the resting mesh's colour at each position, before fill and effects. */
 export function sampleMeshColors(
   design: Design,
   positions: Position[],
 ): Color[] {
-  // SCAFFOLD(render)
-  return positions.map(() => design.backgroundColor);
+  if (positions.length === 0) {
+    return [];
+  }
+  const unfilledDesign = { ...design, backgroundColor: TRANSPARENT };
+  const space = getBlendSpace(unfilledDesign, 'p3');
+  const program = compileShader(SAMPLING_SHADER);
+  const shader = program.makeShader(
+    processUniforms(program, solveMesh(unfilledDesign, space).uniforms),
+  );
+  const pixels = readShaderPixels(shader, positions);
+  shader.dispose();
+  program.dispose();
+
+  return positions.map((_, index) => {
+    const [r = 0, g = 0, b = 0, a = 0] = Array.from(
+      pixels.subarray(index * 4, index * 4 + 4),
+      level => level / 255,
+    );
+    return { r, g, b, a, space };
+  });
 }

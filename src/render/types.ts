@@ -1,4 +1,4 @@
-import type { SkSurface } from '@shopify/react-native-skia';
+import type { SkSurface, Uniforms } from '@shopify/react-native-skia';
 import type { ColorSpace, Design } from '../document/types';
 import type { Rect, Size } from '../utils/geometry';
 
@@ -28,4 +28,21 @@ export type SurfaceFactory = (width: number, height: number) => SkSurface;
 /** Tightly packed 8-bit RGBA rows with straight alpha. */
 export interface PixelBuffer extends Size {
   pixels: Uint8Array;
+}
+
+/**
+ * One shader draw. Lengths are in artwork units: the origin is the centre, and
+ * one unit is the geometric mean of the artwork's width and height.
+ */
+export interface ShaderPass {
+  /**
+   * SkSL that defines `float4 getColor(float2 position)`, which returns a
+   * premultiplied colour. It may use the declarations in `passShader.ts`.
+   */
+  source: string;
+  uniforms: Uniforms;
+  /** The greatest distance from `position`, on either axis, at which the input is sampled. */
+  sampleRadius: number;
+  /** Texels per unit that the output needs. `Infinity` means full resolution. */
+  density: number;
 }

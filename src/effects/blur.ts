@@ -1,0 +1,104 @@
+import type { ShaderPass } from '../render/types';
+import type { EffectDefinition, PassContext } from './definition';
+import {
+  createAngleParameter,
+  createChoiceParameter,
+  createPercentParameter,
+  getDirection,
+} from './parameters';
+
+const DIRECTIONAL_STYLE = 1;
+const MAX_SIGMA = 0.16;
+const TAPS_PER_SIGMA = 1.7;
+/** Texels per standard deviation that keep bilinear interpolation within one level. */
+const TEXELS_PER_SIGMA = 9;
+/** Taps further apart than this many texels would skip detail. */
+const MAX_TAP_GAP = 1.5;
+
+const parameters = {
+  style: createChoiceParameter('Style', ['Even', 'Directional']),
+  amount: createPercentParameter('Amount', 0.5),
+  angle: {
+    ...createAngleParameter(180),
+    appliesWhen: { key: 'style', values: [DIRECTIONAL_STYLE] },
+  },
+};
+type Key = keyof typeof parameters;
+
+const BOX_SOURCE = `
+uniform float2 tapStep;
+
+float4 getColor(float2 position) {
+  return 0.25 * (
+    sampleInput(position - 1.5 * tapStep) + sampleInput(position - 0.5 * tapStep) +
+    sampleInput(position + 0.5 * tapStep) + sampleInput(position + 1.5 * tapStep));
+}
+`;
+
+const GAUSSIAN_SOURCE = `
+uniform float2 tapStep;
+
+float4 samplePair(float2 position, float tap) {
+  return sampleInput(position - tap * tapStep) + sampleInput(position + tap * tapStep);
+}
+
+float4 getColor(float2 position) {
+  return 0.236 * sampleInput(position)
+    + 0.199 * samplePair(position, 1)
+    + 0.118 * samplePair(position, 2)
+    + 0.050 * samplePair(position, 3)
+    + 0.015 * samplePair(position, 4);
+}
+`;
+
+function getSigma(amount: number): number {
+  'worklet';
+  return MAX_SIGMA * amount * amount;
+}
+
+function getMaxInputDensity({ style, amount }: Record<Key, number>): number {
+  'worklet';
+  // A directional blur keeps all detail at right angles to its direction.
+  return style === DIRECTIONAL_STYLE
+    ? Infinity
+    : TEXELS_PER_SIGMA / getSigma(amount);
+}
+
+/**
+ * Each axis gets a 9-tap Gaussian. Before it, 4-tap box filters fill the gaps
+ * between its taps, each with a quarter of the spacing of the next.
+ */
+function createPasses(
+  params: Record<Key, number>,
+  { inputDensity }: PassContext,
+): ShaderPass[] {
+  'worklet';
+  const isDirectional = params.style === DIRECTIONAL_STYLE;
+  const angles = isDirectional ? [params.angle] : [0, 90];
+  const gaussianSpacing = getSigma(params.amount) / TAPS_PER_SIGMA;
+  const spacings = [gaussianSpacing];
+  for (let gap = gaussianSpacing; gap * inputDensity > MAX_TAP_GAP; gap /= 4) {
+    spacings.unshift(gap / 4);
+  }
+
+  return spacings.flatMap(spacing => {
+    const isGaussian = spacing === gaussianSpacing;
+    const density = isDirectional
+      ? inputDensity
+      : Math.min(inputDensity, TEXELS_PER_SIGMA / (spacing * TAPS_PER_SIGMA));
+    return angles.map(getDirection).map(({ x, y }) => ({
+      source: isGaussian ? GAUSSIAN_SOURCE : BOX_SOURCE,
+      uniforms: { tapStep: [x * spacing, y * spacing] },
+      sampleRadius: spacing * (isGaussian ? 4 : 1.5),
+      density,
+    }));
+  });
+}
+
+export const blur: EffectDefinition<Key> = {
+  label: 'Blur',
+  icon: 'water',
+  parameters,
+  createPasses,
+  getMaxInputDensity,
+};

@@ -1,0 +1,140 @@
+import type { ShaderPass } from '../render/types';
+import type { EffectDefinition } from './definition';
+import { NOISE_SHADER } from './noiseShader';
+import {
+  createAngleParameter,
+  createChoiceParameter,
+  createPercentParameter,
+  getDirection,
+  lerpExponential,
+} from './parameters';
+
+const FLUTED_STYLE = 0;
+const RIPPLED_STYLE = 1;
+
+const parameters = {
+  style: createChoiceParameter('Style', ['Fluted', 'Rippled', 'Frosted']),
+  size: createPercentParameter('Size', 0.5),
+  angle: {
+    ...createAngleParameter(180),
+    appliesWhen: { key: 'style', values: [FLUTED_STYLE, RIPPLED_STYLE] },
+  },
+  strength: createPercentParameter('Strength', 0.5),
+  light: createPercentParameter('Edge light', 0.5),
+};
+type Key = keyof typeof parameters;
+
+const COMMON_SOURCE = `
+uniform float2 across;     // Unit vector at right angles to the ribs.
+uniform float frequency;   // Ribs per unit.
+uniform float refraction;  // The greatest displacement.
+uniform float light;
+
+// The deflection's components are across and along the ribs; its length is at most 1.
+float4 sampleRefracted(float2 position, float2 deflection) {
+  float2 shift = deflection.x * across + deflection.y * float2(-across.y, across.x);
+  return sampleInput(compressOverscan(position + refraction * shift));
+}
+
+// Glass passes on the light behind it, so highlights and shadows keep its hue.
+float4 applyLight(float4 color, float highlight, float shadow) {
+  float3 straight = color.rgb / max(color.a, 0.001);
+  straight *= 1 - saturate(light * shadow) * (1 - 0.6 * straight);
+  float brightness = dot(straight, LUMA_WEIGHTS);
+  float3 glow = saturate(light * highlight * (0.14 + 0.9 * straight + 0.5 * brightness));
+  return float4(mix(straight, float3(1), glow) * color.a, color.a);
+}
+`;
+
+const FLUTED_SOURCE = `
+${COMMON_SOURCE}
+
+float4 getColor(float2 position) {
+  float phase = fract(dot(position, across) * frequency);
+  float ribsPerTexel = texelSize * frequency;
+
+  // The slope returns through zero in the groove between two ribs. The groove is
+  // at least a texel wide, which antialiases it.
+  float grooveDistance = min(phase, 1 - phase);
+  float groove = saturate(grooveDistance / max(0.008, 0.7 * ribsPerTexel));
+  float offset = 2 * phase - 1;
+  float curve = offset * offset;
+  float slope = offset * (0.6 + 0.4 * curve) * groove;
+  float4 color = sampleRefracted(position, float2(0.9 * slope, 0.2 * slope + 0.3 * curve - 0.1));
+
+  // The edge line dims as much as the texel size widens it.
+  float lineWidth = length(float2(0.03, 1.2 * ribsPerTexel));
+  float lineDistance = abs(fract(phase + 0.475) - 0.5);
+  float line = saturate(1 - lineDistance / lineWidth) * 0.03 / lineWidth;
+  float litSide = 0.5 - 0.5 * sign(offset) * groove;
+  return applyLight(color, 0.9 * line + 0.4 * curve * litSide, 0.6 * curve * (1 - litSide));
+}
+`;
+
+const RIPPLED_SOURCE = `
+${COMMON_SOURCE}
+
+float4 getColor(float2 position) {
+  float2 local = frequency * float2(dot(position, across), dot(position, float2(-across.y, across.x)));
+
+  // Two slow waves bend the crests, so that no two ripples are alike.
+  const float2 FIRST_BEND = float2(0.53, 1.13);
+  const float2 SECOND_BEND = float2(-0.83, 0.61);
+  float2 bends = float2(dot(local, FIRST_BEND), dot(local, SECOND_BEND) + 1.7);
+  float phase = 4.4 * local.x + dot(sin(bends), float2(1.5, 1.4));
+  float2 bendSlopes = cos(bends) * float2(1.5, 1.4);
+  float2 gradient = (float2(4.4, 0) + bendSlopes.x * FIRST_BEND + bendSlopes.y * SECOND_BEND) / 6.5;
+
+  // Sharp troughs between round crests.
+  float height = cos(phase);
+  float2 slope = gradient * (sin(phase) * 0.6 * inversesqrt(1 + 0.93 * height));
+  float4 color = sampleRefracted(position, slope);
+
+  float facing = dot(slope, float2(-1.5, -0.8));
+  float lit = max(facing, 0);
+  float unlit = min(facing, 0);
+  float gloss = lit * lit;
+  return applyLight(color, 0.4 * gloss + 0.7 * gloss * gloss * gloss, 0.55 * unlit * unlit);
+}
+`;
+
+const FROSTED_SOURCE = `
+${COMMON_SOURCE}
+${NOISE_SHADER}
+
+float4 getColor(float2 position) {
+  float facetFrequency = 8 * frequency;
+  float3 noise = getNoise(position * facetFrequency) * getNoiseAttenuation(facetFrequency);
+  float4 color = sampleRefracted(position, 1.2 * noise.yz);
+  float lit = max(noise.x, 0);
+  return applyLight(color, 0.2 + 0.35 * noise.x + 0.5 * lit * lit, 0.1 - 0.25 * noise.x);
+}
+`;
+
+const STYLE_SOURCES = [FLUTED_SOURCE, RIPPLED_SOURCE, FROSTED_SOURCE];
+
+function createPasses(params: Record<Key, number>): ShaderPass[] {
+  'worklet';
+  const ribWidth = lerpExponential(0.02, 0.28, params.size);
+  const refraction = params.strength * (0.2 + 0.7 * ribWidth);
+  return [
+    {
+      source: STYLE_SOURCES[params.style] ?? FLUTED_SOURCE,
+      uniforms: {
+        across: getDirection(params.angle),
+        frequency: 1 / ribWidth,
+        refraction,
+        light: params.light,
+      },
+      sampleRadius: refraction,
+      density: Infinity,
+    },
+  ];
+}
+
+export const glass: EffectDefinition<Key> = {
+  label: 'Glass',
+  icon: 'prism',
+  parameters,
+  createPasses,
+};

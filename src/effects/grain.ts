@@ -1,0 +1,51 @@
+import type { ShaderPass } from '../render/types';
+import type { EffectDefinition } from './definition';
+import { NOISE_SHADER } from './noiseShader';
+import { createPercentParameter, lerpExponential } from './parameters';
+
+const parameters = {
+  amount: createPercentParameter('Amount', 0.35),
+  size: createPercentParameter('Size', 0.3),
+  color: createPercentParameter('Colour', 0.15),
+};
+type Key = keyof typeof parameters;
+
+const SOURCE = `
+${NOISE_SHADER}
+
+uniform float frequency;  // Grains per unit.
+uniform float lumaAmplitude;
+uniform float chromaAmplitude;
+
+float4 getColor(float2 position) {
+  float4 color = sampleInput(position);
+  float3 noise = getNoise(position * frequency);
+  float2 chroma = chromaAmplitude * noise.yz;
+  float3 grain = lumaAmplitude * noise.x
+    + float3(chroma.x, -0.4 * chroma.x - 0.3 * chroma.y, chroma.y);
+
+  // As on film, grain is strongest in the midtones.
+  float luma = dot(color.rgb, LUMA_WEIGHTS);
+  float response = 0.25 * color.a + 3 * luma * (color.a - luma);
+  float3 grained = color.rgb + grain * (response * getNoiseAttenuation(frequency));
+  return float4(clamp(grained, 0, color.a), color.a);
+}
+`;
+
+function createPasses(params: Record<Key, number>): ShaderPass[] {
+  'worklet';
+  const amplitude = 0.5 * params.amount;
+  const uniforms = {
+    frequency: lerpExponential(760, 150, params.size),
+    lumaAmplitude: amplitude * (1 - 0.35 * params.color),
+    chromaAmplitude: amplitude * 1.8 * params.color,
+  };
+  return [{ source: SOURCE, uniforms, sampleRadius: 0, density: Infinity }];
+}
+
+export const grain: EffectDefinition<Key> = {
+  label: 'Grain',
+  icon: 'film',
+  parameters,
+  createPasses,
+};

@@ -1,0 +1,39 @@
+/** Defines `getNoise` and `getNoiseAttenuation`, for use in a `ShaderPass.source`. */
+export const NOISE_SHADER = `
+// Three values in -0.5..0.5. Sine-based hashes show patterns on phone GPUs.
+float3 hashVertex(float2 index) {
+  float3 state = fract(index.xyx * float3(0.137193, 0.119371, 0.093719) + index.yxy * float3(0, 0, 0.071347));
+  state += dot(state, state.yzx + 23.71);
+  return fract((state + state.yzx) * state.zxy) - 0.5;
+}
+
+float3 getVertexNoise(float2 index, float2 offset) {
+  float3 random = hashVertex(index);
+  float falloff = max(1 - dot(offset, offset) * (4.0 / 3), 0);
+  // The random slope fills the gaps between vertices, which hides the lattice.
+  random.x += 2.4 * dot(random.yz, offset);
+  return random * (falloff * falloff);
+}
+
+// Three smooth zero-mean signals on a triangular lattice of unit spacing, which
+// is rotated so that no row of it lines up with the pixels.
+float3 getNoise(float2 position) {
+  float2 rotated = position * float2x2(0.9563, 0.2924, -0.2924, 0.9563);
+  float2 skewed = float2(rotated.x + 0.57735 * rotated.y, 1.1547 * rotated.y);
+  float2 cell = floor(skewed);
+  float2 inCell = skewed - cell;
+  float2 offset = float2(inCell.x - 0.5 * inCell.y, 0.866025 * inCell.y);
+  float isUpper = step(inCell.x, inCell.y);
+  return getVertexNoise(cell, offset)
+    + getVertexNoise(cell + 1, offset - float2(0.5, 0.866025))
+    + getVertexNoise(
+      cell + float2(1 - isUpper, isUpper),
+      offset - float2(1 - 1.5 * isUpper, 0.866025 * isUpper));
+}
+
+// The share of the noise's amplitude that survives averaging over one texel.
+float getNoiseAttenuation(float frequency) {
+  float cellsPerTexel = texelSize * frequency;
+  return inversesqrt(1 + 1.5 * cellsPerTexel * cellsPerTexel);
+}
+`;

@@ -1,0 +1,75 @@
+import { createHashSequence } from '../render/hashSequence';
+import type { ShaderPass } from '../render/types';
+import { lerp } from '../utils/math';
+import type { EffectDefinition, PassContext } from './definition';
+import { createPercentParameter, lerpExponential } from './parameters';
+
+const WAVE_COUNT = 9;
+const FREQUENCY_RATIO = 1.24;
+/** Keeps the directions of consecutive waves far apart. */
+const TURN_PER_WAVE = 1.94;
+
+const parameters = {
+  amount: createPercentParameter('Amount', 0.5),
+  scale: createPercentParameter('Scale', 0.55),
+  detail: createPercentParameter('Detail', 0.5),
+  seed: { kind: 'seed', label: 'Pattern', defaultValue: 1 } as const,
+};
+type Key = keyof typeof parameters;
+
+// Each wave shears the result of the one before, as a comb does in marbling.
+const SOURCE = `
+uniform float3 waves[${WAVE_COUNT}];  // wave vector, phase
+uniform float2 shifts[${WAVE_COUNT}];
+
+float4 getColor(float2 position) {
+  float2 warped = position;
+  for (int index = ${WAVE_COUNT - 1}; index >= 0; index--) {
+    float3 wave = waves[index];
+    warped += shifts[index] * sin(dot(warped, wave.xy) + wave.z);
+  }
+  return sampleInput(compressOverscan(warped));
+}
+`;
+
+function createPasses(
+  { amount, scale, detail, seed }: Record<Key, number>,
+  { inputDensity }: PassContext,
+): ShaderPass[] {
+  'worklet';
+  const getRandom = createHashSequence(seed);
+  const baseAngle = getRandom() * 2 * Math.PI;
+  const waves: number[][] = [];
+  const shifts: number[][] = [];
+  let frequency = lerpExponential(16, 3, scale);
+  let slope = 1.7 * amount;
+  let sampleRadius = 0;
+  let stretch = 1;
+  for (let index = 0; index < WAVE_COUNT; index++) {
+    const angle = baseAngle + index * TURN_PER_WAVE + (getRandom() - 0.5) * 0.7;
+    const x = Math.cos(angle);
+    const y = Math.sin(angle);
+    const amplitude = slope / frequency;
+    waves.push([x * frequency, y * frequency, getRandom() * 2 * Math.PI]);
+    shifts.push([-y * amplitude, x * amplitude]);
+    sampleRadius += amplitude;
+    stretch *= 1 + 0.3 * slope;
+    frequency *= FREQUENCY_RATIO;
+    slope *= lerp(0.5, 0.95, detail);
+  }
+  return [
+    {
+      source: SOURCE,
+      uniforms: { waves, shifts },
+      sampleRadius,
+      density: inputDensity * stretch,
+    },
+  ];
+}
+
+export const warp: EffectDefinition<Key> = {
+  label: 'Noise warp',
+  icon: 'finger-print',
+  parameters,
+  createPasses,
+};

@@ -1,0 +1,61 @@
+import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
+import type { Size } from '../utils/geometry';
+import type { SurfaceFactory } from './types';
+
+/** Surfaces grow in steps of this many pixels, so that a pinch seldom reallocates. */
+const SIZE_STEP = 128;
+
+export interface PooledSurface extends Size {
+  surface: SkSurface;
+  /** Fetched once: on phones each `getCanvas()` result retains the surface until collected. */
+  canvas: SkCanvas;
+}
+
+export interface SurfacePool {
+  createSurface: SurfaceFactory;
+  surfaces: PooledSurface[];
+}
+
+function roundUpToStep(length: number): number {
+  'worklet';
+  return Math.ceil(length / SIZE_STEP) * SIZE_STEP;
+}
+
+/**
+ * Returns a surface of at least `size` that is not in `busySurfaces`. An idle
+ * surface is enlarged in preference to adding one, so the pool never holds more
+ * surfaces than are in use at once.
+ */
+export function acquireSurface(
+  pool: SurfacePool,
+  size: Size,
+  busySurfaces: PooledSurface[],
+): PooledSurface {
+  'worklet';
+  const idleSurfaces = pool.surfaces.filter(
+    pooled => !busySurfaces.includes(pooled),
+  );
+  const fitting = idleSurfaces.find(
+    pooled => pooled.width >= size.width && pooled.height >= size.height,
+  );
+  if (fitting) {
+    return fitting;
+  }
+
+  const replaced = idleSurfaces[0];
+  if (replaced) {
+    pool.surfaces.splice(pool.surfaces.indexOf(replaced), 1);
+    replaced.surface.dispose();
+  }
+  const width = Math.max(roundUpToStep(size.width), replaced?.width ?? 0);
+  const height = Math.max(roundUpToStep(size.height), replaced?.height ?? 0);
+  const surface = pool.createSurface(width, height);
+  const created = { surface, canvas: surface.getCanvas(), width, height };
+  pool.surfaces.push(created);
+  return created;
+}
+
+export function disposeSurfaces(pool: SurfacePool): void {
+  'worklet';
+  pool.surfaces.splice(0).forEach(({ surface }) => surface.dispose());
+}
