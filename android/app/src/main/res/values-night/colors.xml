@@ -1,0 +1,3 @@
+<resources>
+    <color name="page_background">#1A1614</color>
+</resources>

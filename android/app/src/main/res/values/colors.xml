@@ -1,0 +1,3 @@
+<resources>
+    <color name="page_background">#F7F2EE</color>
+</resources>
