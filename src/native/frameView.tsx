@@ -24,6 +24,7 @@ import {
 } from '../render/painter';
 import type { FrameRequest } from '../render/types';
 import type { FrameViewProps } from '../services/platformViews';
+import { isAppInForeground, subscribeToAppState } from '../utils/appState';
 import type { Rect } from '../utils/geometry';
 import { createSurfaceFactory } from './surfaceFactory';
 
@@ -67,6 +68,15 @@ function paintImage(
   return image;
 }
 
+function useForegroundValue() {
+  const isInForeground = useSharedValue(isAppInForeground());
+  useEffect(
+    () => subscribeToAppState(() => isInForeground.set(isAppInForeground())),
+    [isInForeground],
+  );
+  return isInForeground;
+}
+
 /** `colorSpace` must be that of the display: Skia converts nothing on the way to it. */
 export function createFrameView(
   colorSpace: ColorSpace,
@@ -81,9 +91,15 @@ export function createFrameView(
       ry: cornerRadius,
     }));
 
+    const isInForeground = useForegroundValue();
+
     useAnimatedReaction(
-      () => frame.get(),
-      viewFrame => {
+      () => ({ viewFrame: frame.get(), canPaint: isInForeground.get() }),
+      ({ viewFrame, canPaint }) => {
+        // iOS discards GPU work in the background, where it also resizes iPad windows.
+        if (!canPaint) {
+          return;
+        }
         const current = resources.get() ?? {
           painter: createPainter(createSurfaceFactory(colorSpace)),
           target: null,
@@ -102,6 +118,8 @@ export function createFrameView(
     useEffect(
       () => () =>
         scheduleOnUI(() => {
+          image.get()?.dispose();
+          image.set(null);
           const current = resources.get();
           if (current) {
             disposePainter(current.painter);
@@ -109,7 +127,7 @@ export function createFrameView(
             resources.set(null);
           }
         }),
-      [resources],
+      [image, resources],
     );
 
     return (
