@@ -5,6 +5,7 @@ import { DEFAULT_ENCODING_OPTIONS, type EncodingOptions } from './exportPlan';
 import { MAX_LONG_EDGE, type ExportFormat } from './formats';
 import { exceedsSafeMemory, selectSafeLongEdge } from './memoryEstimate';
 
+export type SizeOption = number | 'custom';
 export type SizeText = Record<keyof Size, string>;
 
 /** The user's choices in the Export sheet, before any limit is applied. */
@@ -15,13 +16,14 @@ export interface ExportForm extends EncodingOptions {
   isMemoryRiskAccepted: boolean;
   isCustomSize: boolean;
   /** Null until Custom is first chosen. */
-  customSizeText: SizeText | null;
+  customSize: { text: SizeText; lastValidSize: Size } | null;
 }
 
 export interface SizeSelection {
-  /** Null while the custom size is invalid. */
-  size: Size | null;
-  selectedOption: number | 'custom';
+  /** While the typed size is invalid, the last valid one. */
+  size: Size;
+  isValid: boolean;
+  selectedOption: SizeOption;
   /** The requested size, when it needs the memory warning. */
   riskySize: Size | null;
 }
@@ -36,7 +38,7 @@ export function createExportForm(
     longEdge,
     isMemoryRiskAccepted: false,
     isCustomSize: false,
-    customSizeText: null,
+    customSize: null,
   };
 }
 
@@ -55,12 +57,17 @@ export function resolveSize(
   aspectRatio: AspectRatio,
   availableByteCount: number | null,
 ): SizeSelection {
-  const getSizeIfRisky = (size: Size | null) =>
-    size && exceedsSafeMemory(size, availableByteCount) ? size : null;
+  const getSizeIfRisky = (size: Size) =>
+    exceedsSafeMemory(size, availableByteCount) ? size : null;
 
-  if (form.isCustomSize && form.customSizeText) {
-    const size = parseCustomSize(form.customSizeText, form.format);
-    return { size, selectedOption: 'custom', riskySize: getSizeIfRisky(size) };
+  if (form.isCustomSize && form.customSize) {
+    const typedSize = parseCustomSize(form.customSize.text, form.format);
+    return {
+      size: typedSize ?? form.customSize.lastValidSize,
+      isValid: typedSize !== null,
+      selectedOption: 'custom',
+      riskySize: typedSize && getSizeIfRisky(typedSize),
+    };
   }
   const requestedLongEdge = Math.min(form.longEdge, MAX_LONG_EDGE[form.format]);
   const longEdge = form.isMemoryRiskAccepted
@@ -68,6 +75,7 @@ export function resolveSize(
     : selectSafeLongEdge(aspectRatio, requestedLongEdge, availableByteCount);
   return {
     size: getPixelSize(aspectRatio, longEdge),
+    isValid: true,
     selectedOption: longEdge,
     riskySize: getSizeIfRisky(getPixelSize(aspectRatio, requestedLongEdge)),
   };
@@ -76,12 +84,15 @@ export function resolveSize(
 /** Choosing a size a second time overrides the memory warning. */
 export function chooseSizeOption(
   form: ExportForm,
-  option: SizeSelection['selectedOption'],
+  option: SizeOption,
   currentSize: Size,
 ): ExportForm {
   if (option === 'custom') {
-    const customSizeText = form.customSizeText ?? toSizeText(currentSize);
-    return { ...form, isCustomSize: true, customSizeText };
+    const customSize = form.customSize ?? {
+      text: toSizeText(currentSize),
+      lastValidSize: currentSize,
+    };
+    return { ...form, isCustomSize: true, customSize };
   }
   return {
     ...form,
@@ -89,4 +100,15 @@ export function chooseSizeOption(
     longEdge: option,
     isMemoryRiskAccepted: !form.isCustomSize && option === form.longEdge,
   };
+}
+
+export function setCustomSizeText(
+  form: ExportForm,
+  text: SizeText,
+): ExportForm {
+  const lastValidSize =
+    parseCustomSize(text, form.format) ?? form.customSize?.lastValidSize;
+  return lastValidSize
+    ? { ...form, customSize: { text, lastValidSize } }
+    : form;
 }

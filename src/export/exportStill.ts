@@ -8,7 +8,7 @@ const PROGRESS_AFTER_PAINTING = 0.25;
 const PROGRESS_AFTER_ENCODING = 0.97;
 const PROGRESS_INTERVAL_MS = 250;
 /** Bounds both the copy that a write makes and the delay before a cancel takes effect. */
-const WRITE_CHUNK_BYTE_COUNT = 4 * 2 ** 20;
+const WRITE_CHUNK_BYTE_COUNT = 16 * 2 ** 20;
 
 /** Skia's encoder reports nothing, so its progress is elapsed time over a timed sample. */
 function getEncodeProgress(

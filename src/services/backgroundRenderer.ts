@@ -9,8 +9,8 @@ export interface ImageEncoding {
 export interface RenderOptions {
   /** Aborting rejects the call at once, and drops its task if it has not started. */
   signal?: AbortSignal;
-  /** Runs before every queued task that is not urgent. */
-  isUrgent?: boolean;
+  /** Urgent tasks run first. A function is asked each time a task is selected. */
+  isUrgent?: boolean | (() => boolean);
 }
 
 export interface StillOptions {

@@ -6,29 +6,37 @@ export type EnqueueTask = <Result>(
   options?: RenderOptions,
 ) => Promise<Result>;
 
+interface QueueEntry {
+  run(): Promise<void>;
+  isUrgent: RenderOptions['isUrgent'];
+}
+
 /** Runs one task at a time: urgent tasks first, otherwise in call order. */
 export function createTaskQueue(): EnqueueTask {
-  const urgentTasks: (() => Promise<void>)[] = [];
-  const normalTasks: (() => Promise<void>)[] = [];
+  const entries: QueueEntry[] = [];
   let isRunning = false;
 
-  function runNextTask(): void {
-    const task = urgentTasks.shift() ?? normalTasks.shift();
-    isRunning = task !== undefined;
-    void task?.().then(runNextTask);
+  function runNextEntry(): void {
+    const urgentIndex = entries.findIndex(({ isUrgent }) =>
+      typeof isUrgent === 'function' ? isUrgent() : isUrgent,
+    );
+    const [entry] = entries.splice(Math.max(0, urgentIndex), 1);
+    isRunning = entry !== undefined;
+    void entry?.run().then(runNextEntry);
   }
 
   return (task, { signal, isUrgent } = {}) =>
     runUntilAborted(
       () =>
         new Promise((resolve, reject) => {
-          (isUrgent ? urgentTasks : normalTasks).push(async () => {
+          const run = async () => {
             if (!signal?.aborted) {
               await task().then(resolve, reject);
             }
-          });
+          };
+          entries.push({ run, isUrgent });
           if (!isRunning) {
-            runNextTask();
+            runNextEntry();
           }
         }),
       signal,

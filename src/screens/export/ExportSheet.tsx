@@ -1,5 +1,27 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import type { Project } from '../../document/types';
+import {
+  createExportForm,
+  resolveSize,
+  type ExportForm,
+} from '../../export/exportForm';
+import { isRunning } from '../../export/exportJob';
+import { planExport } from '../../export/exportPlan';
+import { useServices } from '../../providers/servicesContext';
+import { useSettingsStore } from '../../providers/settingsContext';
+import { SPACING } from '../../theme/tokens';
+import { ExportFooter } from './ExportFooter';
+import { ExportOptionsForm } from './ExportOptionsForm';
+import { ExportStage } from './ExportStage';
+import { ProgressCard } from './ProgressCard';
+import { ResultCard } from './ResultCard';
+import { useExportJob } from './useExportJob';
+import { useExportLayout } from './useExportLayout';
+import { useIsWithinDoubleTap } from './useIsWithinDoubleTap';
 
 interface ExportSheetProps {
   project: Project;
@@ -9,11 +31,102 @@ interface ExportSheetProps {
   onClose: () => void;
 }
 
-export function ExportSheet({ onClose }: ExportSheetProps) {
-  // SCAFFOLD(export)
+export function ExportSheet({
+  project,
+  timeSec,
+  onEnableMotion,
+  onClose,
+}: ExportSheetProps) {
+  const { memory } = useServices();
+  const { defaultFormat, defaultLongEdge } = useSettingsStore().getState();
+  const [availableByteCount] = useState(() => memory.getAvailableByteCount());
+  const [form, setForm] = useState(() =>
+    createExportForm(defaultFormat, defaultLongEdge),
+  );
+  const [job, status] = useExportJob();
+  const [isCloseRequested, setIsCloseRequested] = useState(false);
+  const [isWithinDoubleTap, recordTap] = useIsWithinDoubleTap();
+
+  const selection = resolveSize(form, project.aspectRatio, availableByteCount);
+  const plan = planExport(project, { ...form, size: selection.size }, timeSec);
+  const isFormShown = !isRunning(status) && status.state !== 'done';
+  const { isSideBySide, panelWidth, previewHeight } =
+    useExportLayout(isFormShown);
+
+  function handleFormChange(nextForm: ExportForm) {
+    job.reset();
+    setForm(nextForm);
+  }
+
+  function handleRender() {
+    recordTap();
+    Keyboard.dismiss();
+    setIsCloseRequested(false);
+    void job.start(plan);
+  }
+
+  function handleCancel() {
+    recordTap();
+    job.cancel();
+  }
+
+  // A stray tap on the backdrop must not discard minutes of rendering.
+  const handleClose = isRunning(status)
+    ? () => setIsCloseRequested(true)
+    : onClose;
+
   return (
-    <Sheet title="Export" onClose={onClose}>
-      {null}
+    <Sheet
+      title="Export"
+      panelWidth={panelWidth}
+      onClose={handleClose}
+      footer={
+        <>
+          {isRunning(status) && isCloseRequested && (
+            <Notice
+              tone="warning"
+              message="Closing stops this export"
+              action={<Button label="Stop and close" onPress={onClose} />}
+            />
+          )}
+          <ExportFooter
+            status={status}
+            disabled={isWithinDoubleTap || !selection.isValid}
+            onRender={handleRender}
+            onCancel={handleCancel}
+          />
+        </>
+      }
+    >
+      <View style={[styles.group, isSideBySide && styles.row]}>
+        <ExportStage
+          plan={plan}
+          output={status.state === 'done' ? status.output : null}
+          previewHeight={previewHeight}
+          style={isSideBySide && styles.column}
+        />
+        <View style={[styles.group, isSideBySide && styles.column]}>
+          {isFormShown && (
+            <ExportOptionsForm
+              design={project}
+              form={form}
+              selection={selection}
+              onChange={handleFormChange}
+              onEnableMotion={onEnableMotion}
+            />
+          )}
+          {isRunning(status) && <ProgressCard status={status} />}
+          {status.state === 'done' && (
+            <ResultCard status={status} onChangeOptions={job.reset} />
+          )}
+        </View>
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  column: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SliderRow } from '../../components/SliderRow';
+import type { Design } from '../../document/types';
+import type { ExportForm, SizeSelection } from '../../export/exportForm';
+import {
+  EXPORT_FORMAT_LABELS,
+  EXPORT_FORMATS,
+  WEBP_QUALITY_RANGE,
+  type ExportFormat,
+} from '../../export/formats';
+import { FormField } from './FormField';
+import { SizeOptions } from './SizeOptions';
+import { VideoOptions } from './VideoOptions';
+
+const FORMAT_OPTIONS = EXPORT_FORMATS.map(value => ({
+  value,
+  label: EXPORT_FORMAT_LABELS[value],
+}));
+
+const FORMAT_HINTS: Record<ExportFormat, string> = {
+  png: 'Lossless, with the widest colour',
+  webp: 'Small files for the web',
+  mp4: 'Video that loops without a seam',
+};
+
+function formatQuality(quality: number): string {
+  return quality === WEBP_QUALITY_RANGE.max
+    ? `${quality} (lossless)`
+    : String(quality);
+}
+
+interface ExportOptionsFormProps {
+  design: Design;
+  form: ExportForm;
+  selection: SizeSelection;
+  onChange: (form: ExportForm) => void;
+  onEnableMotion: () => void;
+}
+
+export function ExportOptionsForm({
+  design,
+  form,
+  selection,
+  onChange,
+  onEnableMotion,
+}: ExportOptionsFormProps) {
+  const isVideo = form.format === 'mp4';
+  return (
+    <>
+      <FormField label="Format" hint={FORMAT_HINTS[form.format]}>
+        <SegmentedControl
+          label="Format"
+          options={FORMAT_OPTIONS}
+          value={form.format}
+          onChange={format => onChange({ ...form, format })}
+        />
+      </FormField>
+      {isVideo && !design.motion.enabled && (
+        <Notice
+          tone="info"
+          message="Motion is off, so nothing will move"
+          action={
+            <Button
+              label="Turn on motion"
+              icon="play-outline"
+              onPress={onEnableMotion}
+            />
+          }
+        />
+      )}
+      {isVideo && design.backgroundColor.a < 1 && (
+        <Notice
+          tone="info"
+          message="MP4 has no transparency"
+          detail="The background fill will be solid in the video."
+        />
+      )}
+      <SizeOptions
+        form={form}
+        selection={selection}
+        aspectRatio={design.aspectRatio}
+        onChange={onChange}
+      />
+      {form.format === 'webp' && (
+        <SliderRow
+          label="Quality"
+          value={form.quality}
+          range={WEBP_QUALITY_RANGE}
+          step={1}
+          formatValue={formatQuality}
+          onCommit={quality => onChange({ ...form, quality })}
+        />
+      )}
+      {isVideo && <VideoOptions form={form} onChange={onChange} />}
+    </>
+  );
+}

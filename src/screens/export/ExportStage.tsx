@@ -1,0 +1,70 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '../../components/AppText';
+import type { ExportPlan } from '../../export/exportPlan';
+import { isFrameOpaque } from '../../export/renderer/renderContext';
+import type { ExportOutput } from '../../export/runExport';
+import { hasMovement } from '../../motion/animatePoints';
+import { createThemedStyles } from '../../theme/theme';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { listExportFacts } from './exportFacts';
+import { ExportPreview } from './ExportPreview';
+
+interface ExportStageProps {
+  plan: ExportPlan;
+  /** Null until the export has finished. */
+  output: ExportOutput | null;
+  previewHeight: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The output's picture on the neutral stage, above its key figures. */
+export function ExportStage({
+  plan,
+  output,
+  previewHeight,
+  style,
+}: ExportStageProps) {
+  const styles = useStyles();
+  const { design, size, timeSec } = plan.request;
+  const isFinishedLoop = output !== null && plan.format === 'mp4';
+
+  return (
+    <View style={[styles.stage, style]}>
+      <View style={{ height: previewHeight }}>
+        <ExportPreview
+          {...(output?.size ?? size)}
+          design={design}
+          timeSec={timeSec}
+          hasAlpha={!isFrameOpaque(plan.request)}
+          isPlaying={isFinishedLoop && hasMovement(design.motion)}
+        />
+      </View>
+      <View style={styles.facts}>
+        {listExportFacts(plan, output).map(({ label, value }) => (
+          <View key={label} accessible style={styles.fact}>
+            <AppText variant="readout" color="onStage">
+              {value}
+            </AppText>
+            <AppText variant="caption" color="onStageMuted">
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  stage: { borderRadius: RADIUS.card, backgroundColor: colors.stage },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.barBorder,
+  },
+  fact: { flexGrow: 1, alignItems: 'center' },
+}));

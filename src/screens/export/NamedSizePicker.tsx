@@ -1,0 +1,98 @@
+import { Dimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PressableScale } from '../../components/PressableScale';
+import { listNamedSizes } from '../../export/customSize';
+import type { ExportFormat } from '../../export/formats';
+import { formatSize } from '../../export/labels';
+import { isSameSize } from '../../export/sizes';
+import { createThemedStyles } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { fitAspectInside, type Size } from '../../utils/geometry';
+
+const SHAPE_BOUNDS = { width: 26, height: 26 };
+
+function getScreenPixelSize(): Size {
+  const { width, height, scale } = Dimensions.get('screen');
+  return {
+    width: Math.round(width * scale),
+    height: Math.round(height * scale),
+  };
+}
+
+interface NamedSizePickerProps {
+  format: ExportFormat;
+  value: Size | null;
+  onChange: (size: Size) => void;
+}
+
+export function NamedSizePicker({
+  format,
+  value,
+  onChange,
+}: NamedSizePickerProps) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label="Common sizes" style={styles.grid}>
+      {listNamedSizes(getScreenPixelSize(), format).map(({ name, size }) => {
+        const isSelected = value !== null && isSameSize(size, value);
+        return (
+          <PressableScale
+            key={name}
+            role="radio"
+            aria-label={`${name} ${formatSize(size)}`}
+            aria-checked={isSelected}
+            onPress={() => onChange(size)}
+            style={[styles.option, isSelected && styles.selectedOption]}
+          >
+            <View style={styles.shapeBounds}>
+              <View
+                style={[
+                  styles.shape,
+                  isSelected && styles.selectedShape,
+                  fitAspectInside(size.width / size.height, SHAPE_BOUNDS),
+                ]}
+              />
+            </View>
+            <View style={styles.labels}>
+              <AppText
+                variant="strong"
+                color={isSelected ? 'accentText' : 'text'}
+              >
+                {name}
+              </AppText>
+              <AppText variant="caption" color="textMuted">
+                {formatSize(size)}
+              </AppText>
+            </View>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, surfaces }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  option: {
+    ...surfaces.control,
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+  },
+  selectedOption: surfaces.selectedControl,
+  shapeBounds: {
+    ...SHAPE_BOUNDS,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  shape: { borderRadius: 4, borderWidth: 1.5, borderColor: colors.textMuted },
+  selectedShape: {
+    borderColor: colors.accentText,
+    backgroundColor: colors.accentText,
+  },
+  labels: { flex: 1 },
+}));
