@@ -1,45 +1,31 @@
-import type { SqlRow, SqlValue } from '../../src/services/sqlDatabase';
-import { getErrorMessage } from '../../src/utils/errors';
+import { expose } from 'comlink';
+import { createTaskQueue } from '../../src/export/renderer/taskQueue';
+import type { SqlDatabase, SqlRow } from '../../src/services/sqlDatabase';
 import {
   handoverChannel,
   openConnection,
   type Connection,
 } from './sqliteConnection';
 
-export interface SqlRequest {
-  sql: string;
-  parameters?: SqlValue[];
-}
-
-export type SqlResponse = { rows: SqlRow[] } | { errorMessage: string };
-
+const enqueueTask = createTaskQueue();
 let connection: Connection | null = null;
-let taskQueue = Promise.resolve();
 
-async function executeRequest(request: SqlRequest): Promise<SqlResponse> {
-  try {
-    connection ??= await openConnection();
-    const { sql, parameters } = request;
-    const rows = connection.database.selectObjects(sql, parameters);
-    return { rows: rows as SqlRow[] };
-  } catch (error) {
-    return { errorMessage: getErrorMessage(error) };
-  }
-}
-
-function closeIdleConnection() {
+async function closeIdleConnection() {
   if (connection && !connection.isInTransaction()) {
     connection.close();
     connection = null;
   }
 }
 
-self.addEventListener('message', (event: MessageEvent<SqlRequest>) => {
-  taskQueue = taskQueue.then(async () =>
-    self.postMessage(await executeRequest(event.data)),
-  );
-});
+const database: SqlDatabase = {
+  execute: (sql, parameters) =>
+    enqueueTask(async () => {
+      connection ??= await openConnection();
+      return connection.database.selectObjects(sql, parameters) as SqlRow[];
+    }),
+};
 
-handoverChannel.addEventListener('message', () => {
-  taskQueue = taskQueue.then(closeIdleConnection);
-});
+handoverChannel.addEventListener('message', () =>
+  enqueueTask(closeIdleConnection),
+);
+expose(database);

@@ -25,6 +25,11 @@ const createIntegerSchema = (range: NumberRange) =>
   v.pipe(createNumberSchema(range), v.integer());
 
 const unitSchema = createNumberSchema(UNIT_RANGE);
+const coordinateSchema = v.pipe(
+  v.number(),
+  v.toMinValue(UNIT_RANGE.min),
+  v.toMaxValue(UNIT_RANGE.max),
+);
 const integerSchema = v.pipe(v.number(), v.safeInteger());
 
 const colorSchema = v.object({
@@ -42,21 +47,21 @@ const swatchSchema = v.object({
 
 const pointSchema = v.object({
   id: v.string(),
-  x: unitSchema,
-  y: unitSchema,
+  x: coordinateSchema,
+  y: coordinateSchema,
   color: colorSchema,
   influence: createNumberSchema(INFLUENCE_RANGE),
   swatchIndex: v.optional(v.pipe(integerSchema, v.minValue(0))),
   pinned: v.optional(v.boolean()),
 });
 
-const effectLayerSchema = v.object({
+export const effectLayerSchema = v.object({
   id: v.string(),
   type: v.picklist(EFFECT_TYPES),
   visible: v.boolean(),
   order: integerSchema,
   opacity: unitSchema,
-  params: v.record(v.string(), v.pipe(v.number(), v.finite())),
+  params: v.optional(v.record(v.string(), v.pipe(v.number(), v.finite())), {}),
 });
 
 const motionSchema = v.object({

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NewerDocument } from '../document/archive';
 import type { Project } from '../document/types';
 import type { ExternalFile } from '../services/fileExchange';
 
@@ -14,6 +15,8 @@ export type RootStackParams = {
   /** A new project arrives unsaved, so it opens even when the database is failing. */
   Editor: { projectId: string } | { newProject: Project };
   ImageImport: { file: ExternalFile } | undefined;
+  ReadOnlyDocument: { document: NewerDocument };
+  About: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> =

@@ -9,9 +9,8 @@ export interface ProjectSummary {
   loopDurationSec: number | null;
   /** Increases with each `put`. */
   revision: number;
+  /** The last thumbnail rendered, which may show an earlier revision. */
   thumbnailPath: string | null;
-  /** The revision that the file at `thumbnailPath` shows. */
-  thumbnailRevision: number | null;
 }
 
 /** Raised by `get` when the stored JSON is not a valid project. */

@@ -1,3 +1,4 @@
+import { NEWER_VERSION_HEADLINE } from '../document/errors';
 import type { SqlDatabase } from '../services/sqlDatabase';
 import { UserFacingError } from '../utils/errors';
 
@@ -15,13 +16,11 @@ export const MIGRATIONS: Migration[] = [
       loop_duration_sec REAL,
       revision INTEGER NOT NULL DEFAULT 1,
       thumbnail_path TEXT,
-      thumbnail_revision INTEGER,
       project_json TEXT NOT NULL
     )`,
     // Covers the listing, which then reads none of the pages that hold JSON.
     `CREATE INDEX project_summaries ON projects (
-      updated_at DESC, id, name, loop_duration_sec,
-      revision, thumbnail_path, thumbnail_revision
+      updated_at DESC, id, name, loop_duration_sec, revision, thumbnail_path
     )`,
   ],
 ];
@@ -36,12 +35,12 @@ export async function migrateDatabase(
   database: SqlDatabase,
   migrations: Migration[],
 ): Promise<void> {
-  await database.execute('BEGIN');
+  await database.execute('BEGIN IMMEDIATE');
   try {
     const version = await readVersion(database);
     if (version > migrations.length) {
       throw new UserFacingError(
-        'Made with a newer version',
+        NEWER_VERSION_HEADLINE,
         'Your designs were saved by a later release of Huefold and have been left untouched. Update the app to open them.',
       );
     }

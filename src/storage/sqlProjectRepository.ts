@@ -23,13 +23,13 @@ const UPSERT_PROJECT = `
     revision = revision + 1`;
 
 const SELECT_SUMMARIES = `
-  SELECT id, name, updated_at, loop_duration_sec, revision, thumbnail_path, thumbnail_revision
+  SELECT id, name, updated_at, loop_duration_sec, revision, thumbnail_path
   FROM projects ORDER BY updated_at DESC, id`;
 
 const DELETE_PROJECT = 'DELETE FROM projects WHERE id = ?';
 
 const UPDATE_THUMBNAIL = `
-  UPDATE projects SET thumbnail_path = ?, thumbnail_revision = revision
+  UPDATE projects SET thumbnail_path = ?
   WHERE id = ? AND revision = ? RETURNING id`;
 
 const storedProjectSchema = v.pipe(v.string(), v.parseJson(), projectSchema);
@@ -48,7 +48,6 @@ function readSummary(row: SqlRow): ProjectSummary {
     loopDurationSec: readOptionalNumber(row.loop_duration_sec),
     revision: Number(row.revision),
     thumbnailPath: readOptionalText(row.thumbnail_path),
-    thumbnailRevision: readOptionalNumber(row.thumbnail_revision),
   };
 }
 

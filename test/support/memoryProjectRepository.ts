@@ -20,7 +20,6 @@ export function createMemoryProjectRepository(): ProjectRepository {
         loopDurationSec: motion.enabled ? motion.durationSec : null,
         revision: (previous?.revision ?? 0) + 1,
         thumbnailPath: previous?.thumbnailPath ?? null,
-        thumbnailRevision: previous?.thumbnailRevision ?? null,
       };
       rowsById.set(id, { summary, json: JSON.stringify(project) });
     },
@@ -34,12 +33,12 @@ export function createMemoryProjectRepository(): ProjectRepository {
     async delete(id) {
       rowsById.delete(id);
     },
-    async setThumbnail(id, thumbnailRevision, thumbnailPath) {
+    async setThumbnail(id, revision, thumbnailPath) {
       const row = rowsById.get(id);
-      if (row?.summary.revision !== thumbnailRevision) {
+      if (row?.summary.revision !== revision) {
         return false;
       }
-      row.summary = { ...row.summary, thumbnailPath, thumbnailRevision };
+      row.summary = { ...row.summary, thumbnailPath };
       return true;
     },
   };

@@ -1,0 +1,111 @@
+import { strToU8 } from 'fflate';
+import JSZip from 'jszip';
+import * as v from 'valibot';
+import { getErrorMessage } from '../utils/errors';
+import { InvalidDocumentError } from './errors';
+import { importProject } from './importProject';
+import {
+  BYTES_PER_MEGABYTE,
+  MAX_DOCUMENT_BYTE_COUNT,
+  MAX_PROJECT_JSON_BYTE_COUNT,
+  MAX_THUMBNAIL_BYTE_COUNT,
+} from './limits';
+import { parseNewerDesign } from './newerDesign';
+import { SCHEMA_VERSION } from './schema';
+import type { Design, Project } from './types';
+import { openZipEntry } from './zipEntry';
+
+const PROJECT_FILE_NAME = 'project.json';
+const THUMBNAIL_FILE_NAME = 'thumb.png';
+const BYTE_ORDER_MARK = /^\uFEFF/;
+
+/** A document of a later schema version, which may be shown but never saved. */
+export interface NewerDocument {
+  kind: 'newer';
+  name: string;
+  /** The part of the design that this version can draw, if any. */
+  design: Design | null;
+  /** A data URI of the document's own picture, if it has a readable one. */
+  thumbnailUri: string | null;
+}
+
+type OpenedDocument = { kind: 'editable'; project: Project } | NewerDocument;
+
+export function assertDocumentSize(byteCount: number): void {
+  if (byteCount > MAX_DOCUMENT_BYTE_COUNT) {
+    throw new InvalidDocumentError(
+      `It is larger than the limit of ${MAX_DOCUMENT_BYTE_COUNT / BYTES_PER_MEGABYTE} MB for a document.`,
+    );
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text.replace(BYTE_ORDER_MARK, ''));
+  } catch (error) {
+    throw new InvalidDocumentError(
+      `Its project.json isn't valid JSON in UTF-8. ${getErrorMessage(error)}`,
+    );
+  }
+}
+
+async function readProjectFields(archive: Uint8Array) {
+  const entry = await openZipEntry(
+    archive,
+    PROJECT_FILE_NAME,
+    MAX_PROJECT_JSON_BYTE_COUNT,
+  );
+  if (!entry) {
+    throw new InvalidDocumentError('It has no project.json inside.');
+  }
+  const fields = parseJson(await entry.async('string'));
+  if (Array.isArray(fields) || !v.is(v.looseObject({}), fields)) {
+    throw new InvalidDocumentError("Its project.json doesn't hold a design.");
+  }
+  return fields;
+}
+
+async function readThumbnailUri(archive: Uint8Array): Promise<string | null> {
+  // The picture is optional, so a damaged one counts as absent.
+  const entry = await openZipEntry(
+    archive,
+    THUMBNAIL_FILE_NAME,
+    MAX_THUMBNAIL_BYTE_COUNT,
+  ).catch(() => null);
+  return entry && `data:image/png;base64,${await entry.async('base64')}`;
+}
+
+/**
+ * Reads a `.huefold` file. An editable project gets a new id and timestamps.
+ * Rejects with `InvalidDocumentError`.
+ */
+export async function readDocument(
+  archive: Uint8Array,
+): Promise<OpenedDocument> {
+  assertDocumentSize(archive.length);
+  const fields = await readProjectFields(archive);
+  const { schemaVersion, name } = fields;
+  if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION) {
+    return {
+      kind: 'newer',
+      name: typeof name === 'string' ? name : '',
+      design: parseNewerDesign(fields),
+      thumbnailUri: await readThumbnailUri(archive),
+    };
+  }
+  return { kind: 'editable', project: importProject(fields) };
+}
+
+export function writeDocument(
+  project: Project,
+  thumbnailPng: Uint8Array | null,
+): Promise<Uint8Array> {
+  const zip = new JSZip();
+  const json = JSON.stringify({ ...project, thumbnailPath: null }, null, 2);
+  // JSZip encodes a string in chunks, which can split a surrogate pair.
+  zip.file(PROJECT_FILE_NAME, strToU8(json), { compression: 'DEFLATE' });
+  if (thumbnailPng) {
+    zip.file(THUMBNAIL_FILE_NAME, thumbnailPng);
+  }
+  return zip.generateAsync({ type: 'uint8array' });
+}

@@ -1,0 +1,53 @@
+import { createSafeFileName } from '../export/fileName';
+import type { BackgroundRenderer } from '../services/backgroundRenderer';
+import type { ExternalFile, FileExchange } from '../services/fileExchange';
+import type { Services } from '../services/services';
+import { assertDocumentSize, readDocument, writeDocument } from './archive';
+import { getPixelSize } from './aspectRatio';
+import { DOCUMENT_EXTENSION } from './documentType';
+import { MAX_DOCUMENT_BYTE_COUNT } from './limits';
+import type { Project } from './types';
+
+const THUMBNAIL_LONG_EDGE = 512;
+
+export async function readDocumentFile(
+  fileExchange: FileExchange,
+  file: ExternalFile,
+) {
+  assertDocumentSize(file.byteCount);
+  // A provider may report no size; one byte more than the limit reveals an excess.
+  return readDocument(
+    await fileExchange.readFile(file, MAX_DOCUMENT_BYTE_COUNT + 1),
+  );
+}
+
+export function getDocumentFileName(project: Project): string {
+  return createSafeFileName(project.name, DOCUMENT_EXTENSION);
+}
+
+function renderThumbnailPng(renderer: BackgroundRenderer, project: Project) {
+  return renderer.renderImage(
+    {
+      design: project,
+      timeSec: 0,
+      size: getPixelSize(project.aspectRatio, THUMBNAIL_LONG_EDGE),
+      colorSpace: 'srgb',
+    },
+    { format: 'png', quality: 100 },
+    { isUrgent: true },
+  );
+}
+
+/** Writes `project` as a document, and returns the file's `FileStore` path. */
+export async function writeDocumentFile(
+  { files, renderer }: Pick<Services, 'files' | 'renderer'>,
+  project: Project,
+): Promise<string> {
+  // This export rescues unsaved work, so a failed render must not prevent it.
+  const thumbnailPng = await renderThumbnailPng(renderer, project).catch(
+    () => null,
+  );
+  const path = `exports/${getDocumentFileName(project)}`;
+  await files.writeFile(path, await writeDocument(project, thumbnailPng));
+  return path;
+}

@@ -1,0 +1,10 @@
+import { UserFacingError } from '../utils/errors';
+
+export const CANNOT_OPEN_HEADLINE = "Can't open this file";
+export const NEWER_VERSION_HEADLINE = 'Made with a newer version';
+
+export class InvalidDocumentError extends UserFacingError {
+  constructor(detail: string) {
+    super(CANNOT_OPEN_HEADLINE, detail);
+  }
+}

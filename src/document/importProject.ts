@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+import { createId } from '../utils/id';
+import { describeIssue } from './describeIssue';
+import { InvalidDocumentError } from './errors';
+import { createProjectIdentity } from './projectIdentity';
+import { projectSchema } from './schema';
+import type { MeshPoint, Project } from './types';
+
+/** Copying a point or a layer in a text editor repeats its id. */
+function replaceDuplicateIds<Item extends { id: string }>(items: Item[]) {
+  return items.map((item, index) =>
+    items.findIndex(other => other.id === item.id) === index
+      ? item
+      : { ...item, id: createId() },
+  );
+}
+
+function dropInvalidSwatchIndex(point: MeshPoint, swatchCount: number) {
+  const { swatchIndex = 0, ...unassignedPoint } = point;
+  return swatchIndex < swatchCount ? point : unassignedPoint;
+}
+
+/** Validates the fields of a `project.json` and returns them as a new project. */
+export function importProject(fields: Record<string, unknown>): Project {
+  const result = v.safeParse(
+    projectSchema,
+    { sourcePresetId: null, ...fields, ...createProjectIdentity() },
+    { abortEarly: true },
+  );
+  if (!result.success) {
+    throw new InvalidDocumentError(
+      `In project.json, ${describeIssue(result.issues[0])}.`,
+    );
+  }
+  const project = result.output;
+  return {
+    ...project,
+    points: replaceDuplicateIds(project.points).map(point =>
+      dropInvalidSwatchIndex(point, project.palette.length),
+    ),
+    effects: replaceDuplicateIds(project.effects),
+  };
+}
