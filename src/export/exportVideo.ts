@@ -8,7 +8,7 @@ import { EXPORT_FAILED_MESSAGE } from './exportErrors';
 import { getFrameTimeSec, type VideoPlan } from './exportPlan';
 import type { ExportRun } from './exportRun';
 import { formatSize } from './labels';
-import { waitForForeground } from './renderer/foreground';
+import { waitForForeground, watchForBackground } from './renderer/foreground';
 import { listFallbackSizes } from './sizes';
 import { createTimeEstimator } from './timeEstimator';
 import { getBitsPerSecond } from './videoBitrate';
@@ -120,6 +120,7 @@ export async function exportVideo(
   run: ExportRun,
 ): Promise<Size> {
   const { videoEncoder } = run.services;
+  const watcher = watchForBackground();
   try {
     const size = await startAtLargestAcceptedSize(plan, run);
     await appendRemainingFrames(plan, size, run);
@@ -127,7 +128,15 @@ export async function exportVideo(
     await callEncoder(() => videoEncoder.finish(), run.signal);
     return size;
   } catch (error) {
-    await videoEncoder.cancel();
+    await Promise.allSettled([videoEncoder.cancel()]);
+    if (watcher.wasInBackground() && !(error instanceof StorageFullError)) {
+      throw new UserFacingError(
+        EXPORT_FAILED_MESSAGE,
+        'The video encoder stopped while Huefold was in the background. Keep the app open until the export finishes.',
+      );
+    }
     throw error;
+  } finally {
+    watcher.dispose();
   }
 }

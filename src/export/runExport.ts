@@ -41,7 +41,8 @@ export async function runExport(
     setExportMarker(keyValueStore, plan.request.size);
     return await writeOutput(plan, { ...run, outputPath });
   } catch (error) {
-    await files.deleteFile(outputPath);
+    // A failed delete must not replace `error`; the next clean-up retries it.
+    await Promise.allSettled([files.deleteFile(outputPath)]);
     throw error;
   } finally {
     clearExportMarker(keyValueStore);

@@ -17,6 +17,15 @@ export async function waitForForeground(signal?: AbortSignal): Promise<void> {
   throwIfAborted(signal);
 }
 
+/** Records whether the app enters the background before `dispose` is called. */
+export function watchForBackground() {
+  let wasInBackground = false;
+  const dispose = subscribeToAppState(() => {
+    wasInBackground ||= !isAppInForeground();
+  });
+  return { wasInBackground: () => wasInBackground, dispose };
+}
+
 /**
  * Runs `gpuTask` in the foreground. iOS discards GPU work submitted from the
  * background, so a run that overlapped the background is repeated.
@@ -26,11 +35,8 @@ export async function runInForeground<Result>(
   signal?: AbortSignal,
 ): Promise<Result> {
   await waitForForeground(signal);
-  let wasInterrupted = false;
-  const unsubscribe = subscribeToAppState(() => {
-    wasInterrupted ||= !isAppInForeground();
-  });
+  const watcher = watchForBackground();
   const result = gpuTask();
-  await result.then(unsubscribe, unsubscribe);
-  return wasInterrupted ? runInForeground(gpuTask, signal) : result;
+  await result.then(watcher.dispose, watcher.dispose);
+  return watcher.wasInBackground() ? runInForeground(gpuTask, signal) : result;
 }

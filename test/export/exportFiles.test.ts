@@ -1,0 +1,47 @@
+import {
+  deleteLeftoverExports,
+  SHARED_FILE_RETENTION_MS,
+  shareExportFile,
+} from '../../src/export/exportFiles';
+import { createExportFixture, createPlan } from './support';
+
+const PATH = 'exports/Untitled.png';
+
+async function createFixtureWithFile() {
+  const fixture = createExportFixture();
+  await fixture.files.writeFile(PATH, Uint8Array.of(1));
+  return fixture;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('clean-up deletes leftover exports and nothing else', async () => {
+  const { services, files } = await createFixtureWithFile();
+  await files.writeFile('thumbnails/a.jpg', Uint8Array.of(1));
+  await deleteLeftoverExports(services);
+  expect([...files.contents.keys()]).toEqual(['thumbnails/a.jpg']);
+});
+
+test('a new export neither deletes nor overwrites a file that was just shared', async () => {
+  const { services, files, job } = await createFixtureWithFile();
+  await shareExportFile(services, PATH, 'image/png');
+  await job.start(createPlan('png'));
+  expect([...files.contents.keys()]).toEqual([PATH, 'exports/Untitled 2.png']);
+});
+
+test('a shared file is deleted after the retention period', async () => {
+  const { services, files } = await createFixtureWithFile();
+  await shareExportFile(services, PATH, 'image/png');
+  jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.now() + SHARED_FILE_RETENTION_MS);
+  await deleteLeftoverExports(services);
+  expect(files.contents.size).toBe(0);
+});
+
+test('a damaged record of shared files does not stop the clean-up', async () => {
+  const { services, files, keyValueStore } = await createFixtureWithFile();
+  keyValueStore.setItem('sharedExports', '{');
+  await deleteLeftoverExports(services);
+  expect(files.contents.size).toBe(0);
+});

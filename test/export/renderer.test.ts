@@ -1,0 +1,134 @@
+import fc from 'fast-check';
+import { createTaskQueue } from '../../src/export/renderer/taskQueue';
+import { createThreadedRenderer } from '../../src/export/renderer/threadedRenderer';
+import { planTiles } from '../../src/export/renderer/tiles';
+import { AbortError } from '../../src/utils/abort';
+import {
+  createDeferred,
+  createPlan,
+  flushPromises,
+  replaceTask,
+  setAppState,
+  startCpuThread,
+} from './support';
+
+const { request } = createPlan('webp');
+
+describe('the task queue', () => {
+  function createBlockedQueue() {
+    const enqueueTask = createTaskQueue();
+    const blocker = createDeferred();
+    const startedNames = [];
+    enqueueTask(() => blocker.promise);
+    return {
+      enqueueNamed: (name, options?) =>
+        enqueueTask(async () => startedNames.push(name), options),
+      async drainQueue() {
+        blocker.resolve();
+        await flushPromises();
+        return startedNames;
+      },
+    };
+  }
+
+  test('runs urgent tasks first, and the rest in call order', async () => {
+    const { enqueueNamed, drainQueue } = createBlockedQueue();
+    enqueueNamed('first');
+    enqueueNamed('second');
+    enqueueNamed('urgent', { isUrgent: true });
+    expect(await drainQueue()).toEqual(['urgent', 'first', 'second']);
+  });
+
+  test('promotes a task that becomes urgent while queued', async () => {
+    const { enqueueNamed, drainQueue } = createBlockedQueue();
+    let isVisible = false;
+    enqueueNamed('first');
+    enqueueNamed('second', { isUrgent: () => isVisible });
+    isVisible = true;
+    expect(await drainQueue()).toEqual(['second', 'first']);
+  });
+
+  test('rejects an aborted task at once and never starts it', async () => {
+    const { enqueueNamed, drainQueue } = createBlockedQueue();
+    const controller = new AbortController();
+    const result = enqueueNamed('stale', { signal: controller.signal });
+    controller.abort();
+    await expect(result).rejects.toThrow(AbortError);
+    expect(await drainQueue()).toEqual([]);
+  });
+});
+
+describe('the threaded renderer', () => {
+  test('reuses one thread for successive frames', async () => {
+    const startThread = jest.fn(startCpuThread);
+    const renderer = createThreadedRenderer(startThread);
+    await Promise.all([
+      renderer.renderPixels(request),
+      renderer.renderPixels(request),
+    ]);
+    expect(startThread).toHaveBeenCalledTimes(1);
+  });
+
+  test('replaces the thread after a failed task', async () => {
+    const paintPixels = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('lost'))
+      .mockResolvedValue({});
+    const startThread = jest.fn(replaceTask('paintPixels', paintPixels));
+    const renderer = createThreadedRenderer(startThread);
+    await expect(renderer.renderPixels(request)).rejects.toThrow('lost');
+    await renderer.renderPixels(request);
+    expect(startThread).toHaveBeenCalledTimes(2);
+  });
+
+  test('starts no task until the app is in the foreground', async () => {
+    const paintPixels = jest.fn().mockResolvedValue('frame');
+    const renderer = createThreadedRenderer(
+      replaceTask('paintPixels', paintPixels),
+    );
+    setAppState('background');
+    const result = renderer.renderPixels(request);
+    await flushPromises();
+    expect(paintPixels).not.toHaveBeenCalled();
+    setAppState('active');
+    expect(await result).toBe('frame');
+  });
+
+  test('repeats a task that overlapped the background', async () => {
+    const paintPixels = jest
+      .fn()
+      .mockImplementationOnce(async () => {
+        setAppState('background');
+        setAppState('active');
+        return 'discarded by the GPU';
+      })
+      .mockResolvedValue('frame');
+    const renderer = createThreadedRenderer(
+      replaceTask('paintPixels', paintPixels),
+    );
+    expect(await renderer.renderPixels(request)).toBe('frame');
+  });
+});
+
+test('tiles of at most 2048 pixels add up to any size', () => {
+  const edge = fc.integer({ min: 1, max: 7680 });
+  fc.assert(
+    fc.property(edge, edge, (width, height) => {
+      const tiles = planTiles({ width, height });
+      const lastTile = tiles.at(-1);
+      const area = tiles.reduce(
+        (total, tile) => total + tile.width * tile.height,
+        0,
+      );
+      expect(area).toBe(width * height);
+      expect([
+        lastTile.x + lastTile.width,
+        lastTile.y + lastTile.height,
+      ]).toEqual([width, height]);
+      expect(
+        Math.max(...tiles.flatMap(tile => [tile.width, tile.height])),
+      ).toBeLessThanOrEqual(2048);
+    }),
+    { seed: 1 },
+  );
+});

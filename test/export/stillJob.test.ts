@@ -1,0 +1,213 @@
+import sharp from 'sharp';
+import { readInterruptedExport } from '../../src/export/exportMarker';
+import { createFlatProject } from '../support/projects';
+import {
+  createDeferred,
+  createExportFixture,
+  createPlan,
+  flushPromises,
+  replaceTask,
+  setAppState,
+} from './support';
+
+const createPendingPromise = () => createDeferred().promise;
+
+async function exportBytes(plan) {
+  const { job, files, getStatus } = createExportFixture();
+  await job.start(plan);
+  return files.contents.get(getStatus().output.path);
+}
+
+function decodeStoredPixels(bytes) {
+  return sharp(bytes, { ignoreIcc: true }).ensureAlpha().raw().toBuffer();
+}
+
+function getMaxDifference(actual, expected) {
+  return Math.max(
+    ...Array.from(expected, (value, index) => Math.abs(value - actual[index])),
+  );
+}
+
+describe('the file', () => {
+  test('a PNG has a profile that converts its P3 values back to the sRGB colour', async () => {
+    const bytes = await exportBytes(
+      createPlan('png', { project: createFlatProject('#D04080') }),
+    );
+    const converted = await sharp(bytes)
+      .withIccProfile('srgb')
+      .raw()
+      .toBuffer();
+    expect(
+      getMaxDifference(await decodeStoredPixels(bytes), [0xd0, 0x40, 0x80]),
+    ).toBeGreaterThan(10);
+    expect(getMaxDifference(converted, [0xd0, 0x40, 0x80])).toBeLessThanOrEqual(
+      2,
+    );
+  });
+
+  test('a PNG has no sRGB chunk to contradict its profile', async () => {
+    const bytes = await exportBytes(createPlan('png'));
+    expect(bytes.toString('latin1').match(/sRGB|iCCP/g)).toEqual(['iCCP']);
+  });
+
+  test.each(['png', 'webp'])(
+    'an opaque %s has no alpha channel',
+    async format => {
+      const metadata = await sharp(
+        await exportBytes(createPlan(format)),
+      ).metadata();
+      expect(metadata).toMatchObject({ format, hasAlpha: false });
+    },
+  );
+
+  test.each(['png', 'webp'])(
+    'a translucent %s has straight alpha',
+    async format => {
+      const grey = { r: 0.8, g: 0.8, b: 0.8, a: 0.5, space: 'srgb' };
+      const project = createFlatProject(grey, {
+        backgroundColor: { ...grey, a: 0 },
+      });
+      const pixels = await decodeStoredPixels(
+        await exportBytes(createPlan(format, { project })),
+      );
+      expect(
+        getMaxDifference(pixels, [204, 204, 204, 128]),
+      ).toBeLessThanOrEqual(3);
+    },
+  );
+
+  test.each([
+    { width: 2051, height: 4 },
+    { width: 4, height: 2051 },
+  ])('a tiled still of %j matches one frame at the playhead', async size => {
+    const plan = createPlan('webp', { size, quality: 100, timeSec: 0.7 });
+    const frame = await createExportFixture().renderer.renderPixels({
+      ...plan.request,
+      timeSec: 0.7,
+    });
+    const pixels = await decodeStoredPixels(await exportBytes(plan));
+    expect(getMaxDifference(pixels, frame.pixels)).toBeLessThanOrEqual(1);
+  });
+});
+
+describe('the job', () => {
+  test('passes through rendering and encoding to done', async () => {
+    const { job } = createExportFixture();
+    const states = new Set([job.store.getState().state]);
+    job.store.subscribe(status => states.add(status.state));
+    await job.start(createPlan('png'));
+    expect([...states]).toEqual(['idle', 'rendering', 'encoding', 'done']);
+  });
+
+  test('ignores a second start while running', async () => {
+    const { job, renderer } = createExportFixture();
+    const renderStill = jest.spyOn(renderer, 'renderStill');
+    await Promise.all([
+      job.start(createPlan('png')),
+      job.start(createPlan('png')),
+    ]);
+    expect(renderStill).toHaveBeenCalledTimes(1);
+  });
+
+  test('pauses in the background and carries on after it', async () => {
+    const { job, getStatus } = createExportFixture();
+    const completion = job.start(createPlan('png'));
+    setAppState('background');
+    await flushPromises();
+    expect(getStatus()).toMatchObject({ state: 'rendering', progress: 0 });
+    setAppState('active');
+    await completion;
+    expect(getStatus().state).toBe('done');
+  });
+
+  test('holds the interruption marker only while running', async () => {
+    const { job, keyValueStore } = createExportFixture({
+      startThread: replaceTask('encodeStill', createPendingPromise),
+    });
+    const completion = job.start(createPlan('png'));
+    await flushPromises();
+    expect(readInterruptedExport(keyValueStore).detail).toContain('16 × 16');
+    job.cancel();
+    await completion;
+    expect(readInterruptedExport(keyValueStore)).toBeNull();
+  });
+});
+
+describe('cancelling', () => {
+  test.each(['paintStillTile', 'estimateEncodeDurationMs', 'encodeStill'])(
+    'abandons %s and leaves no file',
+    async taskName => {
+      const { job, files, getStatus } = createExportFixture({
+        startThread: replaceTask(taskName, createPendingPromise),
+      });
+      const completion = job.start(createPlan('png'));
+      await flushPromises();
+      job.cancel();
+      expect(getStatus()).toEqual({ state: 'cancelled' });
+      await completion;
+      expect(files.contents.size).toBe(0);
+    },
+  );
+
+  test('during the write deletes the partial file', async () => {
+    const { job, files, getStatus } = createExportFixture();
+    jest
+      .spyOn(files, 'appendFile')
+      .mockImplementation(async () => job.cancel());
+    await job.start(createPlan('png'));
+    expect(getStatus()).toEqual({ state: 'cancelled' });
+    expect(files.contents.size).toBe(0);
+  });
+
+  test('does not leave the next export behind the abandoned encode', async () => {
+    const encodeStill = jest
+      .fn()
+      .mockReturnValueOnce(createPendingPromise())
+      .mockResolvedValue(Uint8Array.of(1));
+    const { job, files } = createExportFixture({
+      startThread: replaceTask('encodeStill', encodeStill),
+    });
+    job.start(createPlan('webp'));
+    await flushPromises();
+    job.cancel();
+    await job.start(createPlan('webp'));
+    expect([...files.contents.keys()]).toEqual(['exports/Untitled.webp']);
+  });
+});
+
+describe('failures', () => {
+  test.each([
+    'Array buffer allocation failed',
+    'Cannot allocate a data block for the ArrayBuffer',
+    'Exception in HostFunction: std::bad_alloc',
+    'Surface allocation failed for 1920x1440',
+  ])('"%s" gives the memory message', async message => {
+    const { job, getStatus } = createExportFixture({
+      startThread: replaceTask('paintStillTile', () =>
+        Promise.reject(new Error(message)),
+      ),
+    });
+    await job.start(createPlan('png'));
+    expect(getStatus().error.message).toBe(
+      'Not enough memory—try a lower resolution',
+    );
+  });
+
+  test('a disk that fills after the header says so and leaves no file', async () => {
+    const { job, files, getStatus } = createExportFixture({
+      capacityByteCount: 600,
+    });
+    await job.start(createPlan('png'));
+    expect(getStatus().error.message).toBe('Not enough storage');
+    expect(files.contents.size).toBe(0);
+  });
+
+  test('a failed clean-up does not hide the cause', async () => {
+    const { job, files, getStatus } = createExportFixture({
+      capacityByteCount: 0,
+    });
+    jest.spyOn(files, 'deleteFile').mockRejectedValue(new Error('busy'));
+    await job.start(createPlan('png'));
+    expect(getStatus().error.message).toBe('Not enough storage');
+  });
+});

@@ -1,0 +1,3 @@
+export function createFixedMemory(availableByteCount) {
+  return { getAvailableByteCount: () => availableByteCount };
+}
