@@ -3,9 +3,9 @@ const FALLBACK_STEM = 'Untitled';
 /** File systems allow 255 bytes, and pickers append a counter to a duplicate. */
 const MAX_STEM_BYTE_COUNT = 120;
 
-// Path and URI syntax, characters that FAT and Windows reject, control codes
-// and unpaired surrogates.
-const UNSAFE_CHARACTERS = /[/\\:*?"<>|%#\p{Cc}\p{Cs}]/gu;
+// Path and URI syntax, characters that FAT and Windows reject, and control codes.
+const UNSAFE_CHARACTERS = /[/\\:*?"<>|%#\p{Cc}]/gu;
+const UNPAIRED_SURROGATE = /^[\ud800-\udfff]$/;
 // These can make a name display with a false extension.
 const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const LEADING_DOTS_AND_SPACES = /^[. ]+/;
@@ -32,7 +32,9 @@ function truncateToByteCount(text: string, maxByteCount: number): string {
 
 /** Returns a file name that every platform accepts. `extension` has no dot. */
 export function createSafeFileName(name: string, extension: string): string {
-  const sanitized = name
+  const sanitized = [...name]
+    .filter(character => !UNPAIRED_SURROGATE.test(character))
+    .join('')
     .replace(UNSAFE_CHARACTERS, ' ')
     .replace(BIDI_CONTROLS, '')
     .replace(/\s+/g, ' ')
