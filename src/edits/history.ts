@@ -20,7 +20,10 @@ export function createHistory(project: Project): History {
   return { project, undoStack: [], redoStack: [], mergeKey: null };
 }
 
-/** Consecutive edits with the same non-null `mergeKey` form one undo step. */
+/**
+ * Consecutive edits with the same non-null `mergeKey` form one undo step, or
+ * none when they return to the project that they started from.
+ */
 export function recordEdit(
   history: History,
   project: Project,
@@ -28,6 +31,9 @@ export function recordEdit(
   mergeKey: string | null,
 ): History {
   const isMerged = mergeKey !== null && mergeKey === history.mergeKey;
+  if (isMerged && project === history.undoStack.at(-1)?.projectSnapshot) {
+    return { ...undoEdit(history), redoStack: [] };
+  }
   const entry = { projectSnapshot: history.project, label };
   const undoStack = isMerged
     ? history.undoStack

@@ -10,6 +10,8 @@ import {
 
 export type EditorTool = 'mesh' | 'colors' | 'effects' | 'motion' | 'canvas';
 
+const TOOLS_WITH_HANDLES: EditorTool[] = ['mesh', 'colors', 'motion'];
+
 export interface EditorState extends History {
   /** May name a point that an undo has removed; read it with `getSelectedPoint`. */
   selectedPointId: string | null;
@@ -57,4 +59,8 @@ export function createEditorActions(
 
 export function getSelectedPoint({ project, selectedPointId }: EditorState) {
   return project.points.find(point => point.id === selectedPointId);
+}
+
+export function areHandlesVisible({ activeTool }: EditorState): boolean {
+  return TOOLS_WITH_HANDLES.includes(activeTool);
 }

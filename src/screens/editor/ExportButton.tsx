@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { updateMotion } from '../../edits/motion';
 import { createThemedStyles } from '../../theme/theme';
 import { ExportSheet } from '../export/ExportSheet';
 import { useEditor, useEditorState } from './editorContext';
@@ -19,10 +20,7 @@ function EditorExportSheet({ loopPhase, onClose }: EditorExportSheetProps) {
       project={project}
       timeSec={loopPhase * project.motion.durationSec}
       onEnableMotion={() =>
-        applyEdit('Motion', current => ({
-          ...current,
-          motion: { ...current.motion, enabled: true },
-        }))
+        applyEdit('Motion on', updateMotion({ enabled: true }))
       }
       onClose={onClose}
     />

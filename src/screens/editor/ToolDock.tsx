@@ -62,7 +62,7 @@ export function ToolDock({ layout, bottomInset }: ToolDockProps) {
     : [
         styles.inspector,
         {
-          width: layout.inspectorWidth + insets.right,
+          width: layout.panelWidth + insets.right,
           paddingTop: Math.max(insets.top, SPACING.md),
           paddingRight: insets.right,
           paddingBottom: insets.bottom,

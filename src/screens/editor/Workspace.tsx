@@ -27,7 +27,7 @@ export function Workspace({ initialProject }: WorkspaceProps) {
     windowSize.width -
     insets.left -
     insets.right -
-    (hasInspector ? layout.inspectorWidth : 0);
+    (hasInspector ? layout.panelWidth : 0);
   // The keyboard may cover what lies below the panel, which leaves the canvas more room.
   const heightBelowPanel = hasInspector
     ? insets.bottom

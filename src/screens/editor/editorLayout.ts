@@ -8,8 +8,8 @@ const INSPECTOR_WIDTH = { fraction: 0.42, min: 312, max: 390 };
 const SHORT_WINDOW_HEIGHT = 500;
 
 export type EditorLayout =
-  | { kind: 'stacked'; panelHeight: number }
-  | { kind: 'inspector'; inspectorWidth: number };
+  | { kind: 'stacked'; panelWidth: number; panelHeight: number }
+  | { kind: 'inspector'; panelWidth: number };
 
 export function getEditorLayout({ width, height }: Size): EditorLayout {
   const isShortLandscape = width > height && height < SHORT_WINDOW_HEIGHT;
@@ -17,12 +17,13 @@ export function getEditorLayout({ width, height }: Size): EditorLayout {
     const { fraction, min, max } = INSPECTOR_WIDTH;
     return {
       kind: 'inspector',
-      inspectorWidth: clamp(Math.round(width * fraction), min, max),
+      panelWidth: clamp(Math.round(width * fraction), min, max),
     };
   }
   const { fraction, min, max } = PANEL_HEIGHT;
   return {
     kind: 'stacked',
+    panelWidth: width,
     panelHeight: clamp(Math.round(height * fraction), min, max),
   };
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import type { Design } from '../../../document/types';
 import { PreviewInPlace } from '../../preview/PreviewInPlace';
 import { useEditor } from '../editorContext';
 import { usePausedPlayback } from '../usePausedPlayback';
 import { StageButton } from './StageButton';
-import type { Design } from '../../../document/types';
 
 interface Preview {
   design: Design;

@@ -1,39 +1,91 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import {
+  GestureDetector,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { LiveCanvas } from '../../../components/liveCanvas/LiveCanvas';
 import { ASPECT_RATIO_VALUES } from '../../../document/aspectRatio';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { areHandlesVisible } from '../../../store/editorStore';
 import type { Size } from '../../../utils/geometry';
 import { useEditor, useEditorState } from '../editorContext';
 import { MotionPathOverlay } from '../motion/MotionPathOverlay';
+import { useEditorKeys } from '../useEditorKeys';
+import { Checkerboard } from './Checkerboard';
+import { Handles } from './Handles';
 import { PreviewButton } from './PreviewButton';
-import { getFitRect } from './viewport';
+import { usePointDrag } from './usePointDrag';
+import { usePointHover } from './usePointHover';
+import { usePointTap } from './usePointTap';
+import { useViewportInput } from './useViewportInput';
+import { FIT_VIEWPORT, getArtworkRect, getFitRect } from './viewport';
+import { ZoomButton } from './ZoomButton';
+
+const ARTWORK_RADIUS = 10;
 
 function StageContent({ size }: { size: Size }) {
   const { liveProject, loopPhase } = useEditor();
-  const activeTool = useEditorState(state => state.activeTool);
-  const aspect = useEditorState(
-    state => ASPECT_RATIO_VALUES[state.project.aspectRatio],
+  const hasHandles = useEditorState(areHandlesVisible);
+  const isMotionTool = useEditorState(state => state.activeTool === 'motion');
+  const aspectRatio = useEditorState(state => state.project.aspectRatio);
+  const fitRect = useMemo(
+    () => getFitRect(ASPECT_RATIO_VALUES[aspectRatio], size),
+    [aspectRatio, size],
   );
-  const artworkRect = useDerivedValue(() => getFitRect(aspect, size));
+  const viewport = useSharedValue(FIT_VIEWPORT);
+  const artworkRect = useDerivedValue(() =>
+    getArtworkRect(viewport.get(), fitRect),
+  );
+
+  const { pinch, pan, wheelRef } = useViewportInput(viewport, fitRect);
+  const drag = usePointDrag(artworkRect, hasHandles);
+  const hover = usePointHover(artworkRect, hasHandles);
+  const tap = usePointTap(artworkRect, hasHandles);
+  const gesture = useSimultaneousGestures(
+    pan,
+    pinch,
+    drag.gesture,
+    hover.gesture,
+    tap,
+  );
+
   return (
     <>
-      <LiveCanvas
-        design={liveProject}
-        loopPhase={loopPhase}
-        artworkRect={artworkRect}
-        viewSize={size}
-        cornerRadius={10}
-      />
-      {activeTool === 'motion' && (
-        <MotionPathOverlay artworkRect={artworkRect} />
-      )}
+      <GestureDetector gesture={gesture}>
+        <View ref={wheelRef} collapsable={false} style={styles.gestureArea}>
+          <Checkerboard
+            artworkRect={artworkRect}
+            stageSize={size}
+            cornerRadius={ARTWORK_RADIUS}
+          />
+          <LiveCanvas
+            design={liveProject}
+            loopPhase={loopPhase}
+            artworkRect={artworkRect}
+            viewSize={size}
+            cornerRadius={ARTWORK_RADIUS}
+          />
+          {isMotionTool && <MotionPathOverlay artworkRect={artworkRect} />}
+          {hasHandles && (
+            <Handles
+              artworkRect={artworkRect}
+              draggedPointId={drag.draggedPointId}
+              hoveredPointId={hover.hoveredPointId}
+            />
+          )}
+        </View>
+      </GestureDetector>
+      <ZoomButton viewport={viewport} />
+      <PreviewButton />
     </>
   );
 }
 
 export function Stage() {
   const [size, handleLayout] = useLayoutSize();
+  useEditorKeys();
   return (
     <View
       role="region"
@@ -42,9 +94,11 @@ export function Stage() {
       style={styles.stage}
     >
       {size && <StageContent size={size} />}
-      <PreviewButton />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  gestureArea: { flex: 1 },
+});

@@ -1,3 +1,4 @@
+import type { WheelInput } from '../../../services/desktopInput';
 import {
   fitAspectInside,
   type Position,
@@ -8,19 +9,24 @@ import { clamp } from '../../../utils/math';
 
 const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 8;
+const FIT_TOLERANCE = 0.001;
+const WHEEL_ZOOM_RATE = 0.01;
+/** One notch of a mouse wheel reports about 100, where a trackpad reports under 10. */
+const MAX_WHEEL_ZOOM_DELTA = 25;
 /** Room for half of a handle's touch target. */
 const HANDLE_MARGIN = 22;
 /** Room for half of a handle and for the buttons in the stage's bottom corners. */
 const CONTROL_MARGIN = 56;
 
-export interface Viewport {
+export type Viewport = {
   /** 1 fits the artwork to the stage. */
   zoom: number;
   /** The artwork position, 0–1, that lies at the centre of the fitted rectangle. */
-  center: Position;
-}
+  centerX: number;
+  centerY: number;
+};
 
-export const FIT_VIEWPORT: Viewport = { zoom: 1, center: { x: 0.5, y: 0.5 } };
+export const FIT_VIEWPORT: Viewport = { zoom: 1, centerX: 0.5, centerY: 0.5 };
 
 /** Fits the artwork between the stage's corner buttons or above them, whichever is larger. */
 export function getFitRect(aspect: number, stageSize: Size): Rect {
@@ -47,8 +53,8 @@ export function getArtworkRect(viewport: Viewport, fitRect: Rect): Rect {
   const width = fitRect.width * viewport.zoom;
   const height = fitRect.height * viewport.zoom;
   return {
-    x: fitRect.x + fitRect.width / 2 - viewport.center.x * width,
-    y: fitRect.y + fitRect.height / 2 - viewport.center.y * height,
+    x: fitRect.x + fitRect.width / 2 - viewport.centerX * width,
+    y: fitRect.y + fitRect.height / 2 - viewport.centerY * height,
     width,
     height,
   };
@@ -79,17 +85,15 @@ export function toStagePosition(
 
 /** Moves the artwork by `delta` stage points, until its edge reaches the stage's centre. */
 export function panViewport(
-  { zoom, center }: Viewport,
+  { zoom, centerX, centerY }: Viewport,
   fitRect: Rect,
   delta: Position,
 ): Viewport {
   'worklet';
   return {
     zoom,
-    center: {
-      x: clamp(center.x - delta.x / (fitRect.width * zoom), 0, 1),
-      y: clamp(center.y - delta.y / (fitRect.height * zoom), 0, 1),
-    },
+    centerX: clamp(centerX - delta.x / (fitRect.width * zoom), 0, 1),
+    centerY: clamp(centerY - delta.y / (fitRect.height * zoom), 0, 1),
   };
 }
 
@@ -106,12 +110,30 @@ export function zoomViewport(
     getArtworkRect(viewport, fitRect),
   );
   const zoomed = {
+    ...viewport,
     zoom: clamp(viewport.zoom * factor, MIN_ZOOM, MAX_ZOOM),
-    center: viewport.center,
   };
   const movedAnchor = toStagePosition(anchor, getArtworkRect(zoomed, fitRect));
   return panViewport(zoomed, fitRect, {
     x: focalPoint.x - movedAnchor.x,
     y: focalPoint.y - movedAnchor.y,
   });
+}
+
+export function applyWheelInput(
+  viewport: Viewport,
+  fitRect: Rect,
+  { position, delta, isZoom }: WheelInput,
+): Viewport {
+  if (!isZoom) {
+    return panViewport(viewport, fitRect, { x: -delta.x, y: -delta.y });
+  }
+  const distance = clamp(delta.y, -MAX_WHEEL_ZOOM_DELTA, MAX_WHEEL_ZOOM_DELTA);
+  const factor = Math.exp(-distance * WHEEL_ZOOM_RATE);
+  return zoomViewport(viewport, fitRect, position, factor);
+}
+
+export function isFitViewport({ zoom, centerX, centerY }: Viewport): boolean {
+  'worklet';
+  return Math.hypot(zoom - 1, centerX - 0.5, centerY - 0.5) < FIT_TOLERANCE;
 }

@@ -1,0 +1,21 @@
+import { areColorsEqual } from '../color/equality';
+import type { AspectRatio } from '../document/aspectRatio';
+import type { Color, Project } from '../document/types';
+
+export function setAspectRatio(
+  project: Project,
+  aspectRatio: AspectRatio,
+): Project {
+  return aspectRatio === project.aspectRatio
+    ? project
+    : { ...project, aspectRatio };
+}
+
+export function setBackgroundColor(
+  project: Project,
+  backgroundColor: Color,
+): Project {
+  return areColorsEqual(backgroundColor, project.backgroundColor)
+    ? project
+    : { ...project, backgroundColor };
+}

@@ -1,0 +1,54 @@
+import { Image, StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import checkerTile from '../../../assets/checkerTile.webp';
+import { getVisibleRegion } from '../../../components/liveCanvas/visibleRegion';
+import type { Rect, Size } from '../../../utils/geometry';
+import { useEditor } from '../editorContext';
+
+const EMPTY_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
+/** Keeps the pattern from showing through the artwork's antialiased edge. */
+const EDGE_INSET = 1;
+
+interface CheckerboardProps {
+  artworkRect: DerivedValue<Rect>;
+  stageSize: Size;
+  cornerRadius: number;
+}
+
+/** Lies behind the artwork while its background fill is translucent. */
+export function Checkerboard({
+  artworkRect,
+  stageSize,
+  cornerRadius,
+}: CheckerboardProps) {
+  const { liveProject } = useEditor();
+  const frameStyle = useAnimatedStyle(() => {
+    const visible =
+      liveProject.get().backgroundColor.a < 1
+        ? getVisibleRegion(artworkRect.get(), stageSize, 1)
+        : null;
+    const { x, y, width, height } = visible?.destination ?? EMPTY_RECT;
+    return {
+      left: x + EDGE_INSET,
+      top: y + EDGE_INSET,
+      width: Math.max(0, width - 2 * EDGE_INSET),
+      height: Math.max(0, height - 2 * EDGE_INSET),
+    };
+  });
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[styles.frame, { borderRadius: cornerRadius }, frameStyle]}
+    >
+      <Image source={checkerTile} resizeMode="repeat" style={stageSize} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
+});

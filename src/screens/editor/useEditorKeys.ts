@@ -1,0 +1,92 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { movePoint } from '../../edits/meshPoints';
+import { useServices } from '../../providers/servicesContext';
+import type { KeyPress } from '../../services/desktopInput';
+import { areHandlesVisible, getSelectedPoint } from '../../store/editorStore';
+import type { Position } from '../../utils/geometry';
+import { useEditor, type Editor } from './editorContext';
+import { usePointActions } from './mesh/usePointActions';
+import { togglePlayback } from './motion/togglePlayback';
+
+/** Fractions of the canvas. */
+const NUDGE_STEP = 0.01;
+const SHIFT_NUDGE_STEP = 0.1;
+
+const NUDGE_DIRECTIONS: Record<string, Position> = {
+  ArrowLeft: { x: -1, y: 0 },
+  ArrowRight: { x: 1, y: 0 },
+  ArrowUp: { x: 0, y: -1 },
+  ArrowDown: { x: 0, y: 1 },
+};
+
+type KeyAction = (() => void) | null;
+
+function findHistoryAction(editor: Editor, press: KeyPress): KeyAction {
+  switch (press.key.toLowerCase()) {
+    case 'z':
+      return press.hasShiftKey ? editor.redo : editor.undo;
+    case 'y':
+      return editor.redo;
+    default:
+      return null;
+  }
+}
+
+function findPointAction(
+  editor: Editor,
+  { key, hasShiftKey }: KeyPress,
+  deleteSelectedPoint: () => void,
+): KeyAction {
+  const state = editor.store.getState();
+  const point = getSelectedPoint(state);
+  if (!point || !areHandlesVisible(state)) {
+    return null;
+  }
+  if (key === 'Delete' || key === 'Backspace') {
+    return deleteSelectedPoint;
+  }
+  if (key === 'Escape') {
+    return () => editor.selectPoint(null);
+  }
+  const direction = NUDGE_DIRECTIONS[key];
+  if (!direction) {
+    return null;
+  }
+  const step = hasShiftKey ? SHIFT_NUDGE_STEP : NUDGE_STEP;
+  const position = {
+    x: point.x + direction.x * step,
+    y: point.y + direction.y * step,
+  };
+  return () =>
+    editor.applyEdit(
+      'Nudge point',
+      project => movePoint(project, point.id, position),
+      `nudge ${point.id}`,
+    );
+}
+
+/** Handles the Editor's shortcuts while it has focus, where the platform has a keyboard. */
+export function useEditorKeys(): void {
+  const { desktopInput } = useServices();
+  const editor = useEditor();
+  const { deleteSelectedPoint } = usePointActions();
+
+  useFocusEffect(
+    useCallback(() => {
+      const findAction = (press: KeyPress): KeyAction => {
+        if (press.hasCommandKey) {
+          return findHistoryAction(editor, press);
+        }
+        return press.key === ' '
+          ? () => togglePlayback(editor)
+          : findPointAction(editor, press, deleteSelectedPoint);
+      };
+      return desktopInput?.subscribeToKeys(press => {
+        const action = findAction(press);
+        action?.();
+        return action !== null;
+      });
+    }, [desktopInput, editor, deleteSelectedPoint]),
+  );
+}
