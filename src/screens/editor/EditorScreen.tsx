@@ -1,35 +1,37 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
 import { StatusBar } from 'react-native';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useServices } from '../../providers/servicesContext';
-import { Workspace } from './Workspace';
+import { ProjectLoader } from './ProjectLoader';
 
-function StoredProjectEditor({ projectId }: { projectId: string }) {
-  const { projects } = useServices();
-  const { data: project } = useQuery({
-    queryKey: ['editorProject', projectId],
-    queryFn: () => projects.get(projectId),
-    gcTime: 0,
-  });
-  // SCAFFOLD(editor)
-  return project && <Workspace initialProject={project} />;
-}
+export function EditorScreen({
+  navigation,
+  route: { params },
+}: RootScreenProps<'Editor'>) {
+  const isFocused = useIsFocused();
+  const isNew = 'newProject' in params;
+  const projectId = isNew ? params.newProject.id : params.projectId;
 
-export function EditorScreen({ route: { params } }: RootScreenProps<'Editor'>) {
+  useLayoutEffect(() => {
+    // From iOS 26 a swipe anywhere goes back by default, which would cancel drags.
+    navigation.setOptions({ fullScreenGestureEnabled: false });
+  }, [navigation]);
+
+  useLayoutEffect(() => {
+    if (isNew) {
+      // A remount must load the saved project, not write `newProject` over its edits.
+      navigation.replaceParams({ projectId });
+    }
+  }, [navigation, isNew, projectId]);
+
   return (
     <>
-      <StatusBar barStyle="light-content" />
-      {'newProject' in params ? (
-        <Workspace
-          key={params.newProject.id}
-          initialProject={params.newProject}
-        />
-      ) : (
-        <StoredProjectEditor
-          key={params.projectId}
-          projectId={params.projectId}
-        />
-      )}
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <ProjectLoader
+        key={projectId}
+        projectId={projectId}
+        newProject={isNew ? params.newProject : null}
+      />
     </>
   );
 }

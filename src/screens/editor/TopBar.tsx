@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -10,14 +11,9 @@ import { PlaybackButton } from './motion/PlaybackButton';
 /** Below this width at normal text size, Export drops its label to leave room for the name. */
 const COMPACT_WIDTH = 360;
 
-export function TopBar({ width }: { width: number }) {
+/** The bar's row, led by Back. */
+export function TopBarFrame({ children }: { children?: ReactNode }) {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
-  const { undo, redo } = useEditor();
-  const name = useEditorState(state => state.project.name);
-  const canUndo = useEditorState(state => state.undoStack.length > 0);
-  const canRedo = useEditorState(state => state.redoStack.length > 0);
-
   return (
     <View style={styles.bar}>
       <IconButton
@@ -26,6 +22,20 @@ export function TopBar({ width }: { width: number }) {
         color="onStage"
         onPress={navigation.goBack}
       />
+      {children}
+    </View>
+  );
+}
+
+export function TopBar({ width }: { width: number }) {
+  const { fontScale } = useWindowDimensions();
+  const { undo, redo } = useEditor();
+  const name = useEditorState(state => state.project.name);
+  const canUndo = useEditorState(state => state.undoStack.length > 0);
+  const canRedo = useEditorState(state => state.redoStack.length > 0);
+
+  return (
+    <TopBarFrame>
       <AppText
         role="heading"
         variant="heading"
@@ -53,7 +63,7 @@ export function TopBar({ width }: { width: number }) {
         <PlaybackButton />
       </View>
       <ExportButton isCompact={width < COMPACT_WIDTH * fontScale} />
-    </View>
+    </TopBarFrame>
   );
 }
 

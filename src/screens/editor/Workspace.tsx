@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_BAR_HEIGHT } from '../../components/FloatingBar';
@@ -6,16 +7,21 @@ import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { EditorContext, useCreateEditor } from './editorContext';
 import { getEditorLayout } from './editorLayout';
+import { SaveGuard } from './saving/SaveGuard';
 import { Stage } from './stage/Stage';
 import { ToolDock } from './ToolDock';
 import { TopBar } from './TopBar';
 
 interface WorkspaceProps {
   initialProject: Project;
+  isInitiallySaved: boolean;
 }
 
 /** Both layouts share one tree, so rotating the device keeps every component's state. */
-export function Workspace({ initialProject }: WorkspaceProps) {
+export const Workspace = memo(function Workspace({
+  initialProject,
+  isInitiallySaved,
+}: WorkspaceProps) {
   const styles = useStyles();
   const editor = useCreateEditor(initialProject);
   const windowSize = useWindowDimensions();
@@ -44,16 +50,18 @@ export function Workspace({ initialProject }: WorkspaceProps) {
           style={[
             styles.stageColumn,
             { paddingTop: insets.top, paddingLeft: insets.left },
+            hasInspector && { paddingBottom: insets.bottom },
           ]}
         >
           <TopBar width={stageWidth} />
+          <SaveGuard isInitiallySaved={isInitiallySaved} />
           <Stage />
         </View>
         <ToolDock layout={layout} bottomInset={bottomInset} />
       </KeyboardAvoidingView>
     </EditorContext>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   workspace: { flex: 1, backgroundColor: colors.stage },

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -13,6 +14,7 @@ import type { Size } from '../../../utils/geometry';
 import { useEditor, useEditorState } from '../editorContext';
 import { MotionPathOverlay } from '../motion/MotionPathOverlay';
 import { useEditorKeys } from '../useEditorKeys';
+import { usePausedPlayback } from '../usePausedPlayback';
 import { Checkerboard } from './Checkerboard';
 import { Handles } from './Handles';
 import { PreviewButton } from './PreviewButton';
@@ -86,6 +88,7 @@ function StageContent({ size }: { size: Size }) {
 export function Stage() {
   const [size, handleLayout] = useLayoutSize();
   useEditorKeys();
+  usePausedPlayback(!useIsFocused());
   return (
     <View
       role="region"

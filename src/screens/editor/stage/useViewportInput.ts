@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import type { HostInstance } from 'react-native';
+import type { View } from 'react-native';
 import { usePanGesture, usePinchGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { useServices } from '../../../providers/servicesContext';
@@ -36,7 +36,7 @@ export function useViewportInput(
     },
   });
 
-  const wheelRef = useRef<HostInstance>(null);
+  const wheelRef = useRef<View>(null);
   useEffect(() => {
     if (!wheelRef.current) {
       return undefined;

@@ -1,0 +1,66 @@
+import type { Locator, Page } from '@playwright/test';
+import type { Position } from '../../src/utils/geometry';
+import { getButton } from './app';
+import { getBounds, startTouch } from './touch';
+
+export function getStage(page: Page): Locator {
+  return page.getByRole('region', { name: 'Stage' });
+}
+
+/** The visible part of the artwork, which is all of it until the stage is zoomed. */
+export function getCanvas(page: Page): Locator {
+  return getStage(page).locator('canvas');
+}
+
+export function getHandles(page: Page): Locator {
+  return getStage(page).getByRole('radio');
+}
+
+/** `pointNumber` counts from 1, as the handles' labels do. */
+export function getHandle(page: Page, pointNumber: number): Locator {
+  return getStage(page).getByRole('radio', {
+    name: `Point ${pointNumber}`,
+    exact: true,
+  });
+}
+
+/** Resolves once the Editor has painted its first frame, which positions the canvas. */
+export function waitForEditor(page: Page): Promise<void> {
+  return getCanvas(page).and(page.locator('[style*="left"]')).waitFor();
+}
+
+/** Taps the Gallery card of the design called `name`. */
+export async function openDesign(page: Page, name: string): Promise<void> {
+  await page.getByRole('button').getByText(name, { exact: true }).tap();
+  await waitForEditor(page);
+}
+
+export async function leaveEditor(page: Page): Promise<void> {
+  await getButton(page, 'Back').tap();
+  await getStage(page).waitFor({ state: 'detached' });
+}
+
+/** Converts fractions of the unzoomed artwork to a position on the page. */
+export async function getCanvasPosition(
+  page: Page,
+  { x, y }: Position,
+): Promise<Position> {
+  const bounds = await getBounds(getCanvas(page));
+  return { x: bounds.x + x * bounds.width, y: bounds.y + y * bounds.height };
+}
+
+/** Moves two fingers, side by side about `center`, from one distance apart to another. */
+export async function pinchFingers(
+  page: Page,
+  center: Position,
+  startSpan: number,
+  endSpan: number,
+): Promise<void> {
+  const getFingers = (span: number) => [
+    { x: center.x - span / 2, y: center.y },
+    { x: center.x + span / 2, y: center.y },
+  ];
+  const touch = await startTouch(page, getFingers(startSpan));
+  await touch.moveTo(getFingers(endSpan));
+  await touch.release();
+}

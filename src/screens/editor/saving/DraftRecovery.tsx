@@ -1,0 +1,19 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useServices } from '../../../providers/servicesContext';
+import { listDraftIds, recoverDrafts } from '../../../store/projectDrafts';
+
+/** At launch, saves edits that the previous run left unsaved before any screen reads projects. */
+export function DraftRecovery({ children }: { children: ReactNode }) {
+  const services = useServices();
+  const [isRecovering, setIsRecovering] = useState(
+    () => listDraftIds(services.keyValueStore).length > 0,
+  );
+
+  useEffect(() => {
+    if (isRecovering) {
+      void recoverDrafts(services).then(() => setIsRecovering(false));
+    }
+  }, [isRecovering, services]);
+
+  return isRecovering ? null : children;
+}

@@ -1,0 +1,65 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import type { Autosave } from '../../../store/autosave';
+
+/** Holds back leaving until the project is saved. `blockedAction` is set when saving failed. */
+export function useLeaveGuard(autosave: Autosave) {
+  const navigation = useNavigation();
+  const hasFailed = useStore(
+    autosave.status,
+    status => status.errorMessage !== null,
+  );
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  const isSaving = useRef(false);
+
+  const saveAndLeave = useCallback(
+    async (action: NavigationAction) => {
+      if (isSaving.current) {
+        return;
+      }
+      isSaving.current = true;
+      const isSaved = await autosave.flush();
+      isSaving.current = false;
+      setBlockedAction(isSaved ? null : action);
+      if (isSaved) {
+        navigation.dispatch(action);
+      }
+    },
+    [autosave, navigation],
+  );
+
+  // Only this hook can stop iOS's swipe, which removes the native screen before JS hears of it.
+  usePreventRemove(hasFailed, ({ data }) => void saveAndLeave(data.action));
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        const { action } = event.data;
+        if (action.type === 'GO_BACK' && autosave.hasUnsavedChanges()) {
+          event.preventDefault();
+          void saveAndLeave(action);
+        } else {
+          void autosave.flush();
+        }
+      }),
+    [autosave, navigation, saveAndLeave],
+  );
+
+  return {
+    blockedAction,
+    saveAndLeave,
+    cancelLeaving: () => setBlockedAction(null),
+    discardAndLeave(action: NavigationAction) {
+      autosave.discardChanges();
+      setBlockedAction(null);
+      navigation.dispatch(action);
+    },
+  };
+}

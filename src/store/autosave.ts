@@ -1,0 +1,99 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Project } from '../document/types';
+import { getErrorMessage } from '../utils/errors';
+import { deleteDraft, writeDraft, type ProjectStorage } from './projectDrafts';
+
+const AUTOSAVE_DELAY_MS = 800;
+const RETRY_DELAY_MS = 5000;
+
+interface AutosaveStatus {
+  /** The cause of the latest write's failure; null after a successful write. */
+  errorMessage: string | null;
+}
+
+export interface Autosave {
+  status: StoreApi<AutosaveStatus>;
+  /** Replaces the pending save and restarts the delay. */
+  scheduleSave(project: Project): void;
+  /** Issues the pending write before returning. Resolves to false when it fails. */
+  flush(): Promise<boolean>;
+  /** Flushes with no retry. After a failure the project's draft remains. */
+  close(): Promise<boolean>;
+  discardChanges(): void;
+  hasUnsavedChanges(): boolean;
+}
+
+interface PendingSave {
+  project: Project;
+  activeWrite: Promise<boolean> | null;
+}
+
+function stampProject(project: Project): Project {
+  return { ...project, updatedAt: new Date().toISOString() };
+}
+
+/** Saves land in order because `projects` completes operations in call order. */
+export function createAutosave({
+  projects,
+  keyValueStore,
+}: ProjectStorage): Autosave {
+  const status = createStore<AutosaveStatus>(() => ({ errorMessage: null }));
+  let pendingSave: PendingSave | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartTimer(delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(flush, delayMs);
+  }
+
+  function clearPendingSave(): void {
+    clearTimeout(timer);
+    if (pendingSave) {
+      deleteDraft(keyValueStore, pendingSave.project.id);
+    }
+    pendingSave = null;
+    status.setState({ errorMessage: null });
+  }
+
+  // The outcome of a write that a newer edit has superseded changes no state.
+  async function writeProject(save: PendingSave): Promise<boolean> {
+    try {
+      await projects.put(stampProject(save.project));
+    } catch (error) {
+      if (save === pendingSave) {
+        status.setState({ errorMessage: getErrorMessage(error) });
+        restartTimer(RETRY_DELAY_MS);
+      }
+      return false;
+    }
+    if (save === pendingSave) {
+      clearPendingSave();
+    }
+    return true;
+  }
+
+  async function flush(): Promise<boolean> {
+    clearTimeout(timer);
+    const save = pendingSave;
+    if (!save) {
+      return true;
+    }
+    save.activeWrite ??= writeProject(save).finally(() => {
+      save.activeWrite = null;
+    });
+    return save.activeWrite;
+  }
+
+  return {
+    status,
+    flush,
+    scheduleSave(project) {
+      pendingSave = { project, activeWrite: null };
+      writeDraft(keyValueStore, stampProject(project));
+      restartTimer(AUTOSAVE_DELAY_MS);
+    },
+    close: () => flush().finally(() => clearTimeout(timer)),
+    discardChanges: clearPendingSave,
+    hasUnsavedChanges: () => pendingSave !== null,
+  };
+}
