@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { getDisplayName } from '../../document/projectName';
 import { SPACING } from '../../theme/tokens';
 import { useEditor, useEditorState } from './editorContext';
 import { ExportButton } from './ExportButton';
@@ -43,7 +44,7 @@ export function TopBar({ width }: { width: number }) {
         numberOfLines={1}
         style={styles.name}
       >
-        {name}
+        {getDisplayName(name)}
       </AppText>
       <View style={styles.actions}>
         <IconButton
@@ -71,7 +72,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.sm,
+    paddingVertical: 6,
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.md,
   },

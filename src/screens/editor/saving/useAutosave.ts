@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { showToast } from '../../../components/Toast';
 import { useServices } from '../../../providers/servicesContext';
@@ -5,8 +6,9 @@ import { createAutosave, type Autosave } from '../../../store/autosave';
 import { subscribeToAppState } from '../../../utils/appState';
 import { useEditor } from '../editorContext';
 
-/** Saves the Editor's project after each edit, on backgrounding and on unmounting. */
+/** Saves the Editor's project after each edit, and on backgrounding, blur and unmounting. */
 export function useAutosave(isInitiallySaved: boolean): Autosave {
+  const navigation = useNavigation();
   const services = useServices();
   const { store } = useEditor();
   const [autosave] = useState(() => createAutosave(services));
@@ -36,6 +38,11 @@ export function useAutosave(isInitiallySaved: boolean): Autosave {
       });
     };
   }, [autosave, store, isInitiallySaved]);
+
+  useEffect(
+    () => navigation.addListener('blur', autosave.flush),
+    [autosave, navigation],
+  );
 
   return autosave;
 }

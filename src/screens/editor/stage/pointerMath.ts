@@ -86,3 +86,18 @@ export function isOverArtwork(pointer: Position, artworkRect: Rect): boolean {
   const { x, y } = toArtworkPosition(pointer, artworkRect);
   return x >= 0 && x <= 1 && y >= 0 && y <= 1;
 }
+
+/** Returns the midpoint of the first two touches and their distance, which is never 0. */
+export function measurePinch(
+  touches: Position[],
+): { center: Position; span: number } | null {
+  'worklet';
+  const [first, second] = touches;
+  if (!first || !second) {
+    return null;
+  }
+  return {
+    center: { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 },
+    span: Math.max(1, getDistance(first, second)),
+  };
+}

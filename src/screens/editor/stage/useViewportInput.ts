@@ -1,9 +1,10 @@
 import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { usePanGesture, usePinchGesture } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useServices } from '../../../providers/servicesContext';
-import type { Rect } from '../../../utils/geometry';
+import type { Position, Rect } from '../../../utils/geometry';
+import { measurePinch } from './pointerMath';
 import {
   applyWheelInput,
   panViewport,
@@ -17,19 +18,39 @@ export function useViewportInput(
   fitRect: Rect,
 ) {
   const { desktopInput } = useServices();
+  const previousSpan = useSharedValue<number | null>(null);
 
+  const zoomAbout = (focalPoint: Position, factor: number) => {
+    'worklet';
+    viewport.set(zoomViewport(viewport.get(), fitRect, focalPoint, factor));
+  };
+
+  // The recogniser's scale omits the start of a pinch, so fingers are measured
+  // directly. A tablet's trackpad reports the scale alone.
   const pinch = usePinchGesture({
-    onUpdate: ({ focalX, focalY, scaleChange }) => {
-      const focalPoint = { x: focalX, y: focalY };
-      viewport.set(
-        zoomViewport(viewport.get(), fitRect, focalPoint, scaleChange),
-      );
+    onTouchesDown: event =>
+      previousSpan.set(measurePinch(event.allTouches)?.span ?? null),
+    onTouchesUp: () => previousSpan.set(null),
+    onTouchesMove: event => {
+      const fingers = measurePinch(event.allTouches);
+      const span = previousSpan.get();
+      previousSpan.set(fingers?.span ?? null);
+      if (fingers && span !== null) {
+        zoomAbout(fingers.center, fingers.span / span);
+      }
+    },
+    onUpdate: ({ numberOfPointers, focalX, focalY, scaleChange }) => {
+      if (numberOfPointers < 2) {
+        zoomAbout({ x: focalX, y: focalY }, scaleChange);
+      }
     },
   });
 
   const pan = usePanGesture({
     minPointers: 2,
+    minDistance: 1,
     averageTouches: true,
+    enableTrackpadTwoFingerGesture: desktopInput === null,
     onUpdate: ({ changeX, changeY }) => {
       const delta = { x: changeX, y: changeY };
       viewport.set(panViewport(viewport.get(), fitRect, delta));
