@@ -1,36 +1,49 @@
 import { parseHexColor } from '../color/hex';
 import { createId } from '../utils/id';
+import { getGridPositions } from './meshGrid';
+import { createProjectIdentity } from './projectIdentity';
 import { DEFAULT_SOFTNESS, SCHEMA_VERSION } from './schema';
 import type { Project } from './types';
 
-const GRID_HEX_COLORS = [
-  ['#1B1464', '#5B2BD9', '#FF5FA2'],
-  ['#2F6BFF', '#FFD6A5', '#FF7A45'],
-  ['#00C2FF', '#B07CFF', '#FFD233'],
-];
-const GRID_COORDINATES = [0.1, 0.5, 0.9];
+const NAVY = '#1B1464';
+const VIOLET = '#5B2BD9';
+const AZURE = '#2F8BFF';
+const LILAC = '#B58CFF';
+const PINK = '#FF5FA2';
+const ORANGE = '#FF8A4C';
+const CREAM = '#FFDDB0';
+
+const PALETTE_HEXES = [NAVY, VIOLET, AZURE, LILAC, PINK, ORANGE, CREAM];
+const GRID_SIZE = 3;
+const GRID_HEXES = [
+  [NAVY, VIOLET, PINK],
+  [AZURE, CREAM, ORANGE],
+  [VIOLET, LILAC, CREAM],
+].flat();
 
 export function createBlankProject(): Project {
-  const now = new Date().toISOString();
-  const palette = GRID_HEX_COLORS.flat().map(hex => parseHexColor(hex));
+  const points = getGridPositions(GRID_SIZE, GRID_SIZE).map(
+    (position, index) => {
+      const hex = GRID_HEXES[index] ?? CREAM;
+      return {
+        id: createId(),
+        ...position,
+        color: parseHexColor(hex),
+        influence: 1,
+        swatchIndex: PALETTE_HEXES.indexOf(hex),
+      };
+    },
+  );
+
   return {
-    id: createId(),
+    ...createProjectIdentity(),
     name: 'Untitled',
-    createdAt: now,
-    updatedAt: now,
     aspectRatio: '4:5',
     backgroundColor: parseHexColor('#FFFFFF'),
-    meshCols: 3,
-    meshRows: 3,
-    points: palette.map((color, index) => ({
-      id: createId(),
-      x: GRID_COORDINATES[index % 3] ?? 0,
-      y: GRID_COORDINATES[Math.floor(index / 3)] ?? 0,
-      color,
-      influence: 1,
-      swatchIndex: index,
-    })),
-    palette,
+    meshCols: GRID_SIZE,
+    meshRows: GRID_SIZE,
+    points,
+    palette: PALETTE_HEXES.map(hex => parseHexColor(hex)),
     effects: [],
     motion: {
       enabled: false,
@@ -39,10 +52,9 @@ export function createBlankProject(): Project {
       style: 'drift',
       seed: 1,
     },
-    flow: 0.35,
-    flowSeed: 1,
+    flow: 0.5,
+    flowSeed: 7,
     softness: DEFAULT_SOFTNESS,
-    thumbnailPath: null,
     sourcePresetId: null,
     schemaVersion: SCHEMA_VERSION,
   };
