@@ -8,7 +8,7 @@ import {
 } from './parameters';
 
 const DIRECTIONAL_STYLE = 1;
-const MAX_SIGMA = 0.16;
+const MAX_SIGMA = 0.2;
 const TAPS_PER_SIGMA = 1.7;
 /** Texels per standard deviation that keep bilinear interpolation within one level. */
 const TEXELS_PER_SIGMA = 9;
@@ -17,7 +17,7 @@ const MAX_TAP_GAP = 1.5;
 
 const parameters = {
   style: createChoiceParameter('Style', ['Even', 'Directional']),
-  amount: createPercentParameter('Amount', 0.5),
+  amount: createPercentParameter('Amount', 0.55),
   angle: {
     ...createAngleParameter(180),
     appliesWhen: { key: 'style', values: [DIRECTIONAL_STYLE] },

@@ -9,11 +9,11 @@ import {
 
 const LINEAR_STYLE = 1;
 /** Far beyond a real lens, since a soft gradient hides a small shift. */
-const MAX_SHIFT = 0.22;
+const MAX_SHIFT = 0.3;
 
 const parameters = {
   style: createChoiceParameter('Style', ['Radial', 'Linear']),
-  amount: createPercentParameter('Amount', 0.5),
+  amount: createPercentParameter('Amount', 0.7),
   angle: {
     ...createAngleParameter(360),
     appliesWhen: { key: 'style', values: [LINEAR_STYLE] },
@@ -23,10 +23,10 @@ type Key = keyof typeof parameters;
 
 const SOURCE = `
 uniform float2 linearShift;
-uniform float radialScale;
+uniform float radialShift;
 
 float4 getColor(float2 position) {
-  float2 shift = linearShift + position * radialScale;
+  float2 shift = linearShift + radialShift * position / length(float3(position, 0.32));
   float4 red = sampleInput(compressOverscan(position - shift));
   float4 yellow = sampleInput(compressOverscan(position - 0.5 * shift));
   float4 green = sampleInput(position);
@@ -44,22 +44,21 @@ float4 getColor(float2 position) {
 
 function createPasses(
   { style, amount, angle }: Record<Key, number>,
-  { inputDensity, halfExtent }: PassContext,
+  { inputDensity }: PassContext,
 ): ShaderPass[] {
   'worklet';
   const shift = MAX_SHIFT * amount * (0.2 + 0.8 * amount);
   const linearShift = style === LINEAR_STYLE ? shift : 0;
-  const radialScale =
-    style === LINEAR_STYLE ? 0 : shift / Math.max(halfExtent.x, halfExtent.y);
+  const radialShift = shift - linearShift;
   const direction = getDirection(angle);
   return [
     {
       source: SOURCE,
       uniforms: {
         linearShift: [direction.x * linearShift, direction.y * linearShift],
-        radialScale,
+        radialShift,
       },
-      sampleRadius: shift * 1.3,
+      sampleRadius: shift,
       density: inputDensity,
     },
   ];

@@ -77,13 +77,14 @@ ${COMMON_SOURCE}
 float4 getColor(float2 position) {
   float2 local = frequency * float2(dot(position, across), dot(position, float2(-across.y, across.x)));
 
-  // Two slow waves bend the crests, so that no two ripples are alike.
-  const float2 FIRST_BEND = float2(0.53, 1.13);
-  const float2 SECOND_BEND = float2(-0.83, 0.61);
-  float2 bends = float2(dot(local, FIRST_BEND), dot(local, SECOND_BEND) + 1.7);
-  float phase = 4.4 * local.x + dot(sin(bends), float2(1.5, 1.4));
-  float2 bendSlopes = cos(bends) * float2(1.5, 1.4);
-  float2 gradient = (float2(4.4, 0) + bendSlopes.x * FIRST_BEND + bendSlopes.y * SECOND_BEND) / 6.5;
+  // Three slow waves bend the crests, so that no two ripples are alike.
+  const float3 BEND_X = float3(0.53, -0.83, 0.19);
+  const float3 BEND_Y = float3(1.13, 0.61, -0.37);
+  const float3 BEND_DEPTH = float3(1.1, 1.2, 3.6);
+  float3 bends = BEND_X * local.x + BEND_Y * local.y + float3(0, 1.7, 0.6);
+  float phase = 4.4 * local.x + dot(sin(bends), BEND_DEPTH);
+  float3 bendSlopes = cos(bends) * BEND_DEPTH;
+  float2 gradient = float2(4.4 + dot(bendSlopes, BEND_X), dot(bendSlopes, BEND_Y)) / 6.5;
 
   // Sharp troughs between round crests.
   float height = cos(phase);
@@ -103,9 +104,9 @@ ${COMMON_SOURCE}
 ${NOISE_SHADER}
 
 float4 getColor(float2 position) {
-  float facetFrequency = 8 * frequency;
+  float facetFrequency = 18 * frequency;
   float3 noise = getNoise(position * facetFrequency) * getNoiseAttenuation(facetFrequency);
-  float4 color = sampleRefracted(position, 1.2 * noise.yz);
+  float4 color = sampleRefracted(position, 0.7 * noise.yz);
   float lit = max(noise.x, 0);
   return applyLight(color, 0.2 + 0.35 * noise.x + 0.5 * lit * lit, 0.1 - 0.25 * noise.x);
 }
@@ -116,7 +117,7 @@ const STYLE_SOURCES = [FLUTED_SOURCE, RIPPLED_SOURCE, FROSTED_SOURCE];
 function createPasses(params: Record<Key, number>): ShaderPass[] {
   'worklet';
   const ribWidth = lerpExponential(0.02, 0.28, params.size);
-  const refraction = params.strength * (0.2 + 0.7 * ribWidth);
+  const refraction = params.strength * (0.3 + 0.7 * ribWidth);
   return [
     {
       source: STYLE_SOURCES[params.style] ?? FLUTED_SOURCE,

@@ -34,11 +34,11 @@ float4 getColor(float2 position) {
 
 function createPasses(params: Record<Key, number>): ShaderPass[] {
   'worklet';
-  const amplitude = 0.5 * params.amount;
+  const amplitude = 0.42 * params.amount;
   const uniforms = {
-    frequency: lerpExponential(760, 150, params.size),
+    frequency: lerpExponential(1000, 170, params.size),
     lumaAmplitude: amplitude * (1 - 0.35 * params.color),
-    chromaAmplitude: amplitude * 1.8 * params.color,
+    chromaAmplitude: amplitude * 1.2 * params.color,
   };
   return [{ source: SOURCE, uniforms, sampleRadius: 0, density: Infinity }];
 }

@@ -11,7 +11,7 @@ float3 getVertexNoise(float2 index, float2 offset) {
   float3 random = hashVertex(index);
   float falloff = max(1 - dot(offset, offset) * (4.0 / 3), 0);
   // The random slope fills the gaps between vertices, which hides the lattice.
-  random.x += 2.4 * dot(random.yz, offset);
+  random += 2.4 * (random.yzx * offset.x + random.zxy * offset.y);
   return random * (falloff * falloff);
 }
 

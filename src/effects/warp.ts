@@ -4,15 +4,15 @@ import { lerp } from '../utils/math';
 import type { EffectDefinition, PassContext } from './definition';
 import { createPercentParameter, lerpExponential } from './parameters';
 
-const WAVE_COUNT = 9;
-const FREQUENCY_RATIO = 1.24;
+const WAVE_COUNT = 8;
+const FREQUENCY_RATIO = 1.12;
 /** Keeps the directions of consecutive waves far apart. */
 const TURN_PER_WAVE = 1.94;
 
 const parameters = {
-  amount: createPercentParameter('Amount', 0.5),
-  scale: createPercentParameter('Scale', 0.55),
-  detail: createPercentParameter('Detail', 0.5),
+  amount: createPercentParameter('Amount', 0.6),
+  scale: createPercentParameter('Scale', 0.5),
+  detail: createPercentParameter('Detail', 0.65),
   seed: { kind: 'seed', label: 'Pattern', defaultValue: 1 } as const,
 };
 type Key = keyof typeof parameters;
@@ -24,7 +24,7 @@ uniform float2 shifts[${WAVE_COUNT}];
 
 float4 getColor(float2 position) {
   float2 warped = position;
-  for (int index = ${WAVE_COUNT - 1}; index >= 0; index--) {
+  for (int index = 0; index < ${WAVE_COUNT}; index++) {
     float3 wave = waves[index];
     warped += shifts[index] * sin(dot(warped, wave.xy) + wave.z);
   }
@@ -41,8 +41,8 @@ function createPasses(
   const baseAngle = getRandom() * 2 * Math.PI;
   const waves: number[][] = [];
   const shifts: number[][] = [];
-  let frequency = lerpExponential(16, 3, scale);
-  let slope = 1.7 * amount;
+  let frequency = lerpExponential(18, 2.8, scale);
+  let slope = 2 * amount;
   let sampleRadius = 0;
   let stretch = 1;
   for (let index = 0; index < WAVE_COUNT; index++) {
@@ -55,7 +55,7 @@ function createPasses(
     sampleRadius += amplitude;
     stretch *= 1 + 0.3 * slope;
     frequency *= FREQUENCY_RATIO;
-    slope *= lerp(0.5, 0.95, detail);
+    slope *= lerp(0.55, 0.93, detail);
   }
   return [
     {

@@ -7,11 +7,14 @@ import type { Vector3 } from '../../color/conversion';
 /** The shoulder maps 1 ± this width onto the top of the range. */
 const SHOULDER_WIDTH = 0.2;
 /** The toe starts at the dot product of these weights and the linear colour. */
-const TOE_WEIGHTS: Vector3 = [0.03, 0.05, 0.015];
+const TOE_WEIGHTS: Vector3 = [0.025, 0.05, 0.008];
+/** The gamut is narrowest in cyan, so red needs the widest toe. */
+const RED_TOE_SCALE = 2.5;
 const TOE_ITERATION_COUNT = 6;
 
 export const GAMUT_SHADER = `
 const float SHOULDER_WIDTH = ${SHOULDER_WIDTH};
+const float3 TOE_WEIGHTS = float3(${TOE_WEIGHTS.join(', ')});
 
 float3 compressShoulder(float3 value) {
   float3 depth = clamp(value - (1 - SHOULDER_WIDTH), 0, 2 * SHOULDER_WIDTH);
@@ -19,7 +22,7 @@ float3 compressShoulder(float3 value) {
 }
 
 float3 compressGamut(float3 linear) {
-  float toe = max(dot(linear, float3(${TOE_WEIGHTS.join(', ')})), 1e-7);
+  float3 toe = float3(${RED_TOE_SCALE}, 1, 1) * max(dot(linear, TOE_WEIGHTS), 1e-7);
   float3 ramp = saturate((linear + 2 * toe) / (3 * toe));
   return compressShoulder(toe * ramp * ramp * ramp + max(linear - toe, 0));
 }
@@ -58,7 +61,7 @@ export function expandGamut(linear: Vector3): Vector3 {
       expanded[1] * TOE_WEIGHTS[1] +
       expanded[2] * TOE_WEIGHTS[2];
     expanded = [
-      expandToe(red, toe),
+      expandToe(red, toe * RED_TOE_SCALE),
       expandToe(green, toe),
       expandToe(blue, toe),
     ];

@@ -4,17 +4,15 @@ import { lerp } from '../../utils/math';
 import { bendPosition, type Flow } from './flow';
 
 /** Keeps the radii of coincident points above zero. */
-const MIN_SPACING = 0.07;
+const MIN_SPACING = 0.06;
 /** Kernel radius over neighbour spacing, at softness 0 and 1. */
-const MIN_RADIUS_RATIO = 0.45;
-const MAX_RADIUS_RATIO = 1.55;
-/** A kernel's least weight at its own centre, relative to the sum of the others. */
-const MIN_DOMINANCE = 0.7;
+const MIN_RADIUS_RATIO = 0.66;
+const MAX_RADIUS_RATIO = 1.62;
 
 /** The weight function of one point, in the bent plane. */
 export interface Kernel extends Position {
-  inverseInfluence: number;
-  radiusSquared: number;
+  distanceScale: number;
+  centerFalloff: number;
 }
 
 /** Must match the weight in `MESH_SHADER`. */
@@ -23,21 +21,27 @@ export function getKernelWeight(kernel: Kernel, position: Position): number {
   const deltaX = position.x - kernel.x;
   const deltaY = position.y - kernel.y;
   const falloff =
-    (deltaX * deltaX + deltaY * deltaY) * kernel.inverseInfluence +
-    kernel.radiusSquared;
+    (deltaX * deltaX + deltaY * deltaY) * kernel.distanceScale +
+    kernel.centerFalloff;
   return 1 / (falloff * falloff * falloff);
 }
 
-function sumOtherWeights(kernels: Kernel[], center: Kernel): number {
+/** Returns a smooth minimum of the distances from `center` to the other kernels. */
+function getSpacing(kernels: Kernel[], center: Kernel): number {
   'worklet';
-  return kernels.reduce(
+  const weightSum = kernels.reduce(
     (sum, kernel) =>
       kernel === center ? sum : sum + getKernelWeight(kernel, center),
     0,
   );
+  return Math.pow(weightSum, -1 / 6);
 }
 
-/** Returns one kernel per point. Each varies continuously with every position. */
+/**
+ * Returns one kernel per point, with weight (gain / (d² / influence + radius²))³.
+ * The radius follows the spacing. The gain grows with it, which stops a cluster
+ * of points from outweighing a lone point far away.
+ */
 export function createKernels(
   points: MeshPoint[],
   flow: Flow,
@@ -46,26 +50,21 @@ export function createKernels(
   'worklet';
   const narrowKernels = points.map(point => ({
     ...bendPosition(flow, point),
-    inverseInfluence: 1 / point.influence,
-    radiusSquared: MIN_SPACING * MIN_SPACING,
+    distanceScale: 1 / point.influence,
+    centerFalloff: MIN_SPACING * MIN_SPACING,
   }));
-
-  // The inverse cube root of the summed weights is a smooth minimum of the
-  // squared distances to the other points.
-  const radiusRatio = lerp(MIN_RADIUS_RATIO, MAX_RADIUS_RATIO, softness);
-  const softKernels = narrowKernels.map(kernel => ({
-    ...kernel,
-    radiusSquared:
-      (radiusRatio * radiusRatio) /
-      Math.cbrt(sumOtherWeights(narrowKernels, kernel)),
-  }));
-
-  // A kernel that is outweighed at its own centre makes the system ill-conditioned.
-  return softKernels.map(kernel => ({
-    ...kernel,
-    radiusSquared: Math.min(
-      kernel.radiusSquared,
-      1 / Math.cbrt(MIN_DOMINANCE * sumOtherWeights(softKernels, kernel)),
-    ),
-  }));
+  const radiusRatio = lerp(
+    MIN_RADIUS_RATIO,
+    MAX_RADIUS_RATIO,
+    softness * (0.4 + 0.6 * softness),
+  );
+  return narrowKernels.map(kernel => {
+    const radius = radiusRatio * getSpacing(narrowKernels, kernel);
+    const gain = Math.pow(radius, 0.7);
+    return {
+      ...kernel,
+      distanceScale: kernel.distanceScale / gain,
+      centerFalloff: (radius * radius) / gain,
+    };
+  });
 }

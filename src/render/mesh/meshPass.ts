@@ -48,7 +48,7 @@ function estimateResolution(kernels: Kernel[], flow: Flow): number {
   'worklet';
   const minRadius = Math.sqrt(
     Math.min(
-      ...kernels.map(kernel => kernel.radiusSquared / kernel.inverseInfluence),
+      ...kernels.map(kernel => kernel.centerFalloff / kernel.distanceScale),
     ),
   );
   const kernelResolution = 70 / Math.sqrt(minRadius);
@@ -71,22 +71,27 @@ export function solveMesh(design: Design, outputSpace: ColorSpace): SolvedMesh {
     ...getChromaMoments(color),
   ]);
   const coefficients = solveCoefficients(kernels, points, targets);
+  const channels = (['l', 'a', 'b'] as const).map(channel =>
+    colors.map(color => color[channel]),
+  );
 
   return {
     uniforms: {
       ...getFlowUniforms(flow),
       ...getChromaUniforms(colors),
       kernels: padToMaxPointCount(
-        kernels.map(({ x, y, inverseInfluence, radiusSquared }) => [
+        kernels.map(({ x, y, distanceScale, centerFalloff }) => [
           x,
           y,
-          inverseInfluence,
-          radiusSquared,
+          distanceScale,
+          centerFalloff,
         ]),
       ),
       colors: padToMaxPointCount(coefficients.map(row => row.slice(0, 4))),
       chromaMoments: padToMaxPointCount(coefficients.map(row => row.slice(4))),
       pointCount: points.length,
+      minOklab: channels.map(values => Math.min(...values)),
+      maxOklab: channels.map(values => Math.max(...values)),
       lmsToBlendSpace: LMS_TO_LINEAR_RGB[blendSpace],
       blendToOutputSpace:
         blendSpace === outputSpace ? IDENTITY_MATRIX : LINEAR_SRGB_TO_P3,

@@ -16,12 +16,22 @@ ${GAMUT_SHADER}
 const int MAX_POINT_COUNT = ${POINT_COUNT_RANGE.max};
 const float3x3 OKLAB_TO_LMS = float3x3(${OKLAB_TO_LMS.flat().join(', ')});
 
-uniform float4 kernels[MAX_POINT_COUNT];  // x, y, 1 / influence, radius squared
+uniform float4 kernels[MAX_POINT_COUNT];  // x, y, distance scale, centre falloff
 uniform float4 colors[MAX_POINT_COUNT];   // OKLab, alpha
 uniform float4 chromaMoments[MAX_POINT_COUNT];
 uniform float pointCount;
+uniform float3 minOklab;  // Bounds of the point colours.
+uniform float3 maxOklab;
 uniform float3x3 lmsToBlendSpace;
 uniform float3x3 blendToOutputSpace;
+
+// The solved field overshoots behind close points of unlike colours.
+float3 limitOvershoot(float3 oklab) {
+  float3 inside = clamp(oklab, minOklab, maxOklab);
+  float3 margin = 0.15 * (maxOklab - minOklab) + 1e-4;
+  float3 excess = (oklab - inside) / margin;
+  return inside + margin * excess * inversesqrt(1 + excess * excess);
+}
 
 float3 encodeGamma(float3 linear) {
   float3 curve = 1.055 * pow(max(linear, 0.0031308), float3(1 / 2.4)) - 0.055;
@@ -47,7 +57,8 @@ float4 getMeshColor(float2 fraction) {
   }
   color /= weightSum;
 
-  float3 lms = restoreChroma(color.xyz, moments / weightSum) * OKLAB_TO_LMS;
+  float3 oklab = limitOvershoot(color.xyz) + getArcShift(color.yz, moments / weightSum);
+  float3 lms = max(oklab * OKLAB_TO_LMS, 0);
   float3 linear = compressGamut((lms * lms * lms) * lmsToBlendSpace);
   return float4(encodeGamma(linear * blendToOutputSpace), 1) * compressAlpha(color.w);
 }
