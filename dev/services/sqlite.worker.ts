@@ -1,5 +1,5 @@
 import { expose } from 'comlink';
-import { createTaskQueue } from '../../src/export/renderer/taskQueue';
+import { createTaskQueue } from '../../src/utils/taskQueue';
 import type { SqlDatabase, SqlRow } from '../../src/services/sqlDatabase';
 import {
   handoverChannel,

@@ -8,7 +8,7 @@ import {
   VideoSampleSource,
   type StreamTargetChunk,
 } from 'mediabunny';
-import { createTaskQueue } from '../../src/export/renderer/taskQueue';
+import { createTaskQueue } from '../../src/utils/taskQueue';
 import type { PixelBuffer } from '../../src/render/types';
 import type {
   VideoEncoder as VideoEncoderService,

@@ -3,7 +3,7 @@ import type { UserFacingError } from '../utils/errors';
 import { describeExportError } from './exportErrors';
 import type { ExportPlan } from './exportPlan';
 import type { ExportProgress, ExportServices } from './exportRun';
-import { createTaskQueue } from './renderer/taskQueue';
+import { createTaskQueue } from '../utils/taskQueue';
 import { runExport, type ExportOutput } from './runExport';
 
 export interface RunningStatus extends ExportProgress {

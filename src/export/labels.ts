@@ -1,6 +1,8 @@
 import type { Size } from '../utils/geometry';
 import { isSameSize } from './sizes';
 
+export const MOTION_OFF_MESSAGE = 'Motion is off, so nothing will move';
+
 export function formatSize({ width, height }: Size): string {
   return `${width} × ${height}`;
 }

@@ -1,16 +1,10 @@
 import type { FrameRequest, PixelBuffer } from '../render/types';
+import type { TaskOptions } from '../utils/taskQueue';
 
 export interface ImageEncoding {
   format: 'png' | 'jpeg' | 'webp';
   /** 0–100; PNG ignores it. */
   quality: number;
-}
-
-export interface RenderOptions {
-  /** Aborting rejects the call at once, and drops its task if it has not started. */
-  signal?: AbortSignal;
-  /** Urgent tasks run first. A function is asked each time a task is selected. */
-  isUrgent?: boolean | (() => boolean);
 }
 
 export interface StillOptions {
@@ -27,13 +21,13 @@ export interface StillOptions {
 export interface BackgroundRenderer {
   renderPixels(
     request: FrameRequest,
-    options?: RenderOptions,
+    options?: TaskOptions,
   ): Promise<PixelBuffer>;
   /** Returns an encoded file of a frame that fits in one texture. */
   renderImage(
     request: FrameRequest,
     encoding: ImageEncoding,
-    options?: RenderOptions,
+    options?: TaskOptions,
   ): Promise<Uint8Array>;
   /** Returns an encoded file of any size, painted in tiles. Other calls do not wait for it. */
   renderStill(

@@ -1,6 +1,6 @@
 import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
 import type { Design } from '../document/types';
-import { createTaskQueue } from '../export/renderer/taskQueue';
+import { createTaskQueue } from '../utils/taskQueue';
 import type { FrameRequest } from '../render/types';
 import type { ImageEncoding } from '../services/backgroundRenderer';
 import type { ProjectSummary } from '../services/projectRepository';

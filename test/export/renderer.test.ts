@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createTaskQueue } from '../../src/export/renderer/taskQueue';
+import { createTaskQueue } from '../../src/utils/taskQueue';
 import { createThreadedRenderer } from '../../src/export/renderer/threadedRenderer';
 import { planTiles } from '../../src/export/renderer/tiles';
 import { AbortError } from '../../src/utils/abort';

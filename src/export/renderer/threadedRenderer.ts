@@ -2,13 +2,12 @@ import type { FrameRequest } from '../../render/types';
 import type {
   BackgroundRenderer,
   ImageEncoding,
-  RenderOptions,
   StillOptions,
 } from '../../services/backgroundRenderer';
 import { runUntilAborted } from '../../utils/abort';
 import { runInForeground } from './foreground';
 import type { TaskInput, TaskName, TaskOutput } from './renderTasks';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue, type TaskOptions } from '../../utils/taskQueue';
 import { planTiles } from './tiles';
 
 /** A thread that calls `runRenderTask` with a `RenderContext` of its own. */
@@ -71,7 +70,7 @@ export function createThreadedRenderer(
   function enqueueGpuTask<Name extends TaskName>(
     name: Name,
     input: TaskInput<Name>,
-    options?: RenderOptions,
+    options?: TaskOptions,
   ): Promise<TaskOutput<Name>> {
     return enqueueTask(
       () => runInForeground(() => runSharedTask(name, input), options?.signal),

@@ -10,6 +10,7 @@ import {
   WEBP_QUALITY_RANGE,
   type ExportFormat,
 } from '../../export/formats';
+import { MOTION_OFF_MESSAGE } from '../../export/labels';
 import { FormField } from './FormField';
 import { SizeOptions } from './SizeOptions';
 import { VideoOptions } from './VideoOptions';
@@ -60,7 +61,7 @@ export function ExportOptionsForm({
       {isVideo && !design.motion.enabled && (
         <Notice
           tone="info"
-          message="Motion is off, so nothing will move"
+          message={MOTION_OFF_MESSAGE}
           action={
             <Button
               label="Turn on motion"

@@ -1,14 +1,20 @@
-import type { RenderOptions } from '../../services/backgroundRenderer';
-import { runUntilAborted } from '../../utils/abort';
+import { runUntilAborted } from './abort';
 
-export type EnqueueTask = <Result>(
+export interface TaskOptions {
+  /** Aborting rejects the call at once, and drops its task if it has not started. */
+  signal?: AbortSignal;
+  /** Urgent tasks run first. A function is asked each time a task is selected. */
+  isUrgent?: boolean | (() => boolean);
+}
+
+type EnqueueTask = <Result>(
   task: () => Promise<Result>,
-  options?: RenderOptions,
+  options?: TaskOptions,
 ) => Promise<Result>;
 
 interface QueueEntry {
   run(): Promise<void>;
-  isUrgent: RenderOptions['isUrgent'];
+  isUrgent: TaskOptions['isUrgent'];
 }
 
 /** Runs one task at a time: urgent tasks first, otherwise in call order. */

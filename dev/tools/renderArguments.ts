@@ -1,0 +1,96 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import * as v from 'valibot';
+import { parseEdge } from '../../src/export/customSize';
+import { DEFAULT_ENCODING_OPTIONS } from '../../src/export/exportPlan';
+import {
+  EXPORT_FORMATS,
+  FRAME_RATES,
+  LOOP_COUNTS,
+  WEBP_QUALITY_RANGE,
+} from '../../src/export/formats';
+import { getErrorMessage, UserFacingError } from '../../src/utils/errors';
+
+const USAGE =
+  'Usage: npm run render -- DESIGN.huefold --out FILE [--long-edge N] [--time SECONDS] [--quality N] [--fps N] [--loops N]';
+
+const { quality, fps, loopCount } = DEFAULT_ENCODING_OPTIONS;
+const OPTIONS = {
+  out: { type: 'string' },
+  'long-edge': { type: 'string', default: '2160' },
+  time: { type: 'string', default: '0' },
+  quality: { type: 'string', default: String(quality) },
+  fps: { type: 'string', default: String(fps) },
+  loops: { type: 'string', default: String(loopCount) },
+} as const;
+
+const createNumberSchema = (
+  isValid: (value: number) => boolean,
+  message: string,
+) => v.pipe(v.string(), v.transform(Number), v.check(isValid, message));
+
+const numericOptionsSchema = v.object({
+  time: createNumberSchema(
+    value => Number.isFinite(value) && value >= 0,
+    '--time must be 0 or more seconds',
+  ),
+  quality: createNumberSchema(
+    value =>
+      Number.isInteger(value) &&
+      value >= WEBP_QUALITY_RANGE.min &&
+      value <= WEBP_QUALITY_RANGE.max,
+    `--quality must be an integer from ${WEBP_QUALITY_RANGE.min} to ${WEBP_QUALITY_RANGE.max}`,
+  ),
+  fps: createNumberSchema(
+    value => FRAME_RATES.includes(value),
+    `--fps must be one of ${FRAME_RATES.join(', ')}`,
+  ),
+  loops: createNumberSchema(
+    value => LOOP_COUNTS.includes(value),
+    `--loops must be one of ${LOOP_COUNTS.join(', ')}`,
+  ),
+});
+
+/** npm runs scripts in the project root, and records the caller's directory. */
+function resolveFromCaller(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', filePath);
+}
+
+function validateArguments(args: string[]) {
+  const { values, positionals } = parseArgs({
+    args,
+    options: OPTIONS,
+    allowPositionals: true,
+  });
+  const [documentPath] = positionals;
+  if (!documentPath || positionals.length > 1 || !values.out) {
+    throw new Error('One document and --out are required');
+  }
+  const format = v.parse(
+    v.picklist(EXPORT_FORMATS, '--out must end in .png, .webp or .mp4'),
+    path.extname(values.out).slice(1).toLowerCase(),
+  );
+  const longEdge = parseEdge(values['long-edge'], format);
+  if (longEdge.pixelCount === undefined) {
+    throw new Error(`--long-edge: ${longEdge.errorMessage}`);
+  }
+  const { time, loops, ...encodingOptions } = v.parse(
+    numericOptionsSchema,
+    values,
+  );
+  return {
+    documentPath: resolveFromCaller(documentPath),
+    outputPath: resolveFromCaller(values.out),
+    longEdge: longEdge.pixelCount,
+    timeSec: time,
+    options: { ...encodingOptions, format, loopCount: loops },
+  };
+}
+
+export function parseRenderArguments(args: string[]) {
+  try {
+    return validateArguments(args);
+  } catch (error) {
+    throw new UserFacingError(getErrorMessage(error), USAGE);
+  }
+}
