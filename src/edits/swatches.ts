@@ -1,6 +1,8 @@
-import { convertToOklab } from '../color/conversion';
+import { convertFromOklab, convertToOklab } from '../color/conversion';
+import { getColorDistance } from '../color/distance';
 import { areColorsEqual } from '../color/equality';
 import type { Color, MeshPoint, Project, Swatch } from '../document/types';
+import { getItem } from '../utils/getItem';
 
 /** Returns the colour of `swatch`, without its lock. */
 export function getSwatchColor({ r, g, b, a, space }: Swatch): Color {
@@ -9,11 +11,7 @@ export function getSwatchColor({ r, g, b, a, space }: Swatch): Color {
 
 /** Measures in OKLab. The lowest index wins a tie. */
 export function findNearestSwatchIndex(palette: Color[], color: Color): number {
-  const target = convertToOklab(color);
-  const distances = palette.map(swatch => {
-    const { l, a, b } = convertToOklab(swatch);
-    return Math.hypot(l - target.l, a - target.a, b - target.b);
-  });
+  const distances = palette.map(swatch => getColorDistance(swatch, color));
   return distances.indexOf(Math.min(...distances));
 }
 
@@ -47,4 +45,56 @@ export function assignPointSwatch(
     ...project,
     points: project.points.map(point => (point === target ? assigned : point)),
   };
+}
+
+export function isPointLocked(palette: Swatch[], point: MeshPoint): boolean {
+  return palette[getSwatchIndex(palette, point)]?.locked === true;
+}
+
+/** Moves `color` in OKLab by the difference from `oldSwatch` to `newSwatch`. */
+function followSwatch(color: Color, oldSwatch: Color, newSwatch: Color): Color {
+  if (areColorsEqual(color, oldSwatch)) {
+    return getSwatchColor(newSwatch);
+  }
+  const current = convertToOklab(color);
+  const start = convertToOklab(oldSwatch);
+  const end = convertToOklab(newSwatch);
+  return convertFromOklab(
+    {
+      l: current.l + end.l - start.l,
+      a: current.a + end.a - start.a,
+      b: current.b + end.b - start.b,
+      alpha: current.alpha + end.alpha - start.alpha,
+    },
+    color.space === 'p3' ? 'p3' : newSwatch.space,
+  );
+}
+
+/**
+ * Gives each swatch the colour at its index in `colors`. Every point keeps its
+ * offset from its swatch.
+ */
+export function recolorSwatches(project: Project, colors: Color[]): Project {
+  const palette = project.palette.map((swatch, index) => {
+    const color = colors[index] ?? swatch;
+    return areColorsEqual(swatch, color)
+      ? swatch
+      : { ...swatch, ...getSwatchColor(color) };
+  });
+  if (palette.every((swatch, index) => swatch === project.palette[index])) {
+    return project;
+  }
+
+  const points = project.points.map(point => {
+    // The index is stored, because the nearest swatch changes with the palette.
+    const swatchIndex = getSwatchIndex(project.palette, point);
+    const oldSwatch = getItem(project.palette, swatchIndex);
+    const newSwatch = getItem(palette, swatchIndex);
+    const color =
+      newSwatch === oldSwatch
+        ? point.color
+        : followSwatch(point.color, oldSwatch, newSwatch);
+    return { ...point, color, swatchIndex };
+  });
+  return { ...project, palette, points };
 }

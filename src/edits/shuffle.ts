@@ -1,0 +1,130 @@
+import { convertToOklab } from '../color/conversion';
+import { getOklabDistance } from '../color/distance';
+import {
+  createHarmony,
+  sampleHarmony,
+  type Harmony,
+  type HarmonyCoordinate,
+} from '../color/harmony';
+import { roundToHexPrecision } from '../color/hex';
+import { convertFromOklch, convertOklchToOklab } from '../color/oklch';
+import type { Project, Swatch } from '../document/types';
+import type { Position } from '../utils/geometry';
+import { findMinBy, sumBy } from '../utils/aggregate';
+import { getItem } from '../utils/getItem';
+import type { RandomSource } from '../utils/random';
+import { getSwatchIndex, recolorSwatches } from './swatches';
+
+const HARMONY_CANDIDATE_COUNT = 10;
+/** The mean OKLab distance below which a shuffle looks like the last palette. */
+const MIN_MEAN_CHANGE = 0.15;
+const TONE_WEIGHTS = { lightness: 0.7, position: 1, noise: 0.35 };
+
+interface LocatedSwatch extends HarmonyCoordinate {
+  swatch: Swatch;
+}
+
+/** Returns the centroid of each swatch's points, or the centre for an unused swatch. */
+function getSwatchCentroids({ palette, points }: Project): Position[] {
+  const swatchIndices = points.map(point => getSwatchIndex(palette, point));
+  return palette.map((_swatch, swatchIndex) => {
+    const members = points.filter(
+      (_point, index) => swatchIndices[index] === swatchIndex,
+    );
+    return members.length === 0
+      ? { x: 0.5, y: 0.5 }
+      : {
+          x: sumBy(members, point => point.x) / members.length,
+          y: sumBy(members, point => point.y) / members.length,
+        };
+  });
+}
+
+/** Replaces `values` by their ranks, spread evenly over 0–1. */
+function normalizeByRank(values: number[]): number[] {
+  const order = [...values.keys()].sort(
+    (first, second) => getItem(values, first) - getItem(values, second),
+  );
+  return values.map((_value, index) =>
+    values.length > 1 ? order.indexOf(index) / (values.length - 1) : 0.5,
+  );
+}
+
+/**
+ * Lights the canvas from a random direction, so that neighbouring points get
+ * related colours. Current lightness keeps part of the composition, and noise
+ * stops repeated shuffles from settling into a linear ramp.
+ */
+function locateSwatches(
+  project: Project,
+  random: RandomSource,
+): LocatedSwatch[] {
+  const centroids = getSwatchCentroids(project);
+  const getOffsets = (angle: number) =>
+    centroids.map(({ x, y }) => x * Math.cos(angle) + y * Math.sin(angle));
+  const lightAngle = random() * 2 * Math.PI;
+  const lightOffsets = getOffsets(lightAngle);
+  const tones = normalizeByRank(
+    project.palette.map(
+      (swatch, index) =>
+        TONE_WEIGHTS.lightness * convertToOklab(swatch).l +
+        TONE_WEIGHTS.position * getItem(lightOffsets, index) +
+        TONE_WEIGHTS.noise * random(),
+    ),
+  );
+  const sides = normalizeByRank(getOffsets(lightAngle + Math.PI / 2));
+  return project.palette.map((swatch, index) => ({
+    swatch,
+    tone: getItem(tones, index),
+    side: getItem(sides, index),
+  }));
+}
+
+function measureMeanChange(
+  harmony: Harmony,
+  swatches: LocatedSwatch[],
+): number {
+  const totalChange = sumBy(swatches, located =>
+    getOklabDistance(
+      convertOklchToOklab(sampleHarmony(harmony, located)),
+      convertToOklab(located.swatch),
+    ),
+  );
+  return totalChange / Math.max(swatches.length, 1);
+}
+
+/** Prefers a harmony that passes near the locked swatches and changes the others. */
+function chooseHarmony(
+  swatches: LocatedSwatch[],
+  random: RandomSource,
+): Harmony {
+  const locked = swatches.filter(({ swatch }) => swatch.locked);
+  const unlocked = swatches.filter(({ swatch }) => !swatch.locked);
+  const candidates = Array.from({ length: HARMONY_CANDIDATE_COUNT }, () =>
+    createHarmony(random),
+  );
+  return findMinBy(
+    candidates,
+    harmony =>
+      measureMeanChange(harmony, locked) +
+      Math.max(0, MIN_MEAN_CHANGE - measureMeanChange(harmony, unlocked)),
+  );
+}
+
+/** Recolours the unlocked swatches and their points from a new harmony. */
+export function shufflePalette(
+  project: Project,
+  random: RandomSource,
+): Project {
+  const swatches = locateSwatches(project, random);
+  const harmony = chooseHarmony(swatches, random);
+  const colors = swatches.map(({ swatch, ...coordinate }) => {
+    if (swatch.locked) {
+      return swatch;
+    }
+    const oklch = sampleHarmony(harmony, coordinate);
+    const color = convertFromOklch(oklch, swatch.space);
+    return roundToHexPrecision({ ...color, a: swatch.a });
+  });
+  return recolorSwatches(project, colors);
+}

@@ -1,0 +1,72 @@
+import { applyHsv, convertToHsv } from '../color/hsv';
+import { convertToOklch, getHueDifference } from '../color/oklch';
+import type { Color, Project } from '../document/types';
+import { getItem } from '../utils/getItem';
+import { clamp, type NumberRange } from '../utils/math';
+import type { RandomSource } from '../utils/random';
+import { sampleRange } from '../utils/sampling';
+import { getSwatchIndex } from './swatches';
+
+const COORDINATE_SHIFT_RANGE: NumberRange = { min: -0.08, max: 0.08 };
+const HUE_SHIFT_RANGE: NumberRange = { min: -15, max: 15 };
+const HUE_SHIFT_SCALES = [1, 0.85, 0.7, 0.55, 0.4, 0.25];
+
+/**
+ * Rotates in HSV, which never leaves the gamut. An OKLCH rotation would lose
+ * chroma to gamut mapping, and repeated variations would dull the design.
+ */
+function rotateHue(color: Color, degrees: number): Color {
+  const hsv = convertToHsv(color);
+  return degrees === 0
+    ? color
+    : applyHsv(color, { ...hsv, hue: hsv.hue + degrees });
+}
+
+/** Reduces `degrees` until the perceived (OKLCH) shift of all `colors` is in range. */
+function limitHueShift(colors: Color[], degrees: number): number {
+  const isInRange = (shift: number) =>
+    colors.every(color => {
+      const perceivedShift = getHueDifference(
+        convertToOklch(color).hue,
+        convertToOklch(rotateHue(color, shift)).hue,
+      );
+      return Math.abs(perceivedShift) <= HUE_SHIFT_RANGE.max;
+    });
+  return HUE_SHIFT_SCALES.map(scale => scale * degrees).find(isInRange) ?? 0;
+}
+
+/** Jitters every position, and shifts each unlocked swatch's hue with its points. */
+export function createVariation(
+  project: Project,
+  random: RandomSource,
+): Project {
+  const points = project.points.map(point => ({
+    ...point,
+    swatchIndex: getSwatchIndex(project.palette, point),
+  }));
+  const hueShifts = project.palette.map((swatch, swatchIndex) => {
+    if (swatch.locked) {
+      return 0;
+    }
+    const pointColors = points
+      .filter(point => point.swatchIndex === swatchIndex)
+      .map(point => point.color);
+    const degrees = sampleRange(HUE_SHIFT_RANGE, random);
+    return limitHueShift([swatch, ...pointColors], degrees);
+  });
+  const shiftCoordinate = (coordinate: number) =>
+    clamp(coordinate + sampleRange(COORDINATE_SHIFT_RANGE, random), 0, 1);
+
+  return {
+    ...project,
+    palette: project.palette.map((swatch, swatchIndex) =>
+      rotateHue(swatch, getItem(hueShifts, swatchIndex)),
+    ),
+    points: points.map(point => ({
+      ...point,
+      x: shiftCoordinate(point.x),
+      y: shiftCoordinate(point.y),
+      color: rotateHue(point.color, getItem(hueShifts, point.swatchIndex)),
+    })),
+  };
+}

@@ -1,0 +1,8 @@
+/** Returns `items[index]` for an index that the caller knows to be in range. */
+export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
+  const item = items[index];
+  if (item === undefined) {
+    throw new RangeError(`index ${index} is outside 0–${items.length - 1}`);
+  }
+  return item;
+}
