@@ -1,15 +1,52 @@
-import { Button } from '../../../components/Button';
+import { useState } from 'react';
 import type { Color, ProjectEdit } from '../../../document/types';
+import { useServices } from '../../../providers/servicesContext';
+import { PanelScrollView } from '../PanelScrollView';
+import { ColorPicker } from './picker/ColorPicker';
+import { SystemPickerLauncher } from './picker/SystemPickerLauncher';
+import { useColorEdit } from './picker/useColorEdit';
 
 interface ColorEditorProps {
   title: string;
   initialColor: Color;
   createEdit: (color: Color) => ProjectEdit;
+  /** Also called when another edit or an undo changes the project. */
   onClose: () => void;
 }
 
 /** One picker visit and one undo step. A panel renders it in place of its content. */
-export function ColorEditor({ onClose }: ColorEditorProps) {
-  // SCAFFOLD(color)
-  return <Button label="Done" onPress={onClose} />;
+export function ColorEditor({
+  title,
+  initialColor,
+  createEdit,
+  onClose,
+}: ColorEditorProps) {
+  const { systemColorPicker } = useServices();
+  const [hasSystemPickerFailed, setHasSystemPickerFailed] = useState(false);
+  const { previewColor, commitColor } = useColorEdit({
+    label: title,
+    initialColor,
+    createEdit,
+    onInterrupt: onClose,
+  });
+  const pickerProps = { title, initialColor, onClose };
+
+  return (
+    <PanelScrollView>
+      {systemColorPicker && !hasSystemPickerFailed ? (
+        <SystemPickerLauncher
+          {...pickerProps}
+          picker={systemColorPicker}
+          onChange={commitColor}
+          onError={() => setHasSystemPickerFailed(true)}
+        />
+      ) : (
+        <ColorPicker
+          {...pickerProps}
+          onChange={previewColor}
+          onCommit={commitColor}
+        />
+      )}
+    </PanelScrollView>
+  );
 }

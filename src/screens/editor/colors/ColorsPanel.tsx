@@ -1,21 +1,51 @@
-import { UNIT_RANGE } from '../../../document/limits';
-import { useEditorState } from '../editorContext';
-import { EditSliderRow } from '../EditSliderRow';
+import { useState } from 'react';
+import { showToast } from '../../../components/Toast';
+import { SWATCH_COUNT_RANGE } from '../../../document/limits';
+import { addSwatch, setSwatchColor } from '../../../edits/palette';
+import { getSwatchColor } from '../../../edits/swatches';
+import { useEditor, useEditorState } from '../editorContext';
 import { PanelScrollView } from '../PanelScrollView';
+import { ColorEditor } from './ColorEditor';
+import { PaletteActions } from './PaletteActions';
+import { SwatchList } from './SwatchList';
+import { SwatchStrip } from './SwatchStrip';
+import { usePanelShape } from './usePanelShape';
 
-// SCAFFOLD(color)
 export function ColorsPanel() {
-  const flow = useEditorState(state => state.project.flow);
+  const { applyEdit } = useEditor();
+  const palette = useEditorState(state => state.project.palette);
+  const { isTall } = usePanelShape();
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+
+  const editedSwatch = editedIndex !== null && palette[editedIndex];
+  if (editedSwatch) {
+    return (
+      <ColorEditor
+        title={`Swatch ${editedIndex + 1}`}
+        initialColor={getSwatchColor(editedSwatch)}
+        createEdit={color => project =>
+          setSwatchColor(project, editedIndex, color)
+        }
+        onClose={() => setEditedIndex(null)}
+      />
+    );
+  }
+
+  const handleAdd = () => {
+    if (palette.length >= SWATCH_COUNT_RANGE.max) {
+      showToast(`A palette holds at most ${SWATCH_COUNT_RANGE.max} swatches`);
+    } else {
+      applyEdit('Add swatch', addSwatch);
+      showToast('Added. Give it to a point in the Mesh tab.');
+    }
+  };
+  const listProps = { palette, onEdit: setEditedIndex, onAdd: handleAdd };
+
   return (
     <PanelScrollView>
-      <EditSliderRow
-        label="Flow"
-        value={flow}
-        range={UNIT_RANGE}
-        step={0.01}
-        formatValue={String}
-        createEdit={value => project => ({ ...project, flow: value })}
-      />
+      {!isTall && <SwatchStrip {...listProps} />}
+      <PaletteActions />
+      {isTall && <SwatchList {...listProps} />}
     </PanelScrollView>
   );
 }

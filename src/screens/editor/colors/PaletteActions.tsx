@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { showToast } from '../../../components/Toast';
+import { createRemix } from '../../../edits/remix';
+import { shufflePalette } from '../../../edits/shuffle';
+import { createVariation } from '../../../edits/variation';
+import { SPACING } from '../../../theme/tokens';
+import { useEditor } from '../editorContext';
+import { usePausedPlayback } from '../usePausedPlayback';
+import { CopyPaletteSheet } from './CopyPaletteSheet';
+import { ExploreSheet } from './explore/ExploreSheet';
+import { PastePaletteSheet } from './PastePaletteSheet';
+import { usePanelShape } from './usePanelShape';
+
+const RANDOM_EDITS = [
+  { label: 'Shuffle palette', icon: 'shuffle', generate: shufflePalette },
+  { label: 'Variation', icon: 'color-wand-outline', generate: createVariation },
+  { label: 'Remix', icon: 'swap-horizontal', generate: createRemix },
+] as const;
+
+const SHEETS = [
+  { label: 'Explore', icon: 'apps-outline', Component: ExploreSheet },
+  { label: 'Paste', icon: 'clipboard-outline', Component: PastePaletteSheet },
+  { label: 'Copy', icon: 'copy-outline', Component: CopyPaletteSheet },
+] as const;
+
+type RandomEdit = (typeof RANDOM_EDITS)[number];
+type PaletteSheet = (typeof SHEETS)[number];
+
+export function PaletteActions() {
+  const { store, applyEdit } = useEditor();
+  const { isNarrow } = usePanelShape();
+  const [openSheet, setOpenSheet] = useState<PaletteSheet | null>(null);
+  usePausedPlayback(openSheet !== null);
+
+  const applyRandomEdit = ({ label, generate }: RandomEdit) => {
+    const { project } = store.getState();
+    const editedProject = generate(project, Math.random);
+    if (editedProject === project) {
+      showToast(`${label} needs more unlocked colours`);
+    } else {
+      applyEdit(label, () => editedProject);
+    }
+  };
+
+  return (
+    <View style={styles.rows}>
+      <View style={styles.row}>
+        {RANDOM_EDITS.map(edit => (
+          <Button
+            key={edit.label}
+            label={edit.label}
+            icon={isNarrow ? undefined : edit.icon}
+            onPress={() => applyRandomEdit(edit)}
+            style={styles.button}
+          />
+        ))}
+      </View>
+      <View style={styles.row}>
+        {SHEETS.map(sheet => (
+          <Button
+            key={sheet.label}
+            label={sheet.label}
+            icon={sheet.icon}
+            onPress={() => setOpenSheet(sheet)}
+            style={styles.button}
+          />
+        ))}
+      </View>
+      {openSheet && <openSheet.Component onClose={() => setOpenSheet(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { ColorChip } from '../../../../components/ColorChip';
+import { TextField } from '../../../../components/TextField';
+import type { Color } from '../../../../document/types';
+import { SPACING } from '../../../../theme/tokens';
+
+interface ColorTextFieldProps {
+  text: string;
+  /** Shown at the end of the field. */
+  sampleColor?: Color;
+  errorMessage?: string;
+  onChangeText: (text: string) => void;
+  onFinish: () => void;
+}
+
+export function ColorTextField({
+  text,
+  sampleColor,
+  errorMessage,
+  onChangeText,
+  onFinish,
+}: ColorTextFieldProps) {
+  return (
+    <TextField
+      label="Colour value"
+      isLabelHidden
+      placeholder="Hex or CSS"
+      value={text}
+      errorMessage={errorMessage}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      enterKeyHint="done"
+      disableFullscreenUI
+      selectTextOnFocus
+      onChangeText={onChangeText}
+      onBlur={onFinish}
+      accessory={
+        sampleColor && (
+          <View style={styles.sample}>
+            <ColorChip color={sampleColor} size={26} />
+          </View>
+        )
+      }
+      style={styles.field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+  sample: { marginLeft: -SPACING.md, marginRight: SPACING.sm },
+});
