@@ -1,0 +1,74 @@
+import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
+import { PRESET_CATEGORIES, type PresetCategory } from './categories';
+import type { Preset } from './preset';
+
+interface HeaderItem {
+  kind: 'header';
+  category: PresetCategory;
+  presetCount: number;
+  columnSpan: number;
+}
+
+interface CardItem {
+  kind: 'card';
+  preset: Preset;
+  columnSpan: number;
+}
+
+export type GridItem = HeaderItem | CardItem;
+
+const MAX_WIDE_CARD_SHARE = 1 / 3;
+
+function getAspect(preset: Preset): number {
+  return ASPECT_RATIO_VALUES[preset.projectTemplate.aspectRatio];
+}
+
+/** The `wideCount` widest designs of the row span two columns. */
+function createRow(presets: Preset[], wideCount: number): CardItem[] {
+  const widePresets = [...presets]
+    .sort((first, second) => getAspect(second) - getAspect(first))
+    .slice(0, wideCount);
+  return presets.map(preset => ({
+    kind: 'card',
+    preset,
+    columnSpan: widePresets.includes(preset) ? 2 : 1,
+  }));
+}
+
+/** Spreads the cells that the last row would leave empty over wide cards. */
+function createCards(presets: Preset[], columnCount: number): CardItem[] {
+  const rowCount = Math.ceil(presets.length / columnCount);
+  let spareCount = rowCount * columnCount - presets.length;
+  if (spareCount > presets.length * MAX_WIDE_CARD_SHARE) {
+    return createRow(presets, 0);
+  }
+
+  const cards: CardItem[] = [];
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+    const wideCount = Math.ceil(spareCount / (rowCount - rowIndex));
+    const endIndex = cards.length + columnCount - wideCount;
+    cards.push(...createRow(presets.slice(cards.length, endIndex), wideCount));
+    spareCount -= wideCount;
+  }
+  return cards;
+}
+
+/** Returns a header and cards for each category that has any of `presets`. */
+export function createGridItems(
+  presets: readonly Preset[],
+  columnCount: number,
+): GridItem[] {
+  return PRESET_CATEGORIES.flatMap(category => {
+    const members = presets.filter(preset => preset.category === category);
+    if (members.length === 0) {
+      return [];
+    }
+    const header: HeaderItem = {
+      kind: 'header',
+      category,
+      presetCount: members.length,
+      columnSpan: columnCount,
+    };
+    return [header, ...createCards(members, columnCount)];
+  });
+}

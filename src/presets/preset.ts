@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+import { projectSchema } from '../document/schema';
+import type { Project } from '../document/types';
+import { createId } from '../utils/id';
+import { PRESET_CATEGORIES, type PresetCategory } from './categories';
+
+export interface Preset {
+  /** Stored in favourites and `Project.sourcePresetId`, so it must not change. */
+  id: string;
+  name: string;
+  category: PresetCategory;
+  projectTemplate: Project;
+}
+
+export const presetSchema = v.object({
+  id: v.pipe(v.string(), v.slug()),
+  name: v.pipe(v.string(), v.nonEmpty()),
+  category: v.picklist(PRESET_CATEGORIES),
+  projectTemplate: projectSchema,
+}) satisfies v.GenericSchema<unknown, Preset>;
+
+/** Returns an unsaved project with fresh ids that shares no object with `preset`. */
+export function createProjectFromPreset(
+  preset: Preset,
+  aspectRatio = preset.projectTemplate.aspectRatio,
+): Project {
+  // Parsing makes a deep copy, and Hermes has no `structuredClone`.
+  const template = v.parse(projectSchema, preset.projectTemplate);
+  const now = new Date().toISOString();
+  return {
+    ...template,
+    id: createId(),
+    name: preset.name,
+    createdAt: now,
+    updatedAt: now,
+    aspectRatio,
+    points: template.points.map(point => ({ ...point, id: createId() })),
+    effects: template.effects.map(layer => ({ ...layer, id: createId() })),
+    thumbnailPath: null,
+    sourcePresetId: preset.id,
+  };
+}

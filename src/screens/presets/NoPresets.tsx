@@ -1,0 +1,37 @@
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import type { PresetFilter } from '../../presets/search';
+
+interface NoPresetsProps {
+  filter: PresetFilter;
+  /** False when `filter` has no presets even before the search is applied. */
+  isSearchResult: boolean;
+  onShowAll: () => void;
+}
+
+export function NoPresets({
+  filter,
+  isSearchResult,
+  onShowAll,
+}: NoPresetsProps) {
+  const action = (
+    <Button label="Show all presets" icon="grid-outline" onPress={onShowAll} />
+  );
+  return isSearchResult ? (
+    <EmptyState
+      icon="search"
+      title={
+        filter === 'All' ? 'No presets found' : `Nothing found in ${filter}`
+      }
+      message="Try a name, a category such as Glass, or a colour such as blue."
+      action={action}
+    />
+  ) : (
+    <EmptyState
+      icon="heart"
+      title="No favourites yet"
+      message="Tap the heart on a preset to keep it here."
+      action={action}
+    />
+  );
+}

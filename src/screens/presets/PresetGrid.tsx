@@ -1,0 +1,128 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+  type ViewToken,
+} from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SectionHeader } from '../../components/SectionHeader';
+import { GRID_GUTTER, useCardGrid } from '../../components/useCardGrid';
+import { CATEGORY_ICONS } from '../../presets/categories';
+import { createGridItems, type GridItem } from '../../presets/gridItems';
+import type { Preset } from '../../presets/preset';
+import { SPACING } from '../../theme/tokens';
+import { PresetCard } from './PresetCard';
+import { useThumbnailCache } from './useThumbnailCache';
+
+const VIEWABILITY_CONFIG = {
+  itemVisiblePercentThreshold: 1,
+  minimumViewTime: 0,
+};
+
+// Anchoring on a card would scroll the search field away when the results change.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+function getItemKey(item: GridItem): string {
+  return item.kind === 'header' ? item.category : item.preset.id;
+}
+
+function getItemType({ kind, columnSpan }: GridItem): string {
+  return `${kind}-${columnSpan}`;
+}
+
+function setItemSpan(layout: { span?: number }, item: GridItem): void {
+  layout.span = item.columnSpan;
+}
+
+interface PresetGridProps {
+  presets: readonly Preset[];
+  header: ReactElement;
+  emptyState: ReactElement;
+  onOpen: (preset: Preset) => void;
+  onPreview: (preset: Preset) => void;
+}
+
+export function PresetGrid({
+  presets,
+  header,
+  emptyState,
+  onOpen,
+  onPreview,
+}: PresetGridProps) {
+  const { columnCount, contentPadding } = useCardGrid();
+  const { left, right } = useSafeAreaInsets();
+  const gridWidth =
+    useWindowDimensions().width -
+    left -
+    right -
+    2 * contentPadding.paddingHorizontal;
+  const columnWidth = gridWidth / columnCount;
+  const cache = useThumbnailCache();
+  const items = useMemo(
+    () => createGridItems(presets, columnCount),
+    [presets, columnCount],
+  );
+  const listRef = useRef<FlashListRef<GridItem>>(null);
+  useScrollToTop(listRef);
+
+  const prioritizeVisibleCards = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<GridItem>[] }) =>
+      cache.setVisibleIds(viewableItems.map(({ key }) => key)),
+    [cache],
+  );
+
+  const renderItem: ListRenderItem<GridItem> = ({ item }) =>
+    item.kind === 'header' ? (
+      <SectionHeader
+        icon={CATEGORY_ICONS[item.category]}
+        title={item.category}
+        caption={
+          item.presetCount === 1 ? '1 preset' : `${item.presetCount} presets`
+        }
+        style={styles.sectionHeader}
+      />
+    ) : (
+      <PresetCard
+        preset={item.preset}
+        pictureAspect={
+          (item.columnSpan * columnWidth - GRID_GUTTER) /
+          (columnWidth - GRID_GUTTER)
+        }
+        cache={cache}
+        onOpen={onOpen}
+        onPreview={onPreview}
+      />
+    );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      numColumns={columnCount}
+      overrideItemLayout={setItemSpan}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={contentPadding}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={prioritizeVisibleCards}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionHeader: {
+    paddingHorizontal: GRID_GUTTER / 2,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+});

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { AspectRatioPicker } from '../../components/AspectRatioPicker';
+import { Button } from '../../components/Button';
+import { ColorChip } from '../../components/ColorChip';
+import { IconButton } from '../../components/IconButton';
+import { Sheet } from '../../components/Sheet';
+import type { AspectRatio } from '../../document/aspectRatio';
+import { EFFECTS } from '../../effects/registry';
+import type { Preset } from '../../presets/preset';
+import { createThemedStyles } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { clamp } from '../../utils/math';
+import { FavoriteButton } from './FavoriteButton';
+import { PreviewStage } from './PreviewStage';
+
+const PANEL_WIDTH = 720;
+const MAX_SIDE_BY_SIDE_HEIGHT = 500;
+/** The sheet's margins, title and footer. */
+const SHEET_FRAME_HEIGHT = 150;
+/** The palette, summary and ratio picker. */
+const DETAILS_HEIGHT = 156;
+const STAGE_HEIGHT_RANGE = { min: 160, max: 600 };
+
+function formatSummary({ category, projectTemplate }: Preset): string {
+  const { effects, motion } = projectTemplate;
+  const effectLabels = effects.map(layer => EFFECTS[layer.type].label);
+  const motionLabels = motion.enabled ? [`${motion.durationSec} s loop`] : [];
+  return [...new Set([category, ...effectLabels, ...motionLabels])].join(' · ');
+}
+
+interface PresetPreviewSheetProps {
+  preset: Preset;
+  onOpen: (preset: Preset, aspectRatio: AspectRatio) => void;
+  onSurprise: () => void;
+  onClose: () => void;
+}
+
+export function PresetPreviewSheet({
+  preset,
+  onOpen,
+  onSurprise,
+  onClose,
+}: PresetPreviewSheetProps) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const availableHeight = useWindowDimensions().height - top - bottom;
+  const isSideBySide = availableHeight < MAX_SIDE_BY_SIDE_HEIGHT;
+  const stageHeight = clamp(
+    availableHeight - SHEET_FRAME_HEIGHT - (isSideBySide ? 0 : DETAILS_HEIGHT),
+    STAGE_HEIGHT_RANGE.min,
+    STAGE_HEIGHT_RANGE.max,
+  );
+  // A chosen ratio also applies to the presets that "Another preset" shows.
+  const [chosenRatio, setChosenRatio] = useState<AspectRatio | null>(null);
+  const aspectRatio = chosenRatio ?? preset.projectTemplate.aspectRatio;
+  const { palette } = preset.projectTemplate;
+
+  return (
+    <Sheet
+      title={preset.name}
+      panelWidth={PANEL_WIDTH}
+      onClose={onClose}
+      footer={
+        <View style={styles.actions}>
+          <FavoriteButton preset={preset} style={styles.iconAction} />
+          <IconButton
+            icon="dice-outline"
+            label="Another preset"
+            onPress={onSurprise}
+            style={styles.iconAction}
+          />
+          <Button
+            variant="primary"
+            label="Use preset"
+            icon="color-wand-outline"
+            onPress={() => onOpen(preset, aspectRatio)}
+            style={styles.fill}
+          />
+        </View>
+      }
+    >
+      <View style={[styles.content, isSideBySide && styles.sideBySide]}>
+        <PreviewStage
+          preset={preset}
+          aspectRatio={aspectRatio}
+          style={[{ height: stageHeight }, isSideBySide && styles.fill]}
+        />
+        <View style={[styles.details, isSideBySide && styles.fill]}>
+          <View
+            accessible
+            role="img"
+            aria-label={`Palette of ${palette.length} colours`}
+            style={styles.palette}
+          >
+            {palette.map((swatch, index) => (
+              <ColorChip key={index} color={swatch} size={30} />
+            ))}
+          </View>
+          <AppText variant="caption" color="textMuted" style={styles.summary}>
+            {formatSummary(preset)}
+          </AppText>
+          <AspectRatioPicker value={aspectRatio} onChange={setChosenRatio} />
+        </View>
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ surfaces }) => ({
+  fill: { flex: 1 },
+  content: { gap: SPACING.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  details: { gap: 10 },
+  palette: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
+  summary: { textAlign: 'center' },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  iconAction: surfaces.control,
+}));

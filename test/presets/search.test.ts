@@ -1,0 +1,109 @@
+import { parseHexColor } from '../../src/color/hex';
+import { getColorFamily } from '../../src/presets/colorFamilies';
+import {
+  filterPresets,
+  pickRandomPreset,
+  searchPresets,
+} from '../../src/presets/search';
+import { createPreset, getNames } from './samplePresets';
+
+const PRESETS = [
+  createPreset('First Frost', { category: 'Soft', hexColors: ['#9CC4FF'] }),
+  createPreset('Ember', {
+    category: 'Dark',
+    hexColors: ['#E02010', '#050505'],
+  }),
+  createPreset('Blurred Sea', {
+    category: 'Dark',
+    hexColors: ['#1030C0', '#888888'],
+    motion: {
+      enabled: true,
+      intensity: 50,
+      durationSec: 8,
+      style: 'drift',
+      seed: 1,
+    },
+  }),
+];
+
+describe('searchPresets', () => {
+  test.each([
+    ['a name', 'ember', ['Ember']],
+    ['the start of any word in a name', 'fro', ['First Frost']],
+    ['a category', 'dark', ['Ember', 'Blurred Sea']],
+    ['a colour family', 'blue', ['First Frost', 'Blurred Sea']],
+    ['the British spelling of a colour', 'grey', ['Blurred Sea']],
+    ['animation', 'animated', ['Blurred Sea']],
+    ['every word of the query', 'blue dark', ['Blurred Sea']],
+    ['in any letter case and spacing', '  FIRST   frost ', ['First Frost']],
+    ['nothing in the middle of a word', 'red', ['Ember']],
+    ['regular expression characters literally', '.*', []],
+    ['everything for a blank query', ' ', getNames(PRESETS)],
+  ])('matches %s', (_description, query, expectedNames) => {
+    expect(getNames(searchPresets(PRESETS, query))).toEqual(expectedNames);
+  });
+});
+
+describe('filterPresets', () => {
+  test('keeps one category', () => {
+    expect(getNames(filterPresets(PRESETS, 'Soft', []))).toEqual([
+      'First Frost',
+    ]);
+  });
+
+  test('keeps favourites and ignores ids that no preset has', () => {
+    const favorites = filterPresets(PRESETS, 'Favourites', [
+      'removed',
+      'ember',
+    ]);
+    expect(getNames(favorites)).toEqual(['Ember']);
+  });
+});
+
+describe('pickRandomPreset', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('reaches every preset except the current one', () => {
+    const picks = [0, 0.4, 0.999].map(value => {
+      jest.spyOn(Math, 'random').mockReturnValue(value);
+      return pickRandomPreset(PRESETS, PRESETS[1]);
+    });
+    expect(new Set(getNames(picks))).toEqual(
+      new Set(['First Frost', 'Blurred Sea']),
+    );
+  });
+
+  test('returns the current preset when it is the only one', () => {
+    expect(pickRandomPreset([PRESETS[0]], PRESETS[0])).toBe(PRESETS[0]);
+  });
+});
+
+describe('getColorFamily', () => {
+  // Names and values are CSS named colours.
+  test.each([
+    ['red', '#FF0000', 'red'],
+    ['crimson', '#DC143C', 'red'],
+    ['maroon', '#800000', 'red'],
+    ['coral', '#FF7F50', 'orange'],
+    ['orange', '#FFA500', 'orange'],
+    ['gold', '#FFD700', 'yellow'],
+    ['yellow', '#FFFF00', 'yellow'],
+    ['green', '#008000', 'green'],
+    ['springgreen', '#00FF7F', 'green'],
+    ['teal', '#008080', 'teal'],
+    ['cyan', '#00FFFF', 'teal'],
+    ['skyblue', '#87CEEB', 'blue'],
+    ['navy', '#000080', 'blue'],
+    ['rebeccapurple', '#663399', 'purple'],
+    ['purple', '#800080', 'purple'],
+    ['hotpink', '#FF69B4', 'pink'],
+    ['lightpink', '#FFB6C1', 'pink'],
+    ['saddlebrown', '#8B4513', 'brown'],
+    ['beige', '#F5F5DC', 'beige'],
+    ['white', '#FFFFFF', 'white'],
+    ['gray', '#808080', 'gray'],
+    ['black', '#000000', 'black'],
+  ])('puts %s (%s) in the %s family', (_name, hex, expectedFamily) => {
+    expect(getColorFamily(parseHexColor(hex))).toBe(expectedFamily);
+  });
+});
