@@ -1,5 +1,5 @@
 import { getPixelSize } from '../document/aspectRatio';
-import { createTaskQueue } from '../export/renderer/taskQueue';
+import { createTaskQueue } from '../utils/taskQueue';
 import type { FrameRequest } from '../render/types';
 import type { ImageEncoding } from '../services/backgroundRenderer';
 import type { Services } from '../services/services';
