@@ -29,7 +29,8 @@ export interface NewerDocument {
   thumbnailUri: string | null;
 }
 
-type OpenedDocument = { kind: 'editable'; project: Project } | NewerDocument;
+export type OpenedDocument =
+  { kind: 'editable'; project: Project } | NewerDocument;
 
 export function assertDocumentSize(byteCount: number): void {
   if (byteCount > MAX_DOCUMENT_BYTE_COUNT) {

@@ -1,5 +1,6 @@
 const FALLBACK_NAME = 'Untitled';
 const COPY_SUFFIX = / copy( \d+)?$/;
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 /** Returns `name` on one line, or a fallback when it is blank. */
 export function getDisplayName(name: string): string {
@@ -14,4 +15,23 @@ export function createCopyName(name: string, existingNames: string[]): string {
     copyName = `${firstName} ${number}`;
   }
   return copyName;
+}
+
+function normalizeForSearch(text: string): string {
+  return text.normalize('NFD').replace(COMBINING_ACCENTS, '').toLowerCase();
+}
+
+/** Keeps the items whose name has every word of `query`, ignoring case and accents. */
+export function filterByName<Item extends { name: string }>(
+  items: Item[],
+  query: string,
+): Item[] {
+  const words = normalizeForSearch(query).match(/\S+/g);
+  if (!words) {
+    return items;
+  }
+  return items.filter(item => {
+    const name = normalizeForSearch(getDisplayName(item.name));
+    return words.every(word => name.includes(word));
+  });
 }

@@ -9,6 +9,7 @@ import { PresetsScreen } from '../screens/presets/PresetsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SPACING } from '../theme/tokens';
 import type { HomeTabParams } from './routes';
+import { renderScreenBoundary } from './ScreenBoundary';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
@@ -48,6 +49,7 @@ export function HomeTabs() {
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenBoundary}
     >
       <Tabs.Screen name="Gallery" component={GalleryScreen} />
       <Tabs.Screen name="Presets" component={PresetsScreen} />

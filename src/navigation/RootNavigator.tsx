@@ -10,6 +10,7 @@ import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/theme';
 import { HomeTabs } from './HomeTabs';
 import type { RootStackParams } from './routes';
+import { renderScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -25,6 +26,7 @@ export function RootNavigator() {
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: 'fade_from_bottom' }}
+        screenLayout={renderScreenBoundary}
       >
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />

@@ -1,17 +1,19 @@
 import { Sheet } from '../../components/Sheet';
 import type { Project } from '../../document/types';
+import { ExportDocumentPanel } from './ExportDocumentPanel';
 
 interface ExportDocumentSheetProps {
   project: Project;
   onClose: () => void;
 }
 
-/** Offers `project`, saved or not, as a `.huefold` file to share or save. */
-export function ExportDocumentSheet({ onClose }: ExportDocumentSheetProps) {
-  // SCAFFOLD(gallery)
+export function ExportDocumentSheet({
+  project,
+  onClose,
+}: ExportDocumentSheetProps) {
   return (
     <Sheet title="Export document" onClose={onClose}>
-      {null}
+      <ExportDocumentPanel project={project} />
     </Sheet>
   );
 }

@@ -1,5 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { readDocumentFile } from '../../document/documentFiles';
+import { CANNOT_OPEN_HEADLINE } from '../../document/errors';
+import { createTaskQueue } from '../../export/renderer/taskQueue';
+import { createOpenDocumentAction } from '../../navigation/actions';
+import { useServices } from '../../providers/servicesContext';
+import type { ExternalFile } from '../../services/fileExchange';
+import { toUserFacingError, type UserFacingError } from '../../utils/errors';
+import { useRefreshProjectList } from '../gallery/useProjectList';
+import { OpenFailureDialog } from './OpenFailureDialog';
+
+const IMAGE_FILE_NAME = /\.(avif|bmp|gif|hei[cf]|jfif|jpe?g|png|tiff?|webp)$/i;
+
 /** Mounted once inside the navigator: opens files that the system hands to the app. */
 export function IncomingFileHandler() {
-  // SCAFFOLD(gallery)
-  return null;
+  const navigation = useNavigation();
+  const { fileExchange, projects } = useServices();
+  const refreshList = useRefreshProjectList();
+  const [failure, setFailure] = useState<UserFacingError | null>(null);
+
+  useEffect(() => {
+    const enqueueTask = createTaskQueue();
+    let latestFile: ExternalFile | null = null;
+
+    async function openFile(file: ExternalFile) {
+      if (IMAGE_FILE_NAME.test(file.name)) {
+        navigation.navigate('ImageImport', { file });
+        return;
+      }
+      const document = await readDocumentFile(fileExchange, file);
+      // Of several documents that arrive together, only the last gets an Editor.
+      if (document.kind === 'editable' && file !== latestFile) {
+        await projects.put(document.project);
+        await refreshList();
+      } else {
+        navigation.dispatch(createOpenDocumentAction(document));
+      }
+    }
+
+    const reportFailure = (error: unknown) =>
+      setFailure(toUserFacingError(error, CANNOT_OPEN_HEADLINE));
+
+    return fileExchange.subscribeToIncomingFiles(file => {
+      latestFile = file;
+      enqueueTask(() => openFile(file)).catch(reportFailure);
+    }, reportFailure);
+  }, [fileExchange, navigation, projects, refreshList]);
+
+  return (
+    failure && (
+      <OpenFailureDialog failure={failure} onDismiss={() => setFailure(null)} />
+    )
+  );
 }

@@ -1,28 +1,141 @@
-import { useNavigation } from '@react-navigation/native';
-import bannerImage from '../../assets/banners/gallery.webp';
-import { Banner } from '../../components/Banner';
+import {
+  useFocusEffect,
+  useNavigation,
+  useScrollToTop,
+} from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { PageBackground } from '../../components/PageBackground';
-import { createBlankProject } from '../../document/blankProject';
-import { useOpenNewProject } from '../../navigation/useOpenNewProject';
+import { useCardGrid } from '../../components/useCardGrid';
+import { filterByName } from '../../document/projectName';
+import { useServices } from '../../providers/servicesContext';
+import type { ProjectSummary } from '../../services/projectRepository';
+import { createThumbnailCache } from '../../storage/thumbnailCache';
+import { toUserFacingError } from '../../utils/errors';
+import { formatModifiedDate } from '../../utils/formatModifiedDate';
+import { EmptyGallery } from './EmptyGallery';
+import { GalleryHeader } from './GalleryHeader';
+import { NewDesignSheet } from './NewDesignSheet';
+import { ProjectCard } from './ProjectCard';
+import { ProjectMenu } from './ProjectMenu';
+import { useProjectList } from './useProjectList';
 
-// SCAFFOLD(gallery)
+function useThumbnailCache(isListLoaded: boolean) {
+  const services = useServices();
+  const [thumbnails] = useState(() => createThumbnailCache(services));
+  useQuery({
+    queryKey: ['thumbnailCleanup'],
+    queryFn: () => thumbnails.deleteOrphans().then(() => null),
+    enabled: isListLoaded,
+  });
+  return thumbnails;
+}
+
 export function GalleryScreen() {
-  const openNewProject = useOpenNewProject();
   const navigation = useNavigation();
+  const { columnCount, contentPadding } = useCardGrid();
+  const { data: summaries, dataUpdatedAt, error, refetch } = useProjectList();
+  const thumbnails = useThumbnailCache(summaries !== undefined);
+  const [searchQuery, setSearchQuery] = useState('');
+  const [isNewSheetOpen, setIsNewSheetOpen] = useState(false);
+  const [menuSummary, setMenuSummary] = useState<ProjectSummary | null>(null);
+  const listRef = useRef<FlashListRef<ProjectSummary>>(null);
+  useScrollToTop(listRef);
+
+  const closeSheets = useCallback(() => {
+    setIsNewSheetOpen(false);
+    setMenuSummary(null);
+  }, []);
+  // An incoming file opens another screen, which an open sheet would cover.
+  useFocusEffect(useCallback(() => closeSheets, [closeSheets]));
+
+  const matchingSummaries = useMemo(
+    () => (error ? [] : filterByName(summaries ?? [], searchQuery)),
+    [error, summaries, searchQuery],
+  );
+  const openProject = useCallback(
+    ({ id }: ProjectSummary) => {
+      if (navigation.isFocused()) {
+        navigation.navigate('Editor', { projectId: id });
+      }
+    },
+    [navigation],
+  );
+
+  function renderEmptyList() {
+    if (error) {
+      const failure = toUserFacingError(error, "Can't load your designs");
+      return (
+        <EmptyState
+          icon="alert-circle"
+          title={failure.message}
+          message={failure.detail}
+          action={
+            <Button
+              label="Try again"
+              icon="refresh"
+              onPress={() => void refetch()}
+            />
+          }
+        />
+      );
+    }
+    if (!summaries) {
+      return null;
+    }
+    return summaries.length === 0 ? (
+      <EmptyGallery />
+    ) : (
+      <EmptyState
+        icon="search"
+        title="No matches"
+        message="No design has that in its name. Try fewer letters."
+      />
+    );
+  }
+
   return (
     <PageBackground>
-      <Banner title="Huefold" subtitle="No designs yet" image={bannerImage} />
-      <Button
-        label="Blank"
-        icon="add"
-        variant="primary"
-        onPress={() => openNewProject(createBlankProject())}
+      <FlashList
+        ref={listRef}
+        data={matchingSummaries}
+        numColumns={columnCount}
+        keyExtractor={summary => summary.id}
+        renderItem={({ item }) => (
+          <ProjectCard
+            summary={item}
+            caption={formatModifiedDate(
+              item.updatedAt,
+              new Date(dataUpdatedAt),
+            )}
+            thumbnails={thumbnails}
+            onOpen={openProject}
+            onShowMenu={setMenuSummary}
+          />
+        )}
+        ListHeaderComponent={
+          <GalleryHeader
+            projectCount={summaries?.length ?? 0}
+            searchQuery={searchQuery}
+            onSearch={setSearchQuery}
+            onNew={() => setIsNewSheetOpen(true)}
+          />
+        }
+        ListEmptyComponent={renderEmptyList()}
+        // A saved design moves to the top; anchoring would scroll it out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={contentPadding}
       />
-      <Button
-        label="From image"
-        onPress={() => navigation.navigate('ImageImport')}
-      />
+      {isNewSheetOpen && <NewDesignSheet onClose={closeSheets} />}
+      {menuSummary && (
+        <ProjectMenu summary={menuSummary} onClose={closeSheets} />
+      )}
     </PageBackground>
   );
 }

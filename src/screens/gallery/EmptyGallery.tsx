@@ -1,0 +1,90 @@
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { IconBadge } from '../../components/IconBadge';
+import { PressableScale } from '../../components/PressableScale';
+import { GRID_GUTTER } from '../../components/useCardGrid';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { createThemedStyles } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { SHOWCASE_ASPECT, ShowcaseFan } from './ShowcaseFan';
+import { useStartOptions } from './useStartOptions';
+
+/** The header, the text, the options and the tab bar. The showcase gets the rest. */
+const RESERVED_HEIGHT = 560;
+const MIN_SHOWCASE_HEIGHT = 80;
+const MAX_SHOWCASE_HEIGHT = 380;
+
+export function EmptyGallery() {
+  const styles = useStyles();
+  const options = useStartOptions();
+  const isWide = useIsWideLayout();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const showcaseHeight = Math.min(
+    MAX_SHOWCASE_HEIGHT,
+    window.height - insets.top - insets.bottom - RESERVED_HEIGHT,
+    (window.width - 2 * SPACING.md) / SHOWCASE_ASPECT,
+  );
+
+  return (
+    <View style={styles.container}>
+      {showcaseHeight >= MIN_SHOWCASE_HEIGHT && (
+        <View style={styles.showcase}>
+          <ShowcaseFan height={showcaseHeight} />
+        </View>
+      )}
+      <AppText role="heading" variant="title" style={styles.centeredText}>
+        No designs yet
+      </AppText>
+      <AppText color="textMuted" style={styles.centeredText}>
+        Shape colour, add glass and grain, set it moving. Export at up to 8K.
+      </AppText>
+      <View style={styles.options}>
+        {options.map(({ label, description, icon, onPress }) => (
+          <PressableScale
+            key={label}
+            aria-label={label}
+            accessibilityHint={description}
+            onPress={onPress}
+            style={[styles.option, isWide && styles.wideOption]}
+          >
+            <IconBadge icon={icon} size={40} />
+            <View style={isWide && styles.wideText}>
+              <AppText variant="strong" style={!isWide && styles.centeredText}>
+                {label}
+              </AppText>
+              {isWide && (
+                <AppText variant="caption" color="textMuted">
+                  {description}
+                </AppText>
+              )}
+            </View>
+          </PressableScale>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ surfaces }) => ({
+  container: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 880,
+    gap: SPACING.xs,
+    padding: GRID_GUTTER / 2,
+  },
+  showcase: { paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  centeredText: { textAlign: 'center' },
+  options: { flexDirection: 'row', gap: SPACING.sm, marginTop: 10 },
+  option: {
+    ...surfaces.card,
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  wideOption: { flexDirection: 'row', gap: 12, paddingHorizontal: SPACING.md },
+  wideText: { flex: 1 },
+}));

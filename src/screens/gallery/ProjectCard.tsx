@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { ArtworkCard } from '../../components/ArtworkCard';
+import { IconButton } from '../../components/IconButton';
+import { getDisplayName } from '../../document/projectName';
+import type { ProjectSummary } from '../../services/projectRepository';
+import type { ThumbnailCache } from '../../storage/thumbnailCache';
+import { ProjectThumbnail } from './ProjectThumbnail';
+
+interface ProjectCardProps {
+  summary: ProjectSummary;
+  caption: string;
+  thumbnails: ThumbnailCache;
+  onOpen: (summary: ProjectSummary) => void;
+  onShowMenu: (summary: ProjectSummary) => void;
+}
+
+export const ProjectCard = memo(function ProjectCard({
+  summary,
+  caption,
+  thumbnails,
+  onOpen,
+  onShowMenu,
+}: ProjectCardProps) {
+  const name = getDisplayName(summary.name);
+  return (
+    <ArtworkCard
+      title={name}
+      caption={caption}
+      picture={<ProjectThumbnail summary={summary} thumbnails={thumbnails} />}
+      loopDurationSec={summary.loopDurationSec}
+      accessory={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for ${name}`}
+          color="textMuted"
+          onPress={() => onShowMenu(summary)}
+        />
+      }
+      onPress={() => onOpen(summary)}
+      onLongPress={() => onShowMenu(summary)}
+    />
+  );
+});
