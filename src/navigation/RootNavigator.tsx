@@ -3,9 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { IncomingFileHandler } from '../screens/document/IncomingFileHandler';
+import { ReadOnlyDocumentScreen } from '../screens/document/ReadOnlyDocumentScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ExportRecovery } from '../screens/export/ExportRecovery';
 import { ImageImportScreen } from '../screens/import/ImageImportScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/theme';
 import { HomeTabs } from './HomeTabs';
@@ -31,6 +33,11 @@ export function RootNavigator() {
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="ImageImport" component={ImageImportScreen} />
+        <Stack.Screen
+          name="ReadOnlyDocument"
+          component={ReadOnlyDocumentScreen}
+        />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
       <IncomingFileHandler />
       <ExportRecovery />

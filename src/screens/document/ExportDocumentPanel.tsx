@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,11 +12,12 @@ import {
 } from '../../document/documentFiles';
 import { DOCUMENT_MIME_TYPE } from '../../document/documentType';
 import type { Project } from '../../document/types';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../providers/servicesContext';
 import { StorageFullError } from '../../services/fileStore';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { useTheme } from '../../theme/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { getErrorMessage } from '../../utils/errors';
+import { ResultActions } from '../export/ResultActions';
 
 const PICTURE_LONG_EDGE = 96;
 const PICTURE_DENSITY = 3;
@@ -25,11 +25,11 @@ const PICTURE_DENSITY = 3;
 /** Offers `project`, saved or not, as a `.huefold` file to share or save. */
 export function ExportDocumentPanel({ project }: { project: Project }) {
   const services = useServices();
-  const { runAction, failure } = useExclusiveAction();
-  const [isSaved, setIsSaved] = useState(false);
+  const { colors } = useTheme();
   const {
     data: path,
     error: writeError,
+    isPending,
     refetch,
   } = useQuery({
     queryKey: ['documentFile', project],
@@ -37,20 +37,6 @@ export function ExportDocumentPanel({ project }: { project: Project }) {
     // Another design of the same name would overwrite the file.
     gcTime: 0,
   });
-
-  const shareDocument = (filePath: string) =>
-    runAction("Can't share this document", async () => {
-      await services.fileExchange.shareFile(filePath, DOCUMENT_MIME_TYPE);
-    });
-  const saveDocument = (filePath: string) =>
-    runAction("Can't save this document", async () => {
-      setIsSaved(false);
-      const outcome = await services.fileExchange.saveFile(
-        filePath,
-        DOCUMENT_MIME_TYPE,
-      );
-      setIsSaved(outcome === 'completed');
-    });
 
   return (
     <>
@@ -88,31 +74,16 @@ export function ExportDocumentPanel({ project }: { project: Project }) {
           action={<Button label="Try again" onPress={() => void refetch()} />}
         />
       )}
-      {failure && (
-        <Notice
-          tone="error"
-          message={failure.message}
-          detail={failure.detail}
+      {isPending && (
+        <ActivityIndicator
+          aria-label="Preparing the document"
+          color={colors.accentText}
+          style={styles.spinner}
         />
       )}
-      {isSaved && <Notice tone="success" message="Saved" />}
-      <View style={styles.actions}>
-        <Button
-          label="Share"
-          icon="share-outline"
-          variant="primary"
-          disabled={!path}
-          onPress={() => path && shareDocument(path)}
-          style={styles.action}
-        />
-        <Button
-          label="Save to Files"
-          icon="download-outline"
-          disabled={!path}
-          onPress={() => path && saveDocument(path)}
-          style={styles.action}
-        />
-      </View>
+      {path !== undefined && (
+        <ResultActions path={path} mimeType={DOCUMENT_MIME_TYPE} />
+      )}
     </>
   );
 }
@@ -121,6 +92,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   picture: { borderRadius: RADIUS.badge },
   description: { flex: 1, gap: SPACING.xs },
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flex: 1, paddingHorizontal: SPACING.sm },
+  spinner: { height: MIN_TOUCH_SIZE },
 });

@@ -1,0 +1,15 @@
+import { showToast } from '../../components/Toast';
+import { useSettingsStore } from '../../providers/settingsContext';
+import type { Settings } from '../../store/settingsStore';
+import { getErrorMessage } from '../../utils/errors';
+
+export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+  const settingsStore = useSettingsStore();
+  return changes => {
+    try {
+      settingsStore.setState(changes);
+    } catch (error) {
+      showToast("Can't save this setting", getErrorMessage(error));
+    }
+  };
+}
