@@ -81,7 +81,7 @@ export function createFileExchange(): FileExchange {
   return {
     // Android cannot filter by a custom extension; the reader validates the contents.
     pickDocument: () =>
-      pickFile(Platform.OS === 'ios' ? IOS_DOCUMENT_TYPE : types.allFiles),
+      pickFile(Platform.OS === 'ios' ? IOS_DOCUMENT_TYPE : '*/*'),
     pickImageFile: () => pickFile(types.images),
     readFile,
     saveFile,
