@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { readDocumentFile } from '../../document/documentFiles';
 import { CANNOT_OPEN_HEADLINE } from '../../document/errors';
-import { createTaskQueue } from '../../export/renderer/taskQueue';
+import { createTaskQueue } from '../../utils/taskQueue';
 import { createOpenDocumentAction } from '../../navigation/actions';
 import { useServices } from '../../providers/servicesContext';
 import type { ExternalFile } from '../../services/fileExchange';

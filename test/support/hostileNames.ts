@@ -1,0 +1,11 @@
+/** Names that break naive SQL, file paths or layouts, by description. */
+export const HOSTILE_NAMES = {
+  empty: '',
+  '500 characters': 'W'.repeat(500),
+  emoji: '🌈 👩‍👩‍👧‍👦 dusk',
+  quotes: `"O'Brien"'); DROP TABLE projects; --`,
+  'path traversal': '../../etc/passwd',
+  'right-to-left': 'غروب الشمس \u202Egnp.exe',
+  'line breaks': 'one\ntwo\r\nthree',
+  digits: '007',
+};
