@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify',
   'culori',
+  'plist',
   'uuid',
 ];
 

@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <title>Huefold</title>
-    <link rel="icon" href="/src/assets/banners/gallery.webp" />
+    <link rel="icon" href="/dev/favicon.png" />
   </head>
   <body>
     <div id="root"></div>
