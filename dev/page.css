@@ -31,7 +31,7 @@ body,
   display: flex;
 }
 
-:focus-visible {
+:focus-visible:not(input, textarea) {
   outline: 2px solid #d9705c;
   outline-offset: 1px;
 }

@@ -1,8 +1,7 @@
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import {
   useAnimatedReaction,
-  useSharedValue,
+  useDerivedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
 import type { Design } from '../../document/types';
@@ -10,11 +9,8 @@ import { useIsAppInForeground } from '../../hooks/useIsAppInForeground';
 import { useServices } from '../../providers/servicesContext';
 import type { ViewFrame } from '../../services/platformViews';
 import type { Rect, Size } from '../../utils/geometry';
-import { createDensityState, recordFrameTime } from './densityControl';
+import { useAdaptiveDensity } from './useAdaptiveDensity';
 import { getVisibleRegion } from './visibleRegion';
-
-/** Time without a change after which the canvas returns to full density. */
-const IDLE_TIMEOUT_MS = 220;
 
 type ReadableValue<Value> = Pick<DerivedValue<Value>, 'get'>;
 
@@ -40,84 +36,30 @@ export const LiveCanvas = memo(function LiveCanvas({
   cornerRadius = 0,
 }: LiveCanvasProps) {
   const { FrameView } = useServices().views;
-  const { scale: screenDensity } = useWindowDimensions();
   const isInForeground = useIsAppInForeground();
-  const frame = useSharedValue<ViewFrame | null>(null);
-  const frameDensity = useSharedValue(screenDensity);
-  const densityState = useSharedValue(createDensityState(screenDensity));
-  const isMoving = useSharedValue(false);
-  const hasNewChange = useSharedValue(false);
+  const { density, recordChange } = useAdaptiveDensity();
 
-  const publishFrame = (density: number) => {
-    'worklet';
-    const visible = getVisibleRegion(artworkRect.get(), viewSize, density);
-    const timeSec = loopPhase.get() * design.get().motion.durationSec;
-    frameDensity.set(density);
-    frame.set(
-      visible && {
-        request: {
-          design: design.get(),
-          timeSec,
-          size: visible.size,
-          region: visible.region,
-        },
-        destination: visible.destination,
-      },
+  const frame = useDerivedValue<ViewFrame | null>(() => {
+    const visible = getVisibleRegion(
+      artworkRect.get(),
+      viewSize,
+      density.get(),
     );
-  };
-
-  const monitorFramesUntilIdle = () => {
-    'worklet';
-    let previousFrameTime = Date.now();
-    let lastChangeTime = previousFrameTime;
-    const handleFrame = () => {
-      const now = Date.now();
-      if (hasNewChange.get()) {
-        hasNewChange.set(false);
-        lastChangeTime = now;
-        densityState.set(
-          recordFrameTime(
-            densityState.get(),
-            now - previousFrameTime,
-            screenDensity,
-          ),
-        );
-      }
-      previousFrameTime = now;
-      if (now - lastChangeTime < IDLE_TIMEOUT_MS) {
-        requestAnimationFrame(handleFrame);
-      } else {
-        isMoving.set(false);
-      }
-    };
-    requestAnimationFrame(handleFrame);
-  };
-
-  useAnimatedReaction(
     // iOS refuses GPU work in the background.
-    () => isInForeground && [design.get(), loopPhase.get(), artworkRect.get()],
-    inputs => {
-      if (!inputs) {
-        return;
-      }
-      if (isMoving.get()) {
-        hasNewChange.set(true);
-        publishFrame(Math.min(densityState.get().density, screenDensity));
-      } else {
-        isMoving.set(true);
-        publishFrame(screenDensity);
-        monitorFramesUntilIdle();
-      }
-    },
-  );
+    if (!visible || !isInForeground) {
+      return null;
+    }
+    const { size, region, destination } = visible;
+    const timeSec = loopPhase.get() * design.get().motion.durationSec;
+    return {
+      request: { design: design.get(), timeSec, size, region },
+      destination,
+    };
+  });
 
   useAnimatedReaction(
-    () => isInForeground && !isMoving.get(),
-    isIdle => {
-      if (isIdle && frameDensity.get() < screenDensity) {
-        publishFrame(screenDensity);
-      }
-    },
+    () => [design.get(), loopPhase.get(), artworkRect.get()],
+    recordChange,
   );
 
   return <FrameView frame={frame} cornerRadius={cornerRadius} />;
