@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/shallow';
 import type { Motion, ProjectEdit } from '../document/types';
+import { createDifferentSeed } from '../utils/differentSeed';
 
 export function updateMotion(changes: Partial<Motion>): ProjectEdit {
   return project => {
@@ -7,6 +8,12 @@ export function updateMotion(changes: Partial<Motion>): ProjectEdit {
     return shallow(motion, project.motion) ? project : { ...project, motion };
   };
 }
+
+export const rerollMotion: ProjectEdit = project =>
+  updateMotion({
+    enabled: true,
+    seed: createDifferentSeed(project.motion.seed),
+  })(project);
 
 export function togglePointPin(pointId: string): ProjectEdit {
   return project => ({

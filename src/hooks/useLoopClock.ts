@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import {
   useFrameCallback,
+  useSharedValue,
   type DerivedValue,
   type FrameInfo,
   type SharedValue,
@@ -17,19 +18,24 @@ export function useLoopClock(
   loopPhase: SharedValue<number>,
   isPlaying: boolean,
 ): void {
-  const isInForeground = useIsAppInForeground();
+  const shouldRun = useIsAppInForeground() && isPlaying;
+  // A frame can still arrive after `setActive(false)`, and would move a playhead set with the pause.
+  const isRunning = useSharedValue(false);
   const advancePhase = useCallback(
     (frame: FrameInfo) => {
       'worklet';
-      const elapsedSec = (frame.timeSincePreviousFrame ?? 0) / 1000;
-      const elapsedPhase = elapsedSec / design.get().motion.durationSec;
-      loopPhase.set((loopPhase.get() + elapsedPhase) % 1);
+      if (isRunning.get()) {
+        const elapsedSec = (frame.timeSincePreviousFrame ?? 0) / 1000;
+        const elapsedPhase = elapsedSec / design.get().motion.durationSec;
+        loopPhase.set((loopPhase.get() + elapsedPhase) % 1);
+      }
     },
-    [design, loopPhase],
+    [design, loopPhase, isRunning],
   );
   const clock = useFrameCallback(advancePhase, false);
 
   useEffect(() => {
-    clock.setActive(isPlaying && isInForeground);
-  }, [clock, isPlaying, isInForeground]);
+    isRunning.set(shouldRun);
+    clock.setActive(shouldRun);
+  }, [clock, isRunning, shouldRun]);
 }

@@ -1,3 +1,4 @@
+import type { IconName } from '../components/Icon';
 import type { Position } from '../utils/geometry';
 
 /** Everything that a point's offset depends on. Ids are excluded, since copies get new ones. */
@@ -16,6 +17,7 @@ export interface OffsetInput {
 
 export interface MotionDefinition {
   label: string;
+  icon: IconName;
   description: string;
   /**
    * A worklet that returns the offset in fractions of the canvas. It is smooth

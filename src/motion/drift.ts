@@ -31,6 +31,7 @@ function getDriftOffset(input: OffsetInput): Position {
 
 export const drift: MotionDefinition = {
   label: 'Drift',
+  icon: 'water-outline',
   description: 'Each colour wanders on a path of its own.',
   getOffset: getDriftOffset,
 };

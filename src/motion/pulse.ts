@@ -30,6 +30,7 @@ function getPulseOffset(input: OffsetInput): Position {
 
 export const pulse: MotionDefinition = {
   label: 'Pulse',
+  icon: 'radio-outline',
   description: 'The whole picture breathes out and in.',
   getOffset: getPulseOffset,
 };

@@ -39,6 +39,7 @@ function getSwirlOffset(input: OffsetInput): Position {
 
 export const swirl: MotionDefinition = {
   label: 'Swirl',
+  icon: 'sync-outline',
   description: 'The middle turns first and the edges follow.',
   getOffset: getSwirlOffset,
 };

@@ -1,14 +1,103 @@
-import type { DerivedValue } from 'react-native-reanimated';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { animatePoint, hasMovement } from '../../../motion/animatePoints';
+import { createThemedStyles } from '../../../theme/theme';
 import type { Rect } from '../../../utils/geometry';
+import { useEditor, useEditorState } from '../editorContext';
+
+const PATH_DOT_COUNT = 36;
+const PATH_DOT_SIZE = 3;
+const PLAYHEAD_DOT_SIZE = 10;
 
 interface MotionPathOverlayProps {
   /** Where the artwork lies in the stage, in points. */
   artworkRect: DerivedValue<Rect>;
 }
 
-/** Fills the stage and draws the selected point's path. */
-export function MotionPathOverlay({ artworkRect }: MotionPathOverlayProps) {
-  // SCAFFOLD(motion)
-  void artworkRect;
-  return null;
+interface PathDotProps extends MotionPathOverlayProps {
+  pointIndex: number;
+  loopPhase: number | SharedValue<number>;
+  size: number;
 }
+
+function PathDot({ artworkRect, pointIndex, loopPhase, size }: PathDotProps) {
+  const styles = useStyles();
+  const { liveProject } = useEditor();
+  const positionStyle = useAnimatedStyle(() => {
+    const { points, motion } = liveProject.get();
+    const point = points[pointIndex];
+    if (!point) {
+      return {};
+    }
+    const rect = artworkRect.get();
+    const phase = typeof loopPhase === 'number' ? loopPhase : loopPhase.get();
+    const aspect = rect.width / rect.height;
+    const { x, y } = animatePoint(point, pointIndex, motion, phase, aspect);
+    return {
+      transform: [
+        { translateX: rect.x + x * rect.width - size / 2 },
+        { translateY: rect.y + y * rect.height - size / 2 },
+      ],
+    };
+  });
+  return (
+    <Animated.View
+      style={[styles.dot, { width: size, height: size }, positionStyle]}
+    />
+  );
+}
+
+/** Fills the stage and draws the selected point's path, with a dot at the playhead. */
+export function MotionPathOverlay({ artworkRect }: MotionPathOverlayProps) {
+  const styles = useStyles();
+  const { loopPhase } = useEditor();
+  const isAnimated = useEditorState(state => hasMovement(state.project.motion));
+  const pointIndex = useEditorState(({ project, selectedPointId }) =>
+    project.points.findIndex(
+      point => point.id === selectedPointId && !point.pinned,
+    ),
+  );
+  if (!isAnimated || pointIndex < 0) {
+    return null;
+  }
+
+  return (
+    <View
+      role="img"
+      aria-label="Path of the selected point"
+      style={styles.overlay}
+    >
+      {Array.from({ length: PATH_DOT_COUNT }, (_, index) => (
+        <PathDot
+          key={index}
+          artworkRect={artworkRect}
+          pointIndex={pointIndex}
+          loopPhase={index / PATH_DOT_COUNT}
+          size={PATH_DOT_SIZE}
+        />
+      ))}
+      <PathDot
+        artworkRect={artworkRect}
+        pointIndex={pointIndex}
+        loopPhase={loopPhase}
+        size={PLAYHEAD_DOT_SIZE}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  dot: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    borderRadius: PLAYHEAD_DOT_SIZE / 2,
+    backgroundColor: colors.artworkLight,
+    boxShadow: `0px 0px 0px 1px ${colors.artworkOutline}`,
+  },
+}));

@@ -1,11 +1,15 @@
 import { updateMotion } from '../../../edits/motion';
 import type { Editor } from '../editorContext';
 
-/** Pauses or plays. Playing turns motion on, as one undo step, if it is off. */
+/** Turns motion on as one undo step. Does nothing if it is on. */
+export function enableMotion(editor: Editor): void {
+  editor.applyEdit('Motion on', updateMotion({ enabled: true }));
+}
+
 export function togglePlayback(editor: Editor): void {
   const { isPlaying } = editor.store.getState();
   if (!isPlaying) {
-    editor.applyEdit('Motion on', updateMotion({ enabled: true }));
+    enableMotion(editor);
   }
   editor.setPlaying(!isPlaying);
 }

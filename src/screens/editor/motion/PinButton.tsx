@@ -1,0 +1,29 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Button } from '../../../components/Button';
+import { showToast } from '../../../components/Toast';
+import { togglePointPin } from '../../../edits/motion';
+import { getSelectedPoint } from '../../../store/editorStore';
+import { useEditor, useEditorState } from '../editorContext';
+
+export function PinButton({ style }: { style: StyleProp<ViewStyle> }) {
+  const { applyEdit } = useEditor();
+  const point = useEditorState(getSelectedPoint);
+  const label = point?.pinned ? 'Unpin point' : 'Pin point';
+
+  const handlePress = () => {
+    if (point) {
+      applyEdit(label, togglePointPin(point.id));
+    } else {
+      showToast('Tap a point first, then pin it to hold it still');
+    }
+  };
+
+  return (
+    <Button
+      label={label}
+      icon={point?.pinned ? 'pin' : 'pin-outline'}
+      onPress={handlePress}
+      style={style}
+    />
+  );
+}
