@@ -1,0 +1,53 @@
+import { decodeGamma } from '../color/conversion';
+
+// Relative luminance, contrast ratio and thresholds: WCAG 2.2, criterion 1.4.3.
+const LUMINANCE_OFFSET = 0.05;
+const MIN_BODY_TEXT_RATIO = 4.5;
+const MIN_LARGE_TEXT_RATIO = 3;
+
+export const TEXT_COLORS = ['white', 'black'] as const;
+
+export type TextColor = (typeof TEXT_COLORS)[number];
+
+/** The lowest contrast ratio that each text colour has against a background. */
+export type WorstContrast = Record<TextColor, number>;
+
+export type Legibility = 'anyText' | 'largeText' | 'insufficient';
+
+const LINEAR_VALUES = Float32Array.from({ length: 256 }, (_, byte) =>
+  decodeGamma(byte / 255),
+);
+
+/** `pixels` is opaque sRGB RGBA. Keep it small: Hermes interprets this loop. */
+export function getWorstContrast(pixels: Uint8Array): WorstContrast {
+  let minLuminance = 1;
+  let maxLuminance = 0;
+  for (let offset = 0; offset < pixels.length; offset += 4) {
+    const luminance =
+      0.2126 * (LINEAR_VALUES[pixels[offset] ?? 0] ?? 0) +
+      0.7152 * (LINEAR_VALUES[pixels[offset + 1] ?? 0] ?? 0) +
+      0.0722 * (LINEAR_VALUES[pixels[offset + 2] ?? 0] ?? 0);
+    minLuminance = Math.min(minLuminance, luminance);
+    maxLuminance = Math.max(maxLuminance, luminance);
+  }
+  return {
+    white: (1 + LUMINANCE_OFFSET) / (maxLuminance + LUMINANCE_OFFSET),
+    black: (minLuminance + LUMINANCE_OFFSET) / LUMINANCE_OFFSET,
+  };
+}
+
+export function getBetterTextColor(contrast: WorstContrast): TextColor {
+  return contrast.white >= contrast.black ? 'white' : 'black';
+}
+
+export function rateLegibility(ratio: number): Legibility {
+  if (ratio >= MIN_BODY_TEXT_RATIO) {
+    return 'anyText';
+  }
+  return ratio >= MIN_LARGE_TEXT_RATIO ? 'largeText' : 'insufficient';
+}
+
+/** Rounds down, so that a ratio just under a threshold does not appear to meet it. */
+export function formatContrastRatio(ratio: number): string {
+  return `${(Math.floor(ratio * 10) / 10).toFixed(1)}:1`;
+}

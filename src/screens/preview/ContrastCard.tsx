@@ -1,0 +1,156 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { ActivityIndicator, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { PressableScale } from '../../components/PressableScale';
+import {
+  formatContrastRatio,
+  getBetterTextColor,
+  rateLegibility,
+  TEXT_COLORS,
+  type Legibility,
+  type TextColor,
+  type WorstContrast,
+} from '../../legibility/contrast';
+import type { ColorRole } from '../../theme/colors';
+import { createThemedStyles, useTheme } from '../../theme/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { CONTRAST_CARD_HEIGHT } from './previewLayout';
+import { TEXT_COLOR_OPTIONS } from './textColorOptions';
+
+const VERDICTS: Record<Legibility, { text: string; color: ColorRole }> = {
+  anyText: { text: 'Clear at any size', color: 'success' },
+  largeText: { text: 'Large text only', color: 'warning' },
+  insufficient: { text: 'Hard to read in places', color: 'danger' },
+};
+
+interface ContrastCardProps {
+  query: UseQueryResult<WorstContrast>;
+  isAnimated: boolean;
+  textColor: TextColor;
+  onTextColorChange: (textColor: TextColor) => void;
+}
+
+function Verdict({
+  contrast,
+  isAnimated,
+}: {
+  contrast: WorstContrast;
+  isAnimated: boolean;
+}) {
+  const betterColor = getBetterTextColor(contrast);
+  const ratio = contrast[betterColor];
+  const verdict = VERDICTS[rateLegibility(ratio)];
+  return (
+    <>
+      <AppText variant="strong">
+        {`${TEXT_COLOR_OPTIONS[betterColor].label} reads better`}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        {`${formatContrastRatio(ratio)} at worst${isAnimated ? ' in the loop' : ''}`}
+      </AppText>
+      <AppText variant="captionStrong" color={verdict.color}>
+        {verdict.text}
+      </AppText>
+    </>
+  );
+}
+
+/** Says which text colour reads better, and lets the user try either. */
+export function ContrastCard({
+  query,
+  isAnimated,
+  textColor,
+  onTextColorChange,
+}: ContrastCardProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const contrast = query.data;
+
+  return (
+    <View style={styles.card}>
+      <View accessible role="status" aria-live="polite" style={styles.summary}>
+        {contrast ? (
+          <Verdict contrast={contrast} isAnimated={isAnimated} />
+        ) : (
+          <AppText
+            variant="label"
+            color={query.isError ? 'danger' : 'textMuted'}
+          >
+            {query.isError ? 'Can’t check the contrast' : 'Checking contrast…'}
+          </AppText>
+        )}
+      </View>
+      {query.isPending && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors.accentText}
+          style={styles.spinner}
+        />
+      )}
+      {query.isError && (
+        <Button label="Retry" onPress={() => query.refetch()} />
+      )}
+      {contrast && (
+        <View role="radiogroup" aria-label="Text colour" style={styles.options}>
+          {TEXT_COLORS.map(option => {
+            const { label, role, inverseRole } = TEXT_COLOR_OPTIONS[option];
+            const ratioText = formatContrastRatio(contrast[option]);
+            return (
+              <PressableScale
+                key={option}
+                role="radio"
+                aria-label={`${label} text, ${ratioText}`}
+                aria-checked={option === textColor}
+                onPress={() => onTextColorChange(option)}
+                style={[
+                  styles.ring,
+                  option === textColor && styles.selectedRing,
+                ]}
+              >
+                <View
+                  style={[styles.swatch, { backgroundColor: colors[role] }]}
+                >
+                  <AppText variant="captionStrong" color={inverseRole}>
+                    {ratioText}
+                  </AppText>
+                </View>
+              </PressableScale>
+            );
+          })}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, surfaces, shadows }) => ({
+  card: {
+    ...surfaces.card,
+    minHeight: CONTRAST_CARD_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+    paddingLeft: 16,
+    borderRadius: RADIUS.bar,
+    boxShadow: shadows.bar,
+  },
+  summary: { flex: 1 },
+  spinner: { width: MIN_TOUCH_SIZE },
+  options: { flexDirection: 'row' },
+  ring: {
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: RADIUS.control + 4,
+    borderColor: colors.card,
+  },
+  selectedRing: { borderColor: colors.accentText },
+  swatch: {
+    ...surfaces.control,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+  },
+}));
