@@ -29,7 +29,7 @@ export async function measureLoopContrast(
   renderer: Pick<BackgroundRenderer, 'renderPixels'>,
   design: Design,
   { artworkSize, textRect }: TextPlacement,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<WorstContrast> {
   const textArea = getVisibleRegion(
     { ...artworkSize, x: -textRect.x, y: -textRect.y },
@@ -42,17 +42,17 @@ export async function measureLoopContrast(
 
   const worst = { white: Infinity, black: Infinity };
   for (const timeSec of getSampleTimesSec(design.motion)) {
-    if (signal.aborted) {
-      throw new Error('The contrast measurement was aborted');
-    }
-    const { pixels } = await renderer.renderPixels({
-      design,
-      timeSec,
-      size: textArea.size,
-      region: textArea.region,
-      colorSpace: 'srgb',
-      flattenAlpha: true,
-    });
+    const { pixels } = await renderer.renderPixels(
+      {
+        design,
+        timeSec,
+        size: textArea.size,
+        region: textArea.region,
+        colorSpace: 'srgb',
+        flattenAlpha: true,
+      },
+      { signal },
+    );
     const frameContrast = getWorstContrast(pixels);
     worst.white = Math.min(worst.white, frameContrast.white);
     worst.black = Math.min(worst.black, frameContrast.black);

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type CSSStyle } from 'react-native-reanimated';
 import { MAX_AMPLITUDE } from '../../../motion/animatePoints';
 import { MOTION_DEFINITIONS, type MotionStyle } from '../../../motion/registry';
@@ -19,7 +19,7 @@ function createDotStyle(
   motionStyle: MotionStyle,
   pointIndex: number,
   size: number,
-): CSSStyle {
+): CSSStyle<ViewStyle> {
   const ringAngle = (2 * Math.PI * pointIndex) / DOT_COUNT;
   const x = RING_RADIUS * Math.cos(ringAngle);
   const y = RING_RADIUS * Math.sin(ringAngle);
