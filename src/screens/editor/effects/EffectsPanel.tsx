@@ -1,21 +1,68 @@
-import { UNIT_RANGE } from '../../../document/limits';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { canAddLayer } from '../../../edits/effectLayers';
+import { createThemedStyles } from '../../../theme/theme';
+import { SPACING } from '../../../theme/tokens';
 import { useEditorState } from '../editorContext';
-import { EditSliderRow } from '../EditSliderRow';
-import { PanelScrollView } from '../PanelScrollView';
+import { useIsTallInspector } from '../useIsTallInspector';
+import { EffectPicker } from './EffectPicker';
+import { LayerList } from './LayerList';
+import { LayerSettings } from './LayerSettings';
 
-// SCAFFOLD(motion)
+/** A short panel shows the list or one layer's settings; a tall inspector shows both. */
 export function EffectsPanel() {
-  const flow = useEditorState(state => state.project.flow);
-  return (
-    <PanelScrollView>
-      <EditSliderRow
-        label="Flow"
-        value={flow}
-        range={UNIT_RANGE}
-        step={0.01}
-        formatValue={String}
-        createEdit={value => project => ({ ...project, flow: value })}
+  const styles = useStyles();
+  const layers = useEditorState(state => state.project.effects);
+  const canAdd = useEditorState(state => canAddLayer(state.project));
+  const isTall = useIsTallInspector();
+  const [isAdding, setIsAdding] = useState(false);
+  const [selectedLayerId, setSelectedLayerId] = useState<string | null>(null);
+  const selectedLayer = layers.find(({ id }) => id === selectedLayerId);
+  const topLayer = layers.at(-1);
+
+  if (!topLayer || (isAdding && canAdd)) {
+    return (
+      <EffectPicker
+        onAdded={layerId => {
+          setIsAdding(false);
+          setSelectedLayerId(layerId);
+        }}
+        onCancel={() => setIsAdding(false)}
       />
-    </PanelScrollView>
+    );
+  }
+
+  const listProps = {
+    onSelect: setSelectedLayerId,
+    onAdd: () => setIsAdding(true),
+  };
+  if (!isTall) {
+    return selectedLayer ? (
+      <LayerSettings
+        layer={selectedLayer}
+        onBack={() => setSelectedLayerId(null)}
+      />
+    ) : (
+      <LayerList {...listProps} selectedLayerId={null} />
+    );
+  }
+
+  const shownLayer = selectedLayer ?? topLayer;
+  return (
+    <>
+      <View style={styles.list}>
+        <LayerList {...listProps} selectedLayerId={shownLayer.id} />
+      </View>
+      <LayerSettings key={shownLayer.id} layer={shownLayer} />
+    </>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  list: {
+    maxHeight: '52%',
+    paddingVertical: SPACING.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,113 @@
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { UNIT_RANGE } from '../../../document/limits';
+import type { EffectLayer } from '../../../document/types';
+import {
+  hasDefaultSettings,
+  moveLayer,
+  resetLayer,
+  setLayerOpacity,
+} from '../../../edits/effectLayers';
+import { EFFECTS } from '../../../effects/registry';
+import { MAX_FONT_SCALE, SPACING } from '../../../theme/tokens';
+import { useEditor, useEditorState } from '../editorContext';
+import { EditSliderRow } from '../EditSliderRow';
+import { formatPercent, getLayerParameters } from './layerParameters';
+import { PanelHeader } from './PanelHeader';
+import { ParameterControl } from './ParameterControl';
+import { VisibilityButton } from './VisibilityButton';
+
+/** At the default text size, two cells fit across every panel. */
+const MIN_CELL_WIDTH = 130;
+
+interface LayerSettingsProps {
+  layer: EffectLayer;
+  onBack?: () => void;
+}
+
+/** The controls of one layer, generated from its effect's definition. */
+export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
+  const { applyEdit } = useEditor();
+  const layers = useEditorState(state => state.project.effects);
+  const { fontScale } = useWindowDimensions();
+  const index = layers.indexOf(layer);
+  const { label } = EFFECTS[layer.type];
+  const cellStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_CELL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+  };
+
+  return (
+    <>
+      <PanelHeader title={label} onBack={onBack}>
+        <VisibilityButton layer={layer} />
+        <IconButton
+          icon="refresh-outline"
+          label={`Reset ${label}`}
+          color="textMuted"
+          disabled={hasDefaultSettings(layer)}
+          onPress={() => applyEdit(`Reset ${label}`, resetLayer(layer.id))}
+        />
+      </PanelHeader>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.cells}>
+          {getLayerParameters(layer).map(parameter => (
+            <ParameterControl
+              key={parameter.key}
+              layerId={layer.id}
+              parameter={parameter}
+              cellStyle={cellStyle}
+            />
+          ))}
+          <EditSliderRow
+            label="Opacity"
+            value={layer.opacity}
+            range={UNIT_RANGE}
+            step={0.01}
+            formatValue={formatPercent}
+            createEdit={opacity => setLayerOpacity(layer.id, opacity)}
+            style={cellStyle}
+          />
+        </View>
+        {layers.length > 1 && (
+          <View style={styles.buttons}>
+            <Button
+              label="Move up"
+              icon="arrow-up-outline"
+              disabled={index === layers.length - 1}
+              onPress={() =>
+                applyEdit('Move layer', moveLayer(layer.id, index + 1))
+              }
+              style={styles.button}
+            />
+            <Button
+              label="Move down"
+              icon="arrow-down-outline"
+              disabled={index === 0}
+              onPress={() =>
+                applyEdit('Move layer', moveLayer(layer.id, index - 1))
+              }
+              style={styles.button}
+            />
+          </View>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xs, padding: SPACING.md, paddingTop: 2 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1 },
+});
