@@ -13,7 +13,7 @@ import { createLayers, createProject } from '../support/projects';
 
 const project = createProject({
   effects: createLayers([
-    { type: 'blur', opacity: 0.5, params: { radius: 0.02 } },
+    { type: 'blur', opacity: 0.5, params: { amount: 0.2 } },
     { type: 'glass' },
     { type: 'grain' },
   ]),
@@ -80,10 +80,10 @@ test('editing a duplicate leaves its original alone', () => {
   const duplicated = duplicateLayer('layer-0', 'copy')(project);
   const [original, copy] = setLayerParameter(
     'copy',
-    'radius',
-    0.03,
+    'amount',
+    0.3,
   )(duplicated).effects;
-  expect([original.params.radius, copy.params.radius]).toEqual([0.02, 0.03]);
+  expect([original.params.amount, copy.params.amount]).toEqual([0.2, 0.3]);
 });
 
 test('a reset restores the default opacity and parameters', () => {

@@ -5,15 +5,12 @@ import type {
 } from '../../../effects/definition';
 import { EFFECTS } from '../../../effects/registry';
 import { resolveEffectParams } from '../../../effects/resolveEffectParams';
+import { formatPercent } from '../formatPercent';
 
 export interface LayerParameter {
   key: string;
   definition: EffectParameter;
   value: number;
-}
-
-export function formatPercent(fraction: number): string {
-  return `${Number((fraction * 100).toFixed(2))}%`;
 }
 
 export function formatRangeValue(
@@ -37,30 +34,21 @@ export function getLayerParameters(layer: EffectLayer): LayerParameter[] {
     .map(([key, definition]) => ({ key, definition, value: getValue(key) }));
 }
 
-function describeParameter({
-  definition,
-  value,
-}: LayerParameter): string | undefined {
-  switch (definition.kind) {
-    case 'range':
-      return `${definition.label} ${formatRangeValue(definition, value)}`;
-    case 'choice':
-      return definition.options[value];
-    case 'seed':
-      return undefined;
-  }
-}
-
-/** Returns a caption that tells layers of one type apart: the first parameter and any reduced opacity. */
+/** Returns the layer's mode, then its opacity if reduced, or else its first slider. */
 export function summarizeLayer(layer: EffectLayer): string {
   if (!layer.visible) {
     return 'Hidden';
   }
-  const [firstParameter] = getLayerParameters(layer);
-  return [
-    firstParameter && describeParameter(firstParameter),
-    layer.opacity < 1 && `Opacity ${formatPercent(layer.opacity)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const parameters = getLayerParameters(layer);
+  const [mode] = parameters.flatMap(({ definition, value }) =>
+    definition.kind === 'choice' ? definition.options[value] : [],
+  );
+  const [firstSlider] = parameters.flatMap(({ definition, value }) =>
+    definition.kind === 'range'
+      ? `${definition.label} ${formatRangeValue(definition, value)}`
+      : [],
+  );
+  const setting =
+    layer.opacity < 1 ? `Opacity ${formatPercent(layer.opacity)}` : firstSlider;
+  return [mode, setting].filter(Boolean).join(' · ');
 }

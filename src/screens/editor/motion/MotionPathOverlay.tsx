@@ -8,6 +8,8 @@ import { animatePoint, hasMovement } from '../../../motion/animatePoints';
 import { createThemedStyles } from '../../../theme/theme';
 import type { Rect } from '../../../utils/geometry';
 import { useEditor, useEditorState } from '../editorContext';
+import { toStagePosition } from '../stage/viewport';
+import { PinMarker } from './PinMarker';
 
 const PATH_DOT_COUNT = 36;
 const PATH_DOT_SIZE = 3;
@@ -36,12 +38,12 @@ function PathDot({ artworkRect, pointIndex, loopPhase, size }: PathDotProps) {
     const rect = artworkRect.get();
     const phase = typeof loopPhase === 'number' ? loopPhase : loopPhase.get();
     const aspect = rect.width / rect.height;
-    const { x, y } = animatePoint(point, pointIndex, motion, phase, aspect);
+    const { x, y } = toStagePosition(
+      animatePoint(point, pointIndex, motion, phase, aspect),
+      rect,
+    );
     return {
-      transform: [
-        { translateX: rect.x + x * rect.width - size / 2 },
-        { translateY: rect.y + y * rect.height - size / 2 },
-      ],
+      transform: [{ translateX: x - size / 2 }, { translateY: y - size / 2 }],
     };
   });
   return (
@@ -51,8 +53,8 @@ function PathDot({ artworkRect, pointIndex, loopPhase, size }: PathDotProps) {
   );
 }
 
-/** Fills the stage and draws the selected point's path, with a dot at the playhead. */
-export function MotionPathOverlay({ artworkRect }: MotionPathOverlayProps) {
+/** Dots at equal time steps, and a larger one at the playhead. */
+function SelectedPointPath({ artworkRect }: MotionPathOverlayProps) {
   const styles = useStyles();
   const { loopPhase } = useEditor();
   const isAnimated = useEditorState(state => hasMovement(state.project.motion));
@@ -87,6 +89,26 @@ export function MotionPathOverlay({ artworkRect }: MotionPathOverlayProps) {
         size={PLAYHEAD_DOT_SIZE}
       />
     </View>
+  );
+}
+
+/** Fills the stage, draws the selected point's path and marks the pinned points. */
+export function MotionPathOverlay({ artworkRect }: MotionPathOverlayProps) {
+  const points = useEditorState(state => state.project.points);
+  return (
+    <>
+      <SelectedPointPath artworkRect={artworkRect} />
+      {points.map(
+        (point, index) =>
+          point.pinned && (
+            <PinMarker
+              key={point.id}
+              artworkRect={artworkRect}
+              pointIndex={index}
+            />
+          ),
+      )}
+    </>
   );
 }
 
