@@ -23,6 +23,13 @@ interface License {
   text: string;
 }
 
+interface PackageManifest {
+  name: string;
+  license?: string;
+  /** The field's deprecated form. */
+  licenses?: { type: string }[];
+}
+
 function getPackageDirectory(name: string): string {
   return path.join(PROJECT_ROOT, 'node_modules', name);
 }
@@ -65,19 +72,23 @@ function readUnwrappedText(filePath: string): string {
 }
 
 function readPackageLicense(directory: string): License {
-  const manifest: { name: string; license: string } = JSON.parse(
+  const manifest: PackageManifest = JSON.parse(
     readFileSync(path.join(directory, 'package.json'), 'utf8'),
   );
   const text = readdirSync(directory)
     .filter(fileName => LICENSE_FILE_NAME.test(fileName))
     .map(fileName => readUnwrappedText(path.join(directory, fileName)))
     .join('\n\n');
+  const identifier = manifest.license ?? manifest.licenses?.[0]?.type;
+  if (!identifier) {
+    throw new Error(`Package ${manifest.name} declares no licence`);
+  }
   return {
     name: manifest.name,
-    identifier: manifest.license,
+    identifier,
     text:
       text ||
-      `${manifest.name} is published under the ${manifest.license} licence. Its package includes no licence file.`,
+      `${manifest.name} is published under the ${identifier} licence. Its package includes no licence file.`,
   };
 }
 

@@ -44,8 +44,9 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text.replace(BYTE_ORDER_MARK, ''));
   } catch (error) {
+    const cause = getErrorMessage(error).replace(/\s+/g, ' ');
     throw new InvalidDocumentError(
-      `Its project.json isn't valid JSON in UTF-8. ${getErrorMessage(error)}`,
+      `Its project.json isn't valid JSON in UTF-8. ${cause}`,
     );
   }
 }

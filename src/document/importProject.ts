@@ -24,7 +24,12 @@ function dropInvalidSwatchIndex(point: MeshPoint, swatchCount: number) {
 export function importProject(fields: Record<string, unknown>): Project {
   const result = v.safeParse(
     projectSchema,
-    { sourcePresetId: null, ...fields, ...createProjectIdentity() },
+    {
+      sourcePresetId: null,
+      ...fields,
+      name: fields.name ?? '',
+      ...createProjectIdentity(),
+    },
     { abortEarly: true },
   );
   if (!result.success) {

@@ -4,7 +4,7 @@ const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 /** Returns `name` on one line, or a fallback when it is blank. */
 export function getDisplayName(name: string): string {
-  return name.replace(/\s+/g, ' ').trim() || FALLBACK_NAME;
+  return name.replace(/[\s\p{Cc}]+/gu, ' ').trim() || FALLBACK_NAME;
 }
 
 /** Returns the first of "Name copy", "Name copy 2"… that is not in `existingNames`. */

@@ -1,32 +1,34 @@
 import { createProjectIdentity } from '../document/projectIdentity';
 import { createCopyName } from '../document/projectName';
 import type { Project } from '../document/types';
-import type {
-  ProjectRepository,
-  ProjectSummary,
-} from '../services/projectRepository';
+import type { ProjectSummary } from '../services/projectRepository';
 import type { Services } from '../services/services';
+import {
+  deleteDraft,
+  loadLatestProject,
+  type ProjectStorage,
+} from '../store/projectDrafts';
 import { getThumbnailPath } from './thumbnailCache';
 
 export async function loadProject(
-  projects: ProjectRepository,
+  storage: ProjectStorage,
   id: string,
 ): Promise<Project> {
-  const project = await projects.get(id);
-  if (!project) {
+  const latest = await loadLatestProject(storage, id);
+  if (!latest) {
     throw new Error('It has been deleted.');
   }
-  return project;
+  return latest.project;
 }
 
 export async function renameStoredProject(
-  projects: ProjectRepository,
+  storage: ProjectStorage,
   id: string,
   name: string,
 ): Promise<void> {
-  const project = await loadProject(projects, id);
+  const project = await loadProject(storage, id);
   if (project.name !== name) {
-    await projects.put({
+    await storage.projects.put({
       ...project,
       name,
       updatedAt: new Date().toISOString(),
@@ -35,12 +37,14 @@ export async function renameStoredProject(
 }
 
 export async function duplicateStoredProject(
-  projects: ProjectRepository,
+  storage: ProjectStorage,
   id: string,
 ): Promise<void> {
-  const project = await loadProject(projects, id);
-  const existingNames = (await projects.list()).map(summary => summary.name);
-  await projects.put({
+  const project = await loadProject(storage, id);
+  const existingNames = (await storage.projects.list()).map(
+    summary => summary.name,
+  );
+  await storage.projects.put({
     ...project,
     ...createProjectIdentity(),
     name: createCopyName(project.name, existingNames),
@@ -48,10 +52,11 @@ export async function duplicateStoredProject(
 }
 
 export async function deleteStoredProject(
-  { projects, files }: Pick<Services, 'projects' | 'files'>,
+  { projects, keyValueStore, files }: ProjectStorage & Pick<Services, 'files'>,
   summary: ProjectSummary,
 ): Promise<void> {
   await projects.delete(summary.id);
+  deleteDraft(keyValueStore, summary.id);
   // A thumbnail may have been rendered since `summary` was listed. A file that
   // cannot be deleted now is an orphan, which the next launch removes.
   const paths = [summary.thumbnailPath, getThumbnailPath(summary)];

@@ -37,6 +37,13 @@ test.each([
   await expectImportOf(createEditedDocument(path, undefined), project);
 });
 
+test.each([undefined, null])('the name %s is read as empty', async name => {
+  await expectImportOf(createEditedDocument('name', name), {
+    ...project,
+    name: '',
+  });
+});
+
 test('unknown fields are ignored', async () => {
   await expectImportOf(createEditedDocument('points.0.note', 'sun'), project);
 });

@@ -6,6 +6,7 @@ import {
 
 test.each([
   ['', 'Untitled'],
+  ['Dusk\u0000', 'Dusk'],
   [' \n ', 'Untitled'],
   [' one\r\ntwo ', 'one two'],
 ])('the name %j is displayed as %j', (name, expected) => {

@@ -1,4 +1,5 @@
 import { createSettingsStore } from '../../src/store/settingsStore';
+import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 import storedSettings from './fixtures/settings-v1.json';
 
 const DEFAULT_SETTINGS = {
@@ -7,17 +8,10 @@ const DEFAULT_SETTINGS = {
   haptics: true,
 };
 
-function createStorage(initialValue = null) {
-  const values = new Map([['settings', initialValue]]);
-  return {
-    getItem: key => values.get(key) ?? null,
-    setItem: (key, value) => void values.set(key, value),
-    removeItem: key => void values.delete(key),
-  };
-}
-
 const loadSettings = value =>
-  createSettingsStore(createStorage(value)).getState();
+  createSettingsStore(
+    createMemoryKeyValueStore({ settings: value }),
+  ).getState();
 
 test.each([null, '{"state":', '{"state":7,"version":0}'])(
   'the stored value %j gives the defaults',
@@ -41,7 +35,7 @@ test('one invalid setting resets no other', () => {
 });
 
 test('a change survives a relaunch', () => {
-  const storage = createStorage();
+  const storage = createMemoryKeyValueStore();
 
   createSettingsStore(storage).setState({ haptics: false });
 

@@ -34,7 +34,6 @@ interface ProjectMenuProps {
 
 export function ProjectMenu({ summary, onClose }: ProjectMenuProps) {
   const services = useServices();
-  const { projects } = services;
   const refreshList = useRefreshProjectList();
   const { runAction, isBusy, failure, clearFailure } = useExclusiveAction();
   const [step, setStep] = useState<MenuStep>({ kind: 'actions' });
@@ -52,11 +51,11 @@ export function ProjectMenu({ summary, onClose }: ProjectMenuProps) {
     });
   const renameProject = (name: string) =>
     commitChange("Can't rename this design", () =>
-      renameStoredProject(projects, summary.id, name),
+      renameStoredProject(services, summary.id, name),
     );
   const duplicateProject = () =>
     commitChange("Can't duplicate this design", async () => {
-      await duplicateStoredProject(projects, summary.id);
+      await duplicateStoredProject(services, summary.id);
       showToast('Copy added to the top of the Gallery');
     });
   const deleteProject = () =>
@@ -67,7 +66,7 @@ export function ProjectMenu({ summary, onClose }: ProjectMenuProps) {
     runAction("Can't export this design", async () =>
       setStep({
         kind: 'export',
-        project: await loadProject(projects, summary.id),
+        project: await loadProject(services, summary.id),
       }),
     );
   const requestClose = () => {

@@ -1,7 +1,7 @@
 import { Image, View } from 'react-native';
-import centerImage from '../../assets/banners/gallery.webp';
-import leftImage from '../../assets/banners/presets.webp';
-import rightImage from '../../assets/banners/settings.webp';
+import centerImage from '../../assets/showcase/center.webp';
+import leftImage from '../../assets/showcase/left.webp';
+import rightImage from '../../assets/showcase/right.webp';
 import { createThemedStyles } from '../../theme/theme';
 
 const CARD_ASPECT = 3 / 4;
