@@ -9,12 +9,8 @@ import {
 } from '@shopify/react-native-skia';
 import { memo, useEffect, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  useAnimatedReaction,
-  useDerivedValue,
-  useSharedValue,
-} from 'react-native-reanimated';
-import { scheduleOnUI } from 'react-native-worklets';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { isUIRuntime, scheduleOnUI } from 'react-native-worklets';
 import type { ColorSpace } from '../document/types';
 import {
   createPainter,
@@ -24,7 +20,6 @@ import {
 } from '../render/painter';
 import type { FrameRequest } from '../render/types';
 import type { FrameViewProps } from '../services/platformViews';
-import { isAppInForeground, subscribeToAppState } from '../utils/appState';
 import type { Rect } from '../utils/geometry';
 import { createSurfaceFactory } from './surfaceFactory';
 
@@ -35,8 +30,9 @@ const TARGET_SIZE_STEP = 256;
 
 /** GPU objects, which exist on the UI runtime only. */
 interface ViewResources {
-  painter: Painter;
+  painter: Painter | null;
   target: SkSurface | null;
+  image: SkImage | null;
 }
 
 function paintImage(
@@ -45,36 +41,43 @@ function paintImage(
 ): SkImage {
   'worklet';
   const { width, height } = request.region;
+  const createSurface = createSurfaceFactory(request.colorSpace);
   if (
     !resources.target ||
     resources.target.width() < width ||
     resources.target.height() < height
   ) {
-    const target = createSurfaceFactory(request.colorSpace)(
+    const target = createSurface(
       Math.ceil(width / TARGET_SIZE_STEP) * TARGET_SIZE_STEP,
       Math.ceil(height / TARGET_SIZE_STEP) * TARGET_SIZE_STEP,
     );
     resources.target?.dispose();
     resources.target = target;
   }
+  resources.painter ??= createPainter(createSurface);
   paintFrame(resources.painter, resources.target.getCanvas(), request);
-  const image = resources.target.makeImageSnapshot({
+  // The canvas holds its own reference to the image that is on screen.
+  resources.image?.dispose();
+  resources.image = resources.target.makeImageSnapshot({
     x: 0,
     y: 0,
     width,
     height,
   });
   resources.target.flush();
-  return image;
+  return resources.image;
 }
 
-function useForegroundValue() {
-  const isInForeground = useSharedValue(isAppInForeground());
-  useEffect(
-    () => subscribeToAppState(() => isInForeground.set(isAppInForeground())),
-    [isInForeground],
-  );
-  return isInForeground;
+function releaseResources(resources: ViewResources): void {
+  'worklet';
+  if (resources.painter) {
+    disposePainter(resources.painter);
+  }
+  resources.target?.dispose();
+  resources.image?.dispose();
+  resources.painter = null;
+  resources.target = null;
+  resources.image = null;
 }
 
 /** `colorSpace` must be that of the display: Skia converts nothing on the way to it. */
@@ -82,52 +85,31 @@ export function createFrameView(
   colorSpace: ColorSpace,
 ): ComponentType<FrameViewProps> {
   return memo(function FrameView({ frame, cornerRadius }: FrameViewProps) {
-    const resources = useSharedValue<ViewResources | null>(null);
-    const image = useSharedValue<SkImage | null>(null);
-    const destination = useSharedValue(EMPTY_RECT);
+    const resources = useSharedValue<ViewResources>({
+      painter: null,
+      target: null,
+      image: null,
+    });
+    // Unlike a reaction, a derived value is ordered before the canvas's update in the same frame.
+    const image = useDerivedValue(() => {
+      const viewFrame = frame.get();
+      // Reanimated computes the initial value on the JS thread, which has another GPU context.
+      return viewFrame && isUIRuntime()
+        ? paintImage(resources.get(), { ...viewFrame.request, colorSpace })
+        : null;
+    });
+    const destination = useDerivedValue(
+      () => frame.get()?.destination ?? EMPTY_RECT,
+    );
     const clip = useDerivedValue(() => ({
       rect: destination.get(),
       rx: cornerRadius,
       ry: cornerRadius,
     }));
 
-    const isInForeground = useForegroundValue();
-
-    useAnimatedReaction(
-      () => ({ viewFrame: frame.get(), canPaint: isInForeground.get() }),
-      ({ viewFrame, canPaint }) => {
-        // iOS discards GPU work in the background, where it also resizes iPad windows.
-        if (!canPaint) {
-          return;
-        }
-        const current = resources.get() ?? {
-          painter: createPainter(createSurfaceFactory(colorSpace)),
-          target: null,
-        };
-        resources.set(current);
-        const previousImage = image.get();
-        image.set(
-          viewFrame &&
-            paintImage(current, { ...viewFrame.request, colorSpace }),
-        );
-        destination.set(viewFrame?.destination ?? EMPTY_RECT);
-        previousImage?.dispose();
-      },
-    );
-
     useEffect(
-      () => () =>
-        scheduleOnUI(() => {
-          image.get()?.dispose();
-          image.set(null);
-          const current = resources.get();
-          if (current) {
-            disposePainter(current.painter);
-            current.target?.dispose();
-            resources.set(null);
-          }
-        }),
-      [image, resources],
+      () => () => scheduleOnUI(() => releaseResources(resources.get())),
+      [resources],
     );
 
     return (
