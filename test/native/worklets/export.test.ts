@@ -1,0 +1,89 @@
+import { Skia } from '@shopify/react-native-skia';
+import sharp from 'sharp';
+import { EFFECT_TYPES } from '../../../src/effects/registry';
+import {
+  createRenderContext,
+  paintPixels,
+} from '../../../src/export/renderer/renderContext';
+import { MOTION_STYLES } from '../../../src/motion/registry';
+import { createWorkletRenderer } from '../../../src/native/backgroundRenderer';
+import { createSurfaceFactory } from '../../../src/native/surfaceFactory';
+import { createLayers, createProject } from '../../support/projects';
+import { shareByReference } from '../support/isolatedRuntime';
+
+jest.mock(
+  'react-native-worklets',
+  () => require('../support/workletsMock').workletsMock,
+);
+
+const SIZE = { width: 32, height: 24 };
+
+shareByReference(Skia);
+const renderer = createWorkletRenderer();
+const jsThreadContext = createRenderContext(createSurfaceFactory('srgb'));
+
+function createRequest(projectOverrides = {}) {
+  return {
+    design: createProject(projectOverrides),
+    timeSec: 1,
+    size: SIZE,
+    colorSpace: 'srgb',
+  };
+}
+
+test.each(EFFECT_TYPES)(
+  'the %s effect paints the same pixels as on the JS thread',
+  async type => {
+    const request = createRequest({ effects: createLayers([{ type }]) });
+    expect(await renderer.renderPixels(request)).toEqual(
+      paintPixels(jsThreadContext, request),
+    );
+  },
+);
+
+test('a translucent stack of every effect in Display P3 paints the same pixels as on the JS thread', async () => {
+  const effects = createLayers(
+    EFFECT_TYPES.map(type => ({ type, opacity: 0.5 })),
+  );
+  const request = { ...createRequest({ effects }), colorSpace: 'p3' };
+  expect(await renderer.renderPixels(request)).toEqual(
+    paintPixels(jsThreadContext, request),
+  );
+});
+
+test.each(MOTION_STYLES)(
+  'the %s motion style paints the same pixels as on the JS thread',
+  async style => {
+    const request = createRequest({
+      motion: { enabled: true, intensity: 100, durationSec: 4, style, seed: 1 },
+    });
+    expect(await renderer.renderPixels(request)).toEqual(
+      paintPixels(jsThreadContext, request),
+    );
+  },
+);
+
+test.each(['png', 'jpeg', 'webp'])('renderImage encodes %s', async format => {
+  const bytes = await renderer.renderImage(createRequest(), {
+    format,
+    quality: 90,
+  });
+  expect(await sharp(bytes).metadata()).toMatchObject({ format, ...SIZE });
+});
+
+test('renderStill encodes the pixels that the JS thread paints', async () => {
+  const request = createRequest();
+  const bytes = await renderer.renderStill(
+    request,
+    { format: 'png', quality: 100 },
+    {
+      signal: new AbortController().signal,
+      onPaintProgress: jest.fn(),
+      onEncodeStart: jest.fn(),
+    },
+  );
+  const decodedPixels = await sharp(bytes).ensureAlpha().raw().toBuffer();
+  expect(new Uint8Array(decodedPixels)).toEqual(
+    paintPixels(jsThreadContext, request).pixels,
+  );
+});

@@ -1,0 +1,230 @@
+import { Image, Skia } from '@shopify/react-native-skia';
+import {
+  act,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { createFrameView } from '../../../src/native/frameView';
+import { AppProviders } from '../../../src/providers/AppProviders';
+import {
+  EditorContext,
+  useCreateEditor,
+} from '../../../src/screens/editor/editorContext';
+import { PlaybackButton } from '../../../src/screens/editor/motion/PlaybackButton';
+import { Stage } from '../../../src/screens/editor/stage/Stage';
+import { createProject } from '../../support/projects';
+import { shareByReference } from '../support/isolatedRuntime';
+import { runFrame, uiRuntime } from '../support/uiThread';
+
+jest.mock(
+  'react-native-worklets',
+  () => require('../support/workletsMock').workletsMock,
+);
+jest.mock(
+  'react-native-reanimated',
+  () => require('../support/reanimatedMock').reanimatedMock,
+);
+jest.mock(
+  'react-native-gesture-handler',
+  () => require('../support/gestureHandlerMock').gestureHandlerMock,
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-navigation/native', () => ({
+  useIsFocused: () => true,
+  useFocusEffect: jest.fn(),
+}));
+
+const STAGE_SIZE = { width: 200, height: 200 };
+const FRAME_DURATION_MS = 16;
+const CENTER_POINT_INDEX = 4;
+
+shareByReference(Skia);
+Dimensions.set({ window: { ...STAGE_SIZE, scale: 1, fontScale: 1 } });
+
+const services = {
+  keyValueStore: { getItem: () => null, setItem: jest.fn() },
+  haptics: { playFeedback: jest.fn() },
+  desktopInput: null,
+  views: { FrameView: createFrameView('srgb') },
+};
+let editor;
+
+function advanceFrame(elapsedMs = FRAME_DURATION_MS) {
+  act(() => runFrame(elapsedMs));
+}
+
+/** Returns the current value, on the UI runtime, of a prop of the canvas's image. */
+function readImageProp(name: 'image' | 'rect') {
+  return screen.UNSAFE_getByType(Image).props[name].uiView.get();
+}
+
+const encodeCanvas = () => readImageProp('image').encodeToBase64();
+
+/** Converts fractions of the artwork to a position on the stage. */
+function toTouch(x: number, y: number) {
+  const rect = readImageProp('rect');
+  return { x: rect.x + x * rect.width, y: rect.y + y * rect.height };
+}
+
+function sendGestureEvent(
+  { type, minPointers = undefined },
+  callbackName: string,
+  event = {},
+) {
+  const gestures = screen
+    .UNSAFE_getByType(GestureDetector)
+    .props.gesture.flat();
+  const gesture = gestures.find(
+    candidate =>
+      candidate.type === type && candidate.minPointers === minPointers,
+  );
+  uiRuntime.runWorklet(gesture[callbackName], event);
+  advanceFrame();
+}
+
+function createTouchEvent(...touches) {
+  return {
+    numberOfTouches: touches.length,
+    changedTouches: touches,
+    allTouches: touches,
+  };
+}
+
+function dragCenterPoint(x: number, y: number) {
+  sendGestureEvent(
+    { type: 'pan' },
+    'onTouchesDown',
+    createTouchEvent(toTouch(0.5, 0.5)),
+  );
+  sendGestureEvent({ type: 'pan' }, 'onActivate', toTouch(0.5, 0.5));
+  sendGestureEvent({ type: 'pan' }, 'onUpdate', toTouch(x, y));
+}
+
+beforeEach(() => {
+  editor = renderHook(useCreateEditor, {
+    initialProps: createProject({ aspectRatio: '1:1' }),
+  }).result.current;
+  render(
+    <AppProviders services={services}>
+      <EditorContext value={editor}>
+        <PlaybackButton />
+        <Stage />
+      </EditorContext>
+    </AppProviders>,
+  );
+  fireEvent(screen.getByLabelText('Stage'), 'layout', {
+    nativeEvent: { layout: STAGE_SIZE },
+  });
+  advanceFrame();
+});
+
+describe('drawing', () => {
+  test("the canvas shows the centre point's colour under it", () => {
+    const image = readImageProp('image');
+    const { r, g, b } =
+      editor.store.getState().project.points[CENTER_POINT_INDEX].color;
+    const pixel = image.readPixels(
+      Math.floor(image.width() / 2),
+      Math.floor(image.height() / 2),
+      {
+        ...image.getImageInfo(),
+        width: 1,
+        height: 1,
+      },
+    );
+    expect([...pixel].map(value => value / 255)).toEqual(
+      [r, g, b, 1].map(value => expect.closeTo(value, 1)),
+    );
+  });
+
+  test('a still canvas is not repainted', () => {
+    const image = readImageProp('image');
+    advanceFrame();
+    expect(readImageProp('image')).toBe(image);
+  });
+
+  test('a repaint disposes the previous image', () => {
+    const dispose = jest.spyOn(readImageProp('image'), 'dispose');
+    dragCenterPoint(0.7, 0.3);
+    expect(dispose).toHaveBeenCalledTimes(1);
+  });
+
+  test('unmounting disposes the last image', () => {
+    const dispose = jest.spyOn(readImageProp('image'), 'dispose');
+    screen.unmount();
+    expect(dispose).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('gestures', () => {
+  test('a drag repaints the canvas', () => {
+    const initialCanvas = encodeCanvas();
+    dragCenterPoint(0.7, 0.3);
+    expect(encodeCanvas()).not.toBe(initialCanvas);
+  });
+
+  test('releasing a drag commits the position on the JS thread', () => {
+    dragCenterPoint(0.7, 0.3);
+    sendGestureEvent({ type: 'pan' }, 'onDeactivate');
+    expect(
+      editor.store.getState().project.points[CENTER_POINT_INDEX],
+    ).toMatchObject({
+      x: expect.closeTo(0.7, 1),
+      y: expect.closeTo(0.3, 1),
+    });
+  });
+
+  test('a tap selects a point', () => {
+    sendGestureEvent({ type: 'tap' }, 'onActivate', toTouch(0.5, 0.5));
+    expect(screen.getByRole('radio', { name: 'Point 5' })).toBeChecked();
+  });
+
+  test('a pinch zooms', () => {
+    sendGestureEvent(
+      { type: 'pinch' },
+      'onTouchesDown',
+      createTouchEvent(toTouch(0.3, 0.5), toTouch(0.7, 0.5)),
+    );
+    sendGestureEvent(
+      { type: 'pinch' },
+      'onTouchesMove',
+      createTouchEvent(toTouch(0.1, 0.5), toTouch(0.9, 0.5)),
+    );
+    expect(screen.getByText('2.0×')).toBeOnTheScreen();
+  });
+
+  test('a two-finger drag pans', () => {
+    const initialX = readImageProp('rect').x;
+    sendGestureEvent({ type: 'pan', minPointers: 2 }, 'onUpdate', {
+      changeX: 10,
+      changeY: 0,
+    });
+    expect(readImageProp('rect').x).toBeCloseTo(initialX + 10);
+  });
+});
+
+describe('playback', () => {
+  beforeEach(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Play' }));
+    advanceFrame(0);
+  });
+
+  test('the clock advances the playhead', () => {
+    const { durationSec } = editor.store.getState().project.motion;
+    advanceFrame(100);
+    expect(editor.loopPhase.get()).toBeCloseTo(0.1 / durationSec, 5);
+  });
+
+  test('each frame repaints the canvas', () => {
+    const initialCanvas = encodeCanvas();
+    advanceFrame(100);
+    expect(encodeCanvas()).not.toBe(initialCanvas);
+  });
+});
