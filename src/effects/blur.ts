@@ -28,7 +28,7 @@ type Key = keyof typeof parameters;
 const BOX_SOURCE = `
 uniform float2 tapStep;
 
-float4 getColor(float2 position) {
+float4 getColor(float2 position, float4 inputColor) {
   return 0.25 * (
     sampleInput(position - 1.5 * tapStep) + sampleInput(position - 0.5 * tapStep) +
     sampleInput(position + 0.5 * tapStep) + sampleInput(position + 1.5 * tapStep));
@@ -42,8 +42,8 @@ float4 samplePair(float2 position, float tap) {
   return sampleInput(position - tap * tapStep) + sampleInput(position + tap * tapStep);
 }
 
-float4 getColor(float2 position) {
-  return 0.236 * sampleInput(position)
+float4 getColor(float2 position, float4 inputColor) {
+  return 0.236 * inputColor
     + 0.199 * samplePair(position, 1)
     + 0.118 * samplePair(position, 2)
     + 0.050 * samplePair(position, 3)

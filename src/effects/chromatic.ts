@@ -25,11 +25,11 @@ const SOURCE = `
 uniform float2 linearShift;
 uniform float radialShift;
 
-float4 getColor(float2 position) {
+float4 getColor(float2 position, float4 inputColor) {
   float2 shift = linearShift + radialShift * position / length(float3(position, 0.32));
   float4 red = sampleInput(compressOverscan(position - shift));
   float4 yellow = sampleInput(compressOverscan(position - 0.5 * shift));
-  float4 green = sampleInput(position);
+  float4 green = inputColor;
   float4 cyan = sampleInput(compressOverscan(position + 0.5 * shift));
   float4 blue = sampleInput(compressOverscan(position + shift));
 

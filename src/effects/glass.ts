@@ -49,9 +49,9 @@ float4 applyLight(float4 color, float highlight, float shadow) {
 const FLUTED_SOURCE = `
 ${COMMON_SOURCE}
 
-float4 getColor(float2 position) {
+float4 getColor(float2 position, float4 inputColor) {
   float phase = fract(dot(position, across) * frequency);
-  float ribsPerTexel = texelSize * frequency;
+  float ribsPerTexel = frequency / density;
 
   // The slope returns through zero in the groove between two ribs. The groove is
   // at least a texel wide, which antialiases it.
@@ -74,7 +74,7 @@ float4 getColor(float2 position) {
 const RIPPLED_SOURCE = `
 ${COMMON_SOURCE}
 
-float4 getColor(float2 position) {
+float4 getColor(float2 position, float4 inputColor) {
   float2 local = frequency * float2(dot(position, across), dot(position, float2(-across.y, across.x)));
 
   // Three slow waves bend the crests, so that no two ripples are alike.
@@ -103,7 +103,7 @@ const FROSTED_SOURCE = `
 ${COMMON_SOURCE}
 ${NOISE_SHADER}
 
-float4 getColor(float2 position) {
+float4 getColor(float2 position, float4 inputColor) {
   float facetFrequency = 18 * frequency;
   float3 noise = getNoise(position * facetFrequency) * getNoiseAttenuation(facetFrequency);
   float4 color = sampleRefracted(position, 0.7 * noise.yz);

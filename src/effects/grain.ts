@@ -17,18 +17,17 @@ uniform float frequency;  // Grains per unit.
 uniform float lumaAmplitude;
 uniform float chromaAmplitude;
 
-float4 getColor(float2 position) {
-  float4 color = sampleInput(position);
+float4 getColor(float2 position, float4 inputColor) {
   float3 noise = getNoise(position * frequency);
   float2 chroma = chromaAmplitude * noise.yz;
   float3 grain = lumaAmplitude * noise.x
     + float3(chroma.x, -0.4 * chroma.x - 0.3 * chroma.y, chroma.y);
 
   // As on film, grain is strongest in the midtones.
-  float luma = dot(color.rgb, LUMA_WEIGHTS);
-  float response = 0.25 * color.a + 3 * luma * (color.a - luma);
-  float3 grained = color.rgb + grain * (response * getNoiseAttenuation(frequency));
-  return float4(clamp(grained, 0, color.a), color.a);
+  float luma = dot(inputColor.rgb, LUMA_WEIGHTS);
+  float response = 0.25 * inputColor.a + 3 * luma * (inputColor.a - luma);
+  float3 grained = inputColor.rgb + grain * (response * getNoiseAttenuation(frequency));
+  return float4(clamp(grained, 0, inputColor.a), inputColor.a);
 }
 `;
 

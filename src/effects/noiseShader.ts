@@ -33,7 +33,7 @@ float3 getNoise(float2 position) {
 
 // The share of the noise's amplitude that survives averaging over one texel.
 float getNoiseAttenuation(float frequency) {
-  float cellsPerTexel = texelSize * frequency;
+  float cellsPerTexel = frequency / density;
   return inversesqrt(1 + 1.5 * cellsPerTexel * cellsPerTexel);
 }
 `;

@@ -19,16 +19,15 @@ uniform float isLight;
 uniform float amount;
 uniform float2 radii;  // Start and end of the falloff; 1 touches the edges.
 
-float4 getColor(float2 position) {
-  float4 color = sampleInput(position);
+float4 getColor(float2 position, float4 inputColor) {
   float ramp = smoothstep(radii.x, radii.y, length(position / halfExtent));
   float coverage = amount * ramp * sqrt(ramp);
 
   // Multiplying the colour by itself deepens it; scaling alone turns it muddy.
-  float3 squared = color.rgb * color.rgb / max(color.a, 0.001);
-  float3 darkened = mix(color.rgb, squared, 0.6 * coverage) * (1 - coverage);
-  float3 lightened = mix(color.rgb, color.aaa, coverage);
-  return float4(mix(darkened, lightened, isLight), color.a);
+  float3 squared = inputColor.rgb * inputColor.rgb / max(inputColor.a, 0.001);
+  float3 darkened = mix(inputColor.rgb, squared, 0.6 * coverage) * (1 - coverage);
+  float3 lightened = mix(inputColor.rgb, inputColor.aaa, coverage);
+  return float4(mix(darkened, lightened, isLight), inputColor.a);
 }
 `;
 

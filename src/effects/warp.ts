@@ -22,7 +22,7 @@ const SOURCE = `
 uniform float3 waves[${WAVE_COUNT}];  // wave vector, phase
 uniform float2 shifts[${WAVE_COUNT}];
 
-float4 getColor(float2 position) {
+float4 getColor(float2 position, float4 inputColor) {
   float2 warped = position;
   for (int index = 0; index < ${WAVE_COUNT}; index++) {
     float3 wave = waves[index];

@@ -7,11 +7,9 @@ const RESIDUAL_STEPS = 16;
 const DECLARATIONS = `
 uniform shader inputImage;       // Output of the previous pass.
 uniform shader layerInputImage;  // Output of the layer below.
-uniform float3 inputMapping;     // texel = position * z + xy
-uniform float3 layerInputMapping;
-uniform float2 outputOrigin;     // Texel of the artwork at the surface's (0, 0).
 uniform float2 halfExtent;       // Half of the artwork's size.
-uniform float texelSize;
+uniform float density;           // Output texels per unit.
+uniform float2 gridDensity;      // The same, per axis.
 uniform float layerOpacity;
 uniform float ditherPhase;
 uniform float isOpaque;          // 1 when alpha is free to carry the residual.
@@ -20,18 +18,14 @@ const float OVERSCAN = ${OVERSCAN};
 const float RESIDUAL_STEPS = ${RESIDUAL_STEPS};
 const float3 LUMA_WEIGHTS = float3(0.25, 0.65, 0.1);
 
-float2 getTexel(float2 position, float3 mapping) {
-  float2 limit = halfExtent + OVERSCAN;
-  return clamp(position, -limit, limit) * mapping.z + mapping.xy;
-}
-
 float4 decodeResidual(float4 texel) {
   float residual = (1 - texel.a) * isOpaque;
   return float4(texel.rgb - residual * (1 / RESIDUAL_STEPS), texel.a + residual);
 }
 
 float4 sampleInput(float2 position) {
-  return decodeResidual(inputImage.eval(getTexel(position, inputMapping)));
+  float2 limit = halfExtent + OVERSCAN;
+  return decodeResidual(inputImage.eval(clamp(position, -limit, limit)));
 }
 
 // Compresses everything outside the artwork into the overscan. A large
@@ -41,57 +35,53 @@ float2 compressOverscan(float2 position) {
   float2 excess = position - inside;
   return inside + excess * inversesqrt(1 + excess * excess / (OVERSCAN * OVERSCAN));
 }
-`;
 
-const QUANTIZATION = `
-float4 getLevels(float2 texel) {
-  float2 position = (texel + 0.5) * texelSize - halfExtent;
-  float4 color = getColor(position);
-  if (layerOpacity < 1) {
-    float4 below = layerInputImage.eval(getTexel(position, layerInputMapping));
-    color = mix(decodeResidual(below), color, layerOpacity);
-  }
-  return color * 255;
-}
-
-// A rank-1 lattice: every row and column holds all 65 thresholds, and the short
-// period compresses well. Thresholds stay 1/16 away from 0 and 1, so that a
+// The thresholds form a rank-1 lattice: every row and column holds all 65, and
+// the short period compresses well. They stay 1/16 away from 0 and 1, so that a
 // half-precision sample of a flat colour is not speckled.
-float getDitherThreshold(float2 texel) {
+float4 ditherToLevels(float4 color, float2 position) {
+  float2 texel = floor((position + halfExtent) * gridDensity);
   float threshold = fract((dot(texel, float2(49, 37)) + ditherPhase) * (1.0 / 65));
-  return 0.0625 + 0.875 * threshold;
+  return floor(color * 255 + (0.0625 + 0.875 * threshold));
 }
-`;
-
-const FINAL_MAIN = `
-half4 main(float2 coordinate) {
-  float2 texel = floor(coordinate) + outputOrigin;
-  return floor(getLevels(texel) + getDitherThreshold(texel)) * (1.0 / 255);
-}
-`;
 
 // An opaque texel is stored one level too bright, and its excess luma is
 // subtracted from alpha. The encoding is linear, so it survives bilinear
 // filtering. Bright texels skip it to remain valid premultiplied colours.
-const INTERMEDIATE_MAIN = `
-half4 main(float2 coordinate) {
-  float2 texel = floor(coordinate) + outputOrigin;
-  float4 exact = getLevels(texel);
-  float4 stored = floor(exact + getDitherThreshold(texel));
-  float brightest = max(stored.r, max(stored.g, stored.b));
+float4 encodeResidual(float4 levels, float4 color) {
+  float brightest = max(levels.r, max(levels.g, levels.b));
   float hasResidual = isOpaque * step(brightest, 254 - 2 * RESIDUAL_STEPS);
-  stored.rgb += hasResidual;
-  float excess = dot(stored.rgb - exact.rgb, LUMA_WEIGHTS);
-  stored.a -= hasResidual * floor(excess * RESIDUAL_STEPS + 0.5);
-  return stored * (1.0 / 255);
+  float excess = dot(levels.rgb + 1 - color.rgb * 255, LUMA_WEIGHTS);
+  return levels + hasResidual * float4(1, 1, 1, -floor(excess * RESIDUAL_STEPS + 0.5));
 }
 `;
 
-export type PassTarget = 'intermediate' | 'final';
+const OPACITY_STATEMENT =
+  'color = mix(decodeResidual(layerInputImage.eval(position)), color, layerOpacity);';
+const RESIDUAL_STATEMENT = 'levels = encodeResidual(levels, color);';
+
+interface PassVariant {
+  source: string;
+  opacity: number;
+  isFinal: boolean;
+}
 
 /** Completes a `ShaderPass.source` with input sampling, layer opacity and dithering. */
-export function buildPassShader(source: string, target: PassTarget): string {
+export function buildPassShader({
+  source,
+  opacity,
+  isFinal,
+}: PassVariant): string {
   'worklet';
-  const main = target === 'final' ? FINAL_MAIN : INTERMEDIATE_MAIN;
-  return DECLARATIONS + source + QUANTIZATION + main;
+  // Skia maps coordinates per vertex only for an `eval` of main's own parameter,
+  // which makes `inputColor` cheaper than `sampleInput(position)`.
+  return `${DECLARATIONS}${source}
+half4 main(float2 position) {
+  float4 color = getColor(position, decodeResidual(inputImage.eval(position)));
+  ${opacity < 1 ? OPACITY_STATEMENT : ''}
+  float4 levels = ditherToLevels(color, position);
+  ${isFinal ? '' : RESIDUAL_STATEMENT}
+  return levels * (1.0 / 255);
+}
+`;
 }

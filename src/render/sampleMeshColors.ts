@@ -10,14 +10,11 @@ import type { Color, Design } from '../document/types';
 import type { Position } from '../utils/geometry';
 import { compileShader } from './compileShader';
 import { solveMesh } from './mesh/meshPass';
-import { MESH_SHADER } from './mesh/meshShader';
 import { getBlendSpace } from './mesh/pointColors';
 
 const TRANSPARENT: Color = { r: 0, g: 0, b: 0, a: 0, space: 'srgb' };
 
-const SAMPLING_SHADER = `
-${MESH_SHADER}
-
+const MAIN_SOURCE = `
 half4 main(float2 fraction) {
   return getMeshColor(fraction);
 }
@@ -66,10 +63,9 @@ export function sampleMeshColors(
   }
   const unfilledDesign = { ...design, backgroundColor: TRANSPARENT };
   const space = getBlendSpace(unfilledDesign, 'p3');
-  const program = compileShader(SAMPLING_SHADER);
-  const shader = program.makeShader(
-    processUniforms(program, solveMesh(unfilledDesign, space).uniforms),
-  );
+  const { source, uniforms } = solveMesh(unfilledDesign, space);
+  const program = compileShader(source + MAIN_SOURCE);
+  const shader = program.makeShader(processUniforms(program, uniforms));
   const pixels = readShaderPixels(shader, positions);
   shader.dispose();
   program.dispose();

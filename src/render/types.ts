@@ -1,6 +1,6 @@
 import type { SkSurface, Uniforms } from '@shopify/react-native-skia';
 import type { ColorSpace, Design } from '../document/types';
-import type { Rect, Size } from '../utils/geometry';
+import type { Position, Rect, Size } from '../utils/geometry';
 
 /** Everything that determines the pixels of one frame. */
 export interface FrameRequest {
@@ -30,14 +30,11 @@ export interface PixelBuffer extends Size {
   pixels: Uint8Array;
 }
 
-/**
- * One shader draw. Lengths are in artwork units: the origin is the centre, and
- * one unit is the geometric mean of the artwork's width and height.
- */
+/** One shader draw. Lengths are in the units of `artworkUnits.ts`. */
 export interface ShaderPass {
   /**
-   * SkSL that defines `float4 getColor(float2 position)`, which returns a
-   * premultiplied colour. It may use the declarations in `passShader.ts`.
+   * SkSL that defines `float4 getColor(float2 position, float4 inputColor)`.
+   * Colours are premultiplied. It may use the declarations in `passShader.ts`.
    */
   source: string;
   uniforms: Uniforms;
@@ -45,4 +42,6 @@ export interface ShaderPass {
   sampleRadius: number;
   /** Texels per unit that the output needs. `Infinity` means full resolution. */
   density: number;
+  /** Caps `density` per axis, for output that is smoother along one of them. */
+  maxAxisDensity?: Position;
 }

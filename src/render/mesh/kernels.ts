@@ -15,7 +15,7 @@ export interface Kernel extends Position {
   centerFalloff: number;
 }
 
-/** Must match the weight in `MESH_SHADER`. */
+/** Must match `getKernelWeight` in the mesh shader. */
 export function getKernelWeight(kernel: Kernel, position: Position): number {
   'worklet';
   const deltaX = position.x - kernel.x;

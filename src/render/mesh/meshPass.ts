@@ -4,17 +4,20 @@ import {
   LMS_TO_LINEAR_RGB,
   type Matrix3,
 } from '../../color/conversion';
-import { POINT_COUNT_RANGE } from '../../document/limits';
 import type { ColorSpace, Design } from '../../document/types';
-import type { Position } from '../../utils/geometry';
+import type { Size } from '../../utils/geometry';
+import { getPixelsPerUnit } from '../artworkUnits';
 import type { ShaderPass } from '../types';
 import { getChromaMoments, getChromaUniforms } from './chroma';
 import { createFlow, getFlowUniforms, type Flow } from './flow';
 import { expandAlpha } from './gamut';
 import { createKernels, type Kernel } from './kernels';
-import { MESH_SHADER } from './meshShader';
+import { getMeshShader } from './meshShader';
 import { getBlendSpace, getPointColors } from './pointColors';
 import { solveCoefficients } from './solveCoefficients';
+
+/** Gives large exports and zoomed views a finer field, at little relative cost. */
+const MAX_PIXELS_PER_TEXEL = 12;
 
 const IDENTITY_MATRIX: Matrix3 = [
   [1, 0, 0],
@@ -22,38 +25,32 @@ const IDENTITY_MATRIX: Matrix3 = [
   [0, 0, 1],
 ];
 
-const MESH_PASS_SOURCE = `
-${MESH_SHADER}
+/** Fills unused uniforms. As a kernel, it has a negligible weight everywhere. */
+const UNUSED_VECTOR = [0, 0, 0, 1e6];
 
-float4 getColor(float2 position) {
+const GET_COLOR_SOURCE = `
+float4 getColor(float2 position, float4 inputColor) {
   return getMeshColor(0.5 + 0.5 * position / halfExtent);
 }
 `;
 
 interface SolvedMesh {
-  /** The uniforms of `MESH_SHADER`. */
+  /** Defines `getMeshColor`. */
+  source: string;
   uniforms: Uniforms;
   /** Texels along a canvas edge that keep bilinear interpolation within one level. */
   resolution: number;
 }
 
-function padToMaxPointCount(vectors: number[][]): Float32Array {
-  'worklet';
-  const values = new Float32Array(POINT_COUNT_RANGE.max * 4);
-  values.set(vectors.flat());
-  return values;
-}
-
+/** The constants are a fit to the resolution that random vivid meshes need. */
 function estimateResolution(kernels: Kernel[], flow: Flow): number {
   'worklet';
-  const minRadius = Math.sqrt(
-    Math.min(
-      ...kernels.map(kernel => kernel.centerFalloff / kernel.distanceScale),
-    ),
+  const sharpness = kernels.reduce(
+    (sum, kernel) => sum + kernel.distanceScale / kernel.centerFalloff,
+    0,
   );
-  const kernelResolution = 70 / Math.sqrt(minRadius);
-  const foldStretch = Math.sqrt(1 + flow.foldDepth / flow.foldWidth);
-  return kernelResolution * (1 + 0.5 * flow.waveSlope) * foldStretch;
+  const foldStretch = 1 + flow.foldDepth / flow.foldWidth;
+  return 22 * Math.pow(sharpness, 0.3) * Math.sqrt(foldStretch);
 }
 
 export function solveMesh(design: Design, outputSpace: ColorSpace): SolvedMesh {
@@ -74,12 +71,19 @@ export function solveMesh(design: Design, outputSpace: ColorSpace): SolvedMesh {
   const channels = (['l', 'a', 'b'] as const).map(channel =>
     colors.map(color => color[channel]),
   );
+  const { source, capacity } = getMeshShader(points.length);
+  const padToCapacity = (vectors: number[][]) =>
+    Array.from(
+      { length: capacity },
+      (_, index) => vectors[index] ?? UNUSED_VECTOR,
+    );
 
   return {
+    source,
     uniforms: {
       ...getFlowUniforms(flow),
       ...getChromaUniforms(colors),
-      kernels: padToMaxPointCount(
+      kernels: padToCapacity(
         kernels.map(({ x, y, distanceScale, centerFalloff }) => [
           x,
           y,
@@ -87,9 +91,8 @@ export function solveMesh(design: Design, outputSpace: ColorSpace): SolvedMesh {
           centerFalloff,
         ]),
       ),
-      colors: padToMaxPointCount(coefficients.map(row => row.slice(0, 4))),
-      chromaMoments: padToMaxPointCount(coefficients.map(row => row.slice(4))),
-      pointCount: points.length,
+      colors: padToCapacity(coefficients.map(row => row.slice(0, 4))),
+      chromaMoments: padToCapacity(coefficients.map(row => row.slice(4))),
       minOklab: channels.map(values => Math.min(...values)),
       maxOklab: channels.map(values => Math.max(...values)),
       lmsToBlendSpace: LMS_TO_LINEAR_RGB[blendSpace],
@@ -104,15 +107,18 @@ export function solveMesh(design: Design, outputSpace: ColorSpace): SolvedMesh {
 export function createMeshPass(
   design: Design,
   outputSpace: ColorSpace,
-  halfExtent: Position,
+  size: Size,
 ): ShaderPass {
   'worklet';
-  const { uniforms, resolution } = solveMesh(design, outputSpace);
-  const shortEdge = 2 * Math.min(halfExtent.x, halfExtent.y);
+  const { source, uniforms, resolution } = solveMesh(design, outputSpace);
+  const getDensity = (edgePixels: number) =>
+    getPixelsPerUnit(size) / Math.min(edgePixels / resolution, MAX_PIXELS_PER_TEXEL);
+  const maxAxisDensity = { x: getDensity(size.width), y: getDensity(size.height) };
   return {
-    source: MESH_PASS_SOURCE,
+    source: source + GET_COLOR_SOURCE,
     uniforms,
     sampleRadius: 0,
-    density: resolution / shortEdge,
+    density: Math.max(maxAxisDensity.x, maxAxisDensity.y),
+    maxAxisDensity,
   };
 }

@@ -5,21 +5,19 @@ import { FLOW_SHADER } from './flow';
 import { GAMUT_SHADER } from './gamut';
 
 /**
- * Defines `getMeshColor`, which takes fractions of the canvas and returns a
- * premultiplied colour. Matrices are row-major, so vectors multiply from the left.
+ * The sum over points is unrolled, which is several times faster than indexing
+ * uniforms in a loop. Few capacities mean that adding a point seldom recompiles.
  */
-export const MESH_SHADER = `
+const CAPACITY_STEP = 12;
+
+// Matrices are row-major, so vectors multiply them from the left.
+const SHARED_SOURCE = `
 ${FLOW_SHADER}
 ${CHROMA_SHADER}
 ${GAMUT_SHADER}
 
-const int MAX_POINT_COUNT = ${POINT_COUNT_RANGE.max};
 const float3x3 OKLAB_TO_LMS = float3x3(${OKLAB_TO_LMS.flat().join(', ')});
 
-uniform float4 kernels[MAX_POINT_COUNT];  // x, y, distance scale, centre falloff
-uniform float4 colors[MAX_POINT_COUNT];   // OKLab, alpha
-uniform float4 chromaMoments[MAX_POINT_COUNT];
-uniform float pointCount;
 uniform float3 minOklab;  // Bounds of the point colours.
 uniform float3 maxOklab;
 uniform float3x3 lmsToBlendSpace;
@@ -38,28 +36,70 @@ float3 encodeGamma(float3 linear) {
   return saturate(min(curve, linear * 12.92));
 }
 
-float4 getMeshColor(float2 fraction) {
-  float2 bent = bendPosition(fraction);
-  float4 color = float4(0);
-  float4 moments = float4(0);
-  float weightSum = 0;
-  for (int index = 0; index < MAX_POINT_COUNT; index++) {
-    if (float(index) >= pointCount) {
-      break;
-    }
-    float4 point = kernels[index];
-    float2 delta = bent - point.xy;
-    float falloff = dot(delta, delta) * point.z + point.w;
-    float weight = 1 / (falloff * falloff * falloff);
-    color += weight * colors[index];
-    moments += weight * chromaMoments[index];
-    weightSum += weight;
-  }
-  color /= weightSum;
+float getKernelWeight(float4 point, float2 bent) {
+  float2 delta = bent - point.xy;
+  float falloff = dot(delta, delta) * point.z + point.w;
+  return 1 / (falloff * falloff * falloff);
+}
 
-  float3 oklab = limitOvershoot(color.xyz) + getArcShift(color.yz, moments / weightSum);
+float4 convertBlend(float4 color, float4 moments) {
+  float3 oklab = limitOvershoot(color.xyz) + getArcShift(color.yz, moments);
   float3 lms = max(oklab * OKLAB_TO_LMS, 0);
   float3 linear = compressGamut((lms * lms * lms) * lmsToBlendSpace);
   return float4(encodeGamma(linear * blendToOutputSpace), 1) * compressAlpha(color.w);
 }
 `;
+
+function buildMeshShader(capacity: number): string {
+  const terms = Array.from(
+    { length: capacity },
+    (_, index) => `
+  weight = getKernelWeight(kernels[${index}], bent);
+  color += weight * colors[${index}];
+  moments += weight * chromaMoments[${index}];
+  weightSum += weight;`,
+  );
+  return `
+${SHARED_SOURCE}
+
+uniform float4 kernels[${capacity}];  // x, y, distance scale, centre falloff
+uniform float4 colors[${capacity}];   // OKLab, alpha
+uniform float4 chromaMoments[${capacity}];
+
+float4 getMeshColor(float2 fraction) {
+  float2 bent = bendPosition(fraction);
+  float4 color = float4(0);
+  float4 moments = float4(0);
+  float weightSum = 0;
+  float weight;
+  ${terms.join('')}
+  return convertBlend(color / weightSum, moments / weightSum);
+}
+`;
+}
+
+export interface MeshShader {
+  /** The length of the shader's uniform arrays. */
+  capacity: number;
+  /** Defines `getMeshColor`, from fractions of the canvas to a premultiplied colour. */
+  source: string;
+}
+
+const MESH_SHADERS = Array.from(
+  { length: Math.ceil(POINT_COUNT_RANGE.max / CAPACITY_STEP) },
+  (_, index): MeshShader => {
+    const capacity = (index + 1) * CAPACITY_STEP;
+    return { capacity, source: buildMeshShader(capacity) };
+  },
+);
+
+export function getMeshShader(pointCount: number): MeshShader {
+  'worklet';
+  const shader = MESH_SHADERS.find(({ capacity }) => capacity >= pointCount);
+  if (!shader) {
+    throw new Error(
+      `pointCount must be at most ${POINT_COUNT_RANGE.max}, got ${pointCount}`,
+    );
+  }
+  return shader;
+}

@@ -2,13 +2,9 @@ import type { EffectLayer } from '../document/types';
 import { EFFECTS } from '../effects/registry';
 import { resolveEffectParams } from '../effects/resolveEffectParams';
 import type { Position, Rect, Size } from '../utils/geometry';
-import { OVERSCAN } from './passShader';
+import { getHalfExtent, getPixelsPerUnit } from './artworkUnits';
+import { getFittingDensity, getTexelBounds } from './passBounds';
 import type { ShaderPass } from './types';
-
-/** The texture limit of the smallest GPUs, less the texels added by rounding outward. */
-const MAX_SURFACE_EDGE = 4096 - 4;
-/** Regions up to this edge are guaranteed to need no larger working surface. */
-const MAX_REGION_EDGE = 3840;
 
 interface LayerPass extends ShaderPass {
   /** Below 1 only for the last pass of a layer. */
@@ -17,25 +13,17 @@ interface LayerPass extends ShaderPass {
 }
 
 export interface PlannedPass extends LayerPass {
-  /** The texels to draw, on a grid of `density` that starts at the artwork's top left. */
+  /** Texels per unit of a grid that starts at the artwork's top left corner. */
+  gridDensity: Position;
+  /** The texels of that grid to draw. */
   bounds: Rect;
-}
-
-export function getPixelsPerUnit({ width, height }: Size): number {
-  'worklet';
-  return Math.sqrt(width * height);
-}
-
-/** Returns half of the artwork's width and height, in artwork units. */
-export function getHalfExtent(size: Size): Position {
-  'worklet';
-  const scale = 0.5 / getPixelsPerUnit(size);
-  return { x: size.width * scale, y: size.height * scale };
+  /** The final pass draws on the caller's canvas, the others on working surfaces. */
+  isFinal: boolean;
 }
 
 const UPSCALE_SOURCE = `
-float4 getColor(float2 position) {
-  return sampleInput(position);
+float4 getColor(float2 position, float4 inputColor) {
+  return inputColor;
 }
 `;
 
@@ -94,53 +82,8 @@ function listPasses(
   return passes;
 }
 
-/** Returns the texels that bilinear samples read within `margin` units of `region`. */
-function getTexelBounds(
-  size: Size,
-  region: Rect,
-  margin: number,
-  density: number,
-): Rect {
-  'worklet';
-  const scale = density / getPixelsPerUnit(size);
-  const getStart = (start: number) =>
-    Math.floor(
-      Math.max(start * scale - margin * density, -OVERSCAN * density) - 0.5,
-    );
-  const getEnd = (end: number, artworkEnd: number) =>
-    Math.ceil(
-      Math.min(
-        end * scale + margin * density,
-        artworkEnd * scale + OVERSCAN * density,
-      ) + 0.5,
-    );
-  const x = getStart(region.x);
-  const y = getStart(region.y);
-  return {
-    x,
-    y,
-    width: getEnd(region.x + region.width, size.width) - x,
-    height: getEnd(region.y + region.height, size.height) - y,
-  };
-}
-
-/**
- * Returns the highest density at which the largest region and its `margin` fit
- * in one surface. It ignores the actual region, so that all tiles agree.
- */
-function getFittingDensity(size: Size, margin: number): number {
-  'worklet';
-  const pixelsPerUnit = getPixelsPerUnit(size);
-  const longEdge = Math.max(size.width, size.height);
-  const extent = Math.min(
-    longEdge / pixelsPerUnit + 2 * OVERSCAN,
-    MAX_REGION_EDGE / pixelsPerUnit + 2 * margin,
-  );
-  return MAX_SURFACE_EDGE / extent;
-}
-
-/** Returns the passes that draw `region`, in order. The last one covers exactly `region`. */
-export function planFrame(
+/** Returns the passes that draw `region`, in order. */
+export function planPasses(
   meshPass: ShaderPass,
   layers: EffectLayer[],
   size: Size,
@@ -157,12 +100,17 @@ export function planFrame(
     .map((pass, index) => {
       if (index === 0) {
         margin = pass.sampleRadius;
-        return { ...pass, bounds: region };
+        const gridDensity = { x: pass.density, y: pass.density };
+        return { ...pass, gridDensity, bounds: region, isFinal: true };
       }
       const density = Math.min(pass.density, getFittingDensity(size, margin));
-      const bounds = getTexelBounds(size, region, margin, density);
-      margin += pass.sampleRadius + 1 / density;
-      return { ...pass, density, bounds };
+      const gridDensity = {
+        x: Math.min(density, pass.maxAxisDensity?.x ?? density),
+        y: Math.min(density, pass.maxAxisDensity?.y ?? density),
+      };
+      const bounds = getTexelBounds(size, region, margin, gridDensity);
+      margin += pass.sampleRadius + 1 / Math.min(gridDensity.x, gridDensity.y);
+      return { ...pass, density, gridDensity, bounds, isFinal: false };
     })
     .reverse();
 }
