@@ -1,11 +1,10 @@
 import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
-import { PRESET_CATEGORIES, type PresetCategory } from './categories';
 import type { Preset } from './preset';
+import type { PresetSection } from './sections';
 
 interface HeaderItem {
   kind: 'header';
-  category: PresetCategory;
-  presetCount: number;
+  section: PresetSection;
   columnSpan: number;
 }
 
@@ -24,7 +23,7 @@ function getAspect(preset: Preset): number {
 }
 
 /** The `wideCount` widest designs of the row span two columns. */
-function createRow(presets: Preset[], wideCount: number): CardItem[] {
+function createRow(presets: readonly Preset[], wideCount: number): CardItem[] {
   const widePresets = [...presets]
     .sort((first, second) => getAspect(second) - getAspect(first))
     .slice(0, wideCount);
@@ -36,7 +35,10 @@ function createRow(presets: Preset[], wideCount: number): CardItem[] {
 }
 
 /** Spreads the cells that the last row would leave empty over wide cards. */
-function createCards(presets: Preset[], columnCount: number): CardItem[] {
+function createCards(
+  presets: readonly Preset[],
+  columnCount: number,
+): CardItem[] {
   const rowCount = Math.ceil(presets.length / columnCount);
   let spareCount = rowCount * columnCount - presets.length;
   if (spareCount > presets.length * MAX_WIDE_CARD_SHARE) {
@@ -53,22 +55,12 @@ function createCards(presets: Preset[], columnCount: number): CardItem[] {
   return cards;
 }
 
-/** Returns a header and cards for each category that has any of `presets`. */
 export function createGridItems(
-  presets: readonly Preset[],
+  sections: PresetSection[],
   columnCount: number,
 ): GridItem[] {
-  return PRESET_CATEGORIES.flatMap(category => {
-    const members = presets.filter(preset => preset.category === category);
-    if (members.length === 0) {
-      return [];
-    }
-    const header: HeaderItem = {
-      kind: 'header',
-      category,
-      presetCount: members.length,
-      columnSpan: columnCount,
-    };
-    return [header, ...createCards(members, columnCount)];
-  });
+  return sections.flatMap<GridItem>(section => [
+    { kind: 'header', section, columnSpan: columnCount },
+    ...createCards(section.presets, columnCount),
+  ]);
 }

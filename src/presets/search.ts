@@ -1,8 +1,5 @@
-import type { PresetCategory } from './categories';
 import { COLOR_FAMILY_TERMS, getColorFamily } from './colorFamilies';
 import type { Preset } from './preset';
-
-export type PresetFilter = 'All' | 'Favourites' | PresetCategory;
 
 function splitIntoWords(text: string): string[] {
   return text
@@ -33,19 +30,6 @@ export function searchPresets(
     const terms = getSearchTerms(preset);
     return words.every(word => terms.some(term => term.startsWith(word)));
   });
-}
-
-export function filterPresets(
-  presets: readonly Preset[],
-  filter: PresetFilter,
-  favoriteIds: string[],
-): readonly Preset[] {
-  if (filter === 'All') {
-    return presets;
-  }
-  return presets.filter(({ id, category }) =>
-    filter === 'Favourites' ? favoriteIds.includes(id) : category === filter,
-  );
 }
 
 /** Picks a preset other than `current`, unless no other exists. */

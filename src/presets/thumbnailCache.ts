@@ -1,11 +1,12 @@
-import { getPixelSize } from '../document/aspectRatio';
-import { createTaskQueue } from '../utils/taskQueue';
+import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
 import type { FrameRequest } from '../render/types';
 import type { ImageEncoding } from '../services/backgroundRenderer';
 import type { Services } from '../services/services';
+import { createTaskQueue } from '../utils/taskQueue';
 import type { Preset } from './preset';
 
-const LONG_EDGE = 800;
+/** The height of a card's picture on a large phone at 3x, in pixels. */
+const SHORT_EDGE = 576;
 const ENCODING: ImageEncoding = { format: 'jpeg', quality: 92 };
 
 export interface ThumbnailCache {
@@ -18,10 +19,14 @@ export interface ThumbnailCache {
 }
 
 function createRequest({ projectTemplate }: Preset): FrameRequest {
+  const aspect = ASPECT_RATIO_VALUES[projectTemplate.aspectRatio];
   return {
     design: projectTemplate,
     timeSec: 0,
-    size: getPixelSize(projectTemplate.aspectRatio, LONG_EDGE),
+    size: {
+      width: Math.round(SHORT_EDGE * Math.max(1, aspect)),
+      height: Math.round(SHORT_EDGE / Math.min(1, aspect)),
+    },
     colorSpace: 'srgb',
     flattenAlpha: true,
   };

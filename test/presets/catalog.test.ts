@@ -9,7 +9,7 @@ import { getPresets } from '../../src/presets/catalog';
 import { PRESET_CATEGORIES } from '../../src/presets/categories';
 import { COLOR_FAMILY_TERMS } from '../../src/presets/colorFamilies';
 import { createProjectFromPreset } from '../../src/presets/preset';
-import { filterPresets, searchPresets } from '../../src/presets/search';
+import { searchPresets } from '../../src/presets/search';
 import { getNames } from './samplePresets';
 
 const DATA_DIRECTORY = path.join(__dirname, '../../src/presets/data');
@@ -43,9 +43,8 @@ describe('the catalogue', () => {
   });
 
   test.each(PRESET_CATEGORIES)('has at least nine %s presets', category => {
-    expect(filterPresets(presets, category, []).length).toBeGreaterThanOrEqual(
-      9,
-    );
+    const members = presets.filter(preset => preset.category === category);
+    expect(members.length).toBeGreaterThanOrEqual(9);
   });
 
   test('loads every JSON file, and the schema drops no field', () => {

@@ -7,7 +7,7 @@ function createPresets(count) {
 }
 
 function getCards(presets, columnCount) {
-  return createGridItems(presets, columnCount).filter(
+  return createGridItems([{ presets }], columnCount).filter(
     item => item.kind === 'card',
   );
 }
@@ -24,18 +24,13 @@ function getRowWidths(cards, columnCount) {
   return widths;
 }
 
-test('groups presets under a full-width header per non-empty category', () => {
-  const presets = [
-    createPreset('A', { category: 'Dark' }),
-    createPreset('B', { category: 'Soft' }),
-    createPreset('C', { category: 'Dark' }),
-  ];
-  expect(createGridItems(presets, 2)).toMatchObject([
-    { category: 'Soft', presetCount: 1, columnSpan: 2 },
-    { preset: { name: 'B' } },
-    { category: 'Dark', presetCount: 2, columnSpan: 2 },
+test('each section starts with a full-width header', () => {
+  const sections = ['A', 'B'].map(name => ({ presets: [createPreset(name)] }));
+  expect(createGridItems(sections, 3)).toMatchObject([
+    { section: sections[0], columnSpan: 3 },
     { preset: { name: 'A' } },
-    { preset: { name: 'C' } },
+    { section: sections[1], columnSpan: 3 },
+    { preset: { name: 'B' } },
   ]);
 });
 

@@ -1,10 +1,7 @@
 import { parseHexColor } from '../../src/color/hex';
 import { getColorFamily } from '../../src/presets/colorFamilies';
-import {
-  filterPresets,
-  pickRandomPreset,
-  searchPresets,
-} from '../../src/presets/search';
+import { pickRandomPreset, searchPresets } from '../../src/presets/search';
+import { selectSections } from '../../src/presets/sections';
 import { createPreset, getNames } from './samplePresets';
 
 const PRESETS = [
@@ -44,19 +41,43 @@ describe('searchPresets', () => {
   });
 });
 
-describe('filterPresets', () => {
-  test('keeps one category', () => {
-    expect(getNames(filterPresets(PRESETS, 'Soft', []))).toEqual([
-      'First Frost',
-    ]);
-  });
-
-  test('keeps favourites and ignores ids that no preset has', () => {
-    const favorites = filterPresets(PRESETS, 'Favourites', [
-      'removed',
-      'ember',
-    ]);
-    expect(getNames(favorites)).toEqual(['Ember']);
+describe('selectSections', () => {
+  test.each([
+    [
+      'groups the whole library by category',
+      {},
+      [
+        ['Soft', 'First Frost'],
+        ['Dark', 'Ember', 'Blurred Sea'],
+      ],
+    ],
+    ['keeps one category', { filter: 'Soft' }, [['Soft', 'First Frost']]],
+    [
+      'lists search results together',
+      { query: 'blue' },
+      [['Results', 'First Frost', 'Blurred Sea']],
+    ],
+    [
+      'searches inside a category',
+      { filter: 'Dark', query: 'blue' },
+      [['Dark', 'Blurred Sea']],
+    ],
+    [
+      'ignores favourite ids that no preset has',
+      { filter: 'Favourites', favoriteIds: ['removed', 'ember'] },
+      [['Favourites', 'Ember']],
+    ],
+    ['returns no section when nothing matches', { query: 'zebra' }, []],
+  ])('%s', (_description, options, expectedSections) => {
+    const sections = selectSections(PRESETS, {
+      filter: 'All',
+      query: '',
+      favoriteIds: [],
+      ...options,
+    });
+    expect(
+      sections.map(({ title, presets }) => [title, ...getNames(presets)]),
+    ).toEqual(expectedSections);
   });
 });
 

@@ -1,15 +1,20 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import bannerImage from '../../assets/banners/presets.webp';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { GRID_GUTTER, useCardGrid } from '../../components/useCardGrid';
 import { PRESET_CATEGORIES } from '../../presets/categories';
-import type { PresetFilter } from '../../presets/search';
+import type { PresetFilter } from '../../presets/sections';
+import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 
 const FILTERS: PresetFilter[] = ['All', 'Favourites', ...PRESET_CATEGORIES];
+
+/** In a narrower window, the Surprise me label would squeeze the search field. */
+const MIN_LABELED_BUTTON_WINDOW_WIDTH = 360;
 
 interface LibraryHeaderProps {
   query: string;
@@ -26,6 +31,10 @@ export function LibraryHeader({
   onFilterChange,
   onSurprise,
 }: LibraryHeaderProps) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_LABELED_BUTTON_WINDOW_WIDTH;
+  const SurpriseButton = isCompact ? IconButton : Button;
   const pageInset =
     useCardGrid().contentPadding.paddingHorizontal + GRID_GUTTER / 2;
 
@@ -44,7 +53,7 @@ export function LibraryHeader({
           onChange={onQueryChange}
           style={styles.searchField}
         />
-        <Button
+        <SurpriseButton
           label="Surprise me"
           icon="dice-outline"
           onPress={onSurprise}
@@ -74,11 +83,10 @@ export function LibraryHeader({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ surfaces }) => ({
   header: { gap: GRID_GUTTER, paddingHorizontal: GRID_GUTTER / 2 },
-  searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  // The field takes the spare width; the button grows only once it wraps.
-  searchField: { flexGrow: 1000, flexBasis: 180 },
-  surpriseButton: { flexGrow: 1 },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  searchField: { flex: 1 },
+  surpriseButton: surfaces.control,
   chips: { flexDirection: 'row', gap: SPACING.sm },
-});
+}));

@@ -1,23 +1,18 @@
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import type { PresetFilter } from '../../presets/search';
+import type { PresetFilter } from '../../presets/sections';
 
 interface NoPresetsProps {
   filter: PresetFilter;
-  /** False when `filter` has no presets even before the search is applied. */
-  isSearchResult: boolean;
+  query: string;
   onShowAll: () => void;
 }
 
-export function NoPresets({
-  filter,
-  isSearchResult,
-  onShowAll,
-}: NoPresetsProps) {
+export function NoPresets({ filter, query, onShowAll }: NoPresetsProps) {
   const action = (
     <Button label="Show all presets" icon="grid-outline" onPress={onShowAll} />
   );
-  return isSearchResult ? (
+  return query.trim() !== '' ? (
     <EmptyState
       icon="search"
       title={

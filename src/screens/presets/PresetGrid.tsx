@@ -10,9 +10,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SectionHeader } from '../../components/SectionHeader';
 import { GRID_GUTTER, useCardGrid } from '../../components/useCardGrid';
-import { CATEGORY_ICONS } from '../../presets/categories';
 import { createGridItems, type GridItem } from '../../presets/gridItems';
 import type { Preset } from '../../presets/preset';
+import type { PresetSection } from '../../presets/sections';
 import { SPACING } from '../../theme/tokens';
 import { PresetCard } from './PresetCard';
 import { useThumbnailCache } from './useThumbnailCache';
@@ -26,7 +26,7 @@ const VIEWABILITY_CONFIG = {
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 function getItemKey(item: GridItem): string {
-  return item.kind === 'header' ? item.category : item.preset.id;
+  return item.kind === 'header' ? item.section.title : item.preset.id;
 }
 
 function getItemType({ kind, columnSpan }: GridItem): string {
@@ -37,8 +37,12 @@ function setItemSpan(layout: { span?: number }, item: GridItem): void {
   layout.span = item.columnSpan;
 }
 
+function formatPresetCount(count: number): string {
+  return count === 1 ? '1 preset' : `${count} presets`;
+}
+
 interface PresetGridProps {
-  presets: readonly Preset[];
+  sections: PresetSection[];
   header: ReactElement;
   emptyState: ReactElement;
   onOpen: (preset: Preset) => void;
@@ -46,7 +50,7 @@ interface PresetGridProps {
 }
 
 export function PresetGrid({
-  presets,
+  sections,
   header,
   emptyState,
   onOpen,
@@ -62,8 +66,8 @@ export function PresetGrid({
   const columnWidth = gridWidth / columnCount;
   const cache = useThumbnailCache();
   const items = useMemo(
-    () => createGridItems(presets, columnCount),
-    [presets, columnCount],
+    () => createGridItems(sections, columnCount),
+    [sections, columnCount],
   );
   const listRef = useRef<FlashListRef<GridItem>>(null);
   useScrollToTop(listRef);
@@ -77,11 +81,9 @@ export function PresetGrid({
   const renderItem: ListRenderItem<GridItem> = ({ item }) =>
     item.kind === 'header' ? (
       <SectionHeader
-        icon={CATEGORY_ICONS[item.category]}
-        title={item.category}
-        caption={
-          item.presetCount === 1 ? '1 preset' : `${item.presetCount} presets`
-        }
+        icon={item.section.icon}
+        title={item.section.title}
+        caption={formatPresetCount(item.section.presets.length)}
         style={styles.sectionHeader}
       />
     ) : (

@@ -18,11 +18,11 @@ import { PreviewStage } from './PreviewStage';
 
 const PANEL_WIDTH = 720;
 const MAX_SIDE_BY_SIDE_HEIGHT = 500;
-/** The sheet's margins, title and footer. */
-const SHEET_FRAME_HEIGHT = 150;
+/** The sheet's margins, title and footer, and the stage's padding. */
+const SHEET_FRAME_HEIGHT = 178;
 /** The palette, summary and ratio picker. */
-const DETAILS_HEIGHT = 156;
-const STAGE_HEIGHT_RANGE = { min: 160, max: 600 };
+const DETAILS_HEIGHT = 146;
+const ARTWORK_HEIGHT_RANGE = { min: 140, max: 600 };
 
 function formatSummary({ category, projectTemplate }: Preset): string {
   const { effects, motion } = projectTemplate;
@@ -48,10 +48,10 @@ export function PresetPreviewSheet({
   const { top, bottom } = useSafeAreaInsets();
   const availableHeight = useWindowDimensions().height - top - bottom;
   const isSideBySide = availableHeight < MAX_SIDE_BY_SIDE_HEIGHT;
-  const stageHeight = clamp(
+  const maxArtworkHeight = clamp(
     availableHeight - SHEET_FRAME_HEIGHT - (isSideBySide ? 0 : DETAILS_HEIGHT),
-    STAGE_HEIGHT_RANGE.min,
-    STAGE_HEIGHT_RANGE.max,
+    ARTWORK_HEIGHT_RANGE.min,
+    ARTWORK_HEIGHT_RANGE.max,
   );
   // A chosen ratio also applies to the presets that "Another preset" shows.
   const [chosenRatio, setChosenRatio] = useState<AspectRatio | null>(null);
@@ -86,7 +86,8 @@ export function PresetPreviewSheet({
         <PreviewStage
           preset={preset}
           aspectRatio={aspectRatio}
-          style={[{ height: stageHeight }, isSideBySide && styles.fill]}
+          maxArtworkHeight={maxArtworkHeight}
+          style={isSideBySide && styles.fill}
         />
         <View style={[styles.details, isSideBySide && styles.fill]}>
           <View

@@ -5,12 +5,8 @@ import type { AspectRatio } from '../../document/aspectRatio';
 import { useOpenNewProject } from '../../navigation/useOpenNewProject';
 import { getPresets } from '../../presets/catalog';
 import { createProjectFromPreset, type Preset } from '../../presets/preset';
-import {
-  filterPresets,
-  pickRandomPreset,
-  searchPresets,
-  type PresetFilter,
-} from '../../presets/search';
+import { pickRandomPreset } from '../../presets/search';
+import { selectSections, type PresetFilter } from '../../presets/sections';
 import { useSettings } from '../../providers/settingsContext';
 import { LibraryHeader } from './LibraryHeader';
 import { NoPresets } from './NoPresets';
@@ -24,13 +20,9 @@ export function PresetsScreen() {
   const favoriteIds = useSettings(settings => settings.favoritePresetIds);
   const openNewProject = useOpenNewProject();
 
-  const filteredPresets = useMemo(
-    () => filterPresets(getPresets(), filter, favoriteIds),
-    [filter, favoriteIds],
-  );
-  const results = useMemo(
-    () => searchPresets(filteredPresets, query),
-    [filteredPresets, query],
+  const sections = useMemo(
+    () => selectSections(getPresets(), { filter, query, favoriteIds }),
+    [filter, query, favoriteIds],
   );
 
   const openPreset = useCallback(
@@ -46,7 +38,8 @@ export function PresetsScreen() {
     setPreviewedPreset(preset);
   }, []);
   const previewRandomPreset = () => {
-    const candidates = results.length > 1 ? results : getPresets();
+    const matches = sections.flatMap(section => section.presets);
+    const candidates = matches.length > 1 ? matches : getPresets();
     previewPreset(pickRandomPreset(candidates, previewedPreset));
   };
   const showAllPresets = () => {
@@ -57,7 +50,7 @@ export function PresetsScreen() {
   return (
     <PageBackground>
       <PresetGrid
-        presets={results}
+        sections={sections}
         header={
           <LibraryHeader
             query={query}
@@ -68,11 +61,7 @@ export function PresetsScreen() {
           />
         }
         emptyState={
-          <NoPresets
-            filter={filter}
-            isSearchResult={filteredPresets.length > 0}
-            onShowAll={showAllPresets}
-          />
+          <NoPresets filter={filter} query={query} onShowAll={showAllPresets} />
         }
         onOpen={openPreset}
         onPreview={previewPreset}

@@ -7,6 +7,7 @@ import {
   ASPECT_RATIO_VALUES,
   type AspectRatio,
 } from '../../document/aspectRatio';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Preset } from '../../presets/preset';
 import { createThemedStyles } from '../../theme/theme';
@@ -16,6 +17,7 @@ import { fitAspectInside } from '../../utils/geometry';
 interface PreviewStageProps {
   preset: Preset;
   aspectRatio: AspectRatio;
+  maxArtworkHeight: number;
   style: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +25,7 @@ interface PreviewStageProps {
 export function PreviewStage({
   preset,
   aspectRatio,
+  maxArtworkHeight,
   style,
 }: PreviewStageProps) {
   const styles = useStyles();
@@ -30,6 +33,15 @@ export function PreviewStage({
   const isMotionReduced = useReducedMotion();
   const [isPlaying, setIsPlaying] = useState(!isMotionReduced);
   const design = preset.projectTemplate;
+  const size =
+    bounds &&
+    fitAspectInside(ASPECT_RATIO_VALUES[aspectRatio], {
+      width: bounds.width,
+      height: maxArtworkHeight,
+    });
+  // A centred panel keeps its height, or its controls would move with each ratio.
+  const isHeightFixed = useIsWideLayout();
+  const height = size && !isHeightFixed ? size.height : maxArtworkHeight;
 
   return (
     <View style={[styles.stage, style]}>
@@ -38,12 +50,12 @@ export function PreviewStage({
         role="img"
         aria-label={`${preset.name} at ${aspectRatio}`}
         onLayout={handleLayout}
-        style={styles.bounds}
+        style={[styles.bounds, { height }]}
       >
-        {bounds && (
+        {size && (
           <DesignPlayer
             design={design}
-            size={fitAspectInside(ASPECT_RATIO_VALUES[aspectRatio], bounds)}
+            size={size}
             isPlaying={isPlaying}
             cornerRadius={RADIUS.control}
           />
@@ -68,7 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.stage,
   },
-  bounds: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  bounds: { alignItems: 'center', justifyContent: 'center' },
   playbackButton: {
     position: 'absolute',
     right: SPACING.md,
