@@ -5,16 +5,11 @@ import type { Color } from '../document/types';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 
-interface PaletteBarProps {
-  colors: Color[];
-  height?: number;
-}
-
-/** A palette as one rounded bar of equal segments. Without colours it is an empty track. */
-export function PaletteBar({ colors, height = 48 }: PaletteBarProps) {
+/** A palette as one rounded bar of equal segments. */
+export function PaletteBar({ colors }: { colors: Color[] }) {
   const styles = useStyles();
   return (
-    <View style={[styles.bar, { height }]}>
+    <View style={styles.bar}>
       {colors.map((color, index) => (
         <View
           key={index}
@@ -31,6 +26,7 @@ export function PaletteBar({ colors, height = 48 }: PaletteBarProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
+    height: 48,
     flexDirection: 'row',
     borderRadius: RADIUS.control,
     overflow: 'hidden',

@@ -1,6 +1,106 @@
+import { useEffect, useMemo, useRef, useState, type ComponentRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { PageBackground } from '../../components/PageBackground';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import type { RootScreenProps } from '../../navigation/routes';
+import {
+  createProjectFromPhoto,
+  DEFAULT_PHOTO_SWATCH_COUNT,
+} from '../../photo/projectFromPhoto';
+import { SPACING } from '../../theme/tokens';
+import { ImportStage } from './ImportStage';
+import { PaletteCard } from './PaletteCard';
+import { SourcePicker } from './SourcePicker';
+import { usePhotoImport } from './usePhotoImport';
 
-// SCAFFOLD(color)
-export function ImageImportScreen() {
-  return <PageBackground>{null}</PageBackground>;
+export function ImageImportScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ImageImport'>) {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { photo, status, pickImage } = usePhotoImport(route.params?.file);
+  const [swatchCount, setSwatchCount] = useState(DEFAULT_PHOTO_SWATCH_COUNT);
+  const project = useMemo(
+    () => photo && createProjectFromPhoto(photo, swatchCount),
+    [photo, swatchCount],
+  );
+
+  // In a short window, a message would appear below the visible part.
+  useEffect(() => {
+    if (status.kind === 'failed' || status.kind === 'denied') {
+      scrollView.current?.scrollToEnd();
+    }
+  }, [status]);
+
+  const handleCreate = () => {
+    // The first tap of a double tap moves the focus, so the second does nothing.
+    if (project && navigation.isFocused()) {
+      navigation.replace('Editor', { newProject: project });
+    }
+  };
+
+  return (
+    <PageBackground>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-back"
+          label="Back"
+          onPress={() => navigation.goBack()}
+        />
+        <AppText role="heading" variant="title">
+          From image
+        </AppText>
+      </View>
+      <ScrollView
+        ref={scrollView}
+        alwaysBounceVertical={false}
+        contentContainerStyle={[
+          styles.content,
+          isWide && styles.wideContent,
+          { paddingBottom: Math.max(insets.bottom, SPACING.md) },
+        ]}
+      >
+        <View style={isWide ? styles.wideStage : styles.stage}>
+          <ImportStage
+            photo={photo}
+            project={project}
+            isLoading={status.kind === 'loading'}
+          />
+        </View>
+        <View style={[styles.controls, isWide && styles.wideControls]}>
+          <PaletteCard
+            palette={project?.palette}
+            swatchCount={swatchCount}
+            onChangeSwatchCount={setSwatchCount}
+          />
+          <SourcePicker status={status} isPrimary={!photo} onPick={pickImage} />
+          {project && (
+            <Button
+              variant="primary"
+              icon="sparkles"
+              label="Create"
+              disabled={status.kind === 'loading'}
+              onPress={handleCreate}
+            />
+          )}
+        </View>
+      </ScrollView>
+    </PageBackground>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: 6 },
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: SPACING.md },
+  wideContent: { flexDirection: 'row', gap: SPACING.md },
+  stage: { flexGrow: 1 },
+  wideStage: { flex: 1 },
+  controls: { gap: 10 },
+  wideControls: { width: 330 },
+});

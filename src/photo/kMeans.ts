@@ -1,0 +1,92 @@
+import { getItem } from '../utils/getItem';
+import { createClusters, type Cluster } from './clusters';
+import { getSquaredDistance, type ColorBin, type Lab } from './lab';
+
+const ITERATION_COUNT = 30;
+/** The fraction of its last step that a centre repeats. It halves the iterations needed. */
+const MOMENTUM = 0.8;
+
+/** Puts each bin in the cluster of its nearest centre. */
+function assignBins(bins: ColorBin[], centers: Lab[]): Cluster[] {
+  const groups = centers.map(center => ({ center, members: [] as ColorBin[] }));
+  for (const bin of bins) {
+    let nearestGroup = groups[0];
+    let nearestDistance = Infinity;
+    for (const group of groups) {
+      const distance = getSquaredDistance(bin, group.center);
+      if (distance < nearestDistance) {
+        nearestGroup = group;
+        nearestDistance = distance;
+      }
+    }
+    nearestGroup?.members.push(bin);
+  }
+  return createClusters(groups.map(({ members }) => members));
+}
+
+/**
+ * One iteration of soft k-means, in which a bin belongs to every centre in
+ * proportion to distance⁻⁴. Hard assignments have many more local minima, and
+ * copies of one photo would settle in different ones.
+ */
+function moveCenters(bins: ColorBin[], centers: Lab[]): Lab[] {
+  const states = centers.map(({ l, a, b }) => ({
+    l,
+    a,
+    b,
+    affinity: 0,
+    sumL: 0,
+    sumA: 0,
+    sumB: 0,
+    weight: 0,
+  }));
+  for (const { l, a, b, weight } of bins) {
+    let totalAffinity = 0;
+    for (const state of states) {
+      // The distance is inlined, because calls dominate this loop without a JIT.
+      const deltaL = l - state.l;
+      const deltaA = a - state.a;
+      const deltaB = b - state.b;
+      const softDistance =
+        1 + deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
+      const affinity = 1 / (softDistance * softDistance);
+      state.affinity = affinity;
+      totalAffinity += affinity;
+    }
+    const weightPerAffinity = weight / totalAffinity;
+    for (const state of states) {
+      const share = state.affinity * weightPerAffinity;
+      state.sumL += l * share;
+      state.sumA += a * share;
+      state.sumB += b * share;
+      state.weight += share;
+    }
+  }
+  return states.map(({ sumL, sumA, sumB, weight }) => ({
+    l: sumL / weight,
+    a: sumA / weight,
+    b: sumB / weight,
+  }));
+}
+
+function applyMomentum(previousCenters: Lab[], centers: Lab[]): Lab[] {
+  return centers.map(({ l, a, b }, index) => {
+    const previous = getItem(previousCenters, index);
+    return {
+      l: l + MOMENTUM * (l - previous.l),
+      a: a + MOMENTUM * (a - previous.a),
+      b: b + MOMENTUM * (b - previous.b),
+    };
+  });
+}
+
+export function runKMeans(bins: ColorBin[], initialCenters: Lab[]): Cluster[] {
+  let centers = initialCenters;
+  let previousCenters = centers;
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    const predictedCenters = applyMomentum(previousCenters, centers);
+    previousCenters = centers;
+    centers = moveCenters(bins, predictedCenters);
+  }
+  return assignBins(bins, centers);
+}

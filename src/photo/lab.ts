@@ -1,0 +1,63 @@
+import { convertLab65ToRgb, convertRgbToLab65 } from 'culori/fn';
+import { roundToHexPrecision } from '../color/hex';
+import type { Color } from '../document/types';
+import { clamp } from '../utils/math';
+
+/** CIELAB under D65. */
+export interface Lab {
+  l: number;
+  a: number;
+  b: number;
+}
+
+/** The mean colour of a group of pixels, and their total weight. */
+export interface ColorBin extends Lab {
+  weight: number;
+}
+
+/** Weighted sums of 8-bit sRGB channels. */
+export interface RgbSum {
+  r: number;
+  g: number;
+  b: number;
+  weight: number;
+}
+
+export function convertSumToBin({ r, g, b, weight }: RgbSum): ColorBin {
+  const scale = 1 / (255 * weight);
+  const lab = convertRgbToLab65({ r: r * scale, g: g * scale, b: b * scale });
+  return { l: lab.l, a: lab.a, b: lab.b, weight };
+}
+
+export function convertLabToColor(lab: Lab): Color {
+  const { r, g, b } = convertLab65ToRgb(lab);
+  return roundToHexPrecision({
+    r: clamp(r, 0, 1),
+    g: clamp(g, 0, 1),
+    b: clamp(b, 0, 1),
+    a: 1,
+    space: 'srgb',
+  });
+}
+
+export function getSquaredDistance(first: Lab, second: Lab): number {
+  const l = first.l - second.l;
+  const a = first.a - second.a;
+  const b = first.b - second.b;
+  return l * l + a * a + b * b;
+}
+
+/** Returns the weighted mean of `bins`, which must not be empty. */
+export function mergeBins(bins: ColorBin[]): ColorBin {
+  let l = 0;
+  let a = 0;
+  let b = 0;
+  let weight = 0;
+  for (const bin of bins) {
+    l += bin.l * bin.weight;
+    a += bin.a * bin.weight;
+    b += bin.b * bin.weight;
+    weight += bin.weight;
+  }
+  return { l: l / weight, a: a / weight, b: b / weight, weight };
+}

@@ -1,0 +1,44 @@
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { PaletteBar } from '../../components/PaletteBar';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { Color } from '../../document/types';
+import { PHOTO_SWATCH_COUNTS } from '../../photo/projectFromPhoto';
+
+const COUNT_OPTIONS = PHOTO_SWATCH_COUNTS.map(value => ({
+  value,
+  label: String(value),
+}));
+
+interface PaletteCardProps {
+  /** Undefined until an image is picked. */
+  palette: Color[] | undefined;
+  swatchCount: number;
+  onChangeSwatchCount: (swatchCount: number) => void;
+}
+
+export function PaletteCard({
+  palette,
+  swatchCount,
+  onChangeSwatchCount,
+}: PaletteCardProps) {
+  return (
+    <Card>
+      <SectionHeader icon="color-palette" title="Swatches" />
+      {palette && <PaletteBar colors={palette} />}
+      <SegmentedControl
+        label="Number of swatches"
+        options={COUNT_OPTIONS}
+        value={swatchCount}
+        onChange={onChangeSwatchCount}
+      />
+      {palette && palette.length < swatchCount && (
+        <Notice
+          tone="info"
+          message={`This image has only ${palette.length} distinct ${palette.length === 1 ? 'colour' : 'colours'}`}
+        />
+      )}
+    </Card>
+  );
+}
