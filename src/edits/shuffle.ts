@@ -56,16 +56,16 @@ function normalizeByRank(values: number[]): number[] {
  * stops repeated shuffles from settling into a linear ramp.
  */
 function locateSwatches(
-  project: Project,
+  palette: Swatch[],
+  centroids: Position[],
   random: RandomSource,
 ): LocatedSwatch[] {
-  const centroids = getSwatchCentroids(project);
   const getOffsets = (angle: number) =>
     centroids.map(({ x, y }) => x * Math.cos(angle) + y * Math.sin(angle));
   const lightAngle = random() * 2 * Math.PI;
   const lightOffsets = getOffsets(lightAngle);
   const tones = normalizeByRank(
-    project.palette.map(
+    palette.map(
       (swatch, index) =>
         TONE_WEIGHTS.lightness * convertToOklab(swatch).l +
         TONE_WEIGHTS.position * getItem(lightOffsets, index) +
@@ -73,7 +73,7 @@ function locateSwatches(
     ),
   );
   const sides = normalizeByRank(getOffsets(lightAngle + Math.PI / 2));
-  return project.palette.map((swatch, index) => ({
+  return palette.map((swatch, index) => ({
     swatch,
     tone: getItem(tones, index),
     side: getItem(sides, index),
@@ -93,21 +93,13 @@ function measureMeanChange(
   return totalChange / Math.max(swatches.length, 1);
 }
 
-/** Prefers a harmony that passes near the locked swatches and changes the others. */
-function chooseHarmony(
-  swatches: LocatedSwatch[],
-  random: RandomSource,
-): Harmony {
+/** Lowest for a harmony that passes near the locked swatches and changes the others. */
+function measurePenalty(harmony: Harmony, swatches: LocatedSwatch[]): number {
   const locked = swatches.filter(({ swatch }) => swatch.locked);
   const unlocked = swatches.filter(({ swatch }) => !swatch.locked);
-  const candidates = Array.from({ length: HARMONY_CANDIDATE_COUNT }, () =>
-    createHarmony(random),
-  );
-  return findMinBy(
-    candidates,
-    harmony =>
-      measureMeanChange(harmony, locked) +
-      Math.max(0, MIN_MEAN_CHANGE - measureMeanChange(harmony, unlocked)),
+  return (
+    measureMeanChange(harmony, locked) +
+    Math.max(0, MIN_MEAN_CHANGE - measureMeanChange(harmony, unlocked))
   );
 }
 
@@ -116,8 +108,14 @@ export function shufflePalette(
   project: Project,
   random: RandomSource,
 ): Project {
-  const swatches = locateSwatches(project, random);
-  const harmony = chooseHarmony(swatches, random);
+  const centroids = getSwatchCentroids(project);
+  const candidates = Array.from({ length: HARMONY_CANDIDATE_COUNT }, () => ({
+    harmony: createHarmony(random),
+    swatches: locateSwatches(project.palette, centroids, random),
+  }));
+  const { harmony, swatches } = findMinBy(candidates, candidate =>
+    measurePenalty(candidate.harmony, candidate.swatches),
+  );
   const colors = swatches.map(({ swatch, ...coordinate }) => {
     if (swatch.locked) {
       return swatch;

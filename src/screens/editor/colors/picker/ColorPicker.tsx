@@ -11,6 +11,7 @@ import {
   SegmentedControl,
   type SegmentOption,
 } from '../../../../components/SegmentedControl';
+import { Slider } from '../../../../components/Slider';
 import { SliderRow } from '../../../../components/SliderRow';
 import { UNIT_RANGE } from '../../../../document/limits';
 import type { Color, ColorSpace } from '../../../../document/types';
@@ -47,9 +48,10 @@ export function ColorPicker({
   onClose,
 }: ColorPickerProps) {
   const styles = useStyles();
-  const { isTall, isNarrow } = usePanelShape();
+  const { isShort, isTall, isNarrow } = usePanelShape();
   const picker = usePickerState(initialColor, onChange, onCommit);
   const { value, previewValue, commitValue } = picker;
+  const ChannelSlider = isShort ? Slider : SliderRow;
 
   const handleDone = () => {
     if (picker.finishTyping()) {
@@ -90,7 +92,7 @@ export function ColorPicker({
           style={isTall ? styles.tallArea : styles.column}
         />
         <View style={!isTall && styles.column}>
-          {!isTall && (
+          {!isTall && !isShort && (
             <AppText
               role="heading"
               variant="heading"
@@ -100,7 +102,7 @@ export function ColorPicker({
               {title}
             </AppText>
           )}
-          <SliderRow
+          <ChannelSlider
             label="Hue"
             value={value.hsv.hue}
             range={HUE_RANGE}
@@ -110,7 +112,7 @@ export function ColorPicker({
             onCommit={hue => commitValue(changeHsv(value, { hue }))}
             trackContent={<HueTrack />}
           />
-          <SliderRow
+          <ChannelSlider
             label="Opacity"
             value={value.color.a}
             range={UNIT_RANGE}
