@@ -16,13 +16,16 @@ const EXTENSIONS = [
 ];
 
 /** Runs the same worklet transform as Metro, so Reanimated hooks find their inputs. */
-function createWorkletsPlugin(): Plugin {
+function createWorkletsPlugin(files: {
+  include: RegExp;
+  exclude?: RegExp;
+}): Plugin {
   return {
     name: 'worklets',
     enforce: 'pre',
     transform: {
       filter: {
-        id: { include: /\.tsx?$/, exclude: /node_modules/ },
+        id: files,
         code: /react-native-(reanimated|gesture-handler|worklets)/,
       },
       async handler(code, filename) {
@@ -30,6 +33,7 @@ function createWorkletsPlugin(): Plugin {
           filename,
           configFile: false,
           sourceMaps: true,
+          parserOpts: { plugins: filename.endsWith('.js') ? ['jsx'] : [] },
           presets: ['@babel/preset-typescript'],
           plugins: [
             ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
@@ -64,7 +68,10 @@ export default defineConfig(({ mode }) => {
     root: PROJECT_ROOT,
     appType: 'mpa',
     define,
-    plugins: [createWorkletsPlugin(), createEntryPagePlugin()],
+    plugins: [
+      createWorkletsPlugin({ include: /\.tsx?$/, exclude: /node_modules/ }),
+      createEntryPagePlugin(),
+    ],
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
@@ -76,6 +83,8 @@ export default defineConfig(({ mode }) => {
         resolve: { extensions: EXTENSIONS },
         moduleTypes: { '.js': 'jsx' },
         transform: { define },
+        // This library ships its worklets untransformed.
+        plugins: [createWorkletsPlugin({ include: /react-native-sortables/ })],
       },
     },
     server: { watch: { ignored: ['**/{android,ios,build,test-results}/**'] } },

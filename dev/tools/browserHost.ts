@@ -22,6 +22,8 @@ export async function runWithBrowser<Result>(
     mode: 'production',
     cacheDir: 'node_modules/.vite-production',
     logLevel: 'error',
+    // A cache from before a new import would need a page reload, and HMR is off.
+    optimizeDeps: { force: true },
     server: { host: '127.0.0.1', port: 0, hmr: false, watch: null },
   });
   try {
