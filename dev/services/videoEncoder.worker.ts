@@ -1,38 +1,17 @@
 import { expose } from 'comlink';
-import {
-  Mp4OutputFormat,
-  Output,
-  Quality,
-  StreamTarget,
-  VideoSample,
-  VideoSampleSource,
-  type StreamTargetChunk,
-} from 'mediabunny';
+import { EncodedVideoPacketSource, Mp4OutputFormat, Output, StreamTarget, type StreamTargetChunk } from 'mediabunny';
+import type { VideoEncoder as VideoEncoderService, VideoOptions } from '../../src/services/videoEncoder';
 import { createTaskQueue } from '../../src/utils/taskQueue';
-import type { PixelBuffer } from '../../src/render/types';
-import type {
-  VideoEncoder as VideoEncoderService,
-  VideoOptions,
-} from '../../src/services/videoEncoder';
+import { createH264Config, createH264Encoder, type H264Encoder } from './h264Encoder';
 import { getFileHandle, resolvePath } from './opfsPaths';
-import { convertToBt709 } from './yuvConversion';
 
-/** High profile, level 5.2: the highest level that phone encoders offer. */
-const CODEC_STRING = 'avc1.640034';
-
-const BT709_LIMITED_RANGE: VideoColorSpaceInit = {
-  primaries: 'bt709',
-  transfer: 'bt709',
-  matrix: 'bt709',
-  fullRange: false,
-};
+const WRITE_CHUNK_BYTE_COUNT = 2 ** 20;
 
 interface Recording {
-  options: VideoOptions;
+  path: string;
   file: FileSystemWritableFileStream;
   output: Output;
-  source: VideoSampleSource;
-  frameCount: number;
+  encoder: H264Encoder;
 }
 
 let activeRecording: Recording | null = null;
@@ -45,52 +24,30 @@ function getRecording(): Recording {
 }
 
 async function startRecording(options: VideoOptions) {
-  const { supported } = await VideoEncoder.isConfigSupported({
-    ...options.size,
-    codec: CODEC_STRING,
-    framerate: options.fps,
-    bitrate: options.bitsPerSecond,
-  });
+  const { supported } = await VideoEncoder.isConfigSupported(createH264Config(options));
   if (!supported) {
     return 'refused';
   }
   const handle = await getFileHandle(options.path, { create: true });
   const file = await handle.createWritable();
+  // Mediabunny closes its stream on cancel, which would commit the partial file.
+  const stream = new WritableStream<StreamTargetChunk>({ write: chunk => file.write(chunk) });
   const output = new Output({
     format: new Mp4OutputFormat(),
-    target: new StreamTarget(
-      new WritableStream<StreamTargetChunk>({
-        write: chunk => file.write(chunk),
-      }),
-    ),
+    target: new StreamTarget(stream, { chunked: true, chunkSize: WRITE_CHUNK_BYTE_COUNT }),
   });
-  const source = new VideoSampleSource({
-    codec: 'avc',
-    fullCodecString: CODEC_STRING,
-    quality: new Quality({ bitrate: options.bitsPerSecond }),
-  });
-  output.addVideoTrack(source, { frameRate: options.fps });
-  activeRecording = { options, file, output, source, frameCount: 0 };
+  const track = new EncodedVideoPacketSource('avc');
+  output.addVideoTrack(track, { frameRate: options.fps });
+  const encoder = createH264Encoder(options, track);
+  activeRecording = { path: options.path, file, output, encoder };
   await output.start();
   return 'started';
 }
 
-async function appendFrame(frame: PixelBuffer): Promise<void> {
-  const recording = getRecording();
-  const sample = new VideoSample(convertToBt709(frame), {
-    format: 'I420',
-    codedWidth: frame.width,
-    codedHeight: frame.height,
-    colorSpace: BT709_LIMITED_RANGE,
-    timestamp: recording.frameCount / recording.options.fps,
-    duration: 1 / recording.options.fps,
-  });
-  recording.frameCount++;
-  await recording.source.add(sample).finally(() => sample.close());
-}
-
 async function finishRecording(): Promise<void> {
-  const { output, file } = getRecording();
+  const { encoder, output, file } = getRecording();
+  await encoder.flush();
+  encoder.close();
   await output.finalize();
   await file.close();
   activeRecording = null;
@@ -100,12 +57,15 @@ async function cancelRecording(): Promise<void> {
   if (!activeRecording) {
     return;
   }
-  const { options, file, output } = activeRecording;
+  const { path, file, output, encoder } = activeRecording;
   activeRecording = null;
-  // After a failed write, both reject with the error that was already reported.
-  await Promise.allSettled([output.state === 'started' && output.cancel()]);
+  encoder.close();
+  // After a failed write, these reject with the error that was already reported.
+  if (output.state === 'started') {
+    await Promise.allSettled([output.cancel()]);
+  }
   await Promise.allSettled([file.abort()]);
-  const { directory, fileName } = await resolvePath(options.path);
+  const { directory, fileName } = await resolvePath(path);
   await directory.removeEntry(fileName);
 }
 
@@ -113,7 +73,7 @@ const enqueueCall = createTaskQueue();
 
 expose({
   start: options => enqueueCall(() => startRecording(options)),
-  append: frame => enqueueCall(() => appendFrame(frame)),
+  append: frame => enqueueCall(async () => getRecording().encoder.encodeFrame(frame)),
   finish: () => enqueueCall(finishRecording),
   cancel: () => enqueueCall(cancelRecording),
 } satisfies VideoEncoderService);
