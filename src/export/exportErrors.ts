@@ -26,7 +26,7 @@ export function describeExportError(
   if (ALLOCATION_FAILURE_PATTERN.test(getErrorMessage(error))) {
     return new UserFacingError(
       OUT_OF_MEMORY_MESSAGE,
-      `This device ran out of memory at ${formatSize(size)}.`,
+      `${formatSize(size)} needs more memory than is free.`,
     );
   }
   return toUserFacingError(error, EXPORT_FAILED_MESSAGE);

@@ -71,13 +71,6 @@ export function ExportOptionsForm({
           }
         />
       )}
-      {isVideo && design.backgroundColor.a < 1 && (
-        <Notice
-          tone="info"
-          message="MP4 has no transparency"
-          detail="The background fill will be solid in the video."
-        />
-      )}
       <SizeOptions
         form={form}
         selection={selection}
@@ -95,6 +88,13 @@ export function ExportOptionsForm({
         />
       )}
       {isVideo && <VideoOptions form={form} onChange={onChange} />}
+      {isVideo && design.backgroundColor.a < 1 && (
+        <Notice
+          tone="info"
+          message="MP4 has no transparency"
+          detail="The background fill will be solid."
+        />
+      )}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { fitAspectInside, type Size } from '../../utils/geometry';
 import { Checkerboard } from './Checkerboard';
 
-const PREVIEW_LONG_EDGE = 640;
+const PREVIEW_LONG_EDGE = 900;
 
 /** `width` and `height` are those of the output, in pixels. */
 interface ExportPreviewProps extends Size {

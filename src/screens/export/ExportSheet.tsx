@@ -50,8 +50,8 @@ export function ExportSheet({
   const selection = resolveSize(form, project.aspectRatio, availableByteCount);
   const plan = planExport(project, { ...form, size: selection.size }, timeSec);
   const isFormShown = !isRunning(status) && status.state !== 'done';
-  const { isSideBySide, panelWidth, previewHeight } =
-    useExportLayout(isFormShown);
+  const { isSideBySide, panelWidth, minHeight } = useExportLayout();
+  const columnStyle = isSideBySide && [styles.column, { minHeight }];
 
   function handleFormChange(nextForm: ExportForm) {
     job.reset();
@@ -98,14 +98,13 @@ export function ExportSheet({
         </>
       }
     >
-      <View style={[styles.group, isSideBySide && styles.row]}>
+      <View style={[styles.group, isSideBySide && styles.row, { minHeight }]}>
         <ExportStage
           plan={plan}
           output={status.state === 'done' ? status.output : null}
-          previewHeight={previewHeight}
-          style={isSideBySide && styles.column}
+          style={columnStyle}
         />
-        <View style={[styles.group, isSideBySide && styles.column]}>
+        <View style={[styles.group, columnStyle]}>
           {isFormShown && (
             <ExportOptionsForm
               design={project}

@@ -13,24 +13,18 @@ interface ExportStageProps {
   plan: ExportPlan;
   /** Null until the export has finished. */
   output: ExportOutput | null;
-  previewHeight: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The output's picture on the neutral stage, above its key figures. */
-export function ExportStage({
-  plan,
-  output,
-  previewHeight,
-  style,
-}: ExportStageProps) {
+export function ExportStage({ plan, output, style }: ExportStageProps) {
   const styles = useStyles();
   const { design, size, timeSec } = plan.request;
   const isFinishedLoop = output !== null && plan.format === 'mp4';
 
   return (
     <View style={[styles.stage, style]}>
-      <View style={{ height: previewHeight }}>
+      <View style={styles.preview}>
         <ExportPreview
           {...(output?.size ?? size)}
           design={design}
@@ -56,7 +50,12 @@ export function ExportStage({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  stage: { borderRadius: RADIUS.card, backgroundColor: colors.stage },
+  stage: {
+    flexGrow: 1,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.stage,
+  },
+  preview: { flexGrow: 1, minHeight: 110 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -25,7 +25,7 @@ export function ProgressCard({ status }: { status: RunningStatus }) {
   const percent = Math.floor(status.progress * 100);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.row}>
         <AppText aria-live="polite" variant="heading">
           {isInForeground ? STATE_TITLES[status.state] : 'Paused'}
@@ -60,6 +60,7 @@ export function ProgressCard({ status }: { status: RunningStatus }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flexGrow: 1, justifyContent: 'center' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -18,7 +18,7 @@ export function ResultCard({
 }: ResultCardProps) {
   const stepDown = describeStepDown(plan.request.size, output.size);
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.summary}>
         <Icon name="checkmark-circle" size={40} color="success" />
         <View role="status" aria-live="polite" style={styles.labels}>
@@ -39,6 +39,7 @@ export function ResultCard({
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   labels: { flex: 1 },
 });

@@ -1,31 +1,27 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { clamp } from '../../utils/math';
 
-const PANEL_WIDTH = { stacked: 520, sideBySide: 780 };
+const PANEL_WIDTH = { stacked: 540, sideBySide: 780 };
+const MAX_CONTENT_HEIGHT = { narrow: 620, wide: 720, sideBySide: 400 };
 /** A wide window below this height puts the preview beside the options. */
 const MIN_STACKED_WINDOW_HEIGHT = 700;
-/** The height that the rest of the sheet needs; the preview takes what is left. */
-const RESERVED_HEIGHT = { sideBySide: 235, form: 660, job: 500 };
-const PREVIEW_HEIGHT_RANGE = { min: 110, max: 360 };
+/** The sheet's header, footer and margins. */
+const SHEET_CHROME_HEIGHT = 162;
 
-export function useExportLayout(isFormShown: boolean) {
+/** The content keeps one height through every step, and the preview takes the slack. */
+export function useExportLayout() {
   const windowHeight = useWindowDimensions().height;
-  const isSideBySide =
-    useIsWideLayout() && windowHeight < MIN_STACKED_WINDOW_HEIGHT;
-  const stackedHeight = isFormShown
-    ? RESERVED_HEIGHT.form
-    : RESERVED_HEIGHT.job;
-  const reservedHeight = isSideBySide
-    ? RESERVED_HEIGHT.sideBySide
-    : stackedHeight;
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const isSideBySide = isWide && windowHeight < MIN_STACKED_WINDOW_HEIGHT;
+  const stackedVariant = isWide ? 'wide' : 'narrow';
   return {
     isSideBySide,
-    panelWidth: isSideBySide ? PANEL_WIDTH.sideBySide : PANEL_WIDTH.stacked,
-    previewHeight: clamp(
-      windowHeight - reservedHeight,
-      PREVIEW_HEIGHT_RANGE.min,
-      PREVIEW_HEIGHT_RANGE.max,
+    panelWidth: PANEL_WIDTH[isSideBySide ? 'sideBySide' : 'stacked'],
+    minHeight: Math.min(
+      windowHeight - insets.top - insets.bottom - SHEET_CHROME_HEIGHT,
+      MAX_CONTENT_HEIGHT[isSideBySide ? 'sideBySide' : stackedVariant],
     ),
   };
 }

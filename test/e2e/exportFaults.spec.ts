@@ -1,0 +1,169 @@
+import { createProject } from '../support/projects';
+import { getButton, readStoredProjects, setAppVisibility } from './support/app';
+import { openEditor } from './support/editor';
+import {
+  listStoredExports,
+  openExportSheet,
+  probeVideo,
+  saveExportResult,
+} from './support/exportedFiles';
+import { expect, test } from './support/fixtures';
+
+const MOTION = {
+  enabled: true,
+  intensity: 50,
+  durationSec: 2,
+  style: 'drift',
+  seed: 1,
+};
+const VIDEO_CHOICES = { format: 'mp4', size: { width: 320, height: 180 } };
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test.beforeEach(({ page }) =>
+  openEditor(page, createProject({ motion: MOTION })),
+);
+
+/** Blocks the encoder at its tenth frame until `window.releaseEncoder` is called. */
+function blockEncoder(page) {
+  return page.evaluate(() => {
+    const { videoEncoder } = window.services;
+    const { append } = videoEncoder;
+    let frameCount = 0;
+    videoEncoder.append = async frame => {
+      await append(frame);
+      if (++frameCount === 10) {
+        await new Promise(resolve => (window.releaseEncoder = resolve));
+      }
+    };
+  });
+}
+
+async function startBlockedVideo(page) {
+  await blockEncoder(page);
+  const sheet = await openExportSheet(page, VIDEO_CHOICES);
+  await getButton(sheet, 'Render').tap();
+  await page.waitForFunction(() => window.releaseEncoder);
+  expect(await listStoredExports(page)).toContain('exports/Untitled.mp4');
+  return sheet;
+}
+
+test('Cancel deletes the partial video', async ({ page }) => {
+  const sheet = await startBlockedVideo(page);
+
+  await getButton(sheet, 'Cancel').tap();
+
+  await expect(sheet.getByText('Export cancelled')).toBeVisible();
+  await expect.poll(() => listStoredExports(page)).toEqual([]);
+});
+
+test('a video rendered after a cancelled one is complete', async ({ page }) => {
+  const sheet = await startBlockedVideo(page);
+  await getButton(sheet, 'Cancel').tap();
+
+  await getButton(sheet, 'Render').tap();
+
+  expect(probeVideo((await saveExportResult(page)).path).nb_frames).toBe('60');
+});
+
+test('closing during an export asks first, then leaves no file', async ({
+  page,
+}) => {
+  const sheet = await startBlockedVideo(page);
+
+  await getButton(sheet, 'Close').tap();
+  await getButton(sheet, 'Stop and close').tap();
+
+  await expect(sheet).toBeHidden();
+  await expect.poll(() => listStoredExports(page)).toEqual([]);
+});
+
+test('the second tap of a double tap on Render does not press Cancel', async ({
+  page,
+}) => {
+  await blockEncoder(page);
+  const sheet = await openExportSheet(page, VIDEO_CHOICES);
+
+  // Both presses are made in one task, so their interval does not depend on load.
+  await getButton(sheet, 'Render').evaluate(async button => {
+    button.click();
+    await Promise.resolve();
+    document.querySelector('[aria-label="Cancel"]').click();
+  });
+
+  await expect(getButton(sheet, 'Cancel')).toBeEnabled();
+});
+
+test('a video pauses in the background and finishes on return', async ({
+  page,
+}) => {
+  const sheet = await startBlockedVideo(page);
+
+  await setAppVisibility(page, 'hidden');
+  await page.evaluate(() => window.releaseEncoder());
+  await expect(sheet.getByText('Paused')).toBeVisible();
+  await setAppVisibility(page, 'visible');
+
+  expect(probeVideo((await saveExportResult(page)).path).nb_frames).toBe('60');
+});
+
+test('a reload during an export reports it, removes the partial file and keeps the design', async ({
+  page,
+}) => {
+  await startBlockedVideo(page);
+
+  await page.reload();
+
+  await expect(page.getByRole('alertdialog')).toContainText(
+    'Not enough memory—try a lower resolution',
+  );
+  await expect.poll(() => listStoredExports(page)).toEqual([]);
+  expect(await readStoredProjects(page)).toMatchObject([{ motion: MOTION }]);
+});
+
+test('running out of memory shows the message, and Retry succeeds', async ({
+  page,
+}) => {
+  await page.evaluate(() => {
+    const { renderer } = window.services;
+    const { renderStill } = renderer;
+    renderer.renderStill = (request, ...rest) => {
+      renderer.renderStill = renderStill;
+      return renderStill(
+        { ...request, size: { width: 500_000, height: 500_000 } },
+        ...rest,
+      );
+    };
+  });
+  const sheet = await openExportSheet(page, { size: 1080 });
+
+  await getButton(sheet, 'Render').tap();
+  await expect(
+    sheet.getByText('Not enough memory—try a lower resolution'),
+  ).toBeVisible();
+  await getButton(sheet, 'Retry').tap();
+
+  expect((await saveExportResult(page)).fileName).toBe('Untitled.png');
+});
+
+for (const choices of [{ format: 'png', size: 1080 }, VIDEO_CHOICES]) {
+  test(`a full disk during ${choices.format} export says so and leaves no file`, async ({
+    page,
+    baseURL,
+  }) => {
+    const sheet = await openExportSheet(page, choices);
+    const client = await page.context().newCDPSession(page);
+    const { usage } = await client.send('Storage.getUsageAndQuota', {
+      origin: baseURL,
+    });
+    await client.send('Storage.overrideQuotaForOrigin', {
+      origin: baseURL,
+      quotaSize: usage + 5000,
+    });
+
+    await getButton(sheet, 'Render').tap();
+
+    await expect(sheet.getByText('Not enough storage')).toBeVisible();
+    await expect.poll(() => listStoredExports(page)).toEqual([]);
+  });
+}
