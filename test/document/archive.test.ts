@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { readDocument, writeDocument } from '../../src/document/archive';
+import { writeDocument } from '../../src/document/archive';
 import {
   createArchive,
   createDocument,
