@@ -5,7 +5,6 @@ import {
   Image,
   MipmapMode,
   type SkImage,
-  type SkSurface,
 } from '@shopify/react-native-skia';
 import { memo, useEffect, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,6 +17,11 @@ import {
   paintFrame,
   type Painter,
 } from '../render/painter';
+import {
+  acquireSurface,
+  disposeSurfaces,
+  type SurfacePool,
+} from '../render/surfacePool';
 import type { FrameRequest } from '../render/types';
 import type { FrameViewProps } from '../services/platformViews';
 import type { Rect } from '../utils/geometry';
@@ -25,14 +29,13 @@ import { createSurfaceFactory } from './surfaceFactory';
 
 const EMPTY_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
 const LINEAR_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
-/** The target grows in steps of this many pixels, so that a pinch seldom reallocates it. */
-const TARGET_SIZE_STEP = 256;
 
 /** GPU objects, which exist on the UI runtime only. */
 interface ViewResources {
-  painter: Painter | null;
-  target: SkSurface | null;
-  image: SkImage | null;
+  painter?: Painter;
+  /** Holds the one surface that frames are painted on. */
+  targetPool?: SurfacePool;
+  image?: SkImage;
 }
 
 function paintImage(
@@ -40,44 +43,31 @@ function paintImage(
   request: FrameRequest & { region: Rect },
 ): SkImage {
   'worklet';
-  const { width, height } = request.region;
   const createSurface = createSurfaceFactory(request.colorSpace);
-  if (
-    !resources.target ||
-    resources.target.width() < width ||
-    resources.target.height() < height
-  ) {
-    const target = createSurface(
-      Math.ceil(width / TARGET_SIZE_STEP) * TARGET_SIZE_STEP,
-      Math.ceil(height / TARGET_SIZE_STEP) * TARGET_SIZE_STEP,
-    );
-    resources.target?.dispose();
-    resources.target = target;
-  }
   resources.painter ??= createPainter(createSurface);
-  paintFrame(resources.painter, resources.target.getCanvas(), request);
-  // The canvas holds its own reference to the image that is on screen.
+  resources.targetPool ??= { createSurface, surfaces: [] };
+  const { width, height } = request.region;
+  const { surface, canvas } = acquireSurface(
+    resources.targetPool,
+    { width, height },
+    [],
+  );
+  paintFrame(resources.painter, canvas, request);
+  // The Canvas component holds its own reference to the image that is on screen.
   resources.image?.dispose();
-  resources.image = resources.target.makeImageSnapshot({
-    x: 0,
-    y: 0,
-    width,
-    height,
-  });
-  resources.target.flush();
+  resources.image = surface.makeImageSnapshot({ x: 0, y: 0, width, height });
+  surface.flush();
   return resources.image;
 }
 
 function releaseResources(resources: ViewResources): void {
   'worklet';
-  if (resources.painter) {
+  if (resources.painter && resources.targetPool) {
     disposePainter(resources.painter);
+    disposeSurfaces(resources.targetPool);
   }
-  resources.target?.dispose();
   resources.image?.dispose();
-  resources.painter = null;
-  resources.target = null;
-  resources.image = null;
+  resources.image = undefined;
 }
 
 /** `colorSpace` must be that of the display: Skia converts nothing on the way to it. */
@@ -85,11 +75,7 @@ export function createFrameView(
   colorSpace: ColorSpace,
 ): ComponentType<FrameViewProps> {
   return memo(function FrameView({ frame, cornerRadius }: FrameViewProps) {
-    const resources = useSharedValue<ViewResources>({
-      painter: null,
-      target: null,
-      image: null,
-    });
+    const resources = useSharedValue<ViewResources>({});
     // Unlike a reaction, a derived value is ordered before the canvas's update in the same frame.
     const image = useDerivedValue(() => {
       const viewFrame = frame.get();
