@@ -42,11 +42,15 @@ jest.mock('@react-navigation/native', () => ({
 }));
 
 const STAGE_SIZE = { width: 200, height: 200 };
+/** Low, because Skia's CPU rasteriser is slow. */
+const SCREEN_DENSITY = 0.25;
 const FRAME_DURATION_MS = 16;
 const CENTER_POINT_INDEX = 4;
 
 shareByReference(Skia);
-Dimensions.set({ window: { ...STAGE_SIZE, scale: 1, fontScale: 1 } });
+Dimensions.set({
+  window: { ...STAGE_SIZE, scale: SCREEN_DENSITY, fontScale: 1 },
+});
 
 const services = {
   keyValueStore: { getItem: () => null, setItem: jest.fn() },
