@@ -1,7 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 // Notices that libraries and the software GPU print in a browser only.
-const IGNORED_CONSOLE_MESSAGES = [/GPU stall due to ReadPixels/];
+const IGNORED_CONSOLE_MESSAGES = [
+  /GPU stall due to ReadPixels/,
+  /`useNativeDriver` is not supported/,
+];
 
 /** Playwright's `test`, which also fails on any console error or warning. */
 export const test = baseTest.extend({
