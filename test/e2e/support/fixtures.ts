@@ -3,6 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 // Notices that libraries and the software GPU print in a browser only.
 const IGNORED_CONSOLE_MESSAGES = [
   /GPU stall due to ReadPixels/,
+  /Reduced motion setting is enabled/,
   /`useNativeDriver` is not supported/,
 ];
 
