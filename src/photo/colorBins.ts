@@ -1,10 +1,25 @@
+import { convertRgbToLab65 } from 'culori/fn';
 import type { PixelBuffer } from '../render/types';
-import { convertSumToBin, mergeBins, type ColorBin, type RgbSum } from './lab';
+import { mergeBins, type ColorBin } from './lab';
 
 const MAX_BIN_COUNT = 800;
 /** The approximate width of an RGB565 bin, in Lab units. */
 const RGB_BIN_SIZE = 2.5;
 const MIN_CELL_GROWTH = 1.25;
+
+/** Weighted sums of 8-bit sRGB channels. */
+interface RgbSum {
+  r: number;
+  g: number;
+  b: number;
+  weight: number;
+}
+
+function convertSumToBin({ r, g, b, weight }: RgbSum): ColorBin {
+  const scale = 1 / (255 * weight);
+  const lab = convertRgbToLab65({ r: r * scale, g: g * scale, b: b * scale });
+  return { l: lab.l, a: lab.a, b: lab.b, weight };
+}
 
 /** Groups pixels by their RGB565 value, each weighted by its opacity. */
 function collectRgbBins({ pixels }: PixelBuffer): ColorBin[] {

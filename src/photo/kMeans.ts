@@ -1,6 +1,6 @@
 import { getItem } from '../utils/getItem';
 import { createClusters, type Cluster } from './clusters';
-import { getSquaredDistance, type ColorBin, type Lab } from './lab';
+import { findNearestIndex, type ColorBin, type Lab } from './lab';
 
 const ITERATION_COUNT = 30;
 /** The fraction of its last step that a centre repeats. It halves the iterations needed. */
@@ -8,20 +8,11 @@ const MOMENTUM = 0.8;
 
 /** Puts each bin in the cluster of its nearest centre. */
 function assignBins(bins: ColorBin[], centers: Lab[]): Cluster[] {
-  const groups = centers.map(center => ({ center, members: [] as ColorBin[] }));
+  const groups = centers.map((): ColorBin[] => []);
   for (const bin of bins) {
-    let nearestGroup = groups[0];
-    let nearestDistance = Infinity;
-    for (const group of groups) {
-      const distance = getSquaredDistance(bin, group.center);
-      if (distance < nearestDistance) {
-        nearestGroup = group;
-        nearestDistance = distance;
-      }
-    }
-    nearestGroup?.members.push(bin);
+    getItem(groups, findNearestIndex(centers, bin)).push(bin);
   }
-  return createClusters(groups.map(({ members }) => members));
+  return createClusters(groups);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { convertLab65ToRgb, convertRgbToLab65 } from 'culori/fn';
+import { convertLab65ToRgb } from 'culori/fn';
 import { roundToHexPrecision } from '../color/hex';
 import type { Color } from '../document/types';
 import { clamp } from '../utils/math';
@@ -13,20 +13,6 @@ export interface Lab {
 /** The mean colour of a group of pixels, and their total weight. */
 export interface ColorBin extends Lab {
   weight: number;
-}
-
-/** Weighted sums of 8-bit sRGB channels. */
-export interface RgbSum {
-  r: number;
-  g: number;
-  b: number;
-  weight: number;
-}
-
-export function convertSumToBin({ r, g, b, weight }: RgbSum): ColorBin {
-  const scale = 1 / (255 * weight);
-  const lab = convertRgbToLab65({ r: r * scale, g: g * scale, b: b * scale });
-  return { l: lab.l, a: lab.a, b: lab.b, weight };
 }
 
 export function convertLabToColor(lab: Lab): Color {
@@ -45,6 +31,19 @@ export function getSquaredDistance(first: Lab, second: Lab): number {
   const a = first.a - second.a;
   const b = first.b - second.b;
   return l * l + a * a + b * b;
+}
+
+export function findNearestIndex(candidates: Lab[], color: Lab): number {
+  let nearestIndex = 0;
+  let nearestDistance = Infinity;
+  candidates.forEach((candidate, index) => {
+    const distance = getSquaredDistance(color, candidate);
+    if (distance < nearestDistance) {
+      nearestIndex = index;
+      nearestDistance = distance;
+    }
+  });
+  return nearestIndex;
 }
 
 /** Returns the weighted mean of `bins`, which must not be empty. */

@@ -1,78 +1,83 @@
 import { convertRgbToLab65 } from 'culori/fn';
 import type { Color } from '../document/types';
 import type { PixelBuffer } from '../render/types';
-import { findMinBy } from '../utils/aggregate';
-import type { Position, Size } from '../utils/geometry';
+import { findMaxBy, sumBy } from '../utils/aggregate';
+import type { Position } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
-import {
-  convertSumToBin,
-  getSquaredDistance,
-  type Lab,
-  type RgbSum,
-} from './lab';
+import { findNearestIndex } from './lab';
 
-/** Returns the first and the last pixel index that a span of the unit range touches. */
-function getPixelSpan(center: number, length: number, pixelCount: number) {
-  return {
-    first: Math.max(0, Math.floor((center - length / 2) * pixelCount)),
-    last:
-      Math.min(pixelCount, Math.ceil((center + length / 2) * pixelCount)) - 1,
-  };
+const PIXEL_STRIDE = 2;
+/** The distance, as a fraction of the image, at which a pixel counts an eighth. */
+const CELL_RADIUS = 0.15;
+
+interface PixelSample extends Position {
+  opacity: number;
+  swatchIndex: number;
 }
 
-function sumCell(image: PixelBuffer, center: Position, cellSize: Size): RgbSum {
-  const { pixels, width, height } = image;
-  const columns = getPixelSpan(center.x, cellSize.width, width);
-  const rows = getPixelSpan(center.y, cellSize.height, height);
-  const sum = { r: 0, g: 0, b: 0, weight: 0 };
-  for (let row = rows.first; row <= rows.last; row++) {
-    for (let column = columns.first; column <= columns.last; column++) {
+/** Samples the visible pixels of `image`, each with its nearest swatch in Lab. */
+function classifyPixels(
+  { pixels, width, height }: PixelBuffer,
+  palette: Color[],
+): PixelSample[] {
+  const swatches = palette.map(({ r, g, b }) => convertRgbToLab65({ r, g, b }));
+  const readChannel = (offset: number) => (pixels[offset] ?? 0) / 255;
+  const samples: PixelSample[] = [];
+  for (let row = 0; row < height; row += PIXEL_STRIDE) {
+    for (let column = 0; column < width; column += PIXEL_STRIDE) {
       const offset = (row * width + column) * 4;
-      const weight = (pixels[offset + 3] ?? 0) / 255;
-      sum.r += (pixels[offset] ?? 0) * weight;
-      sum.g += (pixels[offset + 1] ?? 0) * weight;
-      sum.b += (pixels[offset + 2] ?? 0) * weight;
-      sum.weight += weight;
+      const color = convertRgbToLab65({
+        r: readChannel(offset),
+        g: readChannel(offset + 1),
+        b: readChannel(offset + 2),
+      });
+      samples.push({
+        x: (column + 0.5) / width,
+        y: (row + 0.5) / height,
+        opacity: readChannel(offset + 3),
+        swatchIndex: findNearestIndex(swatches, color),
+      });
     }
   }
-  return sum;
+  return samples;
 }
 
-/** Returns the mean colour of each cell. A transparent cell copies the nearest visible one. */
-function getCellColors(
-  image: PixelBuffer,
-  centers: Position[],
-  cellSize: Size,
-): Lab[] {
-  const visibleCells = centers
-    .map(center => ({ center, sum: sumCell(image, center, cellSize) }))
-    .filter(({ sum }) => sum.weight > 0);
-  return centers.map(({ x, y }) => {
-    const { sum } = findMinBy(visibleCells, ({ center }) =>
-      Math.hypot(center.x - x, center.y - y),
-    );
-    return convertSumToBin(sum);
-  });
+/** Returns each swatch's fraction of the pixels around `center`. */
+function measureCoverage(
+  samples: PixelSample[],
+  swatchCount: number,
+  center: Position,
+): number[] {
+  const weights = new Array<number>(swatchCount).fill(0);
+  for (const { x, y, opacity, swatchIndex } of samples) {
+    const deltaX = x - center.x;
+    const deltaY = y - center.y;
+    // The falloff never reaches 0, so a transparent cell takes its neighbours' colour.
+    const falloff =
+      CELL_RADIUS * CELL_RADIUS + deltaX * deltaX + deltaY * deltaY;
+    weights[swatchIndex] =
+      (weights[swatchIndex] ?? 0) + opacity / (falloff * falloff * falloff);
+  }
+  const totalWeight = sumBy(weights, weight => weight);
+  return totalWeight > 0
+    ? weights.map(weight => weight / totalWeight)
+    : weights;
 }
 
 /**
- * Returns, for each grid cell, the index of the swatch nearest to its colour. A
- * swatch that is nearest nowhere takes the cell that suits it best, so that the
- * whole palette appears. The cells must cover `image`, and outnumber the swatches.
+ * Returns, for each grid cell, the index of the swatch that most of its pixels
+ * are nearest to. A swatch that wins no cell takes the one where it covers
+ * most, so that the whole palette appears. Cells must outnumber swatches.
  */
 export function placeSwatches(
   image: PixelBuffer,
   palette: Color[],
   cellCenters: Position[],
-  cellSize: Size,
 ): number[] {
-  const swatches = palette.map(({ r, g, b }) => convertRgbToLab65({ r, g, b }));
-  const cells = getCellColors(image, cellCenters, cellSize).map(color => {
-    const distances = swatches.map(swatch => getSquaredDistance(color, swatch));
-    return {
-      distances,
-      swatchIndex: distances.indexOf(Math.min(...distances)),
-    };
+  const samples = classifyPixels(image, palette);
+  const cells = cellCenters.map(center => {
+    const coverage = measureCoverage(samples, palette.length, center);
+    return { coverage, swatchIndex: coverage.indexOf(Math.max(...coverage)) };
   });
   const countCells = (swatchIndex: number) =>
     cells.filter(cell => cell.swatchIndex === swatchIndex).length;
@@ -80,8 +85,8 @@ export function placeSwatches(
   for (const swatchIndex of palette.keys()) {
     if (countCells(swatchIndex) === 0) {
       const spareCells = cells.filter(cell => countCells(cell.swatchIndex) > 1);
-      const bestCell = findMinBy(spareCells, ({ distances }) =>
-        getItem(distances, swatchIndex),
+      const bestCell = findMaxBy(spareCells, ({ coverage }) =>
+        getItem(coverage, swatchIndex),
       );
       bestCell.swatchIndex = swatchIndex;
     }

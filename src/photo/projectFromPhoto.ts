@@ -18,9 +18,8 @@ export const PHOTO_SWATCH_COUNTS = [4, 5, 6, 7, 8];
 export const DEFAULT_PHOTO_SWATCH_COUNT = 5;
 
 const GRID_SIZE = 4;
-const CELL_SIZE: Size = { width: 1 / GRID_SIZE, height: 1 / GRID_SIZE };
 /** Hides the grid without losing the photo's layout. */
-const BLEND_SETTINGS = { flow: 0.3, softness: 0.9 };
+const BLEND_SETTINGS = { flow: 0.35, softness: 0.85 };
 
 function findNearestAspectRatio({ width, height }: Size): AspectRatio {
   return findMinBy(ASPECT_RATIOS, ratio =>
@@ -35,7 +34,7 @@ export function createProjectFromPhoto(
 ): Project {
   const palette = extractPalette(sample, swatchCount);
   const positions = getGridPositions(GRID_SIZE, GRID_SIZE);
-  const points = placeSwatches(sample, palette, positions, CELL_SIZE).map(
+  const points = placeSwatches(sample, palette, positions).map(
     (swatchIndex, index) => ({
       id: createId(),
       ...getItem(positions, index),

@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { PageBackground } from '../../components/PageBackground';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
   createProjectFromPhoto,
@@ -15,6 +14,7 @@ import { SPACING } from '../../theme/tokens';
 import { ImportStage } from './ImportStage';
 import { PaletteCard } from './PaletteCard';
 import { SourcePicker } from './SourcePicker';
+import { useImportLayout } from './useImportLayout';
 import { usePhotoImport } from './usePhotoImport';
 
 export function ImageImportScreen({
@@ -22,7 +22,7 @@ export function ImageImportScreen({
   route,
 }: RootScreenProps<'ImageImport'>) {
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
+  const layout = useImportLayout();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const { photo, status, pickImage } = usePhotoImport(route.params?.file);
   const [swatchCount, setSwatchCount] = useState(DEFAULT_PHOTO_SWATCH_COUNT);
@@ -62,33 +62,40 @@ export function ImageImportScreen({
         alwaysBounceVertical={false}
         contentContainerStyle={[
           styles.content,
-          isWide && styles.wideContent,
+          layout.page,
           { paddingBottom: Math.max(insets.bottom, SPACING.md) },
         ]}
       >
-        <View style={isWide ? styles.wideStage : styles.stage}>
+        <View style={layout.stage}>
           <ImportStage
             photo={photo}
             project={project}
             isLoading={status.kind === 'loading'}
           />
         </View>
-        <View style={[styles.controls, isWide && styles.wideControls]}>
+        <View style={layout.controls}>
           <PaletteCard
             palette={project?.palette}
             swatchCount={swatchCount}
             onChangeSwatchCount={setSwatchCount}
+            style={layout.palette}
           />
-          <SourcePicker status={status} isPrimary={!photo} onPick={pickImage} />
-          {project && (
-            <Button
-              variant="primary"
-              icon="sparkles"
-              label="Create"
-              disabled={status.kind === 'loading'}
-              onPress={handleCreate}
+          <View style={[styles.actions, layout.actions]}>
+            <SourcePicker
+              status={status}
+              isPrimary={!photo}
+              onPick={pickImage}
             />
-          )}
+            {project && (
+              <Button
+                variant="primary"
+                icon="sparkles"
+                label="Create"
+                disabled={status.kind === 'loading'}
+                onPress={handleCreate}
+              />
+            )}
+          </View>
         </View>
       </ScrollView>
     </PageBackground>
@@ -97,10 +104,6 @@ export function ImageImportScreen({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: 6 },
-  content: { flexGrow: 1, gap: 10, paddingHorizontal: SPACING.md },
-  wideContent: { flexDirection: 'row', gap: SPACING.md },
-  stage: { flexGrow: 1 },
-  wideStage: { flex: 1 },
-  controls: { gap: 10 },
-  wideControls: { width: 330 },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  actions: { gap: 10 },
 });

@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { compareLightness } from '../../color/distance';
 import { formatViewColor } from '../../color/viewColor';
-import { DesignImage } from '../../components/DesignImage';
+import { ASPECT_RATIO_VALUES } from '../../document/aspectRatio';
 import { createBlankProject } from '../../document/blankProject';
 import { useServices } from '../../providers/servicesContext';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS } from '../../theme/tokens';
 import { fitAspectInside, type Size } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
+import { GradientPreview } from './GradientPreview';
 
-const CARD_PIXEL_SIZE = { width: 400, height: 500 };
-const CARD_ASPECT = CARD_PIXEL_SIZE.width / CARD_PIXEL_SIZE.height;
+const PREVIEW_LONG_EDGE = 500;
 
 /** A drawn sunset, and beside it a gradient in the same colours. */
 export function ImportIllustration({ bounds }: { bounds: Size }) {
@@ -23,7 +23,7 @@ export function ImportIllustration({ bounds }: { bounds: Size }) {
     .map(formatViewColor);
   const getShade = (lightness: number) =>
     getItem(shades, Math.round(lightness * (shades.length - 1)));
-  const size = fitAspectInside(CARD_ASPECT, {
+  const size = fitAspectInside(ASPECT_RATIO_VALUES[design.aspectRatio], {
     width: bounds.width * 0.46,
     height: bounds.height * 0.8,
   });
@@ -53,9 +53,9 @@ export function ImportIllustration({ bounds }: { bounds: Size }) {
           ]}
         />
       </View>
-      <DesignImage
+      <GradientPreview
         design={design}
-        pixelSize={CARD_PIXEL_SIZE}
+        longEdge={PREVIEW_LONG_EDGE}
         style={[styles.card, styles.gradientCard, size]}
       />
     </View>

@@ -1,3 +1,4 @@
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { PaletteBar } from '../../components/PaletteBar';
@@ -16,15 +17,17 @@ interface PaletteCardProps {
   palette: Color[] | undefined;
   swatchCount: number;
   onChangeSwatchCount: (swatchCount: number) => void;
+  style: StyleProp<ViewStyle>;
 }
 
 export function PaletteCard({
   palette,
   swatchCount,
   onChangeSwatchCount,
+  style,
 }: PaletteCardProps) {
   return (
-    <Card>
+    <Card style={style}>
       <SectionHeader icon="color-palette" title="Swatches" />
       {palette && <PaletteBar colors={palette} />}
       <SegmentedControl

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Image, PixelRatio, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { DesignImage } from '../../components/DesignImage';
 import { ASPECT_RATIO_VALUES, getPixelSize } from '../../document/aspectRatio';
 import type { Project } from '../../document/types';
 import type { Photo } from '../../photo/loadPhoto';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { fitAspectInside, type Size } from '../../utils/geometry';
+import { GradientPreview } from './GradientPreview';
 
 const GAP = 10;
 const MAX_PREVIEW_LONG_EDGE = 900;
@@ -62,11 +62,7 @@ export function PhotoComparison({
         />
       </CaptionedFrame>
       <CaptionedFrame caption={`Gradient ${project.aspectRatio}`}>
-        <DesignImage
-          design={project}
-          pixelSize={getPixelSize(project.aspectRatio, longEdge)}
-          style={size}
-        />
+        <GradientPreview design={project} longEdge={longEdge} style={size} />
       </CaptionedFrame>
     </View>
   );
