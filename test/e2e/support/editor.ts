@@ -1,10 +1,14 @@
 import sharp from 'sharp';
 import {
   getCanvas,
+  getCanvasPosition,
+  getHandle,
   openDesign,
   waitForEditor,
 } from '../../../dev/automation/editor';
 import { getButton, openApp, readStoredProjects } from './app';
+import { expect } from './fixtures';
+import { dragFinger, getCenter } from './touch';
 
 export * from '../../../dev/automation/editor';
 
@@ -86,4 +90,20 @@ export async function installCommitCounter(page) {
     };
   });
   return () => page.evaluate(() => window.reactCommitCount);
+}
+
+/** Drags a point to `artworkPosition`, and returns that position on the page. */
+export async function dragHandle(page, pointNumber, artworkPosition) {
+  const end = await getCanvasPosition(page, artworkPosition);
+  await dragFinger(page, await getCenter(getHandle(page, pointNumber)), end);
+  return end;
+}
+
+export function expectHandleAt(page, pointNumber, { x, y }, tolerance = 1.5) {
+  return expect
+    .poll(async () => {
+      const center = await getCenter(getHandle(page, pointNumber));
+      return Math.hypot(center.x - x, center.y - y);
+    })
+    .toBeLessThan(tolerance);
 }
