@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+import { ASPECT_RATIOS } from '../../src/document/aspectRatio';
+import {
+  DURATION_SEC_RANGE,
+  GRID_SIZE_RANGE,
+  INTENSITY_RANGE,
+} from '../../src/document/limits';
+import { setAspectRatio, setBackgroundColor } from '../../src/edits/canvas';
+import * as layerEdits from '../../src/edits/effectLayers';
+import { rerollFlow, setBlendSetting } from '../../src/edits/meshBlend';
+import { resampleGrid, resetMesh } from '../../src/edits/meshGrid';
+import * as pointEdits from '../../src/edits/meshPoints';
+import { togglePointPin, updateMotion } from '../../src/edits/motion';
+import * as paletteEdits from '../../src/edits/palette';
+import { pastePalette } from '../../src/edits/pastePalette';
+import { createRemix } from '../../src/edits/remix';
+import { shufflePalette } from '../../src/edits/shuffle';
+import { assignPointSwatch } from '../../src/edits/swatches';
+import { createVariation } from '../../src/edits/variation';
+import { EFFECT_TYPES, EFFECTS } from '../../src/effects/registry';
+import { MOTION_STYLES } from '../../src/motion/registry';
+import { createId } from '../../src/utils/id';
+import { createRandomSource } from '../../src/utils/random';
+
+// An argument that depends on the project is generated as a function of it.
+
+const createItemArbitrary = getItems =>
+  fc.nat().map(index => project => {
+    const items = getItems(project);
+    return items[index % items.length];
+  });
+
+const pointId = createItemArbitrary(({ points }) => points.map(({ id }) => id));
+const layerId = createItemArbitrary(({ effects }) =>
+  effects.map(({ id }) => id),
+);
+const swatchIndex = createItemArbitrary(({ palette }) => [...palette.keys()]);
+const newId = fc.constant(createId);
+const random = fc.nat().map(seed => () => createRandomSource(seed));
+
+const unit = fc.nat(1000).map(value => value / 1000);
+const unclamped = unit.map(value => value * 4 - 1);
+const position = fc.record({ x: unclamped, y: unclamped });
+const gridSize = fc.integer(GRID_SIZE_RANGE);
+const color = fc.record({
+  r: unit,
+  g: unit,
+  b: unit,
+  a: unit,
+  space: fc.constantFrom('srgb', 'p3'),
+});
+const motion = fc.record({
+  enabled: fc.boolean(),
+  intensity: fc.integer(INTENSITY_RANGE),
+  durationSec: fc.integer(DURATION_SEC_RANGE),
+  style: fc.constantFrom(...MOTION_STYLES),
+  seed: fc.nat(),
+});
+const parameterKey = fc.constantFrom(
+  ...Object.values(EFFECTS).flatMap(({ parameters }) =>
+    Object.keys(parameters),
+  ),
+);
+
+/** Functions of the form `(project, ...parameters) => Project`. */
+const DIRECT_EDITS = [
+  [pointEdits.addPoint, position],
+  [pointEdits.deletePoint, pointId],
+  [pointEdits.movePoint, pointId, position],
+  [pointEdits.setPointColor, pointId, color],
+  [pointEdits.setPointInfluence, pointId, unclamped],
+  [assignPointSwatch, pointId, swatchIndex],
+  [resampleGrid, gridSize, gridSize],
+  [resetMesh],
+  [setBlendSetting, fc.constantFrom('flow', 'softness'), unit],
+  [rerollFlow, fc.nat()],
+  [setAspectRatio, fc.constantFrom(...ASPECT_RATIOS)],
+  [setBackgroundColor, color],
+  [paletteEdits.addSwatch],
+  [paletteEdits.removeSwatch, swatchIndex],
+  [paletteEdits.setSwatchColor, swatchIndex, color],
+  [paletteEdits.toggleSwatchLock, swatchIndex],
+  [pastePalette, fc.array(color, { minLength: 1, maxLength: 40, size: 'max' })],
+  [shufflePalette, random],
+  [createVariation, random],
+  [createRemix, random],
+];
+
+/** Functions of the form `(...parameters) => ProjectEdit`. */
+const EDIT_FACTORIES = [
+  [layerEdits.addLayer, fc.constantFrom(...EFFECT_TYPES), newId],
+  [layerEdits.duplicateLayer, layerId, newId],
+  [layerEdits.deleteLayer, layerId],
+  [layerEdits.moveLayer, layerId, fc.integer({ min: -1, max: 12 })],
+  [layerEdits.toggleLayerVisibility, layerId],
+  [layerEdits.setLayerOpacity, layerId, unit],
+  [layerEdits.setLayerParameter, layerId, parameterKey, unit],
+  [layerEdits.resetLayer, layerId],
+  [updateMotion, motion],
+  [togglePointPin, pointId],
+];
+
+function createCallArbitrary(label, parameterArbitraries, applyEdit) {
+  return fc.tuple(...parameterArbitraries).map(parameters => ({
+    label,
+    edit: project =>
+      applyEdit(
+        project,
+        ...parameters.map(value =>
+          typeof value === 'function' ? value(project) : value,
+        ),
+      ),
+  }));
+}
+
+/** Generates `{ label, edit }` for every kind of edit that the Editor offers. */
+export const editArbitrary = fc.oneof(
+  ...DIRECT_EDITS.map(([applyEdit, ...parameters]) =>
+    createCallArbitrary(applyEdit.name, parameters, applyEdit),
+  ),
+  ...EDIT_FACTORIES.map(([createEdit, ...parameters]) =>
+    createCallArbitrary(createEdit.name, parameters, (project, ...values) =>
+      createEdit(...values)(project),
+    ),
+  ),
+);
