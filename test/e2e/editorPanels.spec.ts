@@ -155,6 +155,6 @@ test('a transparent fill shows a checkerboard through translucent points', async
     const { data } = await readCanvasPixels(page);
     const darkCellShare =
       data.filter(level => level === 0xcf).length / data.length;
-    expect(darkCellShare).toBeCloseTo(0.5, 0.7);
-  }).toPass({ timeout: 30_000 });
+    expect(Math.abs(darkCellShare - 0.5)).toBeLessThan(0.1);
+  }).toPass();
 });
