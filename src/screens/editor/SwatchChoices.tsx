@@ -1,7 +1,11 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SwatchButton } from '../../components/SwatchButton';
 import type { Swatch } from '../../document/types';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { CustomColorButton } from './CustomColorButton';
+import { useIsTallInspector } from './editorLayout';
 
 export interface SwatchChoice {
   label: string;
@@ -17,7 +21,7 @@ interface SwatchChoicesProps {
   onPickCustom: () => void;
 }
 
-/** A scrolling row of one-tap colours, with the picker's button at its end. */
+/** One-tap colours followed by the picker's button. The row scrolls, or wraps where there is room. */
 export function SwatchChoices({
   label,
   choices,
@@ -25,27 +29,57 @@ export function SwatchChoices({
   onSelect,
   onPickCustom,
 }: SwatchChoicesProps) {
+  const isTallInspector = useIsTallInspector();
+  const scrollRef = useRef<ScrollView>(null);
+  const [visibleSize, handleLayout] = useLayoutSize();
+
+  useEffect(() => {
+    if (visibleSize) {
+      const centeredOffset =
+        (selectedIndex + 0.5) * MIN_TOUCH_SIZE - visibleSize.width / 2;
+      scrollRef.current?.scrollTo({ x: Math.max(0, centeredOffset) });
+    }
+  }, [selectedIndex, visibleSize]);
+
+  const swatchButtons = choices.map((choice, index) => (
+    <SwatchButton
+      key={choice.label}
+      {...choice}
+      isSelected={index === selectedIndex}
+      onPress={() => onSelect(choice.swatch, index)}
+    />
+  ));
+  const customButton = (
+    <CustomColorButton label="Custom colour" onPress={onPickCustom} />
+  );
+
+  if (isTallInspector) {
+    return (
+      <View role="radiogroup" aria-label={label} style={styles.wrappedRow}>
+        {swatchButtons}
+        {customButton}
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
       <ScrollView
+        ref={scrollRef}
         horizontal
+        onLayout={handleLayout}
         role="radiogroup"
         aria-label={label}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
       >
-        {choices.map((choice, index) => (
-          <SwatchButton
-            key={choice.label}
-            {...choice}
-            isSelected={index === selectedIndex}
-            onPress={() => onSelect(choice.swatch, index)}
-          />
-        ))}
+        {swatchButtons}
       </ScrollView>
-      <CustomColorButton label="Custom colour" onPress={onPickCustom} />
+      {customButton}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+});

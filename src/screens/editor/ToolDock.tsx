@@ -63,7 +63,8 @@ export function ToolDock({ layout, bottomInset }: ToolDockProps) {
         styles.inspector,
         {
           width: layout.panelWidth + insets.right,
-          paddingTop: Math.max(insets.top, SPACING.md),
+          // The status bar's light text needs the stage's colour behind it.
+          marginTop: Math.max(insets.top, 6),
           paddingRight: insets.right,
           paddingBottom: insets.bottom,
         },
@@ -95,7 +96,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.panel,
   },
   foldedDock: { backgroundColor: colors.stage },
-  inspector: { flexDirection: 'column-reverse', backgroundColor: colors.panel },
+  inspector: {
+    flexDirection: 'column-reverse',
+    paddingTop: SPACING.md,
+    borderTopLeftRadius: RADIUS.sheet,
+    backgroundColor: colors.panel,
+  },
   panel: { overflow: 'hidden' },
   foldedPanel: { display: 'none' },
   inspectorPanel: { flex: 1 },

@@ -11,6 +11,7 @@ import { PlaybackButton } from './motion/PlaybackButton';
 
 /** Below this width at normal text size, Export drops its label to leave room for the name. */
 const COMPACT_WIDTH = 360;
+const MIN_WIDTH_WITH_NAME = 300;
 
 /** The bar's row, led by Back. */
 export function TopBarFrame({ children }: { children?: ReactNode }) {
@@ -37,15 +38,17 @@ export function TopBar({ width }: { width: number }) {
 
   return (
     <TopBarFrame>
-      <AppText
-        role="heading"
-        variant="heading"
-        color="onStage"
-        numberOfLines={1}
-        style={styles.name}
-      >
-        {getDisplayName(name)}
-      </AppText>
+      {width >= MIN_WIDTH_WITH_NAME && (
+        <AppText
+          role="heading"
+          variant="heading"
+          color="onStage"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {getDisplayName(name)}
+        </AppText>
+      )}
       <View style={styles.actions}>
         <IconButton
           icon="arrow-undo"
@@ -77,5 +80,9 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   name: { flex: 1 },
-  actions: { flexDirection: 'row', marginRight: SPACING.xs },
+  actions: {
+    flexDirection: 'row',
+    marginLeft: 'auto',
+    marginRight: SPACING.xs,
+  },
 });

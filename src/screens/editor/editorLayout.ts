@@ -1,11 +1,13 @@
+import { useWindowDimensions } from 'react-native';
 import { WIDE_LAYOUT_MIN_WIDTH } from '../../theme/tokens';
 import type { Size } from '../../utils/geometry';
 import { clamp } from '../../utils/math';
 
-const PANEL_HEIGHT = { fraction: 0.3, min: 176, max: 224 };
+const PANEL_HEIGHT = { fraction: 0.3, min: 188, max: 224 };
 const INSPECTOR_WIDTH = { fraction: 0.42, min: 312, max: 390 };
 /** A landscape window shorter than this has no room for tools below the canvas. */
 const SHORT_WINDOW_HEIGHT = 500;
+const TALL_WINDOW_HEIGHT = 740;
 
 export type EditorLayout =
   | { kind: 'stacked'; panelWidth: number; panelHeight: number }
@@ -26,4 +28,13 @@ export function getEditorLayout({ width, height }: Size): EditorLayout {
     panelWidth: width,
     panelHeight: clamp(Math.round(height * fraction), min, max),
   };
+}
+
+/** A tall inspector has room to show all of a panel's controls, grouped in cards. */
+export function useIsTallInspector(): boolean {
+  const windowSize = useWindowDimensions();
+  return (
+    getEditorLayout(windowSize).kind === 'inspector' &&
+    windowSize.height >= TALL_WINDOW_HEIGHT
+  );
 }

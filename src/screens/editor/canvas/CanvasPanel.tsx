@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { areColorsEqual } from '../../../color/equality';
 import { AppText } from '../../../components/AppText';
 import { AspectRatioPicker } from '../../../components/AspectRatioPicker';
+import { Card } from '../../../components/Card';
+import { SectionHeader } from '../../../components/SectionHeader';
 import type { Color, ProjectEdit } from '../../../document/types';
 import { setAspectRatio, setBackgroundColor } from '../../../edits/canvas';
 import { SPACING } from '../../../theme/tokens';
 import { ColorEditor } from '../colors/ColorEditor';
 import { useEditor, useEditorState } from '../editorContext';
+import { useIsTallInspector } from '../editorLayout';
 import { PanelScrollView } from '../PanelScrollView';
 import { SwatchChoices } from '../SwatchChoices';
 import { getFillChoices } from './fillChoices';
@@ -23,6 +26,7 @@ export function CanvasPanel() {
   const aspectRatio = useEditorState(state => state.project.aspectRatio);
   const fill = useEditorState(state => state.project.backgroundColor);
   const palette = useEditorState(state => state.project.palette);
+  const isTallInspector = useIsTallInspector();
   const [isPickingFill, setIsPickingFill] = useState(false);
 
   if (isPickingFill) {
@@ -37,29 +41,54 @@ export function CanvasPanel() {
   }
 
   const choices = getFillChoices(palette, fill);
+  const ratioPicker = (
+    <AspectRatioPicker
+      value={aspectRatio}
+      onChange={ratio =>
+        applyEdit('Aspect ratio', project => setAspectRatio(project, ratio))
+      }
+    />
+  );
+  const fillHint = (
+    <AppText variant="caption" color="textMuted">
+      Shows through points that are not fully opaque
+    </AppText>
+  );
+  const fillPicker = (
+    <SwatchChoices
+      label={FILL_LABEL}
+      choices={choices}
+      selectedIndex={choices.findIndex(({ swatch }) =>
+        areColorsEqual(swatch, fill),
+      )}
+      onSelect={swatch => applyEdit(FILL_LABEL, createFillEdit(swatch))}
+      onPickCustom={() => setIsPickingFill(true)}
+    />
+  );
+
+  if (isTallInspector) {
+    return (
+      <PanelScrollView>
+        <Card>
+          <SectionHeader icon="crop" title="Aspect ratio" />
+          {ratioPicker}
+        </Card>
+        <Card>
+          <SectionHeader icon="color-fill" title={FILL_LABEL} />
+          {fillHint}
+          {fillPicker}
+        </Card>
+      </PanelScrollView>
+    );
+  }
   return (
     <PanelScrollView>
-      <AspectRatioPicker
-        value={aspectRatio}
-        onChange={ratio =>
-          applyEdit('Aspect ratio', project => setAspectRatio(project, ratio))
-        }
-      />
+      {ratioPicker}
       <View style={styles.fill}>
         <AppText variant="label">{FILL_LABEL}</AppText>
-        <AppText variant="caption" color="textMuted">
-          Shows through points that are not fully opaque
-        </AppText>
+        {fillHint}
       </View>
-      <SwatchChoices
-        label={FILL_LABEL}
-        choices={choices}
-        selectedIndex={choices.findIndex(({ swatch }) =>
-          areColorsEqual(swatch, fill),
-        )}
-        onSelect={swatch => applyEdit(FILL_LABEL, createFillEdit(swatch))}
-        onPickCustom={() => setIsPickingFill(true)}
-      />
+      {fillPicker}
     </PanelScrollView>
   );
 }

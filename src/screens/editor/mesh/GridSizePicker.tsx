@@ -1,15 +1,13 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
-import { SectionHeader } from '../../../components/SectionHeader';
 import { GRID_SIZE_RANGE } from '../../../document/limits';
 import type { Project } from '../../../document/types';
 import { resampleGrid } from '../../../edits/meshGrid';
 import { SPACING } from '../../../theme/tokens';
 import { useEditor, useEditorState } from '../editorContext';
-import { PanelScrollView } from '../PanelScrollView';
 import { GridPicture } from './GridPicture';
 
 type GridSize = Pick<Project, 'meshCols' | 'meshRows'>;
@@ -24,12 +22,18 @@ const COUNTS = Array.from(
   (_, index) => GRID_SIZE_RANGE.min + index,
 );
 
-export function GridSizePicker({ onClose }: { onClose: () => void }) {
-  const { applyEdit } = useEditor();
-  const project = useEditorState(state => state.project);
+export const GridSizePicker = memo(function GridSizePicker() {
+  const { store, applyEdit } = useEditor();
+  const gridSize = useEditorState(
+    useShallow(({ project }) => ({
+      meshCols: project.meshCols,
+      meshRows: project.meshRows,
+    })),
+  );
   const lastResample = useRef<{ source: Project; result: Project }>(null);
 
   const selectSize = ({ meshCols, meshRows }: GridSize) => {
+    const { project } = store.getState();
     // Consecutive choices sample one source, so trying a small grid loses no detail.
     const source =
       lastResample.current?.result === project
@@ -45,16 +49,7 @@ export function GridSizePicker({ onClose }: { onClose: () => void }) {
   };
 
   return (
-    <PanelScrollView>
-      <View style={styles.header}>
-        <SectionHeader
-          icon="grid"
-          title="Grid size"
-          caption={`${project.points.length} points`}
-          style={styles.title}
-        />
-        <Button label="Done" variant="primary" onPress={onClose} />
-      </View>
+    <>
       {DIMENSIONS.map(({ key, label }) => (
         <View key={key} style={styles.dimension}>
           <AppText aria-hidden variant="captionStrong" color="textMuted">
@@ -62,8 +57,8 @@ export function GridSizePicker({ onClose }: { onClose: () => void }) {
           </AppText>
           <View role="radiogroup" aria-label={label} style={styles.options}>
             {COUNTS.map(count => {
-              const size: GridSize = { ...project, [key]: count };
-              const isSelected = count === project[key];
+              const size = { ...gridSize, [key]: count };
+              const isSelected = count === gridSize[key];
               return (
                 <Chip
                   key={count}
@@ -84,13 +79,11 @@ export function GridSizePicker({ onClose }: { onClose: () => void }) {
           </View>
         </View>
       ))}
-    </PanelScrollView>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: SPACING.md },
-  title: { flex: 1 },
   dimension: { gap: SPACING.xs },
   options: { flexDirection: 'row', gap: 5 },
   option: { flex: 1, paddingHorizontal: 0 },

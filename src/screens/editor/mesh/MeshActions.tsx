@@ -19,7 +19,8 @@ const MIN_WIDTH_WITH_ICONS = 370;
 export function MeshActions({
   onPickGridSize,
 }: {
-  onPickGridSize: () => void;
+  /** Omitted where the panel shows the grid sizes itself. */
+  onPickGridSize?: () => void;
 }) {
   const { store, applyEdit } = useEditor();
   const { addPointAt, deleteSelectedPoint } = usePointActions();
@@ -33,8 +34,9 @@ export function MeshActions({
   );
   const dimensions = useWindowDimensions();
   const hasIcons =
+    !onPickGridSize ||
     getEditorLayout(dimensions).panelWidth >=
-    MIN_WIDTH_WITH_ICONS * dimensions.fontScale;
+      MIN_WIDTH_WITH_ICONS * dimensions.fontScale;
   const getAppearance = (icon: IconName) => ({
     icon: hasIcons ? icon : undefined,
     style: styles.button,
@@ -42,12 +44,14 @@ export function MeshActions({
 
   return (
     <View style={styles.row}>
-      <Button
-        {...getAppearance('grid-outline')}
-        label={gridSize}
-        accessibilityLabel={`Grid size, ${gridSize}`}
-        onPress={onPickGridSize}
-      />
+      {onPickGridSize && (
+        <Button
+          {...getAppearance('grid-outline')}
+          label={gridSize}
+          accessibilityLabel={`Grid size, ${gridSize}`}
+          onPress={onPickGridSize}
+        />
+      )}
       <Button
         {...getAppearance('add')}
         label="Add"

@@ -1,10 +1,14 @@
 import { useState } from 'react';
+import { Card } from '../../../components/Card';
+import { SectionHeader } from '../../../components/SectionHeader';
 import { setPointColor } from '../../../edits/meshPoints';
 import { getSelectedPoint } from '../../../store/editorStore';
 import { ColorEditor } from '../colors/ColorEditor';
 import { useEditorState } from '../editorContext';
+import { useIsTallInspector } from '../editorLayout';
 import { PanelScrollView } from '../PanelScrollView';
 import { BlendControls } from './BlendControls';
+import { GridSizePage } from './GridSizePage';
 import { GridSizePicker } from './GridSizePicker';
 import { MeshActions } from './MeshActions';
 import { PointControls } from './PointControls';
@@ -14,6 +18,7 @@ type MeshPage = 'controls' | 'gridSize' | 'pointColor';
 
 export function MeshPanel() {
   const point = useEditorState(getSelectedPoint);
+  const isTallInspector = useIsTallInspector();
   const [page, setPage] = useState<MeshPage>('controls');
   const showControls = () => setPage('controls');
 
@@ -32,11 +37,11 @@ export function MeshPanel() {
     );
   }
   if (page === 'gridSize') {
-    return <GridSizePicker onClose={showControls} />;
+    return <GridSizePage onClose={showControls} />;
   }
-  return (
-    <PanelScrollView>
-      <MeshActions onPickGridSize={() => setPage('gridSize')} />
+
+  const selectionControls = (
+    <>
       <SelectionSummary />
       {point && (
         <PointControls
@@ -44,6 +49,31 @@ export function MeshPanel() {
           onPickColor={() => setPage('pointColor')}
         />
       )}
+    </>
+  );
+  if (isTallInspector) {
+    return (
+      <PanelScrollView>
+        <Card>
+          <SectionHeader icon="locate" title="Points" />
+          <MeshActions />
+          {selectionControls}
+        </Card>
+        <Card>
+          <SectionHeader icon="water" title="Blend" />
+          <BlendControls />
+        </Card>
+        <Card>
+          <SectionHeader icon="grid" title="Grid size" />
+          <GridSizePicker />
+        </Card>
+      </PanelScrollView>
+    );
+  }
+  return (
+    <PanelScrollView>
+      <MeshActions onPickGridSize={() => setPage('gridSize')} />
+      {selectionControls}
       <BlendControls />
     </PanelScrollView>
   );

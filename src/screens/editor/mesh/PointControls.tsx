@@ -3,7 +3,6 @@ import { INFLUENCE_RANGE, UNIT_RANGE } from '../../../document/limits';
 import type { MeshPoint } from '../../../document/types';
 import { movePoint, setPointInfluence } from '../../../edits/meshPoints';
 import { assignPointSwatch, getSwatchIndex } from '../../../edits/swatches';
-import { createThemedStyles } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
 import { useEditor, useEditorState } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
@@ -21,12 +20,11 @@ interface PointControlsProps {
 }
 
 export function PointControls({ point, onPickColor }: PointControlsProps) {
-  const styles = useStyles();
   const { applyEdit } = useEditor();
   const palette = useEditorState(state => state.project.palette);
 
   return (
-    <View style={styles.section}>
+    <View>
       <SwatchChoices
         label="Point colour"
         choices={palette.map((swatch, index) => ({
@@ -72,14 +70,8 @@ export function PointControls({ point, onPickColor }: PointControlsProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  section: {
-    marginBottom: SPACING.xs,
-    paddingBottom: SPACING.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
-  },
+const styles = StyleSheet.create({
   influence: { marginTop: SPACING.sm },
   position: { flexDirection: 'row', gap: SPACING.lg },
   axis: { flex: 1 },
-}));
+});

@@ -13,6 +13,7 @@ import { areHandlesVisible } from '../../../store/editorStore';
 import type { Size } from '../../../utils/geometry';
 import { useEditor, useEditorState } from '../editorContext';
 import { MotionPathOverlay } from '../motion/MotionPathOverlay';
+import { useEasedDesign } from '../motion/useEasedDesign';
 import { useEditorKeys } from '../useEditorKeys';
 import { usePausedPlayback } from '../usePausedPlayback';
 import { Checkerboard } from './Checkerboard';
@@ -28,7 +29,8 @@ import { ZoomButton } from './ZoomButton';
 const ARTWORK_RADIUS = 10;
 
 function StageContent({ size }: { size: Size }) {
-  const { liveProject, loopPhase } = useEditor();
+  const { loopPhase } = useEditor();
+  const design = useEasedDesign();
   const hasHandles = useEditorState(areHandlesVisible);
   const isMotionTool = useEditorState(state => state.activeTool === 'motion');
   const aspectRatio = useEditorState(state => state.project.aspectRatio);
@@ -63,7 +65,7 @@ function StageContent({ size }: { size: Size }) {
             cornerRadius={ARTWORK_RADIUS}
           />
           <LiveCanvas
-            design={liveProject}
+            design={design}
             loopPhase={loopPhase}
             artworkRect={artworkRect}
             viewSize={size}

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SPACING } from '../../../theme/tokens';
+import { useEditorState } from '../editorContext';
+import { PanelScrollView } from '../PanelScrollView';
+import { GridSizePicker } from './GridSizePicker';
+
+export function GridSizePage({ onClose }: { onClose: () => void }) {
+  const pointCount = useEditorState(state => state.project.points.length);
+  return (
+    <PanelScrollView>
+      <View style={styles.header}>
+        <SectionHeader
+          icon="grid"
+          title="Grid size"
+          caption={`${pointCount} points`}
+          style={styles.title}
+        />
+        <Button label="Done" variant="primary" onPress={onClose} />
+      </View>
+      <GridSizePicker />
+    </PanelScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: SPACING.md },
+  title: { flex: 1 },
+});
