@@ -38,7 +38,7 @@ export function PresetThumbnail({ preset, cache }: PresetThumbnailProps) {
 }
 
 function CachedImage({ preset, cache }: PresetThumbnailProps) {
-  const { data: uri } = useQuery({
+  const { data: uri, dataUpdatedAt } = useQuery({
     queryKey: ['presetThumbnail', preset.id],
     queryFn: ({ signal }) => cache.getUri(preset, signal),
     // The system may delete the file at any time, so each mount checks it.
@@ -46,6 +46,7 @@ function CachedImage({ preset, cache }: PresetThumbnailProps) {
     gcTime: Infinity,
   });
   const [isVisible, setIsVisible] = useState(uri !== undefined);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
 
   return (
     <Animated.View
@@ -54,9 +55,12 @@ function CachedImage({ preset, cache }: PresetThumbnailProps) {
     >
       {uri !== undefined && (
         <Image
+          // A deleted file is rendered again at the same URI, which only a new key reloads.
+          key={hasLoadFailed ? dataUpdatedAt : 0}
           source={{ uri }}
           fadeDuration={0}
           onLoad={() => setIsVisible(true)}
+          onError={() => setHasLoadFailed(true)}
           style={styles.fill}
         />
       )}
