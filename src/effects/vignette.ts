@@ -4,7 +4,7 @@ import type { EffectDefinition, PassContext } from './definition';
 import { createChoiceParameter, createPercentParameter } from './parameters';
 
 /** Texels across the falloff that keep bilinear interpolation within one level. */
-const FALLOFF_TEXEL_COUNT = 28;
+const FALLOFF_TEXEL_COUNT = 36;
 
 const parameters = {
   tone: createChoiceParameter('Tone', ['Dark', 'Light']),

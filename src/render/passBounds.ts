@@ -19,7 +19,10 @@ export function getTexelBounds(
   const getStart = (startPixel: number) =>
     Math.max(startPixel / pixelsPerUnit - margin, -OVERSCAN);
   const getEnd = (endPixel: number, edgePixel: number) =>
-    Math.min(endPixel / pixelsPerUnit + margin, edgePixel / pixelsPerUnit + OVERSCAN);
+    Math.min(
+      endPixel / pixelsPerUnit + margin,
+      edgePixel / pixelsPerUnit + OVERSCAN,
+    );
   const right = getEnd(region.x + region.width, size.width);
   const bottom = getEnd(region.y + region.height, size.height);
   const x = Math.floor(getStart(region.x) * gridDensity.x - 0.5);

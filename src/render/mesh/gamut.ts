@@ -42,6 +42,17 @@ function expandShoulder(value: number): number {
         2 * Math.sqrt(SHOULDER_WIDTH * Math.max(0, 1 - value));
 }
 
+function getToe([red, green, blue]: Vector3): number {
+  'worklet';
+  return red * TOE_WEIGHTS[0] + green * TOE_WEIGHTS[1] + blue * TOE_WEIGHTS[2];
+}
+
+/** Measures how fast a blend leaving `linear` lifts its weakest channel. Pure blue is highest. */
+export function getToeSteepness(linear: Vector3): number {
+  'worklet';
+  return Math.max(...linear) / (Math.min(...linear) + getToe(linear) + 0.001);
+}
+
 function expandToe(value: number, toe: number): number {
   'worklet';
   return value >= toe ? value : toe * (3 * Math.cbrt(value / toe) - 2);
@@ -56,10 +67,7 @@ export function expandGamut(linear: Vector3): Vector3 {
   // The toe depends on the expanded colour, so it is found by fixed-point iteration.
   let expanded: Vector3 = [red, green, blue];
   for (let iteration = 0; iteration < TOE_ITERATION_COUNT; iteration++) {
-    const toe =
-      expanded[0] * TOE_WEIGHTS[0] +
-      expanded[1] * TOE_WEIGHTS[1] +
-      expanded[2] * TOE_WEIGHTS[2];
+    const toe = getToe(expanded);
     expanded = [
       expandToe(red, toe * RED_TOE_SCALE),
       expandToe(green, toe),

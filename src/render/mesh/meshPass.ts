@@ -13,7 +13,7 @@ import { createFlow, getFlowUniforms, type Flow } from './flow';
 import { expandAlpha } from './gamut';
 import { createKernels, type Kernel } from './kernels';
 import { getMeshShader } from './meshShader';
-import { getBlendSpace, getPointColors } from './pointColors';
+import { getBlendSpace, getPointColors, type PointColor } from './pointColors';
 import { solveCoefficients } from './solveCoefficients';
 
 /** Gives large exports and zoomed views a finer field, at little relative cost. */
@@ -43,12 +43,13 @@ interface SolvedMesh {
 }
 
 /** The constants are a fit to the resolution that random vivid meshes need. */
-function estimateResolution(kernels: Kernel[], flow: Flow): number {
+function estimateResolution(kernels: Kernel[], colors: PointColor[], flow: Flow): number {
   'worklet';
-  const sharpness = kernels.reduce(
-    (sum, kernel) => sum + kernel.distanceScale / kernel.centerFalloff,
-    0,
-  );
+  const sharpness = kernels.reduce((sum, kernel, index) => {
+    const toeSteepness = colors[index]?.toeSteepness ?? 0;
+    const inverseRadiusSquared = kernel.distanceScale / kernel.centerFalloff;
+    return sum + inverseRadiusSquared * Math.max(1, toeSteepness / 25) ** 2.5;
+  }, 0);
   const foldStretch = 1 + flow.foldDepth / flow.foldWidth;
   return 22 * Math.pow(sharpness, 0.3) * Math.sqrt(foldStretch);
 }
@@ -99,7 +100,7 @@ export function solveMesh(design: Design, outputSpace: ColorSpace): SolvedMesh {
       blendToOutputSpace:
         blendSpace === outputSpace ? IDENTITY_MATRIX : LINEAR_SRGB_TO_P3,
     },
-    resolution: estimateResolution(kernels, flow),
+    resolution: estimateResolution(kernels, colors, flow),
   };
 }
 
@@ -112,8 +113,12 @@ export function createMeshPass(
   'worklet';
   const { source, uniforms, resolution } = solveMesh(design, outputSpace);
   const getDensity = (edgePixels: number) =>
-    getPixelsPerUnit(size) / Math.min(edgePixels / resolution, MAX_PIXELS_PER_TEXEL);
-  const maxAxisDensity = { x: getDensity(size.width), y: getDensity(size.height) };
+    getPixelsPerUnit(size) /
+    Math.min(edgePixels / resolution, MAX_PIXELS_PER_TEXEL);
+  const maxAxisDensity = {
+    x: getDensity(size.width),
+    y: getDensity(size.height),
+  };
   return {
     source: source + GET_COLOR_SOURCE,
     uniforms,

@@ -3,16 +3,19 @@ import {
   convertToSpace,
   decodeGamma,
   type OklabColor,
+  type Vector3,
 } from '../../color/conversion';
 import type { Color, ColorSpace, Design } from '../../document/types';
 import type { Position } from '../../utils/geometry';
 import { lerp } from '../../utils/math';
-import { expandGamut } from './gamut';
+import { expandGamut, getToeSteepness } from './gamut';
 
 /** Below this alpha a point's colour fades into that of its neighbours. */
 const FAINT_ALPHA = 0.2;
 
-type PointColor = OklabColor & Position;
+export interface PointColor extends OklabColor, Position {
+  toeSteepness: number;
+}
 
 /**
  * Returns the gamut that blends stay inside. An all-sRGB design stays in sRGB,
@@ -45,7 +48,7 @@ function compositeColors(top: Color, bottom: Color): Color {
 }
 
 /** Alpha is blended unpremultiplied, so an invisible point must not tint its surroundings. */
-function replaceFaintColor(color: PointColor, all: PointColor[]): OklabColor {
+function replaceFaintColor(color: PointColor, all: PointColor[]): PointColor {
   'worklet';
   if (color.alpha >= FAINT_ALPHA) {
     return color;
@@ -61,10 +64,10 @@ function replaceFaintColor(color: PointColor, all: PointColor[]): OklabColor {
   });
   const ownShare = color.alpha / FAINT_ALPHA;
   return {
+    ...color,
     l: lerp(sum.l / sum.weight, color.l, ownShare),
     a: lerp(sum.a / sum.weight, color.a, ownShare),
     b: lerp(sum.b / sum.weight, color.b, ownShare),
-    alpha: color.alpha,
   };
 }
 
@@ -72,18 +75,18 @@ function replaceFaintColor(color: PointColor, all: PointColor[]): OklabColor {
 export function getPointColors(
   design: Design,
   blendSpace: ColorSpace,
-): OklabColor[] {
+): PointColor[] {
   'worklet';
   const fill = convertToSpace(design.backgroundColor, blendSpace);
   const colors = design.points.map(({ x, y, color }) => {
     const filled = compositeColors(convertToSpace(color, blendSpace), fill);
-    const linear = expandGamut([
+    const linear: Vector3 = [
       decodeGamma(filled.r),
       decodeGamma(filled.g),
       decodeGamma(filled.b),
-    ]);
-    const [l, a, b] = convertLinearToOklab(linear, blendSpace);
-    return { x, y, l, a, b, alpha: filled.a };
+    ];
+    const [l, a, b] = convertLinearToOklab(expandGamut(linear), blendSpace);
+    return { x, y, l, a, b, alpha: filled.a, toeSteepness: getToeSteepness(linear) };
   });
   return colors.map(color => replaceFaintColor(color, colors));
 }

@@ -1,21 +1,48 @@
 import { createRandomSource } from '../../../src/utils/random';
-import { createLayers, createPoints, createProject } from '../../support/projects';
+import {
+  createLayers,
+  createPoints,
+  createProject,
+} from '../../support/projects';
 
-const VIVID_HEX_COLORS = ['#1B1464', '#5B2BD9', '#FF5FA2', '#2F6BFF', '#FFD6A5', '#FF7A45', '#00C2FF'];
+const VIVID_HEX_COLORS = [
+  '#1B1464',
+  '#5B2BD9',
+  '#FF5FA2',
+  '#2F6BFF',
+  '#FFD6A5',
+  '#FF7A45',
+  '#00C2FF',
+];
 
 export function createRequest(design, overrides = {}) {
-  return { design, timeSec: 0, size: { width: 48, height: 48 }, colorSpace: 'srgb', ...overrides };
+  return {
+    design,
+    timeSec: 0,
+    size: { width: 48, height: 48 },
+    colorSpace: 'srgb',
+    ...overrides,
+  };
 }
 
 /** A design without flow, from `[x, y, hex]` tuples. */
 export function createDesign(pointSpecs, overrides = {}) {
-  return createProject({ points: createPoints(pointSpecs), flow: 0, ...overrides });
+  return createProject({
+    points: createPoints(pointSpecs),
+    flow: 0,
+    ...overrides,
+  });
 }
 
 /** A blend from the left edge to the right edge. */
 export function createRamp(leftHex, rightHex, overrides = {}) {
   return createDesign(
-    [[0, 0, leftHex], [0, 1, leftHex], [1, 0, rightHex], [1, 1, rightHex]],
+    [
+      [0, 0, leftHex],
+      [0, 1, leftHex],
+      [1, 0, rightHex],
+      [1, 1, rightHex],
+    ],
     overrides,
   );
 }

@@ -1,0 +1,192 @@
+import { converter } from 'culori';
+import fc from 'fast-check';
+import { parseHexColor } from '../../src/color/hex';
+import { renderDesign } from './support/cpuRenderer';
+import { createDesign, createRamp, createVividGrid } from './support/designs';
+import {
+  compareImages,
+  createFlatImage,
+  getChannel,
+  getMaxMagnitude,
+  getMean,
+  getPixel,
+  getSteps,
+} from './support/pixels';
+
+const convertToOklch = converter('oklch');
+
+/** Returns the OKLCH colours along the middle row of a 100 px wide render. */
+function getMiddleRow(design) {
+  const image = renderDesign(design, { size: { width: 100, height: 1 } });
+  return Array.from({ length: image.width }, (_, x) => {
+    const [r, g, b] = getPixel(image, x, 0).map(level => level / 255);
+    return convertToOklch({ mode: 'rgb', r, g, b });
+  });
+}
+
+function replacePoint(design, pointIndex, changes) {
+  const points = design.points.map((point, index) =>
+    index === pointIndex ? { ...point, ...changes } : point,
+  );
+  return { ...design, points };
+}
+
+describe.each([
+  ['blue and yellow', '#0000FF', '#FFFF00'],
+  ['red and cyan', '#FF0000', '#00FFFF'],
+  ['magenta and green', '#FF00FF', '#00FF00'],
+  ['azure and orange', '#0066FF', '#FF9900'],
+])('the blend of %s', (_name, leftHex, rightHex) => {
+  it('has no grey trough', () => {
+    const chromas = getMiddleRow(createRamp(leftHex, rightHex)).map(
+      ({ c }) => c,
+    );
+    expect(Math.min(...chromas)).toBeGreaterThan(0.08);
+  });
+
+  it('has no crease in lightness', () => {
+    const lightnesses = getMiddleRow(createRamp(leftHex, rightHex)).map(
+      ({ l }) => l,
+    );
+    expect(getMaxMagnitude(getSteps(getSteps(lightnesses)))).toBeLessThan(
+      0.007,
+    );
+  });
+});
+
+describe('the pixel under a handle', () => {
+  const EDGE = 1080;
+  const percent = fc.integer({ min: 0, max: 100 }).map(value => value / 100);
+  const level = fc.oneof(fc.nat(255), fc.constantFrom(0, 255));
+  const handle = fc.record({
+    x: fc.nat(EDGE - 1),
+    y: fc.nat(EDGE - 1),
+    levels: fc.tuple(level, level, level),
+    influence: percent.map(value => 0.1 + 1.9 * value),
+  });
+  const separatedHandles = fc.uniqueArray(handle, {
+    minLength: 4,
+    maxLength: 36,
+    size: 'max',
+    comparator: (first, second) =>
+      Math.hypot(first.x - second.x, first.y - second.y) < 0.1 * EDGE,
+  });
+  const blend = fc.record({
+    flow: percent,
+    flowSeed: fc.nat(9999),
+    softness: percent,
+  });
+
+  it('is its colour within 2 levels when points are at least 0.1 apart', () => {
+    const property = fc.property(
+      separatedHandles,
+      blend,
+      (handles, settings) => {
+        const points = handles.map(({ x, y, levels, influence }) => {
+          const [r, g, b] = levels.map(value => value / 255);
+          const color = { r, g, b, a: 1, space: 'srgb' };
+          return { x: (x + 0.5) / EDGE, y: (y + 0.5) / EDGE, color, influence };
+        });
+        const design = createDesign([], { ...settings, points });
+        for (const { x, y, levels } of handles) {
+          const image = renderDesign(design, {
+            size: { width: EDGE, height: EDGE },
+            region: { x, y, width: 1, height: 1 },
+          });
+          const expected = createFlatImage(image, [...levels, 255]);
+          expect(compareImages(image, expected).max).toBeLessThanOrEqual(2);
+        }
+      },
+    );
+    fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
+  });
+});
+
+describe('coincident points', () => {
+  it('cause no flash while one is dragged through another', () => {
+    const design = createVividGrid(3);
+    const { x, y } = design.points[4];
+    const frames = Array.from({ length: 61 }, (_, index) =>
+      renderDesign(
+        replacePoint(design, 0, { x: x + (index - 30) * 0.004, y }),
+        {
+          size: { width: 24, height: 24 },
+        },
+      ),
+    );
+    const changes = frames
+      .slice(1)
+      .map((frame, index) => compareImages(frame, frames[index]).mean);
+    expect(Math.max(...changes)).toBeLessThan(1.5);
+  });
+
+  it.each([
+    ['one spot', () => 0.5],
+    ['one line', index => index / 35],
+  ])('stay near their own colours when all 36 are on %s', (_name, getX) => {
+    const design = createDesign(
+      Array.from({ length: 36 }, (_, index) => [
+        getX(index),
+        0.5,
+        index % 2 === 0 ? '#606060' : '#A0A0A0',
+      ]),
+    );
+    const levels = getChannel(renderDesign(design), 1);
+    expect(Math.min(...levels)).toBeGreaterThan(0x50);
+    expect(Math.max(...levels)).toBeLessThan(0xb0);
+  });
+});
+
+describe('mesh controls', () => {
+  it('influence spreads the colour of a point', () => {
+    const design = replacePoint(createRamp('#000000', '#000000'), 0, {
+      color: parseHexColor('#FFFFFF'),
+    });
+    const getBrightness = influence =>
+      getMean(
+        getChannel(renderDesign(replacePoint(design, 0, { influence })), 1),
+      );
+    expect(getBrightness(0.1)).toBeLessThan(0.5 * getBrightness(1));
+    expect(getBrightness(2)).toBeGreaterThan(1.15 * getBrightness(1));
+  });
+
+  it('softness flattens the steepest part of a blend', () => {
+    const getMaxSlope = softness =>
+      getMaxMagnitude(
+        getSteps(
+          getMiddleRow(createRamp('#202020', '#E0E0E0', { softness })).map(
+            ({ l }) => l,
+          ),
+        ),
+      );
+    expect(getMaxSlope(1)).toBeLessThan(0.7 * getMaxSlope(0));
+  });
+
+  it.each([{ flow: 0.8 }, { flowSeed: 2 }])(
+    '%j changes the picture',
+    changes => {
+      const difference = compareImages(
+        renderDesign(createVividGrid(3)),
+        renderDesign(createVividGrid(3, changes)),
+      );
+      expect(difference.mean).toBeGreaterThan(3);
+    },
+  );
+
+  it('the flow seed changes nothing at flow 0', () => {
+    const [first, second] = [1, 2].map(flowSeed =>
+      renderDesign(createVividGrid(3, { flow: 0, flowSeed })),
+    );
+    expect(compareImages(first, second).max).toBe(0);
+  });
+
+  it('the time moves the points of an animated design', () => {
+    const still = createVividGrid(3);
+    const design = { ...still, motion: { ...still.motion, enabled: true } };
+    const difference = compareImages(
+      renderDesign(design),
+      renderDesign(design, { timeSec: 3 }),
+    );
+    expect(difference.mean).toBeGreaterThan(3);
+  });
+});
