@@ -19,14 +19,13 @@ type Key = keyof typeof parameters;
 
 // Each wave shears the result of the one before, as a comb does in marbling.
 const SOURCE = `
-uniform float3 waves[${WAVE_COUNT}];  // wave vector, phase
-uniform float2 shifts[${WAVE_COUNT}];
+uniform float4 waves[${WAVE_COUNT}];  // wave vector, phase, amplitude / frequency
 
 float4 getColor(float2 position, float4 inputColor) {
   float2 warped = position;
   for (int index = 0; index < ${WAVE_COUNT}; index++) {
-    float3 wave = waves[index];
-    warped += shifts[index] * sin(dot(warped, wave.xy) + wave.z);
+    float4 wave = waves[index];
+    warped += float2(-wave.y, wave.x) * (wave.w * sin(dot(warped, wave.xy) + wave.z));
   }
   return sampleInput(compressOverscan(warped));
 }
@@ -40,7 +39,6 @@ function createPasses(
   const getRandom = createHashSequence(seed);
   const baseAngle = getRandom() * 2 * Math.PI;
   const waves: number[][] = [];
-  const shifts: number[][] = [];
   let frequency = lerpExponential(18, 2.8, scale);
   let slope = 2 * amount;
   let sampleRadius = 0;
@@ -50,8 +48,8 @@ function createPasses(
     const x = Math.cos(angle);
     const y = Math.sin(angle);
     const amplitude = slope / frequency;
-    waves.push([x * frequency, y * frequency, getRandom() * 2 * Math.PI]);
-    shifts.push([-y * amplitude, x * amplitude]);
+    const phase = getRandom() * 2 * Math.PI;
+    waves.push([x * frequency, y * frequency, phase, amplitude / frequency]);
     sampleRadius += amplitude;
     stretch *= 1 + 0.3 * slope;
     frequency *= FREQUENCY_RATIO;
@@ -60,7 +58,7 @@ function createPasses(
   return [
     {
       source: SOURCE,
-      uniforms: { waves, shifts },
+      uniforms: { waves },
       sampleRadius,
       density: inputDensity * stretch,
     },

@@ -20,8 +20,8 @@ export interface FrameRequest {
 }
 
 /**
- * Creates an 8-bit surface in the GPU context and colour space of the canvas
- * that the painter draws on. Throws when the surface cannot be allocated.
+ * Creates a premultiplied 8-bit surface in the GPU context and colour space of
+ * the canvas that the painter draws on. Throws when it cannot be allocated.
  */
 export type SurfaceFactory = (width: number, height: number) => SkSurface;
 

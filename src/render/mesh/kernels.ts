@@ -38,9 +38,12 @@ function getSpacing(kernels: Kernel[], center: Kernel): number {
 }
 
 /**
- * Returns one kernel per point, with weight (gain / (d² / influence + radius²))³.
+ * Returns one kernel per point, with weight (gain / (distance² + radius²))³.
  * The radius follows the spacing. The gain grows with it, which stops a cluster
  * of points from outweighing a lone point far away.
+ *
+ * Influence below 1 narrows the kernel. Above 1 it raises the gain instead,
+ * because solving for the point colours would cancel a wider kernel.
  */
 export function createKernels(
   points: MeshPoint[],
@@ -50,8 +53,9 @@ export function createKernels(
   'worklet';
   const narrowKernels = points.map(point => ({
     ...bendPosition(flow, point),
-    distanceScale: 1 / point.influence,
+    distanceScale: 1 / Math.min(point.influence, 1),
     centerFalloff: MIN_SPACING * MIN_SPACING,
+    boost: Math.max(point.influence, 1),
   }));
   const radiusRatio = lerp(
     MIN_RADIUS_RATIO,
@@ -60,9 +64,10 @@ export function createKernels(
   );
   return narrowKernels.map(kernel => {
     const radius = radiusRatio * getSpacing(narrowKernels, kernel);
-    const gain = Math.pow(radius, 0.7);
+    const gain = Math.pow(radius * kernel.boost, 0.7);
     return {
-      ...kernel,
+      x: kernel.x,
+      y: kernel.y,
       distanceScale: kernel.distanceScale / gain,
       centerFalloff: (radius * radius) / gain,
     };

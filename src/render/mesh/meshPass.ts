@@ -16,9 +16,6 @@ import { getMeshShader } from './meshShader';
 import { getBlendSpace, getPointColors, type PointColor } from './pointColors';
 import { solveCoefficients } from './solveCoefficients';
 
-/** Gives large exports and zoomed views a finer field, at little relative cost. */
-const MAX_PIXELS_PER_TEXEL = 12;
-
 const IDENTITY_MATRIX: Matrix3 = [
   [1, 0, 0],
   [0, 1, 0],
@@ -43,7 +40,11 @@ interface SolvedMesh {
 }
 
 /** The constants are a fit to the resolution that random vivid meshes need. */
-function estimateResolution(kernels: Kernel[], colors: PointColor[], flow: Flow): number {
+function estimateResolution(
+  kernels: Kernel[],
+  colors: PointColor[],
+  flow: Flow,
+): number {
   'worklet';
   const sharpness = kernels.reduce((sum, kernel, index) => {
     const toeSteepness = colors[index]?.toeSteepness ?? 0;
@@ -112,13 +113,10 @@ export function createMeshPass(
 ): ShaderPass {
   'worklet';
   const { source, uniforms, resolution } = solveMesh(design, outputSpace);
-  const getDensity = (edgePixels: number) =>
-    getPixelsPerUnit(size) /
-    Math.min(edgePixels / resolution, MAX_PIXELS_PER_TEXEL);
-  const maxAxisDensity = {
-    x: getDensity(size.width),
-    y: getDensity(size.height),
-  };
+  // Large outputs get a finer field, which costs little beside their last pass.
+  const minResolution = 5 * Math.sqrt(Math.min(size.width, size.height));
+  const scale = Math.max(resolution, minResolution) * getPixelsPerUnit(size);
+  const maxAxisDensity = { x: scale / size.width, y: scale / size.height };
   return {
     source: source + GET_COLOR_SOURCE,
     uniforms,

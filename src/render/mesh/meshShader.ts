@@ -5,10 +5,10 @@ import { FLOW_SHADER } from './flow';
 import { GAMUT_SHADER } from './gamut';
 
 /**
- * The sum over points is unrolled, which is several times faster than indexing
- * uniforms in a loop. Few capacities mean that adding a point seldom recompiles.
+ * The sum over points is unrolled, since SkSL has no uniform loop bounds. With
+ * few capacities, adding a point seldom compiles a shader.
  */
-const CAPACITY_STEP = 12;
+const CAPACITIES = [12, 16, 20, 25, 30, POINT_COUNT_RANGE.max];
 
 // Matrices are row-major, so vectors multiply them from the left.
 const SHARED_SOURCE = `
@@ -78,20 +78,17 @@ float4 getMeshColor(float2 fraction) {
 `;
 }
 
-export interface MeshShader {
+interface MeshShader {
   /** The length of the shader's uniform arrays. */
   capacity: number;
   /** Defines `getMeshColor`, from fractions of the canvas to a premultiplied colour. */
   source: string;
 }
 
-const MESH_SHADERS = Array.from(
-  { length: Math.ceil(POINT_COUNT_RANGE.max / CAPACITY_STEP) },
-  (_, index): MeshShader => {
-    const capacity = (index + 1) * CAPACITY_STEP;
-    return { capacity, source: buildMeshShader(capacity) };
-  },
-);
+const MESH_SHADERS: MeshShader[] = CAPACITIES.map(capacity => ({
+  capacity,
+  source: buildMeshShader(capacity),
+}));
 
 export function getMeshShader(pointCount: number): MeshShader {
   'worklet';

@@ -86,7 +86,15 @@ export function getPointColors(
       decodeGamma(filled.b),
     ];
     const [l, a, b] = convertLinearToOklab(expandGamut(linear), blendSpace);
-    return { x, y, l, a, b, alpha: filled.a, toeSteepness: getToeSteepness(linear) };
+    return {
+      x,
+      y,
+      l,
+      a,
+      b,
+      alpha: filled.a,
+      toeSteepness: getToeSteepness(linear),
+    };
   });
   return colors.map(color => replaceFaintColor(color, colors));
 }
