@@ -1,10 +1,12 @@
 const FALLBACK_NAME = 'Untitled';
 const COPY_SUFFIX = / copy( \d+)?$/;
+// A direction override in a name would also reverse the text that follows it.
+const SPACES_AND_CONTROLS = /[\s\p{Cc}\u202a-\u202e]+/gu;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 /** Returns `name` on one line, or a fallback when it is blank. */
 export function getDisplayName(name: string): string {
-  return name.replace(/[\s\p{Cc}]+/gu, ' ').trim() || FALLBACK_NAME;
+  return name.replace(SPACES_AND_CONTROLS, ' ').trim() || FALLBACK_NAME;
 }
 
 /** Returns the first of "Name copy", "Name copy 2"… that is not in `existingNames`. */

@@ -6,6 +6,7 @@ import {
 
 test.each([
   ['', 'Untitled'],
+  ['\u202EDusk', 'Dusk'],
   ['Dusk\u0000', 'Dusk'],
   [' \n ', 'Untitled'],
   [' one\r\ntwo ', 'one two'],

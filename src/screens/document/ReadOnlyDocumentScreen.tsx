@@ -56,7 +56,8 @@ export function ReadOnlyDocumentScreen({
     }
     return thumbnailUri ? (
       <Image
-        alt="Saved picture"
+        accessible
+        aria-label="Saved picture"
         source={{ uri: thumbnailUri }}
         resizeMode="contain"
         onError={() => setThumbnailUri(null)}

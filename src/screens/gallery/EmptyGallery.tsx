@@ -10,8 +10,8 @@ import { SPACING } from '../../theme/tokens';
 import { SHOWCASE_ASPECT, ShowcaseFan } from './ShowcaseFan';
 import { useStartOptions } from './useStartOptions';
 
-/** The header, the text, the options and the tab bar. The showcase gets the rest. */
-const RESERVED_HEIGHT = 560;
+const HEADER_AND_TAB_BAR_HEIGHT = 310;
+const TEXT_AND_OPTIONS_HEIGHT = 240;
 const MIN_SHOWCASE_HEIGHT = 80;
 const MAX_SHOWCASE_HEIGHT = 380;
 
@@ -21,14 +21,16 @@ export function EmptyGallery() {
   const isWide = useIsWideLayout();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const availableHeight =
+    window.height - insets.top - insets.bottom - HEADER_AND_TAB_BAR_HEIGHT;
   const showcaseHeight = Math.min(
     MAX_SHOWCASE_HEIGHT,
-    window.height - insets.top - insets.bottom - RESERVED_HEIGHT,
+    availableHeight - TEXT_AND_OPTIONS_HEIGHT,
     (window.width - 2 * SPACING.md) / SHOWCASE_ASPECT,
   );
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { minHeight: availableHeight }]}>
       {showcaseHeight >= MIN_SHOWCASE_HEIGHT && (
         <View style={styles.showcase}>
           <ShowcaseFan height={showcaseHeight} />
@@ -70,12 +72,13 @@ export function EmptyGallery() {
 const useStyles = createThemedStyles(({ surfaces }) => ({
   container: {
     alignSelf: 'center',
+    justifyContent: 'center',
     width: '100%',
     maxWidth: 880,
     gap: SPACING.xs,
     padding: GRID_GUTTER / 2,
   },
-  showcase: { paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  showcase: { paddingBottom: SPACING.lg },
   centeredText: { textAlign: 'center' },
   options: { flexDirection: 'row', gap: SPACING.sm, marginTop: 10 },
   option: {
@@ -83,6 +86,7 @@ const useStyles = createThemedStyles(({ surfaces }) => ({
     flex: 1,
     alignItems: 'center',
     gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.md,
   },
   wideOption: { flexDirection: 'row', gap: 12, paddingHorizontal: SPACING.md },

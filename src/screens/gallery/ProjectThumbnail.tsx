@@ -12,6 +12,7 @@ import {
   type ThumbnailCache,
 } from '../../storage/thumbnailCache';
 import { SPACING } from '../../theme/tokens';
+import { useRefreshProjectList } from './useProjectList';
 
 interface ProjectThumbnailProps {
   summary: ProjectSummary;
@@ -24,6 +25,7 @@ export function ProjectThumbnail({
   thumbnails,
 }: ProjectThumbnailProps) {
   const { files } = useServices();
+  const refreshList = useRefreshProjectList();
   const currentPath = getThumbnailPath(summary);
   const outdatedPath =
     summary.thumbnailPath === currentPath ? null : summary.thumbnailPath;
@@ -33,7 +35,14 @@ export function ProjectThumbnail({
   });
   const { data: currentUri, error } = useQuery({
     queryKey: ['projectThumbnail', currentPath],
-    queryFn: ({ signal }) => thumbnails.loadUri(summary, signal),
+    queryFn: async ({ signal }) => {
+      const uri = await thumbnails.loadUri(summary, signal);
+      if (uri === null) {
+        // The project changed after it was listed.
+        void refreshList();
+      }
+      return uri;
+    },
   });
   const isUnreadable = error instanceof UnreadableProjectError;
 

@@ -17,19 +17,19 @@ export function useStartOptions(): StartOption[] {
   return [
     {
       label: 'Blank',
-      description: 'Shape a fresh mesh of nine points',
+      description: 'Shape a fresh mesh',
       icon: 'apps',
       onPress: () => openNewProject(createBlankProject()),
     },
     {
       label: 'Preset',
-      description: 'Make a finished piece your own',
+      description: 'Adapt a finished piece',
       icon: 'sparkles',
       onPress: () => navigation.navigate('Home', { screen: 'Presets' }),
     },
     {
       label: 'From image',
-      description: 'Borrow the colours of a photo',
+      description: "Borrow a photo's colours",
       icon: 'image',
       onPress: () => navigation.navigate('ImageImport'),
     },
