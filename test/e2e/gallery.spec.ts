@@ -1,0 +1,154 @@
+import { HOSTILE_NAMES } from '../support/hostileNames';
+import { getButton, openApp, readStoredProjects } from './support/app';
+import { leaveEditor, waitForEditor } from './support/editor';
+import { expect, test } from './support/fixtures';
+import {
+  chooseMenuItem,
+  createNamedProjects,
+  deleteDesign,
+  getCard,
+  getMenuButtons,
+  listThumbnailFiles,
+  openGallery,
+  readCardNames,
+} from './support/gallery';
+
+test('acceptance 1: a fresh install offers Blank, Preset and From image', async ({
+  page,
+}) => {
+  await openApp(page);
+
+  await expect(page.getByText('No designs yet')).toBeVisible();
+  for (const name of ['Blank', 'Preset', 'From image']) {
+    await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('New offers the Presets tab', async ({ page }) => {
+  await openGallery(page, createNamedProjects(['Dusk']));
+
+  await getButton(page, 'New').tap();
+  await getButton(page, 'Preset').tap();
+
+  await expect(
+    page.getByRole('tab', { name: 'Presets', selected: true }),
+  ).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a new design is listed first, with its date', async ({ page }) => {
+  await openGallery(page, createNamedProjects(['Dusk', 'Dawn']));
+
+  await getButton(page, 'New').tap();
+  await getButton(page, 'Blank').tap();
+  await waitForEditor(page);
+  await leaveEditor(page);
+
+  await expect
+    .poll(() => readCardNames(page))
+    .toEqual([expect.any(String), 'Dusk', 'Dawn']);
+  await expect(page.getByText(/^Today, \d\d:\d\d$/)).toBeVisible();
+  await expect(page.getByText('3 designs on this device')).toBeVisible();
+});
+
+test('a long press opens the menu', async ({ page }) => {
+  await openGallery(page, createNamedProjects(['Dusk']));
+  const menu = page.getByRole('dialog', { name: 'Dusk' });
+
+  await getCard(page, 'Dusk').hover();
+  await page.mouse.down();
+  await menu.waitFor();
+  await page.mouse.up();
+
+  await expect(menu.getByRole('button')).toContainText([
+    'Rename',
+    'Duplicate',
+    'Export document',
+    'Delete',
+  ]);
+});
+
+test('a new name survives a reload', async ({ page }) => {
+  await openGallery(page, createNamedProjects(['Dusk']));
+
+  await chooseMenuItem(page, 'Dusk', 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill(HOSTILE_NAMES.quotes);
+  await getButton(page, 'Save').tap();
+  await getCard(page, HOSTILE_NAMES.quotes).waitFor();
+  await page.reload();
+
+  await expect(getCard(page, HOSTILE_NAMES.quotes)).toBeVisible();
+});
+
+test('closing Rename asks before discarding a typed name', async ({ page }) => {
+  await openGallery(page, createNamedProjects(['Dusk']));
+  const nameField = page.getByRole('textbox', { name: 'Name' });
+
+  await chooseMenuItem(page, 'Dusk', 'Rename');
+  await nameField.fill('Evening');
+  await getButton(page, 'Close').tap();
+
+  await expect(page.getByText('Save the new name first?')).toBeVisible();
+  await expect(nameField).toHaveValue('Evening');
+});
+
+test('pressing Duplicate twice in a row makes one copy', async ({ page }) => {
+  await openGallery(page, createNamedProjects(['Dusk']));
+
+  await getButton(page, 'Options for Dusk').tap();
+  await getButton(page, 'Duplicate').evaluate(button => {
+    button.click();
+    button.click();
+  });
+
+  await expect.poll(() => readCardNames(page)).toEqual(['Dusk copy', 'Dusk']);
+  expect(await readStoredProjects(page)).toHaveLength(2);
+});
+
+test('cancelling Delete keeps the design', async ({ page }) => {
+  await openGallery(page, createNamedProjects(['Dusk']));
+
+  await chooseMenuItem(page, 'Dusk', 'Delete');
+  await getButton(page, 'Cancel').tap();
+
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+  expect(await readStoredProjects(page)).toHaveLength(1);
+});
+
+test('Delete removes the row and the thumbnail', async ({ page }) => {
+  await openGallery(page, createNamedProjects(['Dusk']));
+  await expect(getCard(page, 'Dusk').locator('img')).toBeAttached();
+
+  await deleteDesign(page, 'Dusk');
+
+  await expect(page.getByText('No designs yet')).toBeVisible();
+  expect(await readStoredProjects(page)).toEqual([]);
+  expect(await listThumbnailFiles(page)).toEqual([]);
+});
+
+test('search narrows a large Gallery as the user types', async ({ page }) => {
+  await openGallery(page, createNamedProjects([...'12345678', 'Crème']));
+
+  await page
+    .getByRole('textbox', { name: 'Search designs' })
+    .pressSequentially('creme');
+
+  await expect(page.getByRole('textbox')).toHaveValue('creme');
+  await expect.poll(() => readCardNames(page)).toEqual(['Crème']);
+});
+
+test('no name changes the size of its card', async ({ page }) => {
+  const names = Object.values(HOSTILE_NAMES);
+  await page.setViewportSize({ width: 320, height: 1200 });
+  await openGallery(page, createNamedProjects(names));
+  await expect(getMenuButtons(page)).toHaveCount(names.length);
+
+  const sizes = await page
+    .getByRole('button', { name: /Jan 2025$/ })
+    .evaluateAll(cards =>
+      cards.map(card => [card.scrollWidth, card.scrollHeight]),
+    );
+
+  expect(sizes).toEqual(names.map(() => sizes[0]));
+  expect(sizes[0][0]).toBeLessThan(160);
+});
