@@ -53,7 +53,11 @@ export function PreviewControls({
         )}
       </View>
       <View style={[styles.bottomGroup, isLandscape && styles.bottomRow]}>
-        {contrastCard && <View style={styles.control}>{contrastCard}</View>}
+        {contrastCard && (
+          <View style={[styles.control, isLandscape && styles.leadingControl]}>
+            {contrastCard}
+          </View>
+        )}
         <FloatingBar
           items={SCENE_ITEMS}
           activeKey={sceneKey}
@@ -94,5 +98,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
   },
+  leadingControl: { marginRight: 'auto' },
   control: { flexShrink: 1, width: CONTROL_WIDTH, maxWidth: '100%' },
 }));

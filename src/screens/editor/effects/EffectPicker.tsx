@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { DesignImage } from '../../../components/DesignImage';
+import { IconBadge } from '../../../components/IconBadge';
 import { PressableScale } from '../../../components/PressableScale';
 import { getPixelSize } from '../../../document/aspectRatio';
 import { addLayer, appendLayer } from '../../../edits/effectLayers';
@@ -64,6 +65,9 @@ export function EffectPicker({ onAdded, onCancel }: EffectPickerProps) {
                 )}
                 style={[styles.picture, isTall && styles.largePicture]}
               />
+              <View style={styles.badge}>
+                <IconBadge icon={EFFECTS[type].icon} size={22} />
+              </View>
               <AppText
                 variant={isTall ? 'strong' : 'captionStrong'}
                 style={styles.label}
@@ -94,5 +98,6 @@ const styles = StyleSheet.create({
   largeTile: { width: '50%', gap: 6, paddingBottom: SPACING.md },
   picture: { height: 52, borderRadius: RADIUS.control },
   largePicture: { height: 140 },
+  badge: { position: 'absolute', top: 6, left: SPACING.xs + 6 },
   label: { textAlign: 'center' },
 });

@@ -42,6 +42,8 @@ export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
   const cellStyle = {
     flexGrow: 1,
     flexBasis: MIN_CELL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+    // Lets the next row's label show at the foot of a phone's panel, as a hint to scroll.
+    marginBottom: -SPACING.xs,
   };
 
   return (

@@ -66,6 +66,6 @@ export function ParameterControl({
 }
 
 const styles = StyleSheet.create({
-  choice: { width: '100%', marginBottom: 10 },
+  choice: { width: '100%', marginBottom: 7 },
   seed: { marginBottom: 10 },
 });

@@ -11,8 +11,8 @@ import { useEditor, useEditorState } from '../editorContext';
 import { toStagePosition } from '../stage/viewport';
 import { PinMarker } from './PinMarker';
 
-const PATH_DOT_COUNT = 36;
-const PATH_DOT_SIZE = 3;
+const PATH_DOT_COUNT = 30;
+const PATH_DOT_SIZE = 4;
 const PLAYHEAD_DOT_SIZE = 10;
 
 interface MotionPathOverlayProps {
@@ -120,6 +120,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: 0,
     borderRadius: PLAYHEAD_DOT_SIZE / 2,
     backgroundColor: colors.artworkLight,
-    boxShadow: `0px 0px 0px 1px ${colors.artworkOutline}`,
+    boxShadow: `0px 0px 1.5px 0.5px ${colors.artworkScrim}`,
   },
 }));

@@ -42,7 +42,7 @@ export function PinMarker({ artworkRect, pointIndex }: PinMarkerProps) {
       aria-label={`Point ${pointIndex + 1} is pinned`}
       style={[styles.marker, positionStyle]}
     >
-      <Icon name="pin" size={12} color="artworkLight" />
+      <Icon name="pin" size={15} color="artworkLight" />
     </Animated.View>
   );
 }

@@ -71,7 +71,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.panel,
   },
   page: {
-    bottom: -BROWSER_EDGE_HEIGHT,
+    // Overlaps the artwork by a point, which hides the seam at fractional densities.
+    bottom: 1 - BROWSER_EDGE_HEIGHT,
     gap: SPACING.sm,
     paddingTop: 12,
     borderBottomLeftRadius: RADIUS.control,

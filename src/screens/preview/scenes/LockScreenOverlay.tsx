@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
 import { createThemedStyles } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
+import { isLandscape } from '../previewLayout';
 import type { SceneOverlayProps } from './sceneProps';
 import { MeasuredText, SceneText } from './SceneText';
 
@@ -54,13 +55,15 @@ export function LockScreenOverlay({
           {formatClock(now)}
         </SceneText>
       </MeasuredText>
-      <View style={styles.shortcuts}>
-        {SHORTCUT_ICONS.map(icon => (
-          <View key={icon} style={styles.shortcut}>
-            <Icon name={icon} size={22} color="artworkLight" />
-          </View>
-        ))}
-      </View>
+      {!isLandscape(size) && (
+        <View style={styles.shortcuts}>
+          {SHORTCUT_ICONS.map(icon => (
+            <View key={icon} style={styles.shortcut}>
+              <Icon name={icon} size={22} color="artworkLight" />
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -2,35 +2,37 @@ import { StyleSheet, View } from 'react-native';
 import type { SceneOverlayProps } from './sceneProps';
 import { MeasuredText, SceneText } from './SceneText';
 
-export function SlideOverlay({ size, color, onTextLayout }: SceneOverlayProps) {
+export function SlideOverlay({
+  size,
+  color,
+  inverseColor,
+  onTextLayout,
+}: SceneOverlayProps) {
   const unit = size.width / 100;
+  const pageNumberStyle = {
+    margin: 3.5 * unit,
+    paddingHorizontal: 1.8 * unit,
+    paddingVertical: 0.7 * unit,
+    borderRadius: 3 * unit,
+    backgroundColor: color,
+  };
+
   return (
-    <View
-      style={[
-        styles.slide,
-        { paddingHorizontal: 7 * unit, paddingVertical: 4.5 * unit },
-      ]}
-    >
-      <View
-        style={{ width: 6 * unit, height: 0.6 * unit, backgroundColor: color }}
-      />
-      <MeasuredText
-        onLayout={onTextLayout}
-        style={[styles.title, { gap: 1.6 * unit }]}
-      >
+    <View style={[styles.slide, { paddingLeft: 8 * unit }]}>
+      <MeasuredText onLayout={onTextLayout} style={{ gap: 1.8 * unit }}>
+        <SceneText variant="strong" fontSize={2.1 * unit} color={color}>
+          YOUR COMPANY
+        </SceneText>
         <SceneText variant="title" fontSize={8.4 * unit} color={color}>
           {'The year\nin review'}
         </SceneText>
-        <SceneText variant="body" fontSize={2.9 * unit} color={color}>
+        <SceneText variant="body" fontSize={2.6 * unit} color={color}>
           What we made and what is next
         </SceneText>
       </MeasuredText>
-      <View aria-hidden style={styles.footer}>
-        <SceneText variant="strong" fontSize={2 * unit} color={color}>
-          Your company
-        </SceneText>
-        <SceneText variant="strong" fontSize={2 * unit} color={color}>
-          01
+      <View aria-hidden style={[styles.pageNumber, pageNumberStyle]}>
+        <SceneText variant="strong" fontSize={2 * unit} color={inverseColor}>
+          1 / 12
         </SceneText>
       </View>
     </View>
@@ -38,7 +40,6 @@ export function SlideOverlay({ size, color, onTextLayout }: SceneOverlayProps) {
 }
 
 const styles = StyleSheet.create({
-  slide: { flex: 1, justifyContent: 'space-between' },
-  title: { alignSelf: 'flex-start' },
-  footer: { flexDirection: 'row', justifyContent: 'space-between' },
+  slide: { flex: 1, alignItems: 'flex-start', justifyContent: 'center' },
+  pageNumber: { position: 'absolute', right: 0, bottom: 0 },
 });

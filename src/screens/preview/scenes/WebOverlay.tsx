@@ -12,7 +12,8 @@ export function WebOverlay({
   onTextLayout,
 }: SceneOverlayProps) {
   const unit = Math.min(size.width, 1.3 * size.height) / 100;
-  const buttonStyle = {
+  // Text outside `MeasuredText` has a fill of its own, so the figure covers all text on the artwork.
+  const pillStyle = {
     paddingHorizontal: 4.5 * unit,
     paddingVertical: 2.2 * unit,
     borderRadius: 5 * unit,
@@ -20,14 +21,18 @@ export function WebOverlay({
   };
 
   return (
-    <View style={[styles.header, { paddingTop: 7 * unit, gap: 4.5 * unit }]}>
+    <View style={[styles.header, { paddingTop: 11 * unit, gap: 4.5 * unit }]}>
       <BrowserFrame />
       <View
         aria-hidden
-        style={[styles.navigation, { padding: 4.5 * unit, gap: 4 * unit }]}
+        style={[
+          styles.navigation,
+          pillStyle,
+          { margin: 3.5 * unit, gap: 4 * unit },
+        ]}
       >
-        <View style={styles.brand}>
-          <SceneText variant="title" fontSize={4.2 * unit} color={color}>
+        <View style={{ marginRight: 10 * unit }}>
+          <SceneText variant="title" fontSize={4.2 * unit} color={inverseColor}>
             Your brand
           </SceneText>
         </View>
@@ -36,7 +41,7 @@ export function WebOverlay({
             key={link}
             variant="body"
             fontSize={3.1 * unit}
-            color={color}
+            color={inverseColor}
           >
             {link}
           </SceneText>
@@ -60,7 +65,7 @@ export function WebOverlay({
           One line about what you offer.
         </SceneText>
       </MeasuredText>
-      <View aria-hidden style={buttonStyle}>
+      <View aria-hidden style={pillStyle}>
         <SceneText variant="strong" fontSize={3.4 * unit} color={inverseColor}>
           Get started
         </SceneText>
@@ -74,10 +79,8 @@ const styles = StyleSheet.create({
   navigation: {
     position: 'absolute',
     top: 0,
-    left: 0,
-    right: 0,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
   },
-  brand: { flex: 1 },
 });

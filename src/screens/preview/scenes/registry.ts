@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '../../../components/Icon';
 import { ASPECT_RATIO_VALUES } from '../../../document/aspectRatio';
 import { fitAspectInside, type Rect } from '../../../utils/geometry';
+import { isLandscape } from '../previewLayout';
 import { BROWSER_EDGE_HEIGHT } from './BrowserFrame';
 import { LockScreenOverlay } from './LockScreenOverlay';
 import type { SceneOverlayProps, SceneSpace } from './sceneProps';
@@ -33,6 +34,18 @@ function centerAspect(aspect: number, bounds: Rect, verticalMargin = 0): Rect {
   };
 }
 
+/** The header has the design's shape, unless that would leave a landscape window mostly empty. */
+function getWebHeaderRect({
+  windowSize,
+  freeRect,
+  designAspect,
+}: SceneSpace): Rect {
+  const aspect = isLandscape(windowSize)
+    ? Math.max(designAspect, ASPECT_RATIO_VALUES['16:9'])
+    : designAspect;
+  return centerAspect(aspect, freeRect, BROWSER_EDGE_HEIGHT);
+}
+
 export const SCENES = {
   plain: {
     label: 'Plain',
@@ -41,8 +54,8 @@ export const SCENES = {
     Overlay: null,
   },
   lockScreen: {
-    label: 'Lock screen',
-    icon: 'lock-closed',
+    label: 'Wallpaper',
+    icon: 'phone-portrait',
     getArtworkRect: getWindowRect,
     Overlay: LockScreenOverlay,
   },
@@ -56,8 +69,7 @@ export const SCENES = {
   web: {
     label: 'Web',
     icon: 'browsers',
-    getArtworkRect: ({ freeRect, designAspect }) =>
-      centerAspect(designAspect, freeRect, BROWSER_EDGE_HEIGHT),
+    getArtworkRect: getWebHeaderRect,
     Overlay: WebOverlay,
   },
 } satisfies Record<string, Scene>;

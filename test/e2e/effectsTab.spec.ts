@@ -1,0 +1,207 @@
+import { createLayers, createProject } from '../support/projects';
+import { getButton, selectOption, selectTab } from './support/app';
+import {
+  openDesign,
+  openEditor,
+  readCanvasPixels,
+  readSavedProject,
+} from './support/editor';
+import { getMeanDifference } from './support/exportedFiles';
+import { expect, test } from './support/fixtures';
+import { getCenter, startTouch } from './support/touch';
+
+/** Hidden, so that twelve layers cost nothing to draw. */
+const TWELVE_LAYERS = [...Array(11).fill('grain'), 'blur'].map(type => ({
+  type,
+  visible: false,
+}));
+
+const getReorderHandle = (page, label) =>
+  page.getByRole('slider', { name: `Reorder ${label}` });
+
+async function openEffectsTab(page, layerSpecs) {
+  const project = createProject({ effects: createLayers(layerSpecs) });
+  await openEditor(page, project);
+  await selectTab(page, 'Effects');
+  return project;
+}
+
+/** Returns the saved layers, bottom first, once an edit has been made. */
+async function readEditedLayers(page) {
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+  return (await readSavedProject(page)).effects;
+}
+
+/** Returns a function that gives the canvas's mean difference from its present pixels. */
+async function watchCanvas(page) {
+  const initial = await readCanvasPixels(page);
+  return async () =>
+    getMeanDifference((await readCanvasPixels(page)).data, initial.data);
+}
+
+/** Touches a layer's handle and waits for the haptic that confirms the grab. */
+async function grabLayer(page, label) {
+  await page.evaluate(() => {
+    window.hapticEvents = [];
+    window.services.haptics.playFeedback = event =>
+      window.hapticEvents.push(event);
+  });
+  const handle = getReorderHandle(page, label);
+  await handle.tap({ trial: true });
+  const touch = await startTouch(page, [await getCenter(handle)]);
+  await page.waitForFunction(() => window.hapticEvents.includes('grab'));
+  return touch;
+}
+
+test('acceptance 6: dragging Blur above Grain changes the preview and survives a relaunch', async ({
+  page,
+}) => {
+  const project = await openEffectsTab(page, [
+    { type: 'blur' },
+    { type: 'grain', params: { amount: 1, size: 1 } },
+  ]);
+  const getCanvasChange = await watchCanvas(page);
+  const topPosition = await getCenter(getReorderHandle(page, 'Grain'));
+
+  const touch = await grabLayer(page, 'Blur');
+  await touch.moveTo([topPosition]);
+  await page.waitForFunction(() => window.hapticEvents.includes('reorder'));
+  await touch.release();
+
+  await expect.poll(getCanvasChange).toBeGreaterThan(2);
+  expect((await readEditedLayers(page)).map(({ type }) => type)).toEqual([
+    'grain',
+    'blur',
+  ]);
+
+  await page.reload();
+  await openDesign(page, project.name);
+  await selectTab(page, 'Effects');
+  await expect(page.getByRole('button', { name: /^Adjust/ })).toHaveText([
+    /^Blur/,
+    /^Grain/,
+  ]);
+});
+
+test('acceptance 7: Duplicate puts a copy with its own id directly above the original', async ({
+  page,
+}) => {
+  const project = await openEffectsTab(page, [{ type: 'glass' }]);
+
+  await getButton(page, 'Duplicate Glass').tap();
+
+  await expect(getButton(page, 'Adjust Glass')).toHaveCount(2);
+  const [original, copy] = await readEditedLayers(page);
+  expect(original).toEqual(project.effects[0]);
+  expect(copy).toEqual({
+    ...original,
+    id: expect.not.stringContaining(original.id),
+    order: 1,
+  });
+});
+
+test('holding a layer at the panel’s edge scrolls it past all twelve', async ({
+  page,
+}) => {
+  await openEffectsTab(page, TWELVE_LAYERS);
+  const panel = await page.getByRole('tabpanel').boundingBox();
+
+  const touch = await grabLayer(page, 'Blur');
+  await touch.moveTo([{ x: 40, y: panel.y + panel.height }]);
+  const bottomHandle = getReorderHandle(page, 'Grain').last();
+  await expect
+    .poll(async () => (await getCenter(bottomHandle)).y)
+    .toBeLessThan(panel.y + panel.height - 60);
+  await touch.release();
+
+  expect((await readEditedLayers(page))[0].type).toBe('blur');
+});
+
+test('the arrow keys and the Move buttons reorder without a drag', async ({
+  page,
+}) => {
+  await openEffectsTab(page, TWELVE_LAYERS.slice(-3));
+  const handle = getReorderHandle(page, 'Blur');
+
+  await handle.press('ArrowDown');
+  await page.keyboard.press('ArrowDown');
+  await expect(handle).toHaveAttribute('aria-valuetext', '3 of 3 from the top');
+
+  await getButton(page, 'Adjust Blur').tap();
+  await getButton(page, 'Move up').tap();
+  await getButton(page, 'All layers').tap();
+  await expect(handle).toHaveAttribute('aria-valuetext', '2 of 3 from the top');
+});
+
+test('at twelve layers the tab explains the limit until one is deleted', async ({
+  page,
+}) => {
+  await openEffectsTab(page, TWELVE_LAYERS);
+  await expect(page.getByText('A design holds up to 12 layers.')).toBeVisible();
+  await expect(getButton(page, 'Duplicate Blur')).toBeDisabled();
+  await expect(getButton(page, 'Add effect')).toBeHidden();
+
+  await getButton(page, 'Delete Blur').tap();
+  await expect(getButton(page, 'Add effect')).toBeVisible();
+});
+
+test('the empty tab pictures each of the six effects, and a tap adds one', async ({
+  page,
+}) => {
+  await openEffectsTab(page, []);
+  const pictures = page.getByRole('tabpanel').locator('img');
+  await expect(pictures).toHaveCount(6);
+  const sources = await pictures.evaluateAll(images =>
+    images.map(image => image.src),
+  );
+  expect(new Set(sources).size).toBe(6);
+
+  await getButton(page, 'Add Vignette').tap();
+  await expect(page.getByRole('slider', { name: 'Opacity' })).toBeVisible();
+  expect(await readEditedLayers(page)).toMatchObject([{ type: 'vignette' }]);
+});
+
+test('a slider updates the canvas before it is released, and commits one undo step', async ({
+  page,
+}) => {
+  await openEffectsTab(page, [{ type: 'vignette' }]);
+  await getButton(page, 'Adjust Vignette').tap();
+  const getCanvasChange = await watchCanvas(page);
+  const center = await getCenter(page.getByRole('slider', { name: 'Amount' }));
+
+  const touch = await startTouch(page, [center]);
+  await touch.moveTo([{ ...center, x: center.x + 80 }]);
+  await expect.poll(getCanvasChange).toBeGreaterThan(2);
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+  await touch.release();
+
+  await getButton(page, 'Undo').tap();
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+});
+
+test('Reset restores a layer’s default settings', async ({ page }) => {
+  await openEffectsTab(page, [{ type: 'blur', opacity: 0.4 }]);
+  await getButton(page, 'Adjust Blur').tap();
+  await selectOption(page, 'Directional');
+  await expect(page.getByRole('slider', { name: 'Angle' })).toBeVisible();
+
+  await getButton(page, 'Reset Blur').tap();
+  await expect(page.getByRole('radio', { name: 'Even' })).toBeChecked();
+  await expect(page.getByRole('slider', { name: 'Opacity' })).toHaveAttribute(
+    'aria-valuetext',
+    '100%',
+  );
+});
+
+test('hiding a layer removes it from the canvas until it is shown', async ({
+  page,
+}) => {
+  await openEffectsTab(page, [{ type: 'vignette', params: { amount: 1 } }]);
+  const getCanvasChange = await watchCanvas(page);
+
+  await getButton(page, 'Hide Vignette').tap();
+  await expect.poll(getCanvasChange).toBeGreaterThan(2);
+
+  await getButton(page, 'Show Vignette').tap();
+  await expect.poll(getCanvasChange).toBeLessThan(0.5);
+});

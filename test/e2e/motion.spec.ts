@@ -1,0 +1,253 @@
+import { createAnimatedProject } from '../support/motion';
+import {
+  getButton,
+  selectOption,
+  selectTab,
+  setAppVisibility,
+} from './support/app';
+import {
+  getCanvasPosition,
+  getHandle,
+  installCommitCounter,
+  openEditor,
+  readCanvasPixels,
+  readSavedProject,
+} from './support/editor';
+import { getMeanDifference } from './support/exportedFiles';
+import { expect, test } from './support/fixtures';
+import { dragFinger, dragSlider, getCenter } from './support/touch';
+
+const getTimeline = page => page.getByRole('slider', { name: 'Timeline' });
+const getReadout = page => page.getByRole('tabpanel').locator('input');
+const getMotionSwitch = page => page.getByRole('switch', { name: 'Motion' });
+const getPath = page => page.getByLabel('Path of the selected point');
+
+async function openMotionTab(page, motion = {}) {
+  const project = createAnimatedProject(motion);
+  await openEditor(page, project);
+  await selectTab(page, 'Motion');
+  return project;
+}
+
+async function readTimeSec(page) {
+  return parseFloat(await getReadout(page).inputValue());
+}
+
+async function waitForTimeChange(page) {
+  await expect(getReadout(page)).not.toHaveValue(
+    await getReadout(page).inputValue(),
+  );
+}
+
+async function waitForFrames(page, frameCount) {
+  for (let index = 0; index < frameCount; index++) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
+async function startPlayback(page) {
+  await getButton(page, 'Play').tap();
+  await waitForTimeChange(page);
+}
+
+async function scrubToPhase(page, phase) {
+  const { x, y, width, height } = await getTimeline(page).boundingBox();
+  const getPosition = fraction => ({
+    x: x + fraction * width,
+    y: y + height / 2,
+  });
+  await dragFinger(page, getPosition(0.95), getPosition(phase));
+}
+
+test('acceptance 8: scrubbing pauses at 3.0 s, and Restart returns to 0.0 s', async ({
+  page,
+}) => {
+  await openMotionTab(page);
+  await startPlayback(page);
+
+  await scrubToPhase(page, 0.5);
+  await expect(getButton(page, 'Play')).toBeVisible();
+  await expect(getReadout(page)).toHaveValue('3.0 s');
+  await expect(getTimeline(page)).toHaveAttribute('aria-valuetext', '3.0 s');
+
+  await getButton(page, 'Restart').tap();
+  await expect(getReadout(page)).toHaveValue('0.0 s');
+});
+
+test('a tap and the arrow keys move the playhead without a drag', async ({
+  page,
+}) => {
+  await openMotionTab(page, { durationSec: 10 });
+  await startPlayback(page);
+
+  await getTimeline(page).tap();
+  await expect(getTimeline(page)).toHaveAttribute('aria-valuetext', '5.0 s');
+
+  await getTimeline(page).press('ArrowRight');
+  await expect(getReadout(page)).toHaveValue('5.4 s');
+});
+
+test('the filmstrip shows seven different frames', async ({ page }) => {
+  await openMotionTab(page);
+  const frames = getTimeline(page).locator('img');
+
+  await expect(frames).toHaveCount(7);
+  const sources = await frames.evaluateAll(images =>
+    images.map(image => image.src),
+  );
+  expect(new Set(sources).size).toBe(7);
+});
+
+test('Play turns motion on, and undoing that stops playback', async ({
+  page,
+}) => {
+  await openMotionTab(page, { enabled: false });
+  await startPlayback(page);
+  await expect(getMotionSwitch(page)).toBeChecked();
+
+  await getButton(page, 'Undo').tap();
+  await expect(getMotionSwitch(page)).not.toBeChecked();
+  await expect(getButton(page, 'Play')).toBeVisible();
+  await expect(getReadout(page)).toHaveValue('0.0 s');
+});
+
+test('style, intensity, loop and new paths are saved', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const project = await openMotionTab(page, { enabled: false });
+
+  await selectOption(page, 'Pulse');
+  await getButton(page, 'New paths').tap();
+  await dragSlider(page, 'Intensity', 0.25);
+  await dragSlider(page, 'Loop', 1);
+  await expect(page.getByRole('slider', { name: 'Loop' })).toHaveAttribute(
+    'aria-valuetext',
+    '30 s',
+  );
+
+  const { motion } = await readSavedProject(page);
+  expect(motion).toMatchObject({
+    enabled: true,
+    style: 'pulse',
+    intensity: 25,
+    durationSec: 30,
+  });
+  expect(motion.seed).not.toBe(project.motion.seed);
+});
+
+for (const [reducedMotion, expectedButton] of [
+  ['no-preference', 'Pause'],
+  ['reduce', 'Play'],
+]) {
+  test(`with reduced motion set to ${reducedMotion}, turning motion on offers ${expectedButton}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await openMotionTab(page, { enabled: false });
+
+    await getMotionSwitch(page).tap();
+    await expect(getMotionSwitch(page)).toBeChecked();
+    await expect(getButton(page, expectedButton)).toBeVisible();
+  });
+}
+
+test('playback causes no React render, autosave or undo step', async ({
+  page,
+}) => {
+  const readCommitCount = await installCommitCounter(page);
+  const project = await openMotionTab(page);
+  await getHandle(page, 5).press('Enter');
+  await expect(getPath(page)).toBeVisible();
+  await startPlayback(page);
+
+  // Retried, since the button's release and the filmstrip's images commit at first.
+  await expect(async () => {
+    const commitCount = await readCommitCount();
+    for (let index = 0; index < 8; index++) {
+      await waitForTimeChange(page);
+    }
+    expect(await readCommitCount()).toBe(commitCount);
+  }).toPass();
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+  expect((await readSavedProject(page)).updatedAt).toBe(project.updatedAt);
+});
+
+test('playback stops in the background and resumes on return', async ({
+  page,
+}) => {
+  await openMotionTab(page);
+  await startPlayback(page);
+
+  await setAppVisibility(page, 'hidden');
+  await waitForFrames(page, 5);
+  const stoppedTimeSec = await readTimeSec(page);
+  await waitForFrames(page, 20);
+  expect(await readTimeSec(page)).toBe(stoppedTimeSec);
+
+  await setAppVisibility(page, 'visible');
+  await waitForTimeChange(page);
+});
+
+test('a new duration during playback keeps the position in the loop', async ({
+  page,
+}) => {
+  await openMotionTab(page, { durationSec: 30 });
+  await getTimeline(page).tap();
+  await expect(getReadout(page)).toHaveValue('15.0 s');
+
+  const startTime = Date.now();
+  await startPlayback(page);
+  const loopSlider = page.getByRole('slider', { name: 'Loop' });
+  await loopSlider.tap();
+  await expect(loopSlider).toHaveAttribute('aria-valuetext', '16 s');
+  await waitForFrames(page, 3);
+
+  // Half of the new loop is 8 s, and the playhead cannot outrun the wall clock.
+  const advanceSec = ((await readTimeSec(page)) + 8) % 16;
+  expect(advanceSec).toBeLessThan((Date.now() - startTime) / 1000 + 0.1);
+});
+
+test('intensity 0 shows the still wherever the playhead is', async ({
+  page,
+}) => {
+  await openMotionTab(page);
+  const still = await readCanvasPixels(page);
+  const getDifference = async () =>
+    getMeanDifference((await readCanvasPixels(page)).data, still.data);
+
+  await scrubToPhase(page, 0.25);
+  await expect.poll(getDifference).toBeGreaterThan(5);
+
+  await dragSlider(page, 'Intensity', 0);
+  await expect.poll(getDifference).toBe(0);
+});
+
+test('a point can be dragged while the design plays', async ({ page }) => {
+  await openMotionTab(page);
+  await startPlayback(page);
+
+  await dragFinger(
+    page,
+    await getCenter(getHandle(page, 5)),
+    await getCanvasPosition(page, { x: 0.3, y: 0.7 }),
+  );
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+
+  await waitForTimeChange(page);
+  expect((await readSavedProject(page)).points[4]).toMatchObject({
+    x: expect.closeTo(0.3, 1),
+    y: expect.closeTo(0.7, 1),
+  });
+});
+
+test('pinning replaces the selected point’s path with a marker', async ({
+  page,
+}) => {
+  await openMotionTab(page);
+  await getHandle(page, 5).press('Enter');
+  await expect(getPath(page)).toBeVisible();
+
+  await getButton(page, 'Pin point').tap();
+  await expect(page.getByLabel('Point 5 is pinned')).toBeVisible();
+  await expect(getPath(page)).toBeHidden();
+  expect((await readSavedProject(page)).points[4].pinned).toBe(true);
+});
