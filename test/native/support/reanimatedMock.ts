@@ -60,7 +60,8 @@ function useFrameCallback(worklet, isInitiallyActive = true) {
 export const reanimatedMock = {
   __esModule: true,
   default: { Image, View, createAnimatedComponent: component => component },
-  Easing,
+  // Reanimated's easing functions are worklet versions of React Native's.
+  Easing: shareByReference(Easing),
   useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,

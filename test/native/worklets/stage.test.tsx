@@ -231,4 +231,13 @@ describe('playback', () => {
     advanceFrame(100);
     expect(encodeCanvas()).not.toBe(initialCanvas);
   });
+
+  test("the selected point's path is drawn", () => {
+    act(() => editor.selectTool('motion'));
+    sendGestureEvent({ type: 'tap' }, 'onActivate', toTouch(0.5, 0.5));
+    advanceFrame();
+    expect(
+      screen.getByLabelText('Path of the selected point'),
+    ).toBeOnTheScreen();
+  });
 });
