@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, PixelRatio, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ASPECT_RATIO_VALUES, getPixelSize } from '../../document/aspectRatio';
+import { ASPECT_RATIO_VALUES } from '../../document/aspectRatio';
 import type { Project } from '../../document/types';
 import type { Photo } from '../../photo/loadPhoto';
 import { createThemedStyles } from '../../theme/theme';

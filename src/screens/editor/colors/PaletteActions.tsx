@@ -20,18 +20,20 @@ const RANDOM_EDITS = [
 ] as const;
 
 const SHEETS = [
-  { label: 'Explore', icon: 'apps-outline', Component: ExploreSheet },
-  { label: 'Paste', icon: 'clipboard-outline', Component: PastePaletteSheet },
-  { label: 'Copy', icon: 'copy-outline', Component: CopyPaletteSheet },
+  { label: 'Explore', icon: 'apps-outline' },
+  { label: 'Paste', icon: 'clipboard-outline' },
+  { label: 'Copy', icon: 'copy-outline' },
 ] as const;
 
 type RandomEdit = (typeof RANDOM_EDITS)[number];
-type PaletteSheet = (typeof SHEETS)[number];
+type SheetLabel = (typeof SHEETS)[number]['label'];
 
 export function PaletteActions() {
   const { store, applyEdit } = useEditor();
   const { isNarrow } = usePanelShape();
-  const [openSheet, setOpenSheet] = useState<PaletteSheet | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetLabel | null>(null);
+  const [pastedText, setPastedText] = useState('');
+  const closeSheet = () => setOpenSheet(null);
   usePausedPlayback(openSheet !== null);
 
   const applyRandomEdit = ({ label, generate }: RandomEdit) => {
@@ -63,12 +65,20 @@ export function PaletteActions() {
             key={sheet.label}
             label={sheet.label}
             icon={sheet.icon}
-            onPress={() => setOpenSheet(sheet)}
+            onPress={() => setOpenSheet(sheet.label)}
             style={styles.button}
           />
         ))}
       </View>
-      {openSheet && <openSheet.Component onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'Explore' && <ExploreSheet onClose={closeSheet} />}
+      {openSheet === 'Paste' && (
+        <PastePaletteSheet
+          text={pastedText}
+          onChangeText={setPastedText}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'Copy' && <CopyPaletteSheet onClose={closeSheet} />}
     </View>
   );
 }

@@ -12,15 +12,25 @@ import { useEditor, useEditorState } from '../editorContext';
 /** Several times the CSS of a full palette. */
 const MAX_TEXT_LENGTH = 10_000;
 
-export function PastePaletteSheet({ onClose }: { onClose: () => void }) {
+interface PastePaletteSheetProps {
+  /** Owned by the parent, so that dismissing the sheet does not lose it. */
+  text: string;
+  onChangeText: (text: string) => void;
+  onClose: () => void;
+}
+
+export function PastePaletteSheet({
+  text,
+  onChangeText,
+  onClose,
+}: PastePaletteSheetProps) {
   const { applyEdit } = useEditor();
   const palette = useEditorState(state => state.project.palette);
-  const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const colorList = useMemo(() => parseColorList(text), [text]);
 
   const handleChangeText = (nextText: string) => {
-    setText(nextText);
+    onChangeText(nextText);
     setErrorMessage(undefined);
   };
 
@@ -31,6 +41,7 @@ export function PastePaletteSheet({ onClose }: { onClose: () => void }) {
       applyEdit('Paste colours', project =>
         pastePalette(project, colorList.colors),
       );
+      onChangeText('');
       onClose();
     }
   };
