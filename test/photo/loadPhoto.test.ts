@@ -1,0 +1,57 @@
+import { loadPhoto } from '../../src/photo/loadPhoto';
+import { createStripes } from '../support/images';
+
+const FILE = { uri: 'file:///photo.jpg', name: 'photo.jpg', byteCount: 100 };
+
+function createServices(size, sample = createStripes(['#635BFF'], 2, 2)) {
+  return {
+    photos: {
+      measurePhoto: async () => size,
+      decodePhoto: jest.fn(async () => sample),
+    },
+  };
+}
+
+test('an image of exactly 40 MP is decoded at 128 px', async () => {
+  const services = createServices({ width: 8000, height: 5000 });
+  await loadPhoto(services, FILE);
+
+  expect(services.photos.decodePhoto).toHaveBeenCalledWith(FILE, 128);
+});
+
+test('an image over 40 MP is refused before it is decoded', async () => {
+  const services = createServices({ width: 8001, height: 5000 });
+
+  await expect(loadPhoto(services, FILE)).rejects.toMatchObject({
+    message: 'Image too large',
+    detail: 'This image is 8001 × 5000 (40.1 MP). The limit is 40 MP.',
+  });
+  expect(services.photos.decodePhoto).not.toHaveBeenCalled();
+});
+
+test('a fully transparent image is refused', async () => {
+  const sample = createStripes(['#FF000000'], 2, 2);
+
+  await expect(loadPhoto(createServices(sample, sample), FILE)).rejects.toThrow(
+    'No colours in this image',
+  );
+});
+
+test.each([
+  ['This JPEG file is damaged', '\xFF\xD8\xFF\xE0'],
+  ['This PNG file is damaged', '\x89PNG\r\n'],
+  ["This HEIC image can't be read", '\0\0\0\x18ftypheic\0\0\0\0mif1'],
+  ["This AVIF image can't be read", '\0\0\0\x18ftypmif1\0\0\0\0avif'],
+  ["This file isn't an image", 'Shopping list'],
+  ["This file isn't an image", ''],
+])('a failed decode is explained by content: %s', async (expected, header) => {
+  const services = {
+    photos: { measurePhoto: () => Promise.reject(new Error('unreadable')) },
+    fileExchange: { readFile: async () => Buffer.from(header, 'latin1') },
+  };
+
+  await expect(loadPhoto(services, FILE)).rejects.toMatchObject({
+    message: "Can't open this image",
+    detail: expect.stringContaining(expected),
+  });
+});

@@ -1,0 +1,50 @@
+import sharp from 'sharp';
+import { parseHexColor } from '../../src/color/hex';
+
+export const STRIPE_HEX_COLORS = [
+  '#264653',
+  '#2A9D8F',
+  '#E9C46A',
+  '#635BFF',
+  '#E76F51',
+];
+
+/** Builds a `PixelBuffer` from `getPixel(x, y)`, which maps fractions to RGB or RGBA bytes. */
+export function createImage(width, height, getPixel) {
+  const pixels = new Uint8Array(width * height * 4).fill(255);
+  for (let index = 0; index < width * height; index++) {
+    const x = ((index % width) + 0.5) / width;
+    const y = (Math.floor(index / width) + 0.5) / height;
+    pixels.set(getPixel(x, y), index * 4);
+  }
+  return { width, height, pixels };
+}
+
+/** Vertical stripes of equal width. */
+export function createStripes(hexColors, width = 128, height = 72) {
+  const stripes = hexColors.map(hex => {
+    const { r, g, b, a } = parseHexColor(hex);
+    return [r, g, b, a].map(channel => Math.round(channel * 255));
+  });
+  return createImage(
+    width,
+    height,
+    x => stripes[Math.floor(x * stripes.length)],
+  );
+}
+
+export function toSharpImage({ width, height, pixels }) {
+  return sharp(pixels, { raw: { width, height, channels: 4 } });
+}
+
+/** Returns an upright sRGB `PixelBuffer` of at most 128 px. */
+export async function downscaleImage(sharpImage, kernel = 'mitchell') {
+  const { data, info } = await sharpImage
+    .autoOrient()
+    .resize(128, 128, { fit: 'inside', withoutEnlargement: true, kernel })
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { width: info.width, height: info.height, pixels: data };
+}
