@@ -9,6 +9,7 @@ import {
   getCanvasPosition,
   getHandle,
   installCommitCounter,
+  openBlankEditor,
   openEditor,
   readCanvasPixels,
   readSavedProject,
@@ -204,6 +205,40 @@ test('a new duration during playback keeps the position in the loop', async ({
   // Half of the new loop is 8 s, and the playhead cannot outrun the wall clock.
   const advanceSec = ((await readTimeSec(page)) + 8) % 16;
   expect(advanceSec).toBeLessThan((Date.now() - startTime) / 1000 + 0.1);
+});
+
+test('a new intensity during playback arrives gradually', async ({ page }) => {
+  await page.clock.install();
+  await openBlankEditor(page, ({ views }) => {
+    const { FrameView } = views;
+    views.FrameView = props => {
+      window.viewFrame = props.frame;
+      return FrameView(props);
+    };
+  });
+  await selectTab(page, 'Motion');
+  await startPlayback(page);
+  // With the clock paused, frames are 16 ms apart however slow the machine is.
+  await page.clock.pauseAt(Date.now() + 600_000);
+
+  await page
+    .getByRole('slider', { name: 'Intensity' })
+    .tap({ position: { x: 4, y: 22 } });
+  const intensities = [50];
+  for (let frame = 0; frame < 40; frame++) {
+    await page.clock.runFor(16);
+    intensities.push(
+      await page.evaluate(
+        () => window.viewFrame.get().request.design.motion.intensity,
+      ),
+    );
+  }
+
+  const steps = intensities
+    .slice(1)
+    .map((intensity, index) => Math.abs(intensity - intensities[index]));
+  expect(intensities.at(-1)).toBe(0);
+  expect(Math.max(...steps)).toBeLessThan(10);
 });
 
 test('intensity 0 shows the still wherever the playhead is', async ({
