@@ -24,9 +24,9 @@ const landscapePhoneLayout = StyleSheet.create({
 const tabletLayout = StyleSheet.create({
   page: { gap: SPACING.md },
   stage: { flexGrow: 1 },
-  controls: { flexDirection: 'row', gap: SPACING.md },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   palette: { flex: 1 },
-  actions: { width: 330, justifyContent: 'center' },
+  actions: { width: 330 },
 });
 
 export function useImportLayout(): ImportLayout {
