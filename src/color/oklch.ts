@@ -51,7 +51,7 @@ export function isInGamut(oklch: Oklch, space: ColorSpace): boolean {
   return getOklabDistance(oklab, clipped) <= GAMUT_TOLERANCE;
 }
 
-export function findMaxChroma(
+function findMaxChroma(
   lightness: number,
   hue: number,
   space: ColorSpace,
