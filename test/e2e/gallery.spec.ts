@@ -12,6 +12,7 @@ import {
   openGallery,
   readCardNames,
 } from './support/gallery';
+import { getCenter, startTouch } from './support/touch';
 
 test('acceptance 1: a fresh install offers Blank, Preset and From image', async ({
   page,
@@ -55,10 +56,11 @@ test('a long press opens the menu', async ({ page }) => {
   await openGallery(page, createNamedProjects(['Dusk']));
   const menu = page.getByRole('dialog', { name: 'Dusk' });
 
-  await getCard(page, 'Dusk').hover();
-  await page.mouse.down();
+  const touch = await startTouch(page, [
+    await getCenter(getCard(page, 'Dusk')),
+  ]);
   await menu.waitFor();
-  await page.mouse.up();
+  await touch.release();
 
   await expect(menu.getByRole('button')).toContainText([
     'Rename',
