@@ -18,7 +18,6 @@ const MOTION = {
 };
 const VIDEO_CHOICES = { format: 'mp4', size: { width: 320, height: 180 } };
 
-
 test.beforeEach(({ page }) =>
   openEditor(page, createProject({ motion: MOTION })),
 );

@@ -23,7 +23,6 @@ const MOTION = {
 };
 const SMALL_SIZE = { width: 320, height: 180 };
 
-
 test('three 2 s loops at 30 fps are 180 frames that repeat without a seam', async ({
   page,
 }) => {
