@@ -16,11 +16,12 @@ export interface DoneStatus {
   output: ExportOutput;
 }
 
-export type ExportStatus =
+export type SettledStatus =
   | { state: 'idle' | 'cancelled' }
-  | RunningStatus
   | DoneStatus
   | { state: 'failed'; error: UserFacingError };
+
+type ExportStatus = RunningStatus | SettledStatus;
 
 export interface ExportJob {
   store: StoreApi<ExportStatus>;

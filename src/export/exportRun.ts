@@ -1,5 +1,7 @@
 import type { Services } from '../services/services';
 
+export const PROGRESS_INTERVAL_MS = 250;
+
 export type ExportServices = Pick<
   Services,
   'renderer' | 'videoEncoder' | 'files' | 'keyValueStore'

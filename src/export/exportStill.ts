@@ -1,12 +1,15 @@
 import { throwIfAborted } from '../utils/abort';
 import { lerp } from '../utils/math';
 import type { StillPlan } from './exportPlan';
-import type { ExportProgress, ExportRun } from './exportRun';
+import {
+  PROGRESS_INTERVAL_MS,
+  type ExportProgress,
+  type ExportRun,
+} from './exportRun';
 import { tagDisplayP3 } from './png/tagDisplayP3';
 
 const PROGRESS_AFTER_PAINTING = 0.25;
 const PROGRESS_AFTER_ENCODING = 0.97;
-const PROGRESS_INTERVAL_MS = 250;
 /** Bounds both the copy that a write makes and the delay before a cancel takes effect. */
 const WRITE_CHUNK_BYTE_COUNT = 16 * 2 ** 20;
 

@@ -6,7 +6,7 @@ import { UserFacingError } from '../utils/errors';
 import type { Size } from '../utils/geometry';
 import { EXPORT_FAILED_MESSAGE } from './exportErrors';
 import { getFrameTimeSec, type VideoPlan } from './exportPlan';
-import type { ExportRun } from './exportRun';
+import { PROGRESS_INTERVAL_MS, type ExportRun } from './exportRun';
 import { formatSize } from './labels';
 import { waitForForeground, watchForBackground } from './renderer/foreground';
 import { listFallbackSizes } from './sizes';
@@ -94,6 +94,7 @@ async function appendRemainingFrames(
   const { videoEncoder } = run.services;
   const timeEstimator = createTimeEstimator();
   let pendingAppend = Promise.resolve();
+  let lastReportTimeMs = 0;
   try {
     for (let frameIndex = 1; frameIndex < plan.frameCount; frameIndex++) {
       const [frame] = await Promise.all([
@@ -101,12 +102,15 @@ async function appendRemainingFrames(
         pendingAppend,
       ]);
       pendingAppend = callEncoder(() => videoEncoder.append(frame), run.signal);
-      const progress = frameIndex / plan.frameCount;
-      run.reportProgress({
-        state: 'rendering',
-        progress,
-        remainingSec: timeEstimator.estimateRemainingSec(progress),
-      });
+      if (Date.now() - lastReportTimeMs >= PROGRESS_INTERVAL_MS) {
+        lastReportTimeMs = Date.now();
+        const progress = frameIndex / plan.frameCount;
+        run.reportProgress({
+          state: 'rendering',
+          progress,
+          remainingSec: timeEstimator.estimateRemainingSec(progress),
+        });
+      }
     }
     await pendingAppend;
   } finally {

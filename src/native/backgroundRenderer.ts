@@ -3,6 +3,7 @@ import {
   runOnRuntimeAsync,
   type WorkletRuntime,
 } from 'react-native-worklets';
+import { collectGarbage } from '../export/renderer/memoryRelease';
 import {
   createRenderContext,
   releaseGpuResources,
@@ -21,7 +22,6 @@ import { createSurfaceFactory } from './surfaceFactory';
 /** Captured values are copied for each call, so lasting state is a runtime global. */
 interface RuntimeGlobals {
   renderContext?: RenderContext;
-  gc?: () => void;
 }
 
 function runTaskOnRuntime<Name extends TaskName>(
@@ -43,8 +43,7 @@ function resetRuntime(): void {
     releaseGpuResources(globals.renderContext);
     globals.renderContext = undefined;
   }
-  // Hermes collects only while allocating, so an idle runtime would keep its buffers.
-  globals.gc?.();
+  collectGarbage();
 }
 
 export function createWorkletRenderer(): BackgroundRenderer {

@@ -122,18 +122,14 @@ test('a reload during an export reports it, removes the partial file and keeps t
 test('running out of memory shows the message, and Retry succeeds', async ({
   page,
 }) => {
-  await page.evaluate(() => {
-    const { renderer } = window.services;
-    const { renderStill } = renderer;
-    renderer.renderStill = (request, ...rest) => {
-      renderer.renderStill = renderStill;
-      return renderStill(
-        { ...request, size: { width: 500_000, height: 500_000 } },
-        ...rest,
-      );
-    };
-  });
   const sheet = await openExportSheet(page, { size: 1080 });
+  await sheet.locator('img').waitFor({ state: 'attached' });
+  const renderWorker = page
+    .workers()
+    .find(worker => worker.url().includes('backgroundRenderer'));
+  await renderWorker.evaluate(() => {
+    globalThis.CanvasKit.MakeRenderTarget = () => null;
+  });
 
   await getButton(sheet, 'Render').tap();
   await expect(

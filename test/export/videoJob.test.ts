@@ -100,7 +100,7 @@ describe('faults', () => {
   /** Starts an export and moves to the background after its first frames. */
   async function startAndBackground(job) {
     const unsubscribe = job.store.subscribe(status => {
-      if (status.progress > 0.1) {
+      if (status.progress > 0) {
         unsubscribe();
         setAppState('background');
       }

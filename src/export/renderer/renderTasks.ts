@@ -1,7 +1,9 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import type { FrameRequest, PixelBuffer } from '../../render/types';
 import type { ImageEncoding } from '../../services/backgroundRenderer';
 import type { Rect } from '../../utils/geometry';
 import { createRasterImage, encodeAndDisposeImage } from './imageCodec';
+import { collectGarbage, detachBuffer } from './memoryRelease';
 import {
   isFrameOpaque,
   paintPixels,
@@ -57,7 +59,9 @@ function paintStillTile(
 ): undefined {
   'worklet';
   const still = getStill(context, request);
-  copyTile(paintPixels(context, request), still, request.region);
+  const tile = paintPixels(context, request);
+  copyTile(tile, still, request.region);
+  detachBuffer(tile.pixels);
 }
 
 function estimateEncodeDurationMs(
@@ -80,17 +84,27 @@ function estimateEncodeDurationMs(
   return ((Date.now() - startTimeMs) * height) / rowCount;
 }
 
+function moveStillToImage(
+  context: RenderContext,
+  request: FrameRequest,
+): SkImage {
+  'worklet';
+  const still = getStill(context, request);
+  const image = createRasterImage(still, isFrameOpaque(request));
+  detachBuffer(still.pixels);
+  context.still = null;
+  return image;
+}
+
+/** Encoding is the peak of memory use, so everything but the image is freed first. */
 function encodeStill(
   context: RenderContext,
   { request, encoding }: EncodeInput,
 ): Uint8Array {
   'worklet';
   releaseGpuResources(context);
-  const image = createRasterImage(
-    getStill(context, request),
-    isFrameOpaque(request),
-  );
-  context.still = null;
+  const image = moveStillToImage(context, request);
+  collectGarbage();
   return encodeAndDisposeImage(image, encoding);
 }
 

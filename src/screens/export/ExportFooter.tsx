@@ -1,11 +1,12 @@
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { isRunning, type ExportStatus } from '../../export/exportJob';
+import type { SettledStatus } from '../../export/exportJob';
 import { EXPORT_MIME_TYPES } from '../../export/formats';
 import { ResultActions } from './ResultActions';
 
 interface ExportFooterProps {
-  status: ExportStatus;
+  /** Null while the job is running. */
+  status: SettledStatus | null;
   disabled: boolean;
   onRender: () => void;
   onCancel: () => void;
@@ -17,7 +18,7 @@ export function ExportFooter({
   onRender,
   onCancel,
 }: ExportFooterProps) {
-  if (status.state === 'done') {
+  if (status?.state === 'done') {
     return (
       <ResultActions
         path={status.output.path}
@@ -25,7 +26,7 @@ export function ExportFooter({
       />
     );
   }
-  if (isRunning(status)) {
+  if (status === null) {
     return <Button label="Cancel" disabled={disabled} onPress={onCancel} />;
   }
   const hasFailed = status.state === 'failed';

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import checkerTile from '../../assets/checkerTile.webp';
 import { DesignImage } from '../../components/DesignImage';
 import { DesignPlayer } from '../../components/liveCanvas/DesignPlayer';
 import type { Design } from '../../document/types';
@@ -10,7 +11,6 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { fitAspectInside, type Size } from '../../utils/geometry';
-import { Checkerboard } from './Checkerboard';
 
 const PREVIEW_LONG_EDGE = 900;
 
@@ -45,7 +45,14 @@ export const ExportPreview = memo(function ExportPreview({
           aria-label={`Preview at ${formatSize({ width, height })}`}
           style={[styles.artwork, artworkSize]}
         >
-          {hasAlpha && <Checkerboard {...artworkSize} />}
+          {hasAlpha && (
+            <Image
+              aria-hidden
+              source={checkerTile}
+              resizeMode="repeat"
+              style={[styles.image, artworkSize]}
+            />
+          )}
           <DesignImage
             design={design}
             pixelSize={scaleToLongEdge({ width, height }, PREVIEW_LONG_EDGE)}

@@ -9,7 +9,6 @@ import {
   resolveSize,
   type ExportForm,
 } from '../../export/exportForm';
-import { isRunning } from '../../export/exportJob';
 import { planExport } from '../../export/exportPlan';
 import { useServices } from '../../providers/servicesContext';
 import { useSettingsStore } from '../../providers/settingsContext';
@@ -49,7 +48,8 @@ export function ExportSheet({
 
   const selection = resolveSize(form, project.aspectRatio, availableByteCount);
   const plan = planExport(project, { ...form, size: selection.size }, timeSec);
-  const isFormShown = !isRunning(status) && status.state !== 'done';
+  const isRunning = status === null;
+  const isFormShown = !isRunning && status?.state !== 'done';
   const { isSideBySide, panelWidth, minHeight } = useExportLayout();
   const columnStyle = isSideBySide && [styles.column, { minHeight }];
 
@@ -71,9 +71,7 @@ export function ExportSheet({
   }
 
   // A stray tap on the backdrop must not discard minutes of rendering.
-  const handleClose = isRunning(status)
-    ? () => setIsCloseRequested(true)
-    : onClose;
+  const handleClose = isRunning ? () => setIsCloseRequested(true) : onClose;
 
   return (
     <Sheet
@@ -82,7 +80,7 @@ export function ExportSheet({
       onClose={handleClose}
       footer={
         <>
-          {isRunning(status) && isCloseRequested && (
+          {isRunning && isCloseRequested && (
             <Notice
               tone="warning"
               message="Closing stops this export"
@@ -101,7 +99,7 @@ export function ExportSheet({
       <View style={[styles.group, isSideBySide && styles.row, { minHeight }]}>
         <ExportStage
           plan={plan}
-          output={status.state === 'done' ? status.output : null}
+          output={status?.state === 'done' ? status.output : null}
           style={columnStyle}
         />
         <View style={[styles.group, columnStyle]}>
@@ -114,8 +112,8 @@ export function ExportSheet({
               onEnableMotion={onEnableMotion}
             />
           )}
-          {isRunning(status) && <ProgressCard status={status} />}
-          {status.state === 'done' && (
+          {isRunning && <ProgressCard job={job} />}
+          {status?.state === 'done' && (
             <ResultCard status={status} onChangeOptions={job.reset} />
           )}
         </View>

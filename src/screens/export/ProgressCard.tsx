@@ -1,7 +1,12 @@
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import type { RunningStatus } from '../../export/exportJob';
+import {
+  isRunning,
+  type ExportJob,
+  type RunningStatus,
+} from '../../export/exportJob';
 import { formatTimeLeft } from '../../export/labels';
 import { useIsAppInForeground } from '../../hooks/useIsAppInForeground';
 import { createThemedStyles } from '../../theme/theme';
@@ -19,9 +24,13 @@ function describeStep({ plan, state, progress }: RunningStatus): string {
   return `Frame ${frameNumber} of ${plan.frameCount}`;
 }
 
-export function ProgressCard({ status }: { status: RunningStatus }) {
+export function ProgressCard({ job }: { job: ExportJob }) {
   const styles = useStyles();
   const isInForeground = useIsAppInForeground();
+  const status = useStore(job.store);
+  if (!isRunning(status)) {
+    return null;
+  }
   const percent = Math.floor(status.progress * 100);
 
   return (
