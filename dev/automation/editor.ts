@@ -36,7 +36,8 @@ export async function openDesign(page: Page, name: string): Promise<void> {
 }
 
 export async function leaveEditor(page: Page): Promise<void> {
-  await getButton(page, 'Back').tap();
+  // Chromium drops a tap that follows a fast drag, taking it to stop a fling.
+  await getButton(page, 'Back').click();
   await getStage(page).waitFor({ state: 'detached' });
 }
 
