@@ -88,11 +88,11 @@ test.describe('with reduced motion', () => {
       await getCenter(getHandle(page, 1)),
       await getCanvasPosition(page, { x: 0.9, y: 0.9 }),
     );
-    await leaveEditor(page);
     expect(getPositions(await readSavedProject(page))).not.toEqual(
       expectedPositions,
     );
 
+    await leaveEditor(page);
     await openPreset(page, PRESET.name);
     await leaveEditor(page);
     expect(getPositions(await readSavedProject(page))).toEqual(

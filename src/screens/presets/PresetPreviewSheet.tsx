@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { AspectRatioPicker } from '../../components/AspectRatioPicker';
@@ -56,7 +57,9 @@ export function PresetPreviewSheet({
   // A chosen ratio also applies to the presets that "Another preset" shows.
   const [chosenRatio, setChosenRatio] = useState<AspectRatio | null>(null);
   const aspectRatio = chosenRatio ?? preset.projectTemplate.aspectRatio;
-  const { palette } = preset.projectTemplate;
+  const isMotionReduced = useReducedMotion();
+  const [isPlaying, setIsPlaying] = useState(!isMotionReduced);
+  const { palette, motion } = preset.projectTemplate;
 
   return (
     <Sheet
@@ -72,6 +75,14 @@ export function PresetPreviewSheet({
             onPress={onSurprise}
             style={styles.iconAction}
           />
+          {motion.enabled && (
+            <IconButton
+              icon={isPlaying ? 'pause-outline' : 'play-outline'}
+              label={isPlaying ? 'Pause' : 'Play'}
+              onPress={() => setIsPlaying(!isPlaying)}
+              style={styles.iconAction}
+            />
+          )}
           <Button
             variant="primary"
             label="Use preset"
@@ -87,6 +98,7 @@ export function PresetPreviewSheet({
           preset={preset}
           aspectRatio={aspectRatio}
           maxArtworkHeight={maxArtworkHeight}
+          isPlaying={isPlaying}
           style={isSideBySide && styles.fill}
         />
         <View style={[styles.details, isSideBySide && styles.fill]}>

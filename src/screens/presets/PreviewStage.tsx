@@ -1,7 +1,4 @@
-import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { IconButton } from '../../components/IconButton';
 import { DesignPlayer } from '../../components/liveCanvas/DesignPlayer';
 import {
   ASPECT_RATIO_VALUES,
@@ -11,27 +8,27 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Preset } from '../../presets/preset';
 import { createThemedStyles } from '../../theme/theme';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { fitAspectInside } from '../../utils/geometry';
 
 interface PreviewStageProps {
   preset: Preset;
   aspectRatio: AspectRatio;
   maxArtworkHeight: number;
+  isPlaying: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-/** The live design on the Editor's charcoal. It starts paused under reduced motion. */
+/** The live design on the Editor's charcoal. */
 export function PreviewStage({
   preset,
   aspectRatio,
   maxArtworkHeight,
+  isPlaying,
   style,
 }: PreviewStageProps) {
   const styles = useStyles();
   const [bounds, handleLayout] = useLayoutSize();
-  const isMotionReduced = useReducedMotion();
-  const [isPlaying, setIsPlaying] = useState(!isMotionReduced);
   const design = preset.projectTemplate;
   const size =
     bounds &&
@@ -61,15 +58,6 @@ export function PreviewStage({
           />
         )}
       </View>
-      {design.motion.enabled && (
-        <IconButton
-          icon={isPlaying ? 'pause' : 'play'}
-          label={isPlaying ? 'Pause' : 'Play'}
-          color="onStage"
-          onPress={() => setIsPlaying(!isPlaying)}
-          style={styles.playbackButton}
-        />
-      )}
     </View>
   );
 }
@@ -81,11 +69,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.stage,
   },
   bounds: { alignItems: 'center', justifyContent: 'center' },
-  playbackButton: {
-    position: 'absolute',
-    right: SPACING.md,
-    bottom: SPACING.md,
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    backgroundColor: colors.stageControl,
-  },
 }));
