@@ -49,7 +49,8 @@ export function getAdjustableProps({
   return {
     accessible: true,
     tabIndex: 0 as const,
-    role: 'slider' as const,
+    // iOS derives no adjustable trait from `role="slider"`.
+    accessibilityRole: 'adjustable' as const,
     'aria-label': label,
     // Android reads these three as integers, so they count steps.
     'aria-valuemin': Math.round(range.min / step),
