@@ -1,8 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Position, Rect } from '../../src/utils/geometry';
 import { lerp } from '../../src/utils/math';
 
 const MOVE_STEP_COUNT = 8;
+/** Lifting a moving finger starts a fling, and Chromium drops the tap that follows one. */
+const FLING_TIMEOUT_MS = 200;
 const SLIDER_THUMB_SIZE = 24;
 
 export async function getBounds(locator: Locator): Promise<Rect> {
@@ -47,6 +50,9 @@ export async function startTouch(page: Page, startPositions: Position[]) {
       currentPositions = endPositions;
     },
     async release() {
+      if (currentPositions !== startPositions) {
+        await sleep(FLING_TIMEOUT_MS);
+      }
       await dispatchTouch('touchEnd', []);
       await client.detach();
     },
