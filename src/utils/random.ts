@@ -14,3 +14,9 @@ export function createRandomSource(seed: number): RandomSource {
 export function createSeed(): number {
   return Math.floor(Math.random() * SEED_COUNT);
 }
+
+/** Returns a random seed other than `currentSeed`, so that a reroll changes the picture. */
+export function createDifferentSeed(currentSeed: number): number {
+  const seed = createSeed();
+  return seed === currentSeed ? seed + 1 : seed;
+}
