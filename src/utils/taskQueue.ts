@@ -1,9 +1,9 @@
-import { runUntilAborted } from './abort';
+import { runUntilAborted, throwIfAborted } from './abort';
 
 export interface TaskOptions {
   /** Aborting rejects the call at once, and drops its task if it has not started. */
   signal?: AbortSignal;
-  /** Urgent tasks run first. A function is asked each time a task is selected. */
+  /** Urgent tasks run first. A function is called each time a task is selected. */
   isUrgent?: boolean | (() => boolean);
 }
 
@@ -36,8 +36,11 @@ export function createTaskQueue(): EnqueueTask {
       () =>
         new Promise((resolve, reject) => {
           const run = async () => {
-            if (!signal?.aborted) {
-              await task().then(resolve, reject);
+            try {
+              throwIfAborted(signal);
+              resolve(await task());
+            } catch (error) {
+              reject(error);
             }
           };
           entries.push({ run, isUrgent });

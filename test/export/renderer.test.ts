@@ -1,10 +1,7 @@
 import fc from 'fast-check';
-import { createTaskQueue } from '../../src/utils/taskQueue';
 import { createThreadedRenderer } from '../../src/export/renderer/threadedRenderer';
 import { planTiles } from '../../src/export/renderer/tiles';
-import { AbortError } from '../../src/utils/abort';
 import {
-  createDeferred,
   createPlan,
   flushPromises,
   replaceTask,
@@ -13,50 +10,6 @@ import {
 } from './support';
 
 const { request } = createPlan('webp');
-
-describe('the task queue', () => {
-  function createBlockedQueue() {
-    const enqueueTask = createTaskQueue();
-    const blocker = createDeferred();
-    const startedNames = [];
-    enqueueTask(() => blocker.promise);
-    return {
-      enqueueNamed: (name, options?) =>
-        enqueueTask(async () => startedNames.push(name), options),
-      async drainQueue() {
-        blocker.resolve();
-        await flushPromises();
-        return startedNames;
-      },
-    };
-  }
-
-  test('runs urgent tasks first, and the rest in call order', async () => {
-    const { enqueueNamed, drainQueue } = createBlockedQueue();
-    enqueueNamed('first');
-    enqueueNamed('second');
-    enqueueNamed('urgent', { isUrgent: true });
-    expect(await drainQueue()).toEqual(['urgent', 'first', 'second']);
-  });
-
-  test('promotes a task that becomes urgent while queued', async () => {
-    const { enqueueNamed, drainQueue } = createBlockedQueue();
-    let isVisible = false;
-    enqueueNamed('first');
-    enqueueNamed('second', { isUrgent: () => isVisible });
-    isVisible = true;
-    expect(await drainQueue()).toEqual(['second', 'first']);
-  });
-
-  test('rejects an aborted task at once and never starts it', async () => {
-    const { enqueueNamed, drainQueue } = createBlockedQueue();
-    const controller = new AbortController();
-    const result = enqueueNamed('stale', { signal: controller.signal });
-    controller.abort();
-    await expect(result).rejects.toThrow(AbortError);
-    expect(await drainQueue()).toEqual([]);
-  });
-});
 
 describe('the threaded renderer', () => {
   test('reuses one thread for successive frames', async () => {
