@@ -1,8 +1,9 @@
+import { normalizeForSearch } from '../utils/searchText';
+
 const FALLBACK_NAME = 'Untitled';
 const COPY_SUFFIX = / copy( \d+)?$/;
 // A direction override in a name would also reverse the text that follows it.
 const SPACES_AND_CONTROLS = /[\s\p{Cc}\u202a-\u202e]+/gu;
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 /** Returns `name` on one line, or a fallback when it is blank. */
 export function getDisplayName(name: string): string {
@@ -17,10 +18,6 @@ export function createCopyName(name: string, existingNames: string[]): string {
     copyName = `${firstName} ${number}`;
   }
   return copyName;
-}
-
-function normalizeForSearch(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_ACCENTS, '').toLowerCase();
 }
 
 /** Keeps the items whose name has every word of `query`, ignoring case and accents. */

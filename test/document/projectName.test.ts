@@ -36,3 +36,15 @@ test.each([
   }));
   expect(filterByName(items, query).map(item => item.name)).toEqual(expected);
 });
+
+test.each([
+  ['Mum’s card', "mum's"],
+  ["Mum's card", 'mum’s'],
+  ['Q3 – launch', 'q3 - launch'],
+  ['Hero', 'ｈｅｒｏ'],
+  ['Hero', '\u200Bhero'],
+])('the name %j is found by the query %j', (name, query) => {
+  expect(filterByName([{ name }, { name: 'Other' }], query)).toEqual([
+    { name },
+  ]);
+});
