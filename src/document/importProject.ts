@@ -1,10 +1,17 @@
 import * as v from 'valibot';
+import { areColorsEqual } from '../color/equality';
 import { createId } from '../utils/id';
 import { describeIssue } from './describeIssue';
 import { InvalidDocumentError } from './errors';
 import { createProjectIdentity } from './projectIdentity';
-import { projectSchema } from './schema';
-import type { MeshPoint, Project } from './types';
+import { projectSchema, swatchListSchema } from './schema';
+import type { Color, MeshPoint, Project } from './types';
+
+/** A document may list no swatches, although the Editor needs one. */
+const documentSchema = v.object({
+  ...projectSchema.entries,
+  palette: swatchListSchema,
+});
 
 /** Copying a point or a layer in a text editor repeats its id. */
 function replaceDuplicateIds<Item extends { id: string }>(items: Item[]) {
@@ -20,10 +27,18 @@ function dropInvalidSwatchIndex(point: MeshPoint, swatchCount: number) {
   return swatchIndex < swatchCount ? point : unassignedPoint;
 }
 
+function listDistinctColors(points: MeshPoint[]): Color[] {
+  const colors = points.map(point => point.color);
+  return colors.filter(
+    (color, index) =>
+      colors.findIndex(other => areColorsEqual(other, color)) === index,
+  );
+}
+
 /** Validates the fields of a `project.json` and returns them as a new project. */
 export function importProject(fields: Record<string, unknown>): Project {
   const result = v.safeParse(
-    projectSchema,
+    documentSchema,
     {
       sourcePresetId: null,
       ...fields,
@@ -43,6 +58,10 @@ export function importProject(fields: Record<string, unknown>): Project {
     points: replaceDuplicateIds(project.points).map(point =>
       dropInvalidSwatchIndex(point, project.palette.length),
     ),
+    palette:
+      project.palette.length > 0
+        ? project.palette
+        : listDistinctColors(project.points),
     effects: replaceDuplicateIds(project.effects),
   };
 }

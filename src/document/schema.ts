@@ -45,6 +45,11 @@ const swatchSchema = v.object({
   locked: v.optional(v.boolean()),
 });
 
+export const swatchListSchema = v.pipe(
+  v.array(swatchSchema),
+  v.maxLength(SWATCH_COUNT_RANGE.max),
+);
+
 const pointSchema = v.object({
   id: v.string(),
   x: coordinateSchema,
@@ -86,11 +91,7 @@ export const projectSchema = v.object({
     v.minLength(POINT_COUNT_RANGE.min),
     v.maxLength(POINT_COUNT_RANGE.max),
   ),
-  palette: v.pipe(
-    v.array(swatchSchema),
-    v.minLength(SWATCH_COUNT_RANGE.min),
-    v.maxLength(SWATCH_COUNT_RANGE.max),
-  ),
+  palette: v.pipe(swatchListSchema, v.minLength(SWATCH_COUNT_RANGE.min)),
   effects: v.pipe(
     v.array(effectLayerSchema),
     v.maxLength(MAX_EFFECT_LAYER_COUNT),

@@ -82,6 +82,20 @@ test('a point whose swatch was deleted keeps its colour and loses the index', as
   expect(points[1]).toEqual({ ...project.points[1], swatchIndex: undefined });
 });
 
+test("an empty palette takes the points' distinct colours", async () => {
+  const colors = project.points.slice(0, 2).map(point => point.color);
+  const points = project.points.map((point, index) => ({
+    ...point,
+    color: colors[index % 2],
+  }));
+
+  const opened = await readDocument(
+    createDocument({ ...project, points, palette: [] }),
+  );
+
+  expect(opened.project.palette).toEqual(colors);
+});
+
 test('layers are sorted by order, not by position in the file', async () => {
   const { effects } = await openEditedProject('effects.0.order', 5);
   expect(effects.map(layer => layer.type)).toEqual(['grain', 'blur']);
