@@ -1,13 +1,11 @@
-import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
 import type { Design } from '../document/types';
-import { createTaskQueue } from '../utils/taskQueue';
 import type { FrameRequest } from '../render/types';
-import type { ImageEncoding } from '../services/backgroundRenderer';
 import type { ProjectSummary } from '../services/projectRepository';
 import type { Services } from '../services/services';
+import { createTaskQueue } from '../utils/taskQueue';
+import { createThumbnailRequest, THUMBNAIL_ENCODING } from './thumbnailRequest';
 
 const THUMBNAIL_EDGE = 512;
-const THUMBNAIL_ENCODING: ImageEncoding = { format: 'jpeg', quality: 92 };
 
 export interface ThumbnailCache {
   /**
@@ -28,23 +26,15 @@ export function getThumbnailPath({ id, revision }: ProjectSummary): string {
 }
 
 /** Requests the central square, which is the part that a card shows. */
-function createThumbnailRequest(design: Design): FrameRequest {
-  const aspect = ASPECT_RATIO_VALUES[design.aspectRatio];
-  const width = Math.round(THUMBNAIL_EDGE * Math.max(1, aspect));
-  const height = Math.round(THUMBNAIL_EDGE / Math.min(1, aspect));
-  return {
-    design,
-    timeSec: 0,
-    size: { width, height },
-    region: {
-      x: Math.floor((width - THUMBNAIL_EDGE) / 2),
-      y: Math.floor((height - THUMBNAIL_EDGE) / 2),
-      width: THUMBNAIL_EDGE,
-      height: THUMBNAIL_EDGE,
-    },
-    colorSpace: 'srgb',
-    flattenAlpha: true,
+function createSquareRequest(design: Design): FrameRequest {
+  const request = createThumbnailRequest(design, THUMBNAIL_EDGE);
+  const region = {
+    x: Math.floor((request.size.width - THUMBNAIL_EDGE) / 2),
+    y: Math.floor((request.size.height - THUMBNAIL_EDGE) / 2),
+    width: THUMBNAIL_EDGE,
+    height: THUMBNAIL_EDGE,
   };
+  return { ...request, region };
 }
 
 export function createThumbnailCache({
@@ -52,7 +42,7 @@ export function createThumbnailCache({
   files,
   renderer,
 }: Pick<Services, 'projects' | 'files' | 'renderer'>): ThumbnailCache {
-  // One queue, so a file is never taken for an orphan before its row names it.
+  // One queue, so the orphan scan cannot run between a file's write and its row's update.
   const enqueueTask = createTaskQueue();
 
   async function renderThumbnail(
@@ -65,7 +55,7 @@ export function createThumbnailCache({
     }
     const path = getThumbnailPath(summary);
     const bytes = await renderer.renderImage(
-      createThumbnailRequest(project),
+      createSquareRequest(project),
       THUMBNAIL_ENCODING,
       { signal },
     );
