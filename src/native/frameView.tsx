@@ -22,28 +22,33 @@ import {
   disposeSurfaces,
   type SurfacePool,
 } from '../render/surfacePool';
-import type { FrameRequest } from '../render/types';
-import type { FrameViewProps } from '../services/platformViews';
+import type { FrameViewProps, ViewFrame } from '../services/platformViews';
 import type { Rect } from '../utils/geometry';
 import { createSurfaceFactory } from './surfaceFactory';
 
 const EMPTY_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
 const LINEAR_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
 
+interface PaintedFrame {
+  image: SkImage;
+  destination: Rect;
+}
+
 /** GPU objects, which exist on the UI runtime only. */
 interface ViewResources {
   painter?: Painter;
   /** Holds the one surface that frames are painted on. */
   targetPool?: SurfacePool;
-  image?: SkImage;
+  paintedFrame?: PaintedFrame;
 }
 
-function paintImage(
+function paintViewFrame(
   resources: ViewResources,
-  request: FrameRequest & { region: Rect },
-): SkImage {
+  { request, destination }: ViewFrame,
+  colorSpace: ColorSpace,
+): void {
   'worklet';
-  const createSurface = createSurfaceFactory(request.colorSpace);
+  const createSurface = createSurfaceFactory(colorSpace);
   resources.painter ??= createPainter(createSurface);
   resources.targetPool ??= { createSurface, surfaces: [] };
   const { width, height } = request.region;
@@ -52,12 +57,14 @@ function paintImage(
     { width, height },
     [],
   );
-  paintFrame(resources.painter, canvas, request);
+  paintFrame(resources.painter, canvas, { ...request, colorSpace });
   // The Canvas component holds its own reference to the image that is on screen.
-  resources.image?.dispose();
-  resources.image = surface.makeImageSnapshot({ x: 0, y: 0, width, height });
+  resources.paintedFrame?.image.dispose();
+  resources.paintedFrame = {
+    image: surface.makeImageSnapshot({ x: 0, y: 0, width, height }),
+    destination,
+  };
   surface.flush();
-  return resources.image;
 }
 
 function releaseResources(resources: ViewResources): void {
@@ -66,8 +73,8 @@ function releaseResources(resources: ViewResources): void {
     disposePainter(resources.painter);
     disposeSurfaces(resources.targetPool);
   }
-  resources.image?.dispose();
-  resources.image = undefined;
+  resources.paintedFrame?.image.dispose();
+  resources.paintedFrame = undefined;
 }
 
 /** `colorSpace` must be that of the display: Skia converts nothing on the way to it. */
@@ -77,15 +84,21 @@ export function createFrameView(
   return memo(function FrameView({ frame, cornerRadius }: FrameViewProps) {
     const resources = useSharedValue<ViewResources>({});
     // Unlike a reaction, a derived value is ordered before the canvas's update in the same frame.
-    const image = useDerivedValue(() => {
-      const viewFrame = frame.get();
+    const paintedFrame = useDerivedValue(() => {
       // Reanimated computes the initial value on the JS thread, which has another GPU context.
-      return viewFrame && isUIRuntime()
-        ? paintImage(resources.get(), { ...viewFrame.request, colorSpace })
-        : null;
+      if (!isUIRuntime()) {
+        return undefined;
+      }
+      // A null frame keeps the last image, because a paused Android activity is still visible.
+      const viewFrame = frame.get();
+      if (viewFrame) {
+        paintViewFrame(resources.get(), viewFrame, colorSpace);
+      }
+      return resources.get().paintedFrame;
     });
+    const image = useDerivedValue(() => paintedFrame.get()?.image ?? null);
     const destination = useDerivedValue(
-      () => frame.get()?.destination ?? EMPTY_RECT,
+      () => paintedFrame.get()?.destination ?? EMPTY_RECT,
     );
     const clip = useDerivedValue(() => ({
       rect: destination.get(),

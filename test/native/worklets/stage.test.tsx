@@ -6,7 +6,7 @@ import {
   renderHook,
   screen,
 } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, type AppStateStatus } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { createFrameView } from '../../../src/native/frameView';
 import { AppProviders } from '../../../src/providers/AppProviders';
@@ -16,6 +16,7 @@ import {
 } from '../../../src/screens/editor/editorContext';
 import { PlaybackButton } from '../../../src/screens/editor/motion/PlaybackButton';
 import { Stage } from '../../../src/screens/editor/stage/Stage';
+import { setAppState } from '../../export/support';
 import { createProject } from '../../support/projects';
 import { shareByReference } from '../support/isolatedRuntime';
 import { runFrame, uiRuntime } from '../support/uiThread';
@@ -111,6 +112,11 @@ function dragCenterPoint(x: number, y: number) {
   sendGestureEvent({ type: 'pan' }, 'onUpdate', toTouch(x, y));
 }
 
+function changeAppState(state: AppStateStatus) {
+  act(() => setAppState(state));
+  advanceFrame();
+}
+
 beforeEach(() => {
   editor = renderHook(useCreateEditor, {
     initialProps: createProject({ aspectRatio: '1:1' }),
@@ -163,6 +169,27 @@ describe('drawing', () => {
   test('unmounting disposes the last image', () => {
     const dispose = jest.spyOn(readImageProp('image'), 'dispose');
     screen.unmount();
+    expect(dispose).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('in the background', () => {
+  test('the canvas keeps its image', () => {
+    const expectedImage = encodeCanvas();
+    changeAppState('background');
+    expect(encodeCanvas()).toBe(expectedImage);
+  });
+
+  test('the image keeps its position', () => {
+    const expectedRect = readImageProp('rect');
+    changeAppState('background');
+    expect(readImageProp('rect')).toEqual(expectedRect);
+  });
+
+  test('returning to the foreground replaces the image', () => {
+    changeAppState('background');
+    const dispose = jest.spyOn(readImageProp('image'), 'dispose');
+    changeAppState('active');
     expect(dispose).toHaveBeenCalledTimes(1);
   });
 });
