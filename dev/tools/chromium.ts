@@ -23,6 +23,7 @@ function findChromium(): string {
 export function getChromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    // Plain `swiftshader` would also composite the page on the emulated GPU.
+    args: ['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader'],
   };
 }
