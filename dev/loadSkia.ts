@@ -1,7 +1,7 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
-import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { canvasKitWasmUrl } from './canvasKitWasm';
 
 /** Must resolve before any module that imports Skia is evaluated. */
 export function loadSkia(): Promise<void> {
-  return LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+  return LoadSkiaWeb({ locateFile: () => canvasKitWasmUrl });
 }

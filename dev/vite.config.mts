@@ -1,6 +1,7 @@
 import { transformAsync } from '@babel/core';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
+import { createWorkerBundlePlugin } from './workerBundlePlugin.mts';
 
 const PROJECT_ROOT = fileURLToPath(new URL('..', import.meta.url));
 
@@ -64,6 +65,10 @@ export default defineConfig(({ mode }) => {
     global: 'globalThis',
     __DEV__: String(mode !== 'production'),
   };
+  const resolve = {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: EXTENSIONS,
+  };
   return {
     root: PROJECT_ROOT,
     appType: 'mpa',
@@ -71,11 +76,9 @@ export default defineConfig(({ mode }) => {
     plugins: [
       createWorkletsPlugin({ include: /\.tsx?$/, exclude: /node_modules/ }),
       createEntryPagePlugin(),
+      createWorkerBundlePlugin({ root: PROJECT_ROOT, mode, define, resolve }),
     ],
-    resolve: {
-      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
-      extensions: EXTENSIONS,
-    },
+    resolve,
     optimizeDeps: {
       entries: ['{dev,test}/**/*.html', 'dev/**/*.worker.ts'],
       exclude: ['@sqlite.org/sqlite-wasm'],

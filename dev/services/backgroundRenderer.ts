@@ -3,16 +3,19 @@ import {
   type RenderThread,
 } from '../../src/export/renderer/threadedRenderer';
 import type { BackgroundRenderer } from '../../src/services/backgroundRenderer';
-import { connectWorker } from './workerConnection';
+import { canvasKitWasmUrl } from '../canvasKitWasm';
+import type { RenderWorkerApi } from './backgroundRenderer.worker';
+import workerSource from './backgroundRenderer.worker?bundle';
+import { connectWorker, createScriptUrl } from './workerConnection';
+
+const WORKER_URL = createScriptUrl(workerSource);
 
 function startRenderWorker(): RenderThread {
-  const worker = new Worker(
-    new URL('./backgroundRenderer.worker.ts', import.meta.url),
-    { type: 'module' },
-  );
-  const callWorker = connectWorker<Pick<RenderThread, 'runTask'>>(worker);
+  const worker = new Worker(WORKER_URL, { type: 'module' });
+  const callWorker = connectWorker<RenderWorkerApi>(worker);
   return {
-    runTask: (name, input) => callWorker(api => api.runTask(name, input)),
+    runTask: (name, input) =>
+      callWorker(api => api.runTask(canvasKitWasmUrl, name, input)),
     dispose: () => worker.terminate(),
   };
 }

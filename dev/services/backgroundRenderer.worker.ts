@@ -1,13 +1,13 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
 import { expose, transfer } from 'comlink';
 import type {
+  TaskInput,
   TaskName,
   TaskOutput,
 } from '../../src/export/renderer/renderTasks';
-import type { RenderThread } from '../../src/export/renderer/threadedRenderer';
-import { loadSkia } from '../loadSkia';
 
-async function loadRenderer() {
-  await loadSkia();
+async function loadRenderer(wasmUrl: string) {
+  await LoadSkiaWeb({ locateFile: () => wasmUrl });
   const [{ createRenderContext }, { runRenderTask }, { createWebGlTarget }] =
     await Promise.all([
       import('../../src/export/renderer/renderContext'),
@@ -26,9 +26,14 @@ function markBufferForTransfer(output: TaskOutput<TaskName>): void {
   }
 }
 
-const loadedRenderer = loadRenderer();
+let loadedRenderer: ReturnType<typeof loadRenderer> | undefined;
 
-const runTask: RenderThread['runTask'] = async (name, input) => {
+async function runTask<Name extends TaskName>(
+  wasmUrl: string,
+  name: Name,
+  input: TaskInput<Name>,
+): Promise<TaskOutput<Name>> {
+  loadedRenderer ??= loadRenderer(wasmUrl);
   const { context, runRenderTask, webGl } = await loadedRenderer;
   const output = runRenderTask(context, name, input);
   // A lost context reads back as transparent black, with no error.
@@ -37,6 +42,10 @@ const runTask: RenderThread['runTask'] = async (name, input) => {
   }
   markBufferForTransfer(output);
   return output;
-};
+}
+
+export interface RenderWorkerApi {
+  runTask: typeof runTask;
+}
 
 expose({ runTask });

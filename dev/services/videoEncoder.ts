@@ -1,7 +1,12 @@
 import { transfer } from 'comlink';
 import { StorageFullError } from '../../src/services/fileStore';
 import type { VideoEncoder } from '../../src/services/videoEncoder';
-import { connectWorker, type CallWorker } from './workerConnection';
+import workerSource from './videoEncoder.worker?bundle';
+import {
+  connectWorker,
+  createScriptUrl,
+  type CallWorker,
+} from './workerConnection';
 
 /** Encodes real H.264 in a worker, into the browser file store. */
 export function createWebCodecsEncoder(): VideoEncoder {
@@ -9,9 +14,7 @@ export function createWebCodecsEncoder(): VideoEncoder {
 
   const callEncoder: CallWorker<VideoEncoder> = async call => {
     callWorker ??= connectWorker(
-      new Worker(new URL('./videoEncoder.worker.ts', import.meta.url), {
-        type: 'module',
-      }),
+      new Worker(createScriptUrl(workerSource), { type: 'module' }),
     );
     try {
       return await callWorker(call);

@@ -4,6 +4,10 @@ export type CallWorker<Api> = <Result>(
   call: (api: Api) => Promise<Result>,
 ) => Promise<Result>;
 
+export function createScriptUrl(source: string): string {
+  return URL.createObjectURL(new Blob([source], { type: 'text/javascript' }));
+}
+
 /**
  * Wraps a worker that exposes asynchronous methods. Comlink alone leaves a call
  * pending for ever when the worker's script fails; this rejects it.

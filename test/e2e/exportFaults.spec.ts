@@ -126,7 +126,7 @@ test('running out of memory shows the message, and Retry succeeds', async ({
   await sheet.locator('img').waitFor({ state: 'attached' });
   const renderWorker = page
     .workers()
-    .find(worker => worker.url().includes('backgroundRenderer'));
+    .find(worker => worker.url().startsWith('blob:'));
   await renderWorker.evaluate(() => {
     globalThis.CanvasKit.MakeRenderTarget = () => null;
   });

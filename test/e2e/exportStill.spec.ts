@@ -61,9 +61,13 @@ test('7680×7680 is whole and seamless where textures stop at 4096', async ({
 }) => {
   await page.route('**/backgroundRenderer.worker.ts*', async route => {
     const response = await route.fetch();
+    const prelude = JSON.stringify(`(${limitTextureSize})(4096);`);
     await route.fulfill({
       response,
-      body: `(${limitTextureSize})(4096);${await response.text()}`,
+      body: (await response.text()).replace(
+        'export default',
+        `export default ${prelude} +`,
+      ),
     });
   });
   const points = createPoints([
