@@ -1,6 +1,11 @@
 import serverUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 
-const response = await fetch(serverUrl);
+let objectUrl: Promise<string> | undefined;
 
-/** Held in memory, so that render workers start with no network. */
-export const canvasKitWasmUrl = URL.createObjectURL(await response.blob());
+/** Fetches the wasm once and holds it in memory, so that render workers start offline. */
+export function getCanvasKitWasmUrl(): Promise<string> {
+  objectUrl ??= fetch(serverUrl)
+    .then(response => response.blob())
+    .then(blob => URL.createObjectURL(blob));
+  return objectUrl;
+}

@@ -1,7 +1,8 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
-import { canvasKitWasmUrl } from './canvasKitWasm';
+import { getCanvasKitWasmUrl } from './canvasKitWasm';
 
 /** Must resolve before any module that imports Skia is evaluated. */
-export function loadSkia(): Promise<void> {
-  return LoadSkiaWeb({ locateFile: () => canvasKitWasmUrl });
+export async function loadSkia(): Promise<void> {
+  const wasmUrl = await getCanvasKitWasmUrl();
+  await LoadSkiaWeb({ locateFile: () => wasmUrl });
 }

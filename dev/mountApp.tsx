@@ -10,5 +10,7 @@ export function mountApp(services: Services): void {
     throw new Error('The page has no element with id "root"');
   }
   preventClickAfterLongPress();
+  // A browser otherwise fetches each font at first use, which fails offline.
+  document.fonts.forEach(font => void font.load());
   createRoot(container).render(<App services={services} />);
 }

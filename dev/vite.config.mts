@@ -46,6 +46,20 @@ function createWorkletsPlugin(files: {
   };
 }
 
+/** Ships images inside their modules, as a phone bundle does, so they show offline. */
+function createInlineImagesPlugin(): Plugin {
+  return {
+    name: 'inline-images',
+    enforce: 'pre',
+    resolveId: {
+      filter: { id: /^\..*\.webp$/ },
+      handler(source, importer) {
+        return this.resolve(`${source}?inline`, importer);
+      },
+    },
+  };
+}
+
 function createEntryPagePlugin(): Plugin {
   return {
     name: 'entry-page',
@@ -76,6 +90,7 @@ export default defineConfig(({ mode }) => {
     plugins: [
       createWorkletsPlugin({ include: /\.tsx?$/, exclude: /node_modules/ }),
       createEntryPagePlugin(),
+      createInlineImagesPlugin(),
       createWorkerBundlePlugin({ root: PROJECT_ROOT, mode, define, resolve }),
     ],
     resolve,

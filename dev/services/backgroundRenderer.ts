@@ -3,7 +3,7 @@ import {
   type RenderThread,
 } from '../../src/export/renderer/threadedRenderer';
 import type { BackgroundRenderer } from '../../src/services/backgroundRenderer';
-import { canvasKitWasmUrl } from '../canvasKitWasm';
+import { getCanvasKitWasmUrl } from '../canvasKitWasm';
 import type { RenderWorkerApi } from './backgroundRenderer.worker';
 import workerSource from './backgroundRenderer.worker?bundle';
 import { connectWorker, createScriptUrl } from './workerConnection';
@@ -15,7 +15,9 @@ function startRenderWorker(): RenderThread {
   const callWorker = connectWorker<RenderWorkerApi>(worker);
   return {
     runTask: (name, input) =>
-      callWorker(api => api.runTask(canvasKitWasmUrl, name, input)),
+      callWorker(async api =>
+        api.runTask(await getCanvasKitWasmUrl(), name, input),
+      ),
     dispose: () => worker.terminate(),
   };
 }
