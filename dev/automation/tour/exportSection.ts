@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+import { getButton, selectOption, selectTab } from '../app';
+import { leaveEditor, openDesign } from '../editor';
+import { openExportSheet, waitForExportResult } from '../exportSheet';
+import { EDITED_DESIGN_NAME } from './samples';
+import { closeModal, pressButton, type VisitStop } from './stop';
+
+const LOW_MEMORY_BYTE_COUNT = 2 ** 30;
+const BLOCKED_FRAME_NUMBER = 20;
+
+async function tourStillExport(page: Page, visitStop: VisitStop) {
+  await page.evaluate(byteCount => {
+    window.services.memory.getAvailableByteCount = () => byteCount;
+  }, LOW_MEMORY_BYTE_COUNT);
+  const sheet = await openExportSheet(page);
+  await visitStop('export-png');
+  await selectOption(sheet, '7680');
+  await visitStop('export-memory-warning');
+  await selectOption(sheet, '1080');
+  await selectOption(sheet, 'Custom');
+  await visitStop('export-custom');
+  await selectOption(sheet, 'WebP');
+  await selectOption(sheet, '1080');
+  await visitStop('export-webp');
+  await pressButton(sheet, 'Render');
+  await waitForExportResult(page);
+  await visitStop('export-done');
+  await pressButton(sheet, 'Export another');
+  await selectOption(sheet, 'MP4 loop');
+  await visitStop('export-motion-off');
+  await pressButton(sheet, 'Turn on motion');
+  await visitStop('export-mp4');
+  await closeModal(page);
+}
+
+async function tourVideoExport(page: Page, visitStop: VisitStop) {
+  // An encoder that stops answering holds the job in its running state.
+  await page.evaluate(blockedFrameNumber => {
+    const { videoEncoder } = window.services;
+    const { append } = videoEncoder;
+    let frameCount = 0;
+    videoEncoder.append = frame =>
+      ++frameCount < blockedFrameNumber ? append(frame) : new Promise(() => {});
+  }, BLOCKED_FRAME_NUMBER);
+  const sheet = await openExportSheet(page, {
+    format: 'mp4',
+    size: { width: 256, height: 320 },
+  });
+  await pressButton(sheet, 'Render');
+  await getButton(sheet, 'Cancel').click({ trial: true });
+  await visitStop('export-progress');
+  await pressButton(sheet, 'Close');
+  await visitStop('export-close-requested');
+  await pressButton(sheet, 'Cancel');
+  await getButton(sheet, 'Render').click({ trial: true });
+  await visitStop('export-cancelled');
+
+  await page.evaluate(() => {
+    window.services.videoEncoder.start = () =>
+      Promise.reject(new RangeError('Array buffer allocation failed'));
+  });
+  await pressButton(sheet, 'Render');
+  await getButton(sheet, 'Retry').click({ trial: true });
+  await visitStop('export-failed');
+  await closeModal(page);
+}
+
+export async function tourExport(page: Page, visitStop: VisitStop) {
+  await openDesign(page, EDITED_DESIGN_NAME);
+  await selectTab(page, 'Motion');
+  await page.getByRole('switch', { name: 'Motion' }).uncheck();
+  await tourStillExport(page, visitStop);
+  await tourVideoExport(page, visitStop);
+  await leaveEditor(page);
+}
