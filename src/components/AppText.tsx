@@ -1,7 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 import type { ColorRole } from '../theme/colors';
 import { useTheme } from '../theme/theme';
-import { MAX_FONT_SCALE } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../theme/tokens';
 import { TEXT_STYLES, type TextVariant } from '../theme/typography';
 
 interface AppTextProps extends TextProps {
@@ -16,9 +16,10 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const isTitle = variant === 'display' || variant === 'title';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
       {...textProps}
     />

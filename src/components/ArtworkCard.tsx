@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../theme/tokens';
+import { formatSeconds } from '../utils/format';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { ArtworkBadge } from './ArtworkBadge';
 import { PressableScale } from './PressableScale';
 import { GRID_GUTTER } from './useCardGrid';
 
@@ -15,7 +21,7 @@ interface ArtworkCardProps {
   pictureAspect?: number;
   /** Shows the animated badge. Null for a still design. */
   loopDurationSec: number | null;
-  /** An `IconButton` beside the title. */
+  /** An `IconButton` beside the last line of text. */
   accessory: ReactNode;
   onPress: () => void;
   onLongPress: () => void;
@@ -54,28 +60,30 @@ export function ArtworkCard({
           {picture}
         </View>
         {loopDurationSec !== null && (
-          <View style={styles.badge}>
-            <Icon name="play" size={10} color="artworkLight" />
-            <AppText variant="captionStrong" color="artworkLight">
-              {`${Number(loopDurationSec.toFixed(1))} s`}
-            </AppText>
-          </View>
+          <ArtworkBadge icon="play" label={formatSeconds(loopDurationSec)} />
         )}
         <View style={styles.footer}>
-          <AppText variant="strong" numberOfLines={1}>
+          <AppText
+            variant="strong"
+            numberOfLines={1}
+            style={[styles.title, caption === undefined && styles.lastLine]}
+          >
             {title}
           </AppText>
           {caption !== undefined && (
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={[styles.lastLine, styles.caption]}
+            >
               {caption}
             </AppText>
           )}
         </View>
       </PressableScale>
-      <View style={styles.overlay}>
-        <View style={[styles.pictureSpacer, { aspectRatio: pictureAspect }]} />
-        <View style={styles.accessory}>{accessory}</View>
-      </View>
+      <View style={styles.accessory}>{accessory}</View>
     </View>
   );
 }
@@ -89,27 +97,16 @@ const useStyles = createThemedStyles(({ colors, surfaces }) => ({
     overflow: 'hidden',
     backgroundColor: colors.track,
   },
-  badge: {
-    position: 'absolute',
-    top: SPACING.sm,
-    left: SPACING.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.artworkScrim,
-  },
   footer: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingLeft: 12,
-    paddingRight: MIN_TOUCH_SIZE - SPACING.xs,
+    paddingHorizontal: 12,
     paddingVertical: 9,
   },
+  // A right-to-left name lines up with the caption below it.
+  title: { textAlign: 'left' },
+  lastLine: { marginRight: SPACING.xl },
+  caption: { marginBottom: SPACING.xs },
   // The accessory is a sibling of the card, since screen readers cannot reach nested buttons.
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  pictureSpacer: { pointerEvents: 'none' },
-  accessory: { flex: 1, alignSelf: 'flex-end', justifyContent: 'center' },
+  accessory: { position: 'absolute', right: 0, bottom: 0 },
 }));

@@ -5,22 +5,30 @@ import {
   type AspectRatio,
 } from '../document/aspectRatio';
 import { createThemedStyles } from '../theme/theme';
-import { SPACING } from '../theme/tokens';
-import { fitAspectInside } from '../utils/geometry';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import { AspectShape } from './AspectShape';
 import { PressableScale } from './PressableScale';
-
-const SHAPE_BOUNDS = { width: 32, height: 26 };
 
 interface AspectRatioPickerProps {
   value: AspectRatio;
   onChange: (aspectRatio: AspectRatio) => void;
+  /** For a column too narrow for six touch targets. */
+  hasTwoRows?: boolean;
 }
 
-export function AspectRatioPicker({ value, onChange }: AspectRatioPickerProps) {
+export function AspectRatioPicker({
+  value,
+  onChange,
+  hasTwoRows,
+}: AspectRatioPickerProps) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label="Aspect ratio" style={styles.row}>
+    <View
+      role="radiogroup"
+      aria-label="Aspect ratio"
+      style={[styles.row, hasTwoRows && styles.wrappedRow]}
+    >
       {ASPECT_RATIOS.map(ratio => {
         const isSelected = ratio === value;
         return (
@@ -30,21 +38,20 @@ export function AspectRatioPicker({ value, onChange }: AspectRatioPickerProps) {
             aria-label={ratio}
             aria-checked={isSelected}
             onPress={() => onChange(ratio)}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={[
+              styles.option,
+              hasTwoRows && styles.wideOption,
+              isSelected && styles.selectedOption,
+            ]}
           >
-            <View style={styles.shapeBounds}>
-              <View
-                style={[
-                  styles.shape,
-                  isSelected && styles.selectedShape,
-                  fitAspectInside(ASPECT_RATIO_VALUES[ratio], SHAPE_BOUNDS),
-                ]}
-              />
-            </View>
+            <AspectShape
+              aspect={ASPECT_RATIO_VALUES[ratio]}
+              isSelected={isSelected}
+            />
             <AppText
               variant="captionStrong"
               color={isSelected ? 'accentText' : 'text'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {ratio}
             </AppText>
@@ -55,24 +62,17 @@ export function AspectRatioPicker({ value, onChange }: AspectRatioPickerProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, surfaces }) => ({
+const useStyles = createThemedStyles(({ surfaces }) => ({
   row: { flexDirection: 'row', gap: 5 },
+  wrappedRow: { flexWrap: 'wrap' },
   option: {
     ...surfaces.control,
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  wideOption: { flexBasis: '30%' },
   selectedOption: surfaces.selectedControl,
-  shapeBounds: {
-    ...SHAPE_BOUNDS,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  shape: { borderRadius: 4, borderWidth: 1.5, borderColor: colors.textMuted },
-  selectedShape: {
-    borderColor: colors.accentText,
-    backgroundColor: colors.accentText,
-  },
 }));

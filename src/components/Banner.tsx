@@ -1,15 +1,16 @@
 import {
   Image,
   StyleSheet,
-  useWindowDimensions,
   View,
   type ImageSourcePropType,
 } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 import { AppText } from './AppText';
 
-const SHORT_WINDOW_HEIGHT = 500;
+/** Larger text would reach the light part of the picture. */
+const MAX_TEXT_SCALE = 1.15;
 
 interface BannerProps {
   title: string;
@@ -20,7 +21,7 @@ interface BannerProps {
 
 export function Banner({ title, subtitle, image }: BannerProps) {
   const styles = useStyles();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
 
   return (
     <View style={[styles.banner, isShortWindow && styles.shortBanner]}>
@@ -30,10 +31,19 @@ export function Banner({ title, subtitle, image }: BannerProps) {
         resizeMode="stretch"
         style={styles.image}
       />
-      <AppText role="heading" variant="display" color="artworkLight">
+      <AppText
+        role="heading"
+        variant="display"
+        color="artworkLight"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      >
         {title}
       </AppText>
-      <AppText variant="label" color="artworkLight">
+      <AppText
+        variant="label"
+        color="artworkLight"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      >
         {subtitle}
       </AppText>
     </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -14,9 +15,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.container}>
-      <IconBadge icon={icon} size={56} />
+    <View style={[styles.container, isShortWindow && styles.shortContainer]}>
+      {!isShortWindow && <IconBadge icon={icon} size={56} />}
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>
@@ -30,6 +32,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xl },
+  shortContainer: { paddingVertical: SPACING.md },
   text: { maxWidth: 360, textAlign: 'center' },
   action: { marginTop: SPACING.sm },
 });

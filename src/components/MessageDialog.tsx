@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { createThemedStyles } from '../theme/theme';
@@ -22,8 +23,8 @@ interface MessageDialogProps {
 }
 
 /**
- * A question or an error, visible while mounted. It is not a native modal, so
- * it can appear as a `Sheet` closes, but never above an open one.
+ * A question or an error, visible while mounted on the focused screen. It is not
+ * a native modal, so it can appear as a `Sheet` closes, but never above an open one.
  */
 export function MessageDialog({
   icon,
@@ -33,6 +34,11 @@ export function MessageDialog({
   onDismiss,
 }: MessageDialogProps) {
   const styles = useStyles();
+  const isFocused = useIsFocused();
+  if (!isFocused) {
+    return null;
+  }
+
   return (
     <Portal>
       <Modal

@@ -42,5 +42,5 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  segment: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  segment: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

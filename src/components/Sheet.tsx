@@ -2,8 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import Animated, {
@@ -18,6 +18,7 @@ import { createThemedStyles } from '../theme/theme';
 import { DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
+import { HintedScrollView } from './HintedScrollView';
 import { IconButton } from './IconButton';
 
 const RISE_DISTANCE = 48;
@@ -42,6 +43,7 @@ export function Sheet({
 }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const windowWidth = useWindowDimensions().width;
   const isWide = useIsWideLayout();
   const entrance = useSharedValue(0);
 
@@ -60,8 +62,10 @@ export function Sheet({
     transform: [{ translateY: (1 - entrance.get()) * RISE_DISTANCE }],
   }));
   const bottomInset = Math.max(insets.bottom, SPACING.md);
+  const sideInset = Math.max(insets.left, insets.right, SPACING.xl);
+  const width = Math.min(panelWidth, windowWidth - 2 * sideInset);
   const placementStyle = isWide
-    ? [styles.centeredPanel, { width: panelWidth, marginBottom: bottomInset }]
+    ? [styles.centeredPanel, { width, marginBottom: bottomInset }]
     : { paddingBottom: bottomInset };
 
   return (
@@ -104,13 +108,9 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <HintedScrollView contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </HintedScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -130,15 +130,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.bar,
   },
   centeredPanel: {
-    maxWidth: '92%',
     borderRadius: RADIUS.sheet,
     paddingBottom: SPACING.md,
   },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
     paddingTop: 10,
   },
   title: { flex: 1 },

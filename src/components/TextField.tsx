@@ -99,6 +99,8 @@ const useStyles = createThemedStyles(({ colors, surfaces }) => ({
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
+    // Overlaps the box's border, so that its full height is the touch target.
+    marginVertical: -1,
     paddingLeft: 0,
     paddingRight: 12,
     paddingVertical: 10,

@@ -2,6 +2,7 @@ export const LIGHT_COLORS = {
   pageTop: '#F7F2EE',
   pageBottom: '#E8D6CC',
   panel: '#F6EFEA',
+  panelTransparent: '#F6EFEA00',
   card: '#FFFDFB',
   control: '#FDFAF7',
   border: 'rgba(116, 91, 78, 0.2)',
@@ -45,6 +46,7 @@ export const DARK_COLORS: ThemeColors = {
   pageTop: '#1A1614',
   pageBottom: '#271E1A',
   panel: '#241E1B',
+  panelTransparent: '#241E1B00',
   card: '#2E2623',
   control: '#362D29',
   border: 'rgba(236, 214, 200, 0.14)',
@@ -62,5 +64,7 @@ export const DARK_COLORS: ThemeColors = {
   success: '#97D6A9',
   successTint: '#1F3827',
   bar: '#0F0D0C',
+  barBorder: 'rgba(255, 255, 255, 0.12)',
   stage: '#121212',
+  backdrop: 'rgba(0, 0, 0, 0.72)',
 };

@@ -28,6 +28,13 @@ function createTheme(colors: ThemeColors, isDark: boolean) {
         borderRadius: RADIUS.control,
         backgroundColor: colors.control,
       },
+      /** A charcoal ground for artwork on a page or sheet. */
+      stage: {
+        borderRadius: RADIUS.card,
+        borderWidth: 1,
+        borderColor: colors.barBorder,
+        backgroundColor: colors.stage,
+      },
       selectedControl: {
         borderColor: colors.accentBorder,
         backgroundColor: colors.accentTint,

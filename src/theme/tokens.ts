@@ -15,3 +15,5 @@ export const MIN_TOUCH_SIZE = 44;
 export const DISABLED_OPACITY = 0.4;
 export const WIDE_LAYOUT_MIN_WIDTH = 700;
 export const MAX_FONT_SCALE = 1.6;
+/** For titles, which are large already, and for text in a space that cannot grow. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;

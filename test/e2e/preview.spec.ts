@@ -127,7 +127,7 @@ test('a failed contrast check can be retried', async ({ page }) => {
 
   await selectTab(page, 'Slide');
   await expect(preview.getByRole('status')).toHaveText(
-    'Can’t check the contrast',
+    "Can't check the contrast",
   );
   await getButton(preview, 'Retry').tap();
   await expect(preview.getByRole('status')).toContainText('White reads better');

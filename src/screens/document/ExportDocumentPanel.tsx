@@ -54,7 +54,7 @@ export function ExportDocumentPanel({ project }: { project: Project }) {
         />
         <View style={styles.description}>
           <AppText variant="strong" numberOfLines={2}>
-            {getDocumentFileName(project)}
+            {path?.split('/').pop() ?? getDocumentFileName(project)}
           </AppText>
           <AppText variant="caption" color="textMuted">
             Keeps the mesh, effects and motion editable. Opens in Huefold on any

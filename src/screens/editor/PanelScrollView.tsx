@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { HintedScrollView } from '../../components/HintedScrollView';
 import { SPACING } from '../../theme/tokens';
 
 /** The padded, scrolling body of a tool panel. */
 export function PanelScrollView({ children }: { children: ReactNode }) {
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <HintedScrollView contentContainerStyle={styles.content}>
       {children}
-    </ScrollView>
+    </HintedScrollView>
   );
 }
 

@@ -14,7 +14,7 @@ const LOAD_ERROR_HEADLINE = "Can't open this design";
 
 type LoadResult = LoadedProject | UserFacingError;
 
-async function loadProject(
+async function tryLoadProject(
   storage: ProjectStorage,
   projectId: string,
 ): Promise<LoadResult> {
@@ -45,7 +45,7 @@ export function ProjectLoader({ projectId, newProject }: ProjectLoaderProps) {
 
   useEffect(() => {
     if (result === null) {
-      void loadProject(services, projectId).then(setResult);
+      void tryLoadProject(services, projectId).then(setResult);
     }
   }, [result, services, projectId]);
 

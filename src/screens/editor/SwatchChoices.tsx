@@ -5,7 +5,7 @@ import type { Swatch } from '../../document/types';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { CustomColorButton } from './CustomColorButton';
-import { useIsTallInspector } from './editorLayout';
+import { usePanelShape } from './usePanelShape';
 
 export interface SwatchChoice {
   label: string;
@@ -29,7 +29,7 @@ export function SwatchChoices({
   onSelect,
   onPickCustom,
 }: SwatchChoicesProps) {
-  const isTallInspector = useIsTallInspector();
+  const { isTall } = usePanelShape();
   const scrollRef = useRef<ScrollView>(null);
   const [visibleSize, handleLayout] = useLayoutSize();
 
@@ -53,7 +53,7 @@ export function SwatchChoices({
     <CustomColorButton label="Custom colour" onPress={onPickCustom} />
   );
 
-  if (isTallInspector) {
+  if (isTall) {
     return (
       <View role="radiogroup" aria-label={label} style={styles.wrappedRow}>
         {swatchButtons}

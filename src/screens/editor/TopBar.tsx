@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { BackButton } from '../../components/BackButton';
 import { IconButton } from '../../components/IconButton';
 import { getDisplayName } from '../../document/projectName';
-import { SPACING } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { useEditor, useEditorState } from './editorContext';
 import { ExportButton } from './ExportButton';
 import { PlaybackButton } from './motion/PlaybackButton';
@@ -15,15 +15,9 @@ const MIN_WIDTH_WITH_NAME = 300;
 
 /** The bar's row, led by Back. */
 export function TopBarFrame({ children }: { children?: ReactNode }) {
-  const navigation = useNavigation();
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon="chevron-back"
-        label="Back"
-        color="onStage"
-        onPress={navigation.goBack}
-      />
+      <BackButton color="onStage" />
       {children}
     </View>
   );
@@ -44,6 +38,7 @@ export function TopBar({ width }: { width: number }) {
           variant="heading"
           color="onStage"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.name}
         >
           {getDisplayName(name)}
@@ -76,10 +71,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 6,
-    paddingLeft: SPACING.xs,
+
     paddingRight: SPACING.md,
   },
-  name: { flex: 1 },
+  // The name may use the blank margins of the buttons beside it.
+  name: { flex: 1, marginHorizontal: -SPACING.xs, textAlign: 'left' },
   actions: {
     flexDirection: 'row',
     marginLeft: 'auto',

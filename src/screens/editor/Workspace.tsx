@@ -3,10 +3,11 @@ import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_BAR_HEIGHT } from '../../components/FloatingBar';
 import type { Project } from '../../document/types';
+import { useRendererWarmUp } from '../../hooks/useRendererWarmUp';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { EditorContext, useCreateEditor } from './editorContext';
-import { getEditorLayout } from './editorLayout';
+import { useEditorLayout } from './editorLayout';
 import { SaveGuard } from './saving/SaveGuard';
 import { Stage } from './stage/Stage';
 import { ToolDock } from './ToolDock';
@@ -24,9 +25,10 @@ export const Workspace = memo(function Workspace({
 }: WorkspaceProps) {
   const styles = useStyles();
   const editor = useCreateEditor(initialProject);
+  useRendererWarmUp(initialProject);
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const layout = getEditorLayout(windowSize);
+  const layout = useEditorLayout();
   const hasInspector = layout.kind === 'inspector';
   const bottomInset = Math.max(insets.bottom, SPACING.md);
   const stageWidth =

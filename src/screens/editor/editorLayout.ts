@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { WIDE_LAYOUT_MIN_WIDTH } from '../../theme/tokens';
 import type { Size } from '../../utils/geometry';
 import { clamp } from '../../utils/math';
@@ -7,13 +8,15 @@ const PANEL_HEIGHT = { fraction: 0.3, min: 188, max: 224 };
 const INSPECTOR_WIDTH = { fraction: 0.42, min: 312, max: 390 };
 /** A landscape window shorter than this has no room for tools below the canvas. */
 const SHORT_WINDOW_HEIGHT = 500;
-const TALL_WINDOW_HEIGHT = 740;
 
 export type EditorLayout =
   | { kind: 'stacked'; panelWidth: number; panelHeight: number }
   | { kind: 'inspector'; panelWidth: number };
 
-export function getEditorLayout({ width, height }: Size): EditorLayout {
+export function getEditorLayout(
+  { width, height }: Size,
+  fontScale = 1,
+): EditorLayout {
   const isShortLandscape = width > height && height < SHORT_WINDOW_HEIGHT;
   if (width >= WIDE_LAYOUT_MIN_WIDTH || isShortLandscape) {
     const { fraction, min, max } = INSPECTOR_WIDTH;
@@ -26,15 +29,10 @@ export function getEditorLayout({ width, height }: Size): EditorLayout {
   return {
     kind: 'stacked',
     panelWidth: width,
-    panelHeight: clamp(Math.round(height * fraction), min, max),
+    panelHeight: clamp(Math.round(height * fraction), min, max * fontScale),
   };
 }
 
-/** A tall inspector has room to show all of a panel's controls, grouped in cards. */
-export function useIsTallInspector(): boolean {
-  const windowSize = useWindowDimensions();
-  return (
-    getEditorLayout(windowSize).kind === 'inspector' &&
-    windowSize.height >= TALL_WINDOW_HEIGHT
-  );
+export function useEditorLayout(): EditorLayout {
+  return getEditorLayout(useWindowDimensions(), useFontScale());
 }

@@ -1,24 +1,16 @@
 import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SliderRow } from '../../components/SliderRow';
 import type { Design } from '../../document/types';
 import type { ExportForm, SizeSelection } from '../../export/exportForm';
-import {
-  EXPORT_FORMAT_LABELS,
-  EXPORT_FORMATS,
-  WEBP_QUALITY_RANGE,
-  type ExportFormat,
-} from '../../export/formats';
+import { WEBP_QUALITY_RANGE, type ExportFormat } from '../../export/formats';
 import { MOTION_OFF_MESSAGE } from '../../export/labels';
-import { FormField } from './FormField';
+import { hasMovement } from '../../motion/animatePoints';
+import { FORMAT_OPTIONS } from './formatOptions';
 import { SizeOptions } from './SizeOptions';
 import { VideoOptions } from './VideoOptions';
-
-const FORMAT_OPTIONS = EXPORT_FORMATS.map(value => ({
-  value,
-  label: EXPORT_FORMAT_LABELS[value],
-}));
 
 const FORMAT_HINTS: Record<ExportFormat, string> = {
   png: 'Lossless, with the widest colour',
@@ -70,6 +62,9 @@ export function ExportOptionsForm({
             />
           }
         />
+      )}
+      {isVideo && design.motion.enabled && !hasMovement(design.motion) && (
+        <Notice tone="info" message="Intensity is 0, so nothing will move" />
       )}
       <SizeOptions
         form={form}

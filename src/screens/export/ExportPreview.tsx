@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import checkerTile from '../../assets/checkerTile.webp';
+import { Checkerboard } from '../../components/Checkerboard';
 import { DesignImage } from '../../components/DesignImage';
 import { DesignPlayer } from '../../components/liveCanvas/DesignPlayer';
 import type { Design } from '../../document/types';
@@ -45,14 +45,7 @@ export const ExportPreview = memo(function ExportPreview({
           aria-label={`Preview at ${formatSize({ width, height })}`}
           style={[styles.artwork, artworkSize]}
         >
-          {hasAlpha && (
-            <Image
-              aria-hidden
-              source={checkerTile}
-              resizeMode="repeat"
-              style={[styles.image, artworkSize]}
-            />
-          )}
+          {hasAlpha && <Checkerboard />}
           <DesignImage
             design={design}
             pixelSize={scaleToLongEdge({ width, height }, PREVIEW_LONG_EDGE)}

@@ -5,7 +5,7 @@ import { isFrameOpaque } from '../../export/renderer/renderContext';
 import type { ExportOutput } from '../../export/runExport';
 import { hasMovement } from '../../motion/animatePoints';
 import { createThemedStyles } from '../../theme/theme';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { listExportFacts } from './exportFacts';
 import { ExportPreview } from './ExportPreview';
 
@@ -36,10 +36,18 @@ export function ExportStage({ plan, output, style }: ExportStageProps) {
       <View style={styles.facts}>
         {listExportFacts(plan, output).map(({ label, value }) => (
           <View key={label} accessible style={styles.fact}>
-            <AppText variant="readout" color="onStage">
+            <AppText
+              variant="readout"
+              color="onStage"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {value}
             </AppText>
-            <AppText variant="caption" color="onStageMuted">
+            <AppText
+              variant="caption"
+              color="onStageMuted"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {label}
             </AppText>
           </View>
@@ -49,18 +57,14 @@ export function ExportStage({ plan, output, style }: ExportStageProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  stage: {
-    flexGrow: 1,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.stage,
-  },
+const useStyles = createThemedStyles(({ colors, surfaces }) => ({
+  stage: { ...surfaces.stage, flexGrow: 1 },
   preview: { flexGrow: 1, minHeight: 110 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: 10,
     borderTopWidth: 1,
     borderTopColor: colors.barBorder,

@@ -1,5 +1,6 @@
 import { Dimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { AspectShape } from '../../components/AspectShape';
 import { PressableScale } from '../../components/PressableScale';
 import { listNamedSizes } from '../../export/customSize';
 import type { ExportFormat } from '../../export/formats';
@@ -7,9 +8,7 @@ import { formatSize } from '../../export/labels';
 import { isSameSize } from '../../export/sizes';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
-import { fitAspectInside, type Size } from '../../utils/geometry';
-
-const SHAPE_BOUNDS = { width: 26, height: 26 };
+import { type Size } from '../../utils/geometry';
 
 function getScreenPixelSize(): Size {
   const { width, height, scale } = Dimensions.get('screen');
@@ -44,15 +43,10 @@ export function NamedSizePicker({
             onPress={() => onChange(size)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            <View style={styles.shapeBounds}>
-              <View
-                style={[
-                  styles.shape,
-                  isSelected && styles.selectedShape,
-                  fitAspectInside(size.width / size.height, SHAPE_BOUNDS),
-                ]}
-              />
-            </View>
+            <AspectShape
+              aspect={size.width / size.height}
+              isSelected={isSelected}
+            />
             <View style={styles.labels}>
               <AppText
                 variant="strong"
@@ -71,12 +65,12 @@ export function NamedSizePicker({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, surfaces }) => ({
+const useStyles = createThemedStyles(({ surfaces }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   option: {
     ...surfaces.control,
     flexGrow: 1,
-    flexBasis: '40%',
+    minWidth: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -84,15 +78,5 @@ const useStyles = createThemedStyles(({ colors, surfaces }) => ({
     paddingVertical: 6,
   },
   selectedOption: surfaces.selectedControl,
-  shapeBounds: {
-    ...SHAPE_BOUNDS,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  shape: { borderRadius: 4, borderWidth: 1.5, borderColor: colors.textMuted },
-  selectedShape: {
-    borderColor: colors.accentText,
-    backgroundColor: colors.accentText,
-  },
   labels: { flex: 1 },
 }));

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { buttonPairStyles } from '../../components/buttonPairStyles';
 import { Notice } from '../../components/Notice';
 import { shareExportFile } from '../../export/exportFiles';
 import { useServices } from '../../providers/servicesContext';
 import { getErrorMessage } from '../../utils/errors';
-import { SPACING } from '../../theme/tokens';
 
 type Destination = 'share' | 'save';
 
@@ -26,7 +26,7 @@ export function ResultActions({ path, mimeType }: ResultActionsProps) {
     isBusy: delivery.isPending && delivery.variables === destination,
     disabled: delivery.isPending && delivery.variables !== destination,
     onPress: () => delivery.mutate(destination),
-    style: styles.button,
+    style: buttonPairStyles.button,
   });
 
   return (
@@ -34,14 +34,14 @@ export function ResultActions({ path, mimeType }: ResultActionsProps) {
       {delivery.isError && (
         <Notice
           tone="error"
-          message={`Can’t ${delivery.variables} this file`}
+          message={`Can't ${delivery.variables} this file`}
           detail={getErrorMessage(delivery.error)}
         />
       )}
       {delivery.data === 'completed' && delivery.variables === 'save' && (
         <Notice tone="success" message="Saved" />
       )}
-      <View style={styles.row}>
+      <View style={buttonPairStyles.row}>
         <Button
           label="Save to Files"
           icon="folder-open-outline"
@@ -57,8 +57,3 @@ export function ResultActions({ path, mimeType }: ResultActionsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '40%' },
-});

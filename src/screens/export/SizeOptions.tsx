@@ -1,4 +1,5 @@
 import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
 import {
   SegmentedControl,
@@ -22,7 +23,6 @@ import { estimateMemoryByteCount } from '../../export/memoryEstimate';
 import { getLongEdge, hasAspect, isSameSize } from '../../export/sizes';
 import type { Size } from '../../utils/geometry';
 import { CustomSizeFields } from './CustomSizeFields';
-import { FormField } from './FormField';
 import { NamedSizePicker } from './NamedSizePicker';
 
 interface MemoryWarningProps {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { FormField } from '../../components/FormField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { ExportForm } from '../../export/exportForm';
 import { FRAME_RATES, LOOP_COUNTS } from '../../export/formats';
 import { SPACING } from '../../theme/tokens';
-import { FormField } from './FormField';
 
 const FRAME_RATE_OPTIONS = FRAME_RATES.map(value => ({
   value,

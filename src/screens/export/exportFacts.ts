@@ -2,6 +2,7 @@ import type { ExportPlan } from '../../export/exportPlan';
 import { formatByteCount, formatSize } from '../../export/labels';
 import { estimateMemoryByteCount } from '../../export/memoryEstimate';
 import type { ExportOutput } from '../../export/runExport';
+import { formatSeconds } from '../../utils/format';
 
 interface ExportFact {
   label: string;
@@ -10,8 +11,10 @@ interface ExportFact {
 
 function getFormatFact(plan: ExportPlan): ExportFact {
   if (plan.format === 'mp4') {
-    const lengthSec = Number((plan.frameCount / plan.fps).toFixed(1));
-    return { label: `${plan.frameCount} frames`, value: `${lengthSec} s` };
+    return {
+      label: `${plan.frameCount} frames`,
+      value: formatSeconds(plan.frameCount / plan.fps),
+    };
   }
   return {
     label: 'Colour',

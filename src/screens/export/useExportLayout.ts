@@ -9,7 +9,7 @@ const MIN_STACKED_WINDOW_HEIGHT = 700;
 /** The sheet's header, footer and margins. */
 const SHEET_CHROME_HEIGHT = 162;
 
-/** The content keeps one height through every step, and the preview takes the slack. */
+/** The content keeps one height through every step, and the preview fills the remaining height. */
 export function useExportLayout() {
   const windowHeight = useWindowDimensions().height;
   const insets = useSafeAreaInsets();

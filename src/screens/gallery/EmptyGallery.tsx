@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/IconBadge';
 import { PressableScale } from '../../components/PressableScale';
 import { GRID_GUTTER } from '../../components/useCardGrid';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
@@ -11,7 +12,7 @@ import { SHOWCASE_ASPECT, ShowcaseFan } from './ShowcaseFan';
 import { useStartOptions } from './useStartOptions';
 
 const HEADER_AND_TAB_BAR_HEIGHT = 310;
-const TEXT_AND_OPTIONS_HEIGHT = 240;
+const TEXT_AND_OPTIONS_HEIGHT = 228;
 const MIN_SHOWCASE_HEIGHT = 80;
 const MAX_SHOWCASE_HEIGHT = 380;
 
@@ -19,13 +20,14 @@ export function EmptyGallery() {
   const styles = useStyles();
   const options = useStartOptions();
   const isWide = useIsWideLayout();
+  const fontScale = useFontScale();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const availableHeight =
     window.height - insets.top - insets.bottom - HEADER_AND_TAB_BAR_HEIGHT;
   const showcaseHeight = Math.min(
     MAX_SHOWCASE_HEIGHT,
-    availableHeight - TEXT_AND_OPTIONS_HEIGHT,
+    availableHeight - TEXT_AND_OPTIONS_HEIGHT * fontScale,
     (window.width - 2 * SPACING.md) / SHOWCASE_ASPECT,
   );
 
@@ -86,9 +88,14 @@ const useStyles = createThemedStyles(({ surfaces }) => ({
     flex: 1,
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
+
     paddingVertical: SPACING.md,
   },
-  wideOption: { flexDirection: 'row', gap: 12, paddingHorizontal: SPACING.md },
+  wideOption: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+  },
   wideText: { flex: 1 },
 }));

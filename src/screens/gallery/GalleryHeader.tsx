@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { SearchField } from '../../components/SearchField';
 import { GRID_GUTTER } from '../../components/useCardGrid';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { formatCount } from '../../utils/format';
 import { OpenFileButton } from '../document/OpenFileButton';
 
 const MIN_SEARCHABLE_COUNT = 9;
@@ -17,11 +18,9 @@ interface GalleryHeaderProps {
 }
 
 function formatSubtitle(projectCount: number): string {
-  if (projectCount === 0) {
-    return 'Mesh gradient studio';
-  }
-  const noun = projectCount === 1 ? 'design' : 'designs';
-  return `${projectCount.toLocaleString('en-GB')} ${noun} on this device`;
+  return projectCount === 0
+    ? 'Mesh gradient studio'
+    : `${formatCount(projectCount, 'design')} on this device`;
 }
 
 export function GalleryHeader({
@@ -31,7 +30,7 @@ export function GalleryHeader({
   onNew,
 }: GalleryHeaderProps) {
   const isWide = useIsWideLayout();
-  const buttonStyle = isWide ? styles.wideButton : styles.fill;
+  const buttonStyle = isWide ? styles.wideButton : styles.button;
   const hasSearch = projectCount >= MIN_SEARCHABLE_COUNT || searchQuery !== '';
 
   return (
@@ -75,5 +74,7 @@ const styles = StyleSheet.create({
   controls: { gap: GRID_GUTTER },
   row: { flexDirection: 'row', gap: GRID_GUTTER },
   fill: { flex: 1 },
+  // Equal halves, unless large text needs more for one label.
+  button: { flexGrow: 1, minWidth: '40%' },
   wideButton: { minWidth: 180 },
 });

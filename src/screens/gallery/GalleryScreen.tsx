@@ -1,8 +1,4 @@
-import {
-  useFocusEffect,
-  useNavigation,
-  useScrollToTop,
-} from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef, useState } from 'react';
@@ -44,13 +40,6 @@ export function GalleryScreen() {
   const [menuSummary, setMenuSummary] = useState<ProjectSummary | null>(null);
   const listRef = useRef<FlashListRef<ProjectSummary>>(null);
   useScrollToTop(listRef);
-
-  const closeSheets = useCallback(() => {
-    setIsNewSheetOpen(false);
-    setMenuSummary(null);
-  }, []);
-  // An incoming file opens another screen, which an open sheet would cover.
-  useFocusEffect(useCallback(() => closeSheets, [closeSheets]));
 
   const matchingSummaries = useMemo(
     () => (error ? [] : filterByName(summaries ?? [], searchQuery)),
@@ -132,9 +121,14 @@ export function GalleryScreen() {
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={contentPadding}
       />
-      {isNewSheetOpen && <NewDesignSheet onClose={closeSheets} />}
+      {isNewSheetOpen && (
+        <NewDesignSheet onClose={() => setIsNewSheetOpen(false)} />
+      )}
       {menuSummary && (
-        <ProjectMenu summary={menuSummary} onClose={closeSheets} />
+        <ProjectMenu
+          summary={menuSummary}
+          onClose={() => setMenuSummary(null)}
+        />
       )}
     </PageBackground>
   );

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { buttonPairStyles } from '../../components/buttonPairStyles';
 import { TextField } from '../../components/TextField';
-import { SPACING } from '../../theme/tokens';
 
 interface RenameFormProps {
   name: string;
@@ -37,22 +37,21 @@ export function RenameForm({
         selectTextOnFocus
         enterKeyHint="done"
       />
-      <View style={styles.actions}>
-        <Button label="Cancel" onPress={onCancel} style={styles.action} />
+      <View style={buttonPairStyles.row}>
+        <Button
+          label="Cancel"
+          onPress={onCancel}
+          style={buttonPairStyles.button}
+        />
         <Button
           label="Save"
           variant="primary"
           disabled={isBlank}
           isBusy={isBusy}
           onPress={saveName}
-          style={styles.action}
+          style={buttonPairStyles.button}
         />
       </View>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flex: 1 },
-});

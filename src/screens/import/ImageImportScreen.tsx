@@ -1,10 +1,9 @@
 import { useEffect, useMemo, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { PageBackground } from '../../components/PageBackground';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
   createProjectFromPhoto,
@@ -47,16 +46,7 @@ export function ImageImportScreen({
 
   return (
     <PageBackground>
-      <View style={styles.header}>
-        <IconButton
-          icon="chevron-back"
-          label="Back"
-          onPress={() => navigation.goBack()}
-        />
-        <AppText role="heading" variant="title">
-          From image
-        </AppText>
-      </View>
+      <ScreenHeader title="From image" />
       <ScrollView
         ref={scrollView}
         alwaysBounceVertical={false}
@@ -89,7 +79,7 @@ export function ImageImportScreen({
             {project && (
               <Button
                 variant="primary"
-                icon="sparkles"
+                icon="sparkles-outline"
                 label="Create"
                 disabled={status.kind === 'loading'}
                 onPress={handleCreate}
@@ -103,7 +93,6 @@ export function ImageImportScreen({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', padding: 6 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.md },
   actions: { gap: 10 },
 });

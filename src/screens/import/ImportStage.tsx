@@ -4,7 +4,7 @@ import type { Project } from '../../document/types';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Photo } from '../../photo/loadPhoto';
 import { createThemedStyles, useTheme } from '../../theme/theme';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { ImportIllustration } from './ImportIllustration';
 import { PhotoComparison } from './PhotoComparison';
 
@@ -44,7 +44,11 @@ export function ImportStage({ photo, project, isLoading }: ImportStageProps) {
           <AppText variant="title" color="onStage" style={styles.text}>
             Turn a photo into a gradient
           </AppText>
-          <AppText color="onStageMuted" style={styles.text}>
+          <AppText
+            color="onStageMuted"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.text}
+          >
             Its colours and layout become a mesh. The photo stays on this
             device.
           </AppText>
@@ -63,19 +67,16 @@ export function ImportStage({ photo, project, isLoading }: ImportStageProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, surfaces }) => ({
   stage: {
+    ...surfaces.stage,
     flexGrow: 1,
     justifyContent: 'center',
     padding: SPACING.md,
-    borderRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderColor: colors.barBorder,
     overflow: 'hidden',
-    backgroundColor: colors.stage,
   },
   pictureArea: { flexGrow: 1, minHeight: 140 },
-  illustrationArea: { maxHeight: 400 },
+  illustrationArea: { minHeight: 88, maxHeight: 400 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   introduction: { alignItems: 'center', gap: 6, paddingVertical: SPACING.md },
   text: { maxWidth: 300, textAlign: 'center' },

@@ -6,6 +6,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Color } from '../../document/types';
 import { PHOTO_SWATCH_COUNTS } from '../../photo/projectFromPhoto';
+import { formatCount } from '../../utils/format';
 
 const COUNT_OPTIONS = PHOTO_SWATCH_COUNTS.map(value => ({
   value,
@@ -39,7 +40,7 @@ export function PaletteCard({
       {palette && palette.length < swatchCount && (
         <Notice
           tone="info"
-          message={`This image has only ${palette.length} distinct ${palette.length === 1 ? 'colour' : 'colours'}`}
+          message={`This image has only ${formatCount(palette.length, 'distinct colour')}`}
         />
       )}
     </Card>

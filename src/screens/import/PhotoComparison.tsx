@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Image, PixelRatio, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ArtworkBadge } from '../../components/ArtworkBadge';
 import { ASPECT_RATIO_VALUES } from '../../document/aspectRatio';
 import type { Project } from '../../document/types';
 import type { Photo } from '../../photo/loadPhoto';
 import { createThemedStyles } from '../../theme/theme';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS } from '../../theme/tokens';
 import { fitAspectInside, type Size } from '../../utils/geometry';
 import { GradientPreview } from './GradientPreview';
 
@@ -17,11 +17,7 @@ function CaptionedFrame(props: { caption: string; children: ReactNode }) {
   return (
     <View accessible role="img" aria-label={props.caption} style={styles.frame}>
       {props.children}
-      <View style={styles.caption}>
-        <AppText variant="captionStrong" color="artworkLight">
-          {props.caption}
-        </AppText>
-      </View>
+      <ArtworkBadge label={props.caption} />
     </View>
   );
 }
@@ -75,14 +71,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     overflow: 'hidden',
     backgroundColor: colors.barBorder,
-  },
-  caption: {
-    position: 'absolute',
-    left: SPACING.sm,
-    top: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 3,
-    borderRadius: RADIUS.badge,
-    backgroundColor: colors.artworkScrim,
   },
 }));

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { buttonPairStyles } from '../../components/buttonPairStyles';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../providers/servicesContext';
-import { SPACING } from '../../theme/tokens';
 import type { ImportStatus, PhotoSource } from './usePhotoImport';
 
 interface SourcePickerProps {
@@ -39,26 +39,21 @@ export function SourcePicker({ status, isPrimary, onPick }: SourcePickerProps) {
           detail={status.error.detail}
         />
       )}
-      <View style={styles.row}>
+      <View style={buttonPairStyles.row}>
         <Button
           variant={isPrimary ? 'primary' : 'secondary'}
           icon="images-outline"
           label="Photos"
           onPress={() => onPick('photos')}
-          style={styles.button}
+          style={buttonPairStyles.button}
         />
         <Button
           icon="folder-open-outline"
           label="Files"
           onPress={() => onPick('files')}
-          style={styles.button}
+          style={buttonPairStyles.button}
         />
       </View>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
-});

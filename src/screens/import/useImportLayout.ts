@@ -1,9 +1,7 @@
-import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { SPACING } from '../../theme/tokens';
-
-/** A wide window shorter than this has no room for controls below the stage. */
-const SHORT_WINDOW_HEIGHT = 600;
 
 type ImportLayout = Partial<
   Record<'page' | 'stage' | 'controls' | 'palette' | 'actions', ViewStyle>
@@ -18,19 +16,19 @@ const phoneLayout = StyleSheet.create({
 const landscapePhoneLayout = StyleSheet.create({
   page: { flexDirection: 'row', gap: SPACING.md },
   stage: { flex: 1 },
-  controls: { width: 330, gap: 10 },
+  controls: { width: 330, justifyContent: 'space-between', gap: 10 },
 });
 
 const tabletLayout = StyleSheet.create({
   page: { gap: SPACING.md },
   stage: { flexGrow: 1 },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
   palette: { flex: 1 },
   actions: { width: 330 },
 });
 
 export function useImportLayout(): ImportLayout {
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortWindow();
   const wideLayout = isShort ? landscapePhoneLayout : tabletLayout;
   return useIsWideLayout() ? wideLayout : phoneLayout;
 }

@@ -1,6 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import type { Preset } from '../../presets/preset';
 import { useSettings, useSettingsStore } from '../../providers/settingsContext';
 
@@ -11,6 +12,7 @@ interface FavoriteButtonProps {
 
 export function FavoriteButton({ preset, style }: FavoriteButtonProps) {
   const settingsStore = useSettingsStore();
+  const updateSettings = useUpdateSettings();
   const playFeedback = useHaptics();
   const isFavorite = useSettings(settings =>
     settings.favoritePresetIds.includes(preset.id),
@@ -18,11 +20,12 @@ export function FavoriteButton({ preset, style }: FavoriteButtonProps) {
 
   const toggleFavorite = () => {
     playFeedback('add');
-    settingsStore.setState(({ favoritePresetIds }) => ({
+    const { favoritePresetIds } = settingsStore.getState();
+    updateSettings({
       favoritePresetIds: favoritePresetIds.includes(preset.id)
         ? favoritePresetIds.filter(id => id !== preset.id)
         : [...favoritePresetIds, preset.id],
-    }));
+    });
   };
 
   return (

@@ -14,6 +14,7 @@ import { createGridItems, type GridItem } from '../../presets/gridItems';
 import type { Preset } from '../../presets/preset';
 import type { PresetSection } from '../../presets/sections';
 import { SPACING } from '../../theme/tokens';
+import { formatCount } from '../../utils/format';
 import { PresetCard } from './PresetCard';
 import { useThumbnailCache } from './useThumbnailCache';
 
@@ -35,10 +36,6 @@ function getItemType({ kind, columnSpan }: GridItem): string {
 
 function setItemSpan(layout: { span?: number }, item: GridItem): void {
   layout.span = item.columnSpan;
-}
-
-function formatPresetCount(count: number): string {
-  return count === 1 ? '1 preset' : `${count} presets`;
 }
 
 interface PresetGridProps {
@@ -83,7 +80,7 @@ export function PresetGrid({
       <SectionHeader
         icon={item.section.icon}
         title={item.section.title}
-        caption={formatPresetCount(item.section.presets.length)}
+        caption={formatCount(item.section.presets.length, 'preset')}
         style={styles.sectionHeader}
       />
     ) : (

@@ -13,6 +13,7 @@ import { EFFECTS } from '../../effects/registry';
 import type { Preset } from '../../presets/preset';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import { formatSeconds } from '../../utils/format';
 import { clamp } from '../../utils/math';
 import { FavoriteButton } from './FavoriteButton';
 import { PreviewStage } from './PreviewStage';
@@ -28,7 +29,9 @@ const ARTWORK_HEIGHT_RANGE = { min: 140, max: 600 };
 function formatSummary({ category, projectTemplate }: Preset): string {
   const { effects, motion } = projectTemplate;
   const effectLabels = effects.map(layer => EFFECTS[layer.type].label);
-  const motionLabels = motion.enabled ? [`${motion.durationSec} s loop`] : [];
+  const motionLabels = motion.enabled
+    ? [`${formatSeconds(motion.durationSec)} loop`]
+    : [];
   return [...new Set([category, ...effectLabels, ...motionLabels])].join(' · ');
 }
 

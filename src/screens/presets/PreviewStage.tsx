@@ -62,11 +62,7 @@ export function PreviewStage({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  stage: {
-    padding: SPACING.sm,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.stage,
-  },
+const useStyles = createThemedStyles(({ surfaces }) => ({
+  stage: { ...surfaces.stage, padding: SPACING.sm - 1 },
   bounds: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -77,7 +77,7 @@ export function ContrastCard({
             variant="label"
             color={query.isError ? 'danger' : 'textMuted'}
           >
-            {query.isError ? 'Can’t check the contrast' : 'Checking contrast…'}
+            {query.isError ? "Can't check the contrast" : 'Checking contrast…'}
           </AppText>
         )}
       </View>

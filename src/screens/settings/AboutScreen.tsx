@@ -98,9 +98,7 @@ export function AboutScreen() {
           panelWidth={MAX_CONTENT_WIDTH}
           onClose={() => setOpenLicense(null)}
         >
-          <AppText selectable style={styles.licenseText}>
-            {openLicense.text}
-          </AppText>
+          <AppText selectable>{openLicense.text}</AppText>
         </Sheet>
       )}
     </PageBackground>
@@ -121,5 +119,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   name: { flex: 1 },
   identifier: { maxWidth: '40%', textAlign: 'right' },
-  licenseText: { paddingHorizontal: SPACING.lg - SPACING.md },
 }));

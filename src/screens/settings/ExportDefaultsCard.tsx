@@ -1,20 +1,11 @@
 import { Card } from '../../components/Card';
+import { FormField } from '../../components/FormField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import {
-  EXPORT_FORMAT_LABELS,
-  EXPORT_FORMATS,
-  getLongEdges,
-  MAX_LONG_EDGE,
-} from '../../export/formats';
+import { getLongEdges, MAX_LONG_EDGE } from '../../export/formats';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { useSettings } from '../../providers/settingsContext';
-import { FormField } from '../export/FormField';
-import { useUpdateSettings } from './useUpdateSettings';
-
-const FORMAT_OPTIONS = EXPORT_FORMATS.map(value => ({
-  value,
-  label: EXPORT_FORMAT_LABELS[value],
-}));
+import { FORMAT_OPTIONS } from '../export/formatOptions';
 
 export function ExportDefaultsCard() {
   const format = useSettings(settings => settings.defaultFormat);

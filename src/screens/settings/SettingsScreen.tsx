@@ -13,10 +13,10 @@ import { Toggle } from '../../components/Toggle';
 import { GRID_GUTTER, useCardGrid } from '../../components/useCardGrid';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { useSettings } from '../../providers/settingsContext';
 import { SPACING } from '../../theme/tokens';
 import { ExportDefaultsCard } from './ExportDefaultsCard';
-import { useUpdateSettings } from './useUpdateSettings';
 
 function HapticsCard() {
   const isOn = useSettings(settings => settings.haptics);

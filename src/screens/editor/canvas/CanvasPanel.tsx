@@ -7,12 +7,11 @@ import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { Color, ProjectEdit } from '../../../document/types';
 import { setAspectRatio, setBackgroundColor } from '../../../edits/canvas';
-import { SPACING } from '../../../theme/tokens';
 import { ColorEditor } from '../colors/ColorEditor';
 import { useEditor, useEditorState } from '../editorContext';
-import { useIsTallInspector } from '../editorLayout';
 import { PanelScrollView } from '../PanelScrollView';
 import { SwatchChoices } from '../SwatchChoices';
+import { usePanelShape } from '../usePanelShape';
 import { getFillChoices } from './fillChoices';
 
 const FILL_LABEL = 'Background fill';
@@ -26,7 +25,7 @@ export function CanvasPanel() {
   const aspectRatio = useEditorState(state => state.project.aspectRatio);
   const fill = useEditorState(state => state.project.backgroundColor);
   const palette = useEditorState(state => state.project.palette);
-  const isTallInspector = useIsTallInspector();
+  const { isTall } = usePanelShape();
   const [isPickingFill, setIsPickingFill] = useState(false);
 
   if (isPickingFill) {
@@ -43,6 +42,7 @@ export function CanvasPanel() {
   const choices = getFillChoices(palette, fill);
   const ratioPicker = (
     <AspectRatioPicker
+      hasTwoRows={isTall}
       value={aspectRatio}
       onChange={ratio =>
         applyEdit('Aspect ratio', project => setAspectRatio(project, ratio))
@@ -66,7 +66,7 @@ export function CanvasPanel() {
     />
   );
 
-  if (isTallInspector) {
+  if (isTall) {
     return (
       <PanelScrollView>
         <Card>
@@ -93,4 +93,4 @@ export function CanvasPanel() {
   );
 }
 
-const styles = StyleSheet.create({ fill: { gap: 2, marginTop: SPACING.sm } });
+const styles = StyleSheet.create({ fill: { gap: 2 } });

@@ -1,18 +1,22 @@
 import { useState } from 'react';
+import { Card } from '../../../components/Card';
+import { SectionHeader } from '../../../components/SectionHeader';
 import { showToast } from '../../../components/Toast';
 import { SWATCH_COUNT_RANGE } from '../../../document/limits';
 import { addSwatch, setSwatchColor } from '../../../edits/palette';
 import { getSwatchColor } from '../../../edits/swatches';
+import { useHaptics } from '../../../hooks/useHaptics';
 import { useEditor, useEditorState } from '../editorContext';
 import { PanelScrollView } from '../PanelScrollView';
+import { usePanelShape } from '../usePanelShape';
 import { ColorEditor } from './ColorEditor';
 import { PaletteActions } from './PaletteActions';
 import { SwatchList } from './SwatchList';
 import { SwatchStrip } from './SwatchStrip';
-import { usePanelShape } from './usePanelShape';
 
 export function ColorsPanel() {
   const { applyEdit } = useEditor();
+  const playHaptic = useHaptics();
   const palette = useEditorState(state => state.project.palette);
   const { isTall } = usePanelShape();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -36,16 +40,28 @@ export function ColorsPanel() {
       showToast(`A palette holds at most ${SWATCH_COUNT_RANGE.max} swatches`);
     } else {
       applyEdit('Add swatch', addSwatch);
+      playHaptic('add');
       showToast('Added. Give it to a point in the Mesh tab.');
     }
   };
   const listProps = { palette, onEdit: setEditedIndex, onAdd: handleAdd };
 
+  if (isTall) {
+    return (
+      <PanelScrollView>
+        <Card>
+          <SectionHeader icon="color-wand" title="Recolour" />
+          <PaletteActions />
+        </Card>
+        <SwatchList {...listProps} />
+      </PanelScrollView>
+    );
+  }
+
   return (
     <PanelScrollView>
-      {!isTall && <SwatchStrip {...listProps} />}
+      <SwatchStrip {...listProps} />
       <PaletteActions />
-      {isTall && <SwatchList {...listProps} />}
     </PanelScrollView>
   );
 }

@@ -7,11 +7,11 @@ import { shufflePalette } from '../../../edits/shuffle';
 import { createVariation } from '../../../edits/variation';
 import { SPACING } from '../../../theme/tokens';
 import { useEditor } from '../editorContext';
+import { usePanelShape } from '../usePanelShape';
 import { usePausedPlayback } from '../usePausedPlayback';
 import { CopyPaletteSheet } from './CopyPaletteSheet';
 import { ExploreSheet } from './explore/ExploreSheet';
 import { PastePaletteSheet } from './PastePaletteSheet';
-import { usePanelShape } from './usePanelShape';
 
 const RANDOM_EDITS = [
   { label: 'Shuffle palette', icon: 'shuffle', generate: shufflePalette },
@@ -30,7 +30,7 @@ type SheetLabel = (typeof SHEETS)[number]['label'];
 
 export function PaletteActions() {
   const { store, applyEdit } = useEditor();
-  const { isNarrow } = usePanelShape();
+  const { isNarrow, isTall } = usePanelShape();
   const [openSheet, setOpenSheet] = useState<SheetLabel | null>(null);
   const [pastedText, setPastedText] = useState('');
   const closeSheet = () => setOpenSheet(null);
@@ -49,13 +49,13 @@ export function PaletteActions() {
   return (
     <View style={styles.rows}>
       <View style={styles.row}>
-        {RANDOM_EDITS.map(edit => (
+        {RANDOM_EDITS.map((edit, index) => (
           <Button
             key={edit.label}
             label={edit.label}
-            icon={isNarrow ? undefined : edit.icon}
+            icon={isNarrow && !isTall ? undefined : edit.icon}
             onPress={() => applyRandomEdit(edit)}
-            style={styles.button}
+            style={[styles.button, isTall && index === 0 && styles.wholeRow]}
           />
         ))}
       </View>
@@ -86,5 +86,6 @@ export function PaletteActions() {
 const styles = StyleSheet.create({
   rows: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  wholeRow: { width: '100%' },
   button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

@@ -8,6 +8,7 @@ import { PressableScale } from '../../../components/PressableScale';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { createThemedStyles } from '../../../theme/theme';
 import { RADIUS, SPACING } from '../../../theme/tokens';
+import { formatCount } from '../../../utils/format';
 import { LockSwatchButton, RemoveSwatchButton } from './swatchControls';
 import { formatSwatchLabel, type SwatchListProps } from './swatchListProps';
 
@@ -19,9 +20,7 @@ export function SwatchList({ palette, onEdit, onAdd }: SwatchListProps) {
       <SectionHeader
         icon="color-palette"
         title="Palette"
-        caption={
-          palette.length === 1 ? '1 swatch' : `${palette.length} swatches`
-        }
+        caption={formatCount(palette.length, 'swatch', 'swatches')}
       />
       <View>
         {palette.map((swatch, index) => (
@@ -48,7 +47,7 @@ export function SwatchList({ palette, onEdit, onAdd }: SwatchListProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: SPACING.sm, marginTop: SPACING.xs },
+  card: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
   swatch: {

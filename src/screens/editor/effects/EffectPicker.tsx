@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { DesignImage } from '../../../components/DesignImage';
+import { HintedScrollView } from '../../../components/HintedScrollView';
 import { IconBadge } from '../../../components/IconBadge';
 import { PressableScale } from '../../../components/PressableScale';
 import { getPixelSize } from '../../../document/aspectRatio';
@@ -14,7 +15,7 @@ import { useHaptics } from '../../../hooks/useHaptics';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { createId } from '../../../utils/id';
 import { useEditor, useEditorState } from '../editorContext';
-import { useIsTallInspector } from '../useIsTallInspector';
+import { usePanelShape } from '../usePanelShape';
 import { PanelHeader } from './PanelHeader';
 
 const PICTURE_LONG_EDGE_PX = 400;
@@ -29,7 +30,7 @@ export function EffectPicker({ onAdded, onCancel }: EffectPickerProps) {
   const { applyEdit } = useEditor();
   const playHaptic = useHaptics();
   const project = useEditorState(state => state.project);
-  const isTall = useIsTallInspector();
+  const { isTall } = usePanelShape();
   const hasLayers = project.effects.length > 0;
 
   const addEffect = (type: EffectType) => {
@@ -48,36 +49,34 @@ export function EffectPicker({ onAdded, onCancel }: EffectPickerProps) {
           </AppText>
         )}
       </PanelHeader>
-      <ScrollView alwaysBounceVertical={false}>
-        <View style={styles.tiles}>
-          {EFFECT_TYPES.map(type => (
-            <PressableScale
-              key={type}
-              aria-label={`Add ${EFFECTS[type].label}`}
-              onPress={() => addEffect(type)}
-              style={[styles.tile, isTall && styles.largeTile]}
+      <HintedScrollView contentContainerStyle={styles.tiles}>
+        {EFFECT_TYPES.map(type => (
+          <PressableScale
+            key={type}
+            aria-label={`Add ${EFFECTS[type].label}`}
+            onPress={() => addEffect(type)}
+            style={[styles.tile, isTall && styles.largeTile]}
+          >
+            <DesignImage
+              design={appendLayer(project, type, 'candidate')}
+              pixelSize={getPixelSize(
+                project.aspectRatio,
+                PICTURE_LONG_EDGE_PX,
+              )}
+              style={[styles.picture, isTall && styles.largePicture]}
+            />
+            <View style={styles.badge}>
+              <IconBadge icon={EFFECTS[type].icon} size={22} />
+            </View>
+            <AppText
+              variant={isTall ? 'strong' : 'captionStrong'}
+              style={styles.label}
             >
-              <DesignImage
-                design={appendLayer(project, type, 'candidate')}
-                pixelSize={getPixelSize(
-                  project.aspectRatio,
-                  PICTURE_LONG_EDGE_PX,
-                )}
-                style={[styles.picture, isTall && styles.largePicture]}
-              />
-              <View style={styles.badge}>
-                <IconBadge icon={EFFECTS[type].icon} size={22} />
-              </View>
-              <AppText
-                variant={isTall ? 'strong' : 'captionStrong'}
-                style={styles.label}
-              >
-                {EFFECTS[type].label}
-              </AppText>
-            </PressableScale>
-          ))}
-        </View>
-      </ScrollView>
+              {EFFECTS[type].label}
+            </AppText>
+          </PressableScale>
+        ))}
+      </HintedScrollView>
     </>
   );
 }

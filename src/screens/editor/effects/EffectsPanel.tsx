@@ -4,7 +4,7 @@ import { canAddLayer } from '../../../edits/effectLayers';
 import { createThemedStyles } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
 import { useEditorState } from '../editorContext';
-import { useIsTallInspector } from '../useIsTallInspector';
+import { usePanelShape } from '../usePanelShape';
 import { EffectPicker } from './EffectPicker';
 import { LayerList } from './LayerList';
 import { LayerSettings } from './LayerSettings';
@@ -14,7 +14,7 @@ export function EffectsPanel() {
   const styles = useStyles();
   const layers = useEditorState(state => state.project.effects);
   const canAdd = useEditorState(state => canAddLayer(state.project));
-  const isTall = useIsTallInspector();
+  const { isTall } = usePanelShape();
   const [isAdding, setIsAdding] = useState(false);
   const [selectedLayerId, setSelectedLayerId] = useState<string | null>(null);
   const selectedLayer = layers.find(({ id }) => id === selectedLayerId);

@@ -12,6 +12,7 @@ import type { EffectLayer } from '../../../document/types';
 import { canAddLayer, moveLayer } from '../../../edits/effectLayers';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { DURATION_MS, SPACING } from '../../../theme/tokens';
+import { formatCount } from '../../../utils/format';
 import { useEditor, useEditorState } from '../editorContext';
 import { LayerRow } from './LayerRow';
 import { PanelHeader } from './PanelHeader';
@@ -66,9 +67,7 @@ export function LayerList({
 
   return (
     <>
-      <PanelHeader
-        title={layers.length === 1 ? '1 layer' : `${layers.length} layers`}
-      >
+      <PanelHeader title={formatCount(layers.length, 'layer')}>
         {canAdd ? (
           <Button
             label="Add effect"

@@ -14,6 +14,7 @@ import {
   moveLayer,
 } from '../../../edits/effectLayers';
 import { EFFECTS } from '../../../effects/registry';
+import { useHaptics } from '../../../hooks/useHaptics';
 import { createThemedStyles } from '../../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/tokens';
 import { createId } from '../../../utils/id';
@@ -61,8 +62,14 @@ interface LayerRowProps {
 export function LayerRow({ layer, isSelected, onSelect }: LayerRowProps) {
   const styles = useStyles();
   const { applyEdit } = useEditor();
+  const playHaptic = useHaptics();
   const canDuplicate = useEditorState(state => canAddLayer(state.project));
   const { label } = EFFECTS[layer.type];
+
+  const handleDuplicate = () => {
+    applyEdit(`Duplicate ${label}`, duplicateLayer(layer.id, createId()));
+    playHaptic('add');
+  };
 
   return (
     <View style={[styles.row, isSelected && styles.selectedRow]}>
@@ -97,9 +104,7 @@ export function LayerRow({ layer, isSelected, onSelect }: LayerRowProps) {
         label={`Duplicate ${label}`}
         color="textMuted"
         disabled={!canDuplicate}
-        onPress={() =>
-          applyEdit(`Duplicate ${label}`, duplicateLayer(layer.id, createId()))
-        }
+        onPress={handleDuplicate}
       />
       <IconButton
         icon="trash-outline"

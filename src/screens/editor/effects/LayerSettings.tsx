@@ -1,10 +1,7 @@
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { buttonPairStyles } from '../../../components/buttonPairStyles';
+import { HintedScrollView } from '../../../components/HintedScrollView';
 import { IconButton } from '../../../components/IconButton';
 import { UNIT_RANGE } from '../../../document/limits';
 import type { EffectLayer } from '../../../document/types';
@@ -15,10 +12,12 @@ import {
   setLayerOpacity,
 } from '../../../edits/effectLayers';
 import { EFFECTS } from '../../../effects/registry';
-import { MAX_FONT_SCALE, SPACING } from '../../../theme/tokens';
+import { useFontScale } from '../../../hooks/useFontScale';
+import { useHaptics } from '../../../hooks/useHaptics';
+import { SPACING } from '../../../theme/tokens';
+import { formatPercent } from '../../../utils/format';
 import { useEditor, useEditorState } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
-import { formatPercent } from '../formatPercent';
 import { getLayerParameters } from './layerParameters';
 import { PanelHeader } from './PanelHeader';
 import { ParameterControl } from './ParameterControl';
@@ -36,14 +35,20 @@ interface LayerSettingsProps {
 export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
   const { applyEdit } = useEditor();
   const layers = useEditorState(state => state.project.effects);
-  const { fontScale } = useWindowDimensions();
+  const playHaptic = useHaptics();
+  const fontScale = useFontScale();
   const index = layers.indexOf(layer);
   const { label } = EFFECTS[layer.type];
   const cellStyle = {
     flexGrow: 1,
-    flexBasis: MIN_CELL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
-    // Lets the next row's label show at the foot of a phone's panel, as a hint to scroll.
+    flexBasis: MIN_CELL_WIDTH * fontScale,
+    // A slider has a blank margin inside its touch target.
     marginBottom: -SPACING.xs,
+  };
+
+  const moveToIndex = (targetIndex: number) => {
+    applyEdit('Move layer', moveLayer(layer.id, targetIndex));
+    playHaptic('reorder');
   };
 
   return (
@@ -58,10 +63,7 @@ export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
           onPress={() => applyEdit(`Reset ${label}`, resetLayer(layer.id))}
         />
       </PanelHeader>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
+      <HintedScrollView contentContainerStyle={styles.content}>
         <View style={styles.cells}>
           {getLayerParameters(layer).map(parameter => (
             <ParameterControl
@@ -82,28 +84,24 @@ export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
           />
         </View>
         {layers.length > 1 && (
-          <View style={styles.buttons}>
+          <View style={buttonPairStyles.row}>
             <Button
               label="Move up"
               icon="arrow-up-outline"
               disabled={index === layers.length - 1}
-              onPress={() =>
-                applyEdit('Move layer', moveLayer(layer.id, index + 1))
-              }
-              style={styles.button}
+              onPress={() => moveToIndex(index + 1)}
+              style={buttonPairStyles.button}
             />
             <Button
               label="Move down"
               icon="arrow-down-outline"
               disabled={index === 0}
-              onPress={() =>
-                applyEdit('Move layer', moveLayer(layer.id, index - 1))
-              }
-              style={styles.button}
+              onPress={() => moveToIndex(index - 1)}
+              style={buttonPairStyles.button}
             />
           </View>
         )}
-      </ScrollView>
+      </HintedScrollView>
     </>
   );
 }
@@ -111,6 +109,4 @@ export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
 const styles = StyleSheet.create({
   content: { gap: SPACING.xs, padding: SPACING.md, paddingTop: 2 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { setLayerParameter } from '../../../edits/effectLayers';
-import { createDifferentSeed } from '../../../utils/differentSeed';
+import { createDifferentSeed } from '../../../utils/random';
 import { useEditor } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
 import { formatRangeValue, type LayerParameter } from './layerParameters';

@@ -5,7 +5,7 @@ import type {
 } from '../../../effects/definition';
 import { EFFECTS } from '../../../effects/registry';
 import { resolveEffectParams } from '../../../effects/resolveEffectParams';
-import { formatPercent } from '../formatPercent';
+import { formatPercent } from '../../../utils/format';
 
 export interface LayerParameter {
   key: string;

@@ -5,10 +5,10 @@ import { UNIT_RANGE } from '../../../document/limits';
 import { rerollFlow, setBlendSetting } from '../../../edits/meshBlend';
 import { createThemedStyles } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
-import { createSeed } from '../../../utils/random';
+import { formatPercent } from '../../../utils/format';
+import { createDifferentSeed } from '../../../utils/random';
 import { useEditor, useEditorState } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
-import { formatPercent } from '../formatPercent';
 
 export const BlendControls = memo(function BlendControls() {
   const styles = useStyles();
@@ -35,7 +35,7 @@ export const BlendControls = memo(function BlendControls() {
           label="Reroll flow"
           onPress={() =>
             applyEdit('Reroll flow', project =>
-              rerollFlow(project, createSeed()),
+              rerollFlow(project, createDifferentSeed(project.flowSeed)),
             )
           }
           style={styles.rerollButton}

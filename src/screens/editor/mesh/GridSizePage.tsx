@@ -25,6 +25,6 @@ export function GridSizePage({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { resetMesh } from '../../../edits/meshGrid';
@@ -7,10 +7,11 @@ import {
   canDeletePoint,
   findWidestGap,
 } from '../../../edits/meshPoints';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { getSelectedPoint } from '../../../store/editorStore';
 import { SPACING } from '../../../theme/tokens';
 import { useEditor, useEditorState } from '../editorContext';
-import { getEditorLayout } from '../editorLayout';
+import { useEditorLayout } from '../editorLayout';
 import { usePointActions } from './usePointActions';
 
 /** The narrowest panel that fits four buttons with icons, at normal text size. */
@@ -32,11 +33,10 @@ export function MeshActions({
     state =>
       getSelectedPoint(state) !== undefined && canDeletePoint(state.project),
   );
-  const dimensions = useWindowDimensions();
+  const { panelWidth } = useEditorLayout();
+  const fontScale = useFontScale();
   const hasIcons =
-    !onPickGridSize ||
-    getEditorLayout(dimensions).panelWidth >=
-      MIN_WIDTH_WITH_ICONS * dimensions.fontScale;
+    !onPickGridSize || panelWidth >= MIN_WIDTH_WITH_ICONS * fontScale;
   const getAppearance = (icon: IconName) => ({
     icon: hasIcons ? icon : undefined,
     style: styles.button,
@@ -78,5 +78,5 @@ export function MeshActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

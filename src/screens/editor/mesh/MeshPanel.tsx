@@ -5,8 +5,8 @@ import { setPointColor } from '../../../edits/meshPoints';
 import { getSelectedPoint } from '../../../store/editorStore';
 import { ColorEditor } from '../colors/ColorEditor';
 import { useEditorState } from '../editorContext';
-import { useIsTallInspector } from '../editorLayout';
 import { PanelScrollView } from '../PanelScrollView';
+import { usePanelShape } from '../usePanelShape';
 import { BlendControls } from './BlendControls';
 import { GridSizePage } from './GridSizePage';
 import { GridSizePicker } from './GridSizePicker';
@@ -18,7 +18,7 @@ type MeshPage = 'controls' | 'gridSize' | 'pointColor';
 
 export function MeshPanel() {
   const point = useEditorState(getSelectedPoint);
-  const isTallInspector = useIsTallInspector();
+  const { isTall } = usePanelShape();
   const [page, setPage] = useState<MeshPage>('controls');
   const showControls = () => setPage('controls');
 
@@ -51,7 +51,7 @@ export function MeshPanel() {
       )}
     </>
   );
-  if (isTallInspector) {
+  if (isTall) {
     return (
       <PanelScrollView>
         <Card>

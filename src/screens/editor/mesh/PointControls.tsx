@@ -4,9 +4,9 @@ import type { MeshPoint } from '../../../document/types';
 import { movePoint, setPointInfluence } from '../../../edits/meshPoints';
 import { assignPointSwatch, getSwatchIndex } from '../../../edits/swatches';
 import { SPACING } from '../../../theme/tokens';
+import { formatPercent } from '../../../utils/format';
 import { useEditor, useEditorState } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
-import { formatPercent } from '../formatPercent';
 import { SwatchChoices } from '../SwatchChoices';
 
 const AXES = [
@@ -24,7 +24,7 @@ export function PointControls({ point, onPickColor }: PointControlsProps) {
   const palette = useEditorState(state => state.project.palette);
 
   return (
-    <View>
+    <View style={styles.controls}>
       <SwatchChoices
         label="Point colour"
         choices={palette.map((swatch, index) => ({
@@ -71,6 +71,7 @@ export function PointControls({ point, onPickColor }: PointControlsProps) {
 }
 
 const styles = StyleSheet.create({
+  controls: { marginTop: -SPACING.xs },
   influence: { marginTop: SPACING.sm },
   position: { flexDirection: 'row', gap: SPACING.lg },
   axis: { flex: 1 },

@@ -28,6 +28,6 @@ export function SelectionSummary() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: -SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.sm },
   summary: { flex: 1 },
 });

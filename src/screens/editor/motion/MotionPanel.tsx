@@ -2,26 +2,34 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { buttonPairStyles } from '../../../components/buttonPairStyles';
+import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Toggle } from '../../../components/Toggle';
 import { DURATION_SEC_RANGE, INTENSITY_RANGE } from '../../../document/limits';
 import type { ProjectEdit } from '../../../document/types';
 import { rerollMotion, updateMotion } from '../../../edits/motion';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { MOTION_DEFINITIONS } from '../../../motion/registry';
 import { SPACING } from '../../../theme/tokens';
+import { formatSeconds } from '../../../utils/format';
 import { useEditor, useEditorState } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
 import { PanelScrollView } from '../PanelScrollView';
-import { useIsTallInspector } from '../useIsTallInspector';
+import { usePanelShape } from '../usePanelShape';
 import { PinButton } from './PinButton';
 import { StylePicker } from './StylePicker';
 import { Timeline } from './Timeline';
+
+/** At the default text size. */
+const MIN_SLIDER_WIDTH = 100;
 
 /** Changing any setting turns motion on, so no control is ever inert. */
 export function MotionPanel() {
   const { applyEdit, setPlaying } = useEditor();
   const motion = useEditorState(state => state.project.motion);
-  const isTall = useIsTallInspector();
+  const { isTall } = usePanelShape();
+  const fontScale = useFontScale();
   const isMotionReduced = useReducedMotion();
 
   const applyEditAndPlay = (label: string, edit: ProjectEdit) => {
@@ -47,8 +55,12 @@ export function MotionPanel() {
       }
     />
   );
+  const sliderStyle = !isTall && {
+    flexGrow: 1,
+    flexBasis: MIN_SLIDER_WIDTH * fontScale,
+  };
   const sliders = (
-    <View style={isTall ? styles.sliderColumn : styles.sliderRow}>
+    <View style={!isTall && styles.sliderRow}>
       <EditSliderRow
         label="Intensity"
         value={motion.intensity}
@@ -56,28 +68,28 @@ export function MotionPanel() {
         step={1}
         formatValue={String}
         createEdit={intensity => updateMotion({ enabled: true, intensity })}
-        style={!isTall && styles.fill}
+        style={sliderStyle}
       />
       <EditSliderRow
         label="Loop"
         value={motion.durationSec}
         range={DURATION_SEC_RANGE}
         step={1}
-        formatValue={durationSec => `${Number(durationSec.toFixed(1))} s`}
+        formatValue={formatSeconds}
         createEdit={durationSec => updateMotion({ enabled: true, durationSec })}
-        style={!isTall && styles.fill}
+        style={sliderStyle}
       />
     </View>
   );
   const pathButtons = (
-    <View style={styles.row}>
+    <View style={buttonPairStyles.row}>
       <Button
         label="New paths"
         icon="dice-outline"
         onPress={() => applyEditAndPlay('New paths', rerollMotion)}
-        style={styles.fill}
+        style={buttonPairStyles.button}
       />
-      <PinButton style={styles.fill} />
+      <PinButton style={buttonPairStyles.button} />
     </View>
   );
 
@@ -98,23 +110,29 @@ export function MotionPanel() {
   }
   return (
     <PanelScrollView>
-      <View style={styles.row}>
-        <SectionHeader icon="pulse" title="Animate" style={styles.fill} />
-        {toggle}
-      </View>
-      {stylePicker}
-      <AppText color="textMuted">
-        {MOTION_DEFINITIONS[motion.style].description}
-      </AppText>
-      {sliders}
-      <SectionHeader icon="film" title="Timeline" style={styles.section} />
-      <Timeline />
-      <SectionHeader icon="infinite" title="Paths" style={styles.section} />
-      <AppText color="textMuted">
-        Tap a point to see its path. Pin it to hold its colour still, behind a
-        logo for example.
-      </AppText>
-      {pathButtons}
+      <Card>
+        <View style={styles.row}>
+          <SectionHeader icon="pulse" title="Animate" style={styles.fill} />
+          {toggle}
+        </View>
+        {stylePicker}
+        <AppText color="textMuted">
+          {MOTION_DEFINITIONS[motion.style].description}
+        </AppText>
+        {sliders}
+      </Card>
+      <Card>
+        <SectionHeader icon="film" title="Timeline" />
+        <Timeline />
+      </Card>
+      <Card>
+        <SectionHeader icon="infinite" title="Paths" />
+        <AppText color="textMuted">
+          Tap a point to see its path. Pin it to hold its colour still, behind a
+          logo for example.
+        </AppText>
+        {pathButtons}
+      </Card>
     </PanelScrollView>
   );
 }
@@ -122,9 +140,13 @@ export function MotionPanel() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
-  section: { marginTop: SPACING.md },
-  sliderColumn: { marginTop: SPACING.sm, gap: SPACING.xs },
+
   // Sliders and the timeline have blank margins inside their touch targets.
-  sliderRow: { flexDirection: 'row', gap: SPACING.lg, marginBottom: -6 },
+  sliderRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
+    marginBottom: -6,
+  },
   compactTiming: { marginTop: -2, marginBottom: -SPACING.xs },
 });

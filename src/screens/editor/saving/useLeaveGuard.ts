@@ -35,7 +35,7 @@ export function useLeaveGuard(autosave: Autosave) {
     [autosave, navigation],
   );
 
-  // Only this hook can stop iOS's swipe, which removes the native screen before JS hears of it.
+  // Only this hook can stop iOS's swipe, which removes the native screen before JS is notified.
   usePreventRemove(hasFailed, ({ data }) => void saveAndLeave(data.action));
 
   useEffect(

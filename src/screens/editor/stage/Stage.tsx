@@ -16,7 +16,7 @@ import { MotionPathOverlay } from '../motion/MotionPathOverlay';
 import { useEasedDesign } from '../motion/useEasedDesign';
 import { useEditorKeys } from '../useEditorKeys';
 import { usePausedPlayback } from '../usePausedPlayback';
-import { Checkerboard } from './Checkerboard';
+import { ArtworkBackdrop } from './ArtworkBackdrop';
 import { Handles } from './Handles';
 import { PreviewButton } from './PreviewButton';
 import { usePointDrag } from './usePointDrag';
@@ -59,7 +59,7 @@ function StageContent({ size }: { size: Size }) {
     <>
       <GestureDetector gesture={gesture}>
         <View ref={wheelRef} collapsable={false} style={styles.gestureArea}>
-          <Checkerboard
+          <ArtworkBackdrop
             artworkRect={artworkRect}
             stageSize={size}
             cornerRadius={ARTWORK_RADIUS}

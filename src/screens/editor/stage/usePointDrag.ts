@@ -20,7 +20,7 @@ import {
 /** A touch that moves less than this selects a point without moving it. */
 const DRAG_THRESHOLD = 4;
 
-/** Moves a point on the UI thread. React hears of it once, when the drag ends. */
+/** Moves a point on the UI thread. React is notified once, when the drag ends. */
 export function usePointDrag(
   artworkRect: DerivedValue<Rect>,
   isEnabled: boolean,

@@ -27,7 +27,10 @@ export function useExploreLayout(aspectRatio: AspectRatio): ExploreLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const maxPanelWidth = useIsWideLayout()
-    ? Math.min(width * PANEL_WIDTH.windowFraction, PANEL_WIDTH.max)
+    ? Math.min(
+        (width - insets.left - insets.right) * PANEL_WIDTH.windowFraction,
+        PANEL_WIDTH.max,
+      )
     : width;
   const availableWidth = maxPanelWidth - 2 * SPACING.md;
   const availableHeight =

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ColorChip } from '../../../../components/ColorChip';
 import { TextField } from '../../../../components/TextField';
 import type { Color } from '../../../../document/types';
-import { SPACING } from '../../../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../../../theme/tokens';
 
 interface ColorTextFieldProps {
   text: string;
@@ -34,6 +34,7 @@ export function ColorTextField({
       enterKeyHint="done"
       disableFullscreenUI
       selectTextOnFocus
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       onChangeText={onChangeText}
       onBlur={onFinish}
       accessory={

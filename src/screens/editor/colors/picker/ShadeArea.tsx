@@ -14,7 +14,7 @@ import { UNIT_RANGE } from '../../../../document/limits';
 import { useServices } from '../../../../providers/servicesContext';
 import { createThemedStyles, useTheme } from '../../../../theme/theme';
 import { RADIUS } from '../../../../theme/tokens';
-import { formatPercent } from '../../formatPercent';
+import { formatPercent } from '../../../../utils/format';
 import type { Position } from '../../../../utils/geometry';
 import { clamp } from '../../../../utils/math';
 

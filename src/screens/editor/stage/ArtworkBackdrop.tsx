@@ -1,9 +1,9 @@
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type DerivedValue,
 } from 'react-native-reanimated';
-import checkerTile from '../../../assets/checkerTile.webp';
+import { Checkerboard } from '../../../components/Checkerboard';
 import { getVisibleRegion } from '../../../components/liveCanvas/visibleRegion';
 import type { Rect, Size } from '../../../utils/geometry';
 import { useEditor } from '../editorContext';
@@ -12,18 +12,18 @@ const EMPTY_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
 /** Keeps the pattern from showing through the artwork's antialiased edge. */
 const EDGE_INSET = 1;
 
-interface CheckerboardProps {
+interface ArtworkBackdropProps {
   artworkRect: DerivedValue<Rect>;
   stageSize: Size;
   cornerRadius: number;
 }
 
 /** Lies behind the artwork while its background fill is translucent. */
-export function Checkerboard({
+export function ArtworkBackdrop({
   artworkRect,
   stageSize,
   cornerRadius,
-}: CheckerboardProps) {
+}: ArtworkBackdropProps) {
   const { liveProject } = useEditor();
   const frameStyle = useAnimatedStyle(() => {
     const visible =
@@ -44,7 +44,9 @@ export function Checkerboard({
       aria-hidden
       style={[styles.frame, { borderRadius: cornerRadius }, frameStyle]}
     >
-      <Image source={checkerTile} resizeMode="repeat" style={stageSize} />
+      <View style={stageSize}>
+        <Checkerboard />
+      </View>
     </Animated.View>
   );
 }

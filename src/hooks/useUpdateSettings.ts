@@ -1,7 +1,7 @@
-import { showToast } from '../../components/Toast';
-import { useSettingsStore } from '../../providers/settingsContext';
-import type { Settings } from '../../store/settingsStore';
-import { getErrorMessage } from '../../utils/errors';
+import { showToast } from '../components/Toast';
+import { useSettingsStore } from '../providers/settingsContext';
+import type { Settings } from '../store/settingsStore';
+import { getErrorMessage } from '../utils/errors';
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const settingsStore = useSettingsStore();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { SPACING } from '../theme/tokens';
 
 interface FormFieldProps {
   label: string;
@@ -18,7 +18,7 @@ export function FormField({ label, hint, children, style }: FormFieldProps) {
           {label}
         </AppText>
         {hint !== undefined && (
-          <AppText variant="caption" color="textMuted" style={styles.hint}>
+          <AppText variant="caption" color="textMuted">
             {hint}
           </AppText>
         )}
@@ -30,6 +30,11 @@ export function FormField({ label, hint, children, style }: FormFieldProps) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  header: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  hint: { flex: 1, textAlign: 'right' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

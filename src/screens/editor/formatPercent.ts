@@ -1,3 +1,0 @@
-export function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
-}
