@@ -1,4 +1,7 @@
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
+import { describeIssue } from '../document/describeIssue';
+import { projectSchema } from '../document/schema';
 import type { Project } from '../document/types';
 import { getErrorMessage } from '../utils/errors';
 import { deleteDraft, writeDraft, type ProjectStorage } from './projectDrafts';
@@ -28,11 +31,19 @@ interface PendingSave {
   activeWrite: Promise<boolean> | null;
 }
 
-function stampProject(project: Project): Project {
+function setUpdatedAt(project: Project): Project {
   return { ...project, updatedAt: new Date().toISOString() };
 }
 
-/** Saves land in order because `projects` completes operations in call order. */
+/** An invalid project would replace a readable row with an unreadable one. */
+function assertValidProject(project: Project): void {
+  const { issues } = v.safeParse(projectSchema, project, { abortEarly: true });
+  if (issues) {
+    throw new Error(describeIssue(issues[0]));
+  }
+}
+
+/** Writes apply in order because `projects` completes operations in call order. */
 export function createAutosave({
   projects,
   keyValueStore,
@@ -58,7 +69,8 @@ export function createAutosave({
   // The outcome of a write that a newer edit has superseded changes no state.
   async function writeProject(save: PendingSave): Promise<boolean> {
     try {
-      await projects.put(stampProject(save.project));
+      assertValidProject(save.project);
+      await projects.put(setUpdatedAt(save.project));
     } catch (error) {
       if (save === pendingSave) {
         status.setState({ errorMessage: getErrorMessage(error) });
@@ -89,7 +101,7 @@ export function createAutosave({
     flush,
     scheduleSave(project) {
       pendingSave = { project, activeWrite: null };
-      writeDraft(keyValueStore, stampProject(project));
+      writeDraft(keyValueStore, setUpdatedAt(project));
       restartTimer(AUTOSAVE_DELAY_MS);
     },
     close: () => flush().finally(() => clearTimeout(timer)),

@@ -4,6 +4,7 @@ import {
   loadLatestProject,
   recoverDrafts,
 } from '../../src/store/projectDrafts';
+import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 import { createMemoryProjectRepository } from '../support/memoryProjectRepository';
 import { createProject } from '../support/projects';
 
@@ -15,12 +16,7 @@ const editedProject = { ...project, flow: 0.9 };
 const diskFullError = new Error('disk is full');
 
 function createFixture() {
-  const values = new Map<string, string>();
-  const keyValueStore = {
-    getItem: key => values.get(key) ?? null,
-    setItem: (key, value) => void values.set(key, value),
-    removeItem: key => void values.delete(key),
-  };
+  const keyValueStore = createMemoryKeyValueStore();
   const projects = createMemoryProjectRepository();
   const storage = { projects, keyValueStore };
   return {
@@ -74,6 +70,17 @@ describe('timing', () => {
     await jest.runAllTimersAsync();
     expect(await readStoredFlow()).toBe(editedProject.flow);
   });
+});
+
+test('an invalid edit is reported and keeps the last save', async () => {
+  const { autosave, storage, readStoredFlow } = createFixture();
+  await storage.projects.put(project);
+
+  autosave.scheduleSave({ ...project, flow: NaN });
+  await autosave.close();
+
+  expect(autosave.status.getState().errorMessage).toContain('“flow”');
+  expect(await readStoredFlow()).toBe(project.flow);
 });
 
 describe('after a failed write', () => {
