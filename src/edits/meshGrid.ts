@@ -1,5 +1,7 @@
 import { getGridPositions } from '../document/meshGrid';
 import type { Project } from '../document/types';
+import { findMinBy } from '../utils/aggregate';
+import { getDistance, type Position } from '../utils/geometry';
 import { samplePoints } from './meshPoints';
 
 /** Replaces the points with a grid that samples the current picture. */
@@ -13,13 +15,34 @@ export function resampleGrid(
 }
 
 /**
+ * True when the point at each index belongs to the cell at that index. Presets
+ * order their points freely, and a deletion shifts the indices after it.
+ */
+function isInGridOrder(points: Position[], cells: Position[]): boolean {
+  const displacedPoints = points
+    .slice(0, cells.length)
+    .filter(
+      (point, index) =>
+        findMinBy(cells, cell => getDistance(cell, point)) !== cells[index],
+    );
+  const hasShiftedIndex = displacedPoints.some(point =>
+    cells.some(cell => getDistance(cell, point) === 0),
+  );
+  return (
+    points.length >= cells.length &&
+    displacedPoints.length <= cells.length / 2 &&
+    !hasShiftedIndex
+  );
+}
+
+/**
  * Returns the grid's points to their cells with their colours and an influence
- * of 1, and drops added points. A mesh with too few points is resampled.
+ * of 1, and drops added points. Any other mesh is resampled.
  */
 export function resetMesh(project: Project): Project {
   const { meshCols, meshRows } = project;
   const positions = getGridPositions(meshCols, meshRows);
-  if (project.points.length < positions.length) {
+  if (!isInGridOrder(project.points, positions)) {
     return resampleGrid(project, meshCols, meshRows);
   }
   const isReset = project.points.every(

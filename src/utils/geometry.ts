@@ -10,6 +10,11 @@ export interface Size {
 
 export interface Rect extends Position, Size {}
 
+export function getDistance(first: Position, second: Position): number {
+  'worklet';
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 /** Returns the largest size with `aspect` (width / height) inside `bounds`. */
 export function fitAspectInside(aspect: number, bounds: Size): Size {
   'worklet';

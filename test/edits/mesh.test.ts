@@ -1,3 +1,4 @@
+import { getColorDistance } from '../../src/color/distance';
 import { parseHexColor } from '../../src/color/hex';
 import { setAspectRatio, setBackgroundColor } from '../../src/edits/canvas';
 import { rerollFlow, setBlendSetting } from '../../src/edits/meshBlend';
@@ -128,6 +129,20 @@ describe('the grid', () => {
     const moved = movePoint(project, point.id, { x: 0.7, y: 0.7 });
     const weighted = setPointInfluence(moved, point.id, 2);
     expect(resetMesh(addPoint(weighted, { x: 0.3, y: 0.3 }))).toEqual(project);
+  });
+
+  test.each([
+    [
+      'are listed in another order',
+      { ...project, points: [...project.points].reverse() },
+    ],
+    [
+      'include a replacement',
+      addPoint(deletePoint(project, project.points[6].id), project.points[6]),
+    ],
+  ])('reset moves no colour to another cell when the points %s', (_, mesh) => {
+    const { color } = resetMesh(mesh).points[8];
+    expect(getColorDistance(color, project.points[8].color)).toBeLessThan(0.01);
   });
 
   test('reset refills a grid that lost a point', () => {
