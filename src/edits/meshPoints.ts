@@ -4,7 +4,9 @@ import { INFLUENCE_RANGE, POINT_COUNT_RANGE } from '../document/limits';
 import { getGridPositions } from '../document/meshGrid';
 import type { Color, MeshPoint, Project } from '../document/types';
 import { sampleMeshColors } from '../render/sampleMeshColors';
+import { findMaxBy } from '../utils/aggregate';
 import type { Position } from '../utils/geometry';
+import { getItem } from '../utils/getItem';
 import { createId } from '../utils/id';
 import { clamp } from '../utils/math';
 import { findNearestSwatchIndex } from './swatches';
@@ -74,7 +76,7 @@ export function samplePoints(
 ): MeshPoint[] {
   const colors = sampleMeshColors(project, positions);
   return positions.map(({ x, y }, index) => {
-    const color = colors[index] ?? project.backgroundColor;
+    const color = getItem(colors, index);
     const swatchIndex = findNearestSwatchIndex(project.palette, color);
     return { id: createId(), x, y, color, influence: 1, swatchIndex };
   });
@@ -118,8 +120,8 @@ export function findWidestGap({ points, aspectRatio }: Project): Position {
     Math.min(
       ...points.map(point => Math.hypot((point.x - x) * aspect, point.y - y)),
     );
-  return getGridPositions(GAP_SEARCH_SIZE, GAP_SEARCH_SIZE).reduce(
-    (best, candidate) =>
-      getClearance(candidate) > getClearance(best) ? candidate : best,
+  return findMaxBy(
+    getGridPositions(GAP_SEARCH_SIZE, GAP_SEARCH_SIZE),
+    getClearance,
   );
 }

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/shallow';
 import type { Motion, ProjectEdit } from '../document/types';
-import { createDifferentSeed } from '../utils/differentSeed';
+import { createDifferentSeed } from '../utils/random';
 
 export function updateMotion(changes: Partial<Motion>): ProjectEdit {
   return project => {

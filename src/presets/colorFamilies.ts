@@ -1,4 +1,4 @@
-import { convertToOklab } from '../color/conversion';
+import { convertToOklch } from '../color/oklch';
 import type { Color } from '../document/types';
 
 /** The words that find each colour family in a search. */
@@ -41,8 +41,7 @@ const MAX_RED_LIGHTNESS = 0.74;
 const MIN_PINK_LIGHTNESS = 0.45;
 
 export function getColorFamily(color: Color): ColorFamily {
-  const { l: lightness, a, b } = convertToOklab(color);
-  const chroma = Math.hypot(a, b);
+  const { lightness, chroma, hue } = convertToOklch(color);
   if (lightness < MAX_BLACK_LIGHTNESS) {
     return 'black';
   }
@@ -50,7 +49,6 @@ export function getColorFamily(color: Color): ColorFamily {
     return lightness > MIN_WHITE_LIGHTNESS ? 'white' : 'gray';
   }
 
-  const hue = ((Math.atan2(b, a) * 180) / Math.PI + 360) % 360;
   const hueFamily = HUE_LIMITS.find(([limit]) => hue < limit)?.[1] ?? 'pink';
   const isOrangeOrYellow = hueFamily === 'orange' || hueFamily === 'yellow';
   if (isOrangeOrYellow && lightness < MAX_BROWN_LIGHTNESS) {

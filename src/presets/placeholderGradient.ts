@@ -2,7 +2,8 @@ import { convertToOklab } from '../color/conversion';
 import { formatViewColor } from '../color/viewColor';
 import type { Color, Design, MeshPoint } from '../document/types';
 import type { LinearGradientProps } from '../services/platformViews';
-import type { Position } from '../utils/geometry';
+import { findMinBy } from '../utils/aggregate';
+import { getDistance, type Position } from '../utils/geometry';
 import { lerp } from '../utils/math';
 
 const STOP_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
@@ -22,12 +23,8 @@ function getLightDirection(points: MeshPoint[]): Position {
   return { x: Math.cos(angle), y: Math.sin(angle) };
 }
 
-function getNearestColor(points: MeshPoint[], { x, y }: Position): Color {
-  const getDistance = (point: MeshPoint) =>
-    Math.hypot(point.x - x, point.y - y);
-  return points.reduce((nearest, point) =>
-    getDistance(point) < getDistance(nearest) ? point : nearest,
-  ).color;
+function getNearestColor(points: MeshPoint[], position: Position): Color {
+  return findMinBy(points, point => getDistance(point, position)).color;
 }
 
 /** Approximates `design` without solving its mesh, to show until its render loads. */

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createProjectIdentity } from '../document/projectIdentity';
 import { projectSchema } from '../document/schema';
 import type { Project } from '../document/types';
 import { createId } from '../utils/id';
@@ -19,24 +20,20 @@ export const presetSchema = v.object({
   projectTemplate: projectSchema,
 }) satisfies v.GenericSchema<unknown, Preset>;
 
-/** Returns an unsaved project with fresh ids that shares no object with `preset`. */
+/** Returns an unsaved project with new ids that shares no object with `preset`. */
 export function createProjectFromPreset(
   preset: Preset,
   aspectRatio = preset.projectTemplate.aspectRatio,
 ): Project {
   // Parsing makes a deep copy, and Hermes has no `structuredClone`.
   const template = v.parse(projectSchema, preset.projectTemplate);
-  const now = new Date().toISOString();
   return {
     ...template,
-    id: createId(),
+    ...createProjectIdentity(),
     name: preset.name,
-    createdAt: now,
-    updatedAt: now,
     aspectRatio,
     points: template.points.map(point => ({ ...point, id: createId() })),
     effects: template.effects.map(layer => ({ ...layer, id: createId() })),
-    thumbnailPath: null,
     sourcePresetId: preset.id,
   };
 }

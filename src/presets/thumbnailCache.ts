@@ -1,13 +1,14 @@
-import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
 import type { FrameRequest } from '../render/types';
-import type { ImageEncoding } from '../services/backgroundRenderer';
 import type { Services } from '../services/services';
+import {
+  createThumbnailRequest,
+  THUMBNAIL_ENCODING,
+} from '../storage/thumbnailRequest';
 import { createTaskQueue } from '../utils/taskQueue';
 import type { Preset } from './preset';
 
 /** The height of a card's picture on a large phone at 3x, in pixels. */
 const SHORT_EDGE = 576;
-const ENCODING: ImageEncoding = { format: 'jpeg', quality: 92 };
 
 export interface ThumbnailCache {
   /** Renders the file if it is absent. Aborting drops a render that has not started. */
@@ -19,17 +20,7 @@ export interface ThumbnailCache {
 }
 
 function createRequest({ projectTemplate }: Preset): FrameRequest {
-  const aspect = ASPECT_RATIO_VALUES[projectTemplate.aspectRatio];
-  return {
-    design: projectTemplate,
-    timeSec: 0,
-    size: {
-      width: Math.round(SHORT_EDGE * Math.max(1, aspect)),
-      height: Math.round(SHORT_EDGE / Math.min(1, aspect)),
-    },
-    colorSpace: 'srgb',
-    flattenAlpha: true,
-  };
+  return createThumbnailRequest(projectTemplate, SHORT_EDGE);
 }
 
 /** 32-bit FNV-1a. */
@@ -43,7 +34,9 @@ function hashText(text: string): string {
 
 /** The path changes with the design, the thumbnail's size and its encoding. */
 function getThumbnailPath(preset: Preset): string {
-  const hash = hashText(JSON.stringify([createRequest(preset), ENCODING]));
+  const hash = hashText(
+    JSON.stringify([createRequest(preset), THUMBNAIL_ENCODING]),
+  );
   return `presetThumbnails/${preset.id}-${hash}.jpg`;
 }
 
@@ -55,7 +48,10 @@ export function createThumbnailCache({
   let visibleIds: string[] = [];
 
   async function renderFile(preset: Preset, path: string): Promise<string> {
-    const bytes = await renderer.renderImage(createRequest(preset), ENCODING);
+    const bytes = await renderer.renderImage(
+      createRequest(preset),
+      THUMBNAIL_ENCODING,
+    );
     await files.writeFile(path, bytes);
     const uri = await files.getImageUri(path);
     if (uri === null) {

@@ -12,6 +12,7 @@ import {
 import { runRenderTask } from '../../src/export/renderer/renderTasks';
 import { createThreadedRenderer } from '../../src/export/renderer/threadedRenderer';
 import { createMemoryFileStore } from '../support/memoryFileStore';
+import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 import { createProject } from '../support/projects';
 import { createStubVideoEncoder } from '../support/stubVideoEncoder';
 
@@ -70,17 +71,12 @@ export function createExportFixture({
   capacityByteCount,
 } = {}) {
   const files = createMemoryFileStore({ capacityByteCount });
-  const items = new Map();
   const services = {
     files,
     renderer: createThreadedRenderer(startThread),
     videoEncoder: createStubVideoEncoder(files),
     fileExchange: { shareFile: async () => 'completed' },
-    keyValueStore: {
-      getItem: key => items.get(key) ?? null,
-      setItem: (key, value) => items.set(key, value),
-      removeItem: key => items.delete(key),
-    },
+    keyValueStore: createMemoryKeyValueStore(),
   };
   const job = createExportJob(services);
   return { ...services, services, job, getStatus: job.store.getState };
