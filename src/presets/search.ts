@@ -1,11 +1,14 @@
+import { sampleItem } from '../utils/sampling';
+import { normalizeForSearch } from '../utils/searchText';
 import { COLOR_FAMILY_TERMS, getColorFamily } from './colorFamilies';
 import type { Preset } from './preset';
 
+const WORD_SEPARATORS = /[\s,.;&+/-]+/;
+
 function splitIntoWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .split(/[\s,-]+/)
-    .filter(word => word !== '');
+  return normalizeForSearch(text)
+    .split(WORD_SEPARATORS)
+    .filter(word => word !== '' && word !== 'and');
 }
 
 function getSearchTerms({ name, category, projectTemplate }: Preset): string[] {
@@ -38,5 +41,5 @@ export function pickRandomPreset(
   current: Preset | null,
 ): Preset | null {
   const candidates = presets.filter(preset => preset !== current);
-  return candidates[Math.floor(Math.random() * candidates.length)] ?? current;
+  return candidates.length > 0 ? sampleItem(candidates, Math.random) : current;
 }

@@ -33,6 +33,8 @@ describe('searchPresets', () => {
     ['animation', 'animated', ['Blurred Sea']],
     ['every word of the query', 'blue dark', ['Blurred Sea']],
     ['in any letter case and spacing', '  FIRST   frost ', ['First Frost']],
+    ['words joined by "and" or a symbol', 'red and black & dark', ['Ember']],
+    ['despite an accent or a full stop', 'Émber. ', ['Ember']],
     ['nothing in the middle of a word', 'red', ['Ember']],
     ['regular expression characters literally', '.*', []],
     ['everything for a blank query', ' ', getNames(PRESETS)],
