@@ -1,3 +1,4 @@
+import { findUnusedExportPath } from '../export/exportFiles';
 import { createSafeFileName } from '../export/fileName';
 import type { BackgroundRenderer } from '../services/backgroundRenderer';
 import type { ExternalFile, FileExchange } from '../services/fileExchange';
@@ -40,14 +41,22 @@ function renderThumbnailPng(renderer: BackgroundRenderer, project: Project) {
 
 /** Writes `project` as a document, and returns the file's `FileStore` path. */
 export async function writeDocumentFile(
-  { files, renderer }: Pick<Services, 'files' | 'renderer'>,
+  {
+    files,
+    renderer,
+    keyValueStore,
+  }: Pick<Services, 'files' | 'renderer' | 'keyValueStore'>,
   project: Project,
 ): Promise<string> {
   // This export rescues unsaved work, so a failed render must not prevent it.
   const thumbnailPng = await renderThumbnailPng(renderer, project).catch(
     () => null,
   );
-  const path = `exports/${getDocumentFileName(project)}`;
+  const path = findUnusedExportPath(
+    keyValueStore,
+    project.name,
+    DOCUMENT_EXTENSION,
+  );
   await files.writeFile(path, await writeDocument(project, thumbnailPng));
   return path;
 }

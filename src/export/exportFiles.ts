@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import type { DialogOutcome } from '../services/fileExchange';
-import type { FileStore } from '../services/fileStore';
 import type { KeyValueStore } from '../services/keyValueStore';
 import type { Services } from '../services/services';
 import { createSafeFileName } from './fileName';
@@ -47,15 +46,17 @@ function normalizePath(path: string): string {
   return path.normalize('NFC').toLowerCase();
 }
 
+function listRetainedPaths(storage: KeyValueStore): string[] {
+  return readRetainedFiles(storage).map(file => normalizePath(file.path));
+}
+
 /** A file that cannot be deleted now is left for the next call. */
 export async function deleteLeftoverExports({
   files,
   keyValueStore,
 }: Pick<Services, 'files' | 'keyValueStore'>): Promise<void> {
   const paths = await files.listFiles('exports');
-  const retainedPaths = readRetainedFiles(keyValueStore).map(file =>
-    normalizePath(file.path),
-  );
+  const retainedPaths = listRetainedPaths(keyValueStore);
   await Promise.allSettled(
     paths
       .filter(path => !retainedPaths.includes(normalizePath(path)))
@@ -63,13 +64,13 @@ export async function deleteLeftoverExports({
   );
 }
 
-/** Returns a path in `exports`, numbered if a file already has the name. */
-export async function findUnusedExportPath(
-  files: FileStore,
+/** Returns a path in `exports`, numbered if a recently shared file has the name. */
+export function findUnusedExportPath(
+  storage: KeyValueStore,
   name: string,
   extension: string,
-): Promise<string> {
-  const usedPaths = (await files.listFiles('exports')).map(normalizePath);
+): string {
+  const usedPaths = listRetainedPaths(storage);
   const plainPath = `exports/${createSafeFileName(name, extension)}`;
   let path = plainPath;
   for (let suffix = 2; usedPaths.includes(normalizePath(path)); suffix++) {

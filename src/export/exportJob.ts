@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { UserFacingError } from '../utils/errors';
+import { createTaskQueue } from '../utils/taskQueue';
 import { describeExportError } from './exportErrors';
 import type { ExportPlan } from './exportPlan';
 import type { ExportProgress, ExportServices } from './exportRun';
-import { createTaskQueue } from '../utils/taskQueue';
 import { runExport, type ExportOutput } from './runExport';
 
 export interface RunningStatus extends ExportProgress {
@@ -36,6 +36,9 @@ export interface ExportJob {
 /** Jobs share one encoder and directory, so each waits for the previous clean-up. */
 const enqueueExport = createTaskQueue();
 
+/** Each export deletes the previous one's file, which its job must stop offering. */
+let resetPreviousJob: (() => void) | undefined;
+
 export function isRunning(status: ExportStatus): status is RunningStatus {
   return status.state === 'rendering' || status.state === 'encoding';
 }
@@ -43,6 +46,12 @@ export function isRunning(status: ExportStatus): status is RunningStatus {
 export function createExportJob(services: ExportServices): ExportJob {
   const store = createStore<ExportStatus>(() => ({ state: 'idle' }));
   let controller = new AbortController();
+
+  function resetJob(): void {
+    if (!isRunning(store.getState())) {
+      store.setState({ state: 'idle' }, true);
+    }
+  }
 
   return {
     store,
@@ -63,10 +72,13 @@ export function createExportJob(services: ExportServices): ExportJob {
 
       reportProgress({ state: 'rendering', progress: 0, remainingSec: null });
       try {
-        const output = await enqueueExport(() =>
-          runExport(plan, { services, signal, reportProgress }),
-        );
-        publishStatus({ state: 'done', plan, output });
+        await enqueueExport(async () => {
+          resetPreviousJob?.();
+          resetPreviousJob = resetJob;
+          const run = { services, signal, reportProgress };
+          const output = await runExport(plan, run);
+          publishStatus({ state: 'done', plan, output });
+        });
       } catch (error) {
         publishStatus({
           state: 'failed',
@@ -82,10 +94,6 @@ export function createExportJob(services: ExportServices): ExportJob {
       }
     },
 
-    reset() {
-      if (!isRunning(store.getState())) {
-        store.setState({ state: 'idle' }, true);
-      }
-    },
+    reset: resetJob,
   };
 }

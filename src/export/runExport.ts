@@ -36,7 +36,11 @@ export async function runExport(
 ): Promise<ExportOutput> {
   const { files, keyValueStore } = run.services;
   await deleteLeftoverExports(run.services);
-  const outputPath = await findUnusedExportPath(files, plan.name, plan.format);
+  const outputPath = findUnusedExportPath(
+    keyValueStore,
+    plan.name,
+    plan.format,
+  );
   try {
     setExportMarker(keyValueStore, plan.request.size);
     return await writeOutput(plan, { ...run, outputPath });

@@ -2,12 +2,23 @@ import {
   readDocumentFile,
   writeDocumentFile,
 } from '../../src/document/documentFiles';
+import { shareExportFile } from '../../src/export/exportFiles';
 import { HOSTILE_NAMES } from '../support/hostileNames';
 import { createMemoryFileStore } from '../support/memoryFileStore';
+import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 import { expectImportOf } from './expectations';
 import project from './fixtures/project-v1.json';
 
 const SIZE_REFUSAL = { detail: expect.stringContaining('limit of 20 MB') };
+
+function createServices() {
+  return {
+    files: createMemoryFileStore(),
+    keyValueStore: createMemoryKeyValueStore(),
+    renderer: { renderImage: async () => Uint8Array.of(1) },
+    fileExchange: { shareFile: async () => 'completed' },
+  };
+}
 
 test('a file that reports over 20 MB is refused without being read', async () => {
   const readFile = jest.fn();
@@ -29,12 +40,10 @@ test('an oversized file that reports no size is refused', async () => {
 test.each(Object.entries(HOSTILE_NAMES))(
   'the file name is safe: %s',
   async (_, name) => {
-    const services = {
-      files: createMemoryFileStore(),
-      renderer: { renderImage: async () => Uint8Array.of(1) },
-    };
-
-    const path = await writeDocumentFile(services, { ...project, name });
+    const path = await writeDocumentFile(createServices(), {
+      ...project,
+      name,
+    });
 
     expect(path).toMatch(/^exports\/[^./][^/\\"\n\u202E]*\.huefold$/);
     expect(Buffer.byteLength(path)).toBeLessThan(255);
@@ -42,10 +51,20 @@ test.each(Object.entries(HOSTILE_NAMES))(
 );
 
 test('a document is written even when its thumbnail fails to render', async () => {
-  const files = createMemoryFileStore();
-  const renderer = { renderImage: () => Promise.reject(new Error('No GPU')) };
+  const services = createServices();
+  services.renderer.renderImage = () => Promise.reject(new Error('No GPU'));
 
-  const path = await writeDocumentFile({ files, renderer }, project);
+  const path = await writeDocumentFile(services, project);
 
-  await expectImportOf(files.contents.get(path), project);
+  await expectImportOf(services.files.contents.get(path), project);
+});
+
+test('a shared document is not overwritten by another of the same name', async () => {
+  const services = createServices();
+  const sharedPath = await writeDocumentFile(services, project);
+  await shareExportFile(services, sharedPath, 'application/octet-stream');
+
+  await writeDocumentFile(services, { ...project, effects: [] });
+
+  await expectImportOf(services.files.contents.get(sharedPath), project);
 });

@@ -3,6 +3,7 @@ import {
   SHARED_FILE_RETENTION_MS,
   shareExportFile,
 } from '../../src/export/exportFiles';
+import { createExportJob } from '../../src/export/exportJob';
 import { createExportFixture, createPlan } from './support';
 
 const PATH = 'exports/Untitled.png';
@@ -44,4 +45,11 @@ test('a damaged record of shared files does not stop the clean-up', async () => 
   keyValueStore.setItem('sharedExports', '{');
   await deleteLeftoverExports(services);
   expect(files.contents.size).toBe(0);
+});
+
+test('a job stops offering a file that another job has replaced', async () => {
+  const { services, job, getStatus } = createExportFixture();
+  await job.start(createPlan('png'));
+  await createExportJob(services).start(createPlan('png'));
+  expect(getStatus()).toEqual({ state: 'idle' });
 });
