@@ -74,7 +74,8 @@ async function startAtLargestAcceptedSize(
   plan: VideoPlan,
   run: ExportRun,
 ): Promise<Size> {
-  for (const size of listFallbackSizes(plan.request.size)) {
+  const { aspectRatio } = plan.request.design;
+  for (const size of listFallbackSizes(plan.request.size, aspectRatio)) {
     if (await tryStartVideo(plan, size, run)) {
       return size;
     }

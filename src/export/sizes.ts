@@ -1,3 +1,4 @@
+import { getPixelSize, type AspectRatio } from '../document/aspectRatio';
 import type { Size } from '../utils/geometry';
 import { LONG_EDGES } from './formats';
 
@@ -16,10 +17,18 @@ export function scaleToLongEdge(size: Size, longEdge: number): Size {
 }
 
 /** Returns `size`, then the same shape at each lower long edge. */
-export function listFallbackSizes(size: Size): Size[] {
-  const lowerSizes = LONG_EDGES.filter(edge => edge < getLongEdge(size))
+export function listFallbackSizes(
+  size: Size,
+  aspectRatio: AspectRatio,
+): Size[] {
+  const longEdge = getLongEdge(size);
+  // Scaling a size of the design's own ratio would round its short edge twice.
+  const isCustom = !isSameSize(size, getPixelSize(aspectRatio, longEdge));
+  const lowerSizes = LONG_EDGES.filter(edge => edge < longEdge)
     .reverse()
-    .map(edge => scaleToLongEdge(size, edge));
+    .map(edge =>
+      isCustom ? scaleToLongEdge(size, edge) : getPixelSize(aspectRatio, edge),
+    );
   return [size, ...lowerSizes];
 }
 

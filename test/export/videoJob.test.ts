@@ -1,3 +1,4 @@
+import { listFallbackSizes } from '../../src/export/sizes';
 import { getFrameTimeSec } from '../../src/export/exportPlan';
 import {
   createDeferred,
@@ -74,6 +75,13 @@ describe('a refused size', () => {
     const { job, getStatus } = createVideoFixture();
     await job.start(createPlan('mp4', { size }));
     expect(getStatus().output.size).toEqual(expectedSize);
+  });
+
+  test('a 21:9 design steps down to the size that the sheet offers', () => {
+    expect(listFallbackSizes({ width: 2160, height: 926 }, '21:9')[1]).toEqual({
+      width: 1080,
+      height: 462,
+    });
   });
 
   test('steps down again when the first append is rejected', async () => {
