@@ -48,7 +48,7 @@ export async function writeDocumentFile(
   }: Pick<Services, 'files' | 'renderer' | 'keyValueStore'>,
   project: Project,
 ): Promise<string> {
-  // This export rescues unsaved work, so a failed render must not prevent it.
+  // This file may be the only copy of `project`, so a render failure is not fatal.
   const thumbnailPng = await renderThumbnailPng(renderer, project).catch(
     () => null,
   );

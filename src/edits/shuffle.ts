@@ -51,7 +51,7 @@ function normalizeByRank(values: number[]): number[] {
 }
 
 /**
- * Lights the canvas from a random direction, so that neighbouring points get
+ * Ranks swatches along a random direction, so that neighbouring points get
  * related colours. Current lightness keeps part of the composition, and noise
  * stops repeated shuffles from settling into a linear ramp.
  */

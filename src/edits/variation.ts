@@ -13,7 +13,7 @@ const HUE_SHIFT_SCALES = [1, 0.85, 0.7, 0.55, 0.4, 0.25];
 
 /**
  * Rotates in HSV, which never leaves the gamut. An OKLCH rotation would lose
- * chroma to gamut mapping, and repeated variations would dull the design.
+ * chroma to gamut mapping, and repeated variations would desaturate the design.
  */
 function rotateHue(color: Color, degrees: number): Color {
   const hsv = convertToHsv(color);

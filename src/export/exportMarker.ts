@@ -5,7 +5,7 @@ import { OUT_OF_MEMORY_MESSAGE } from './exportErrors';
 import { formatSize } from './labels';
 
 // Running out of memory usually kills the process. A marker that is still set
-// at launch is the only evidence.
+// at launch is the only way to detect that.
 const MARKER_KEY = 'runningExportSize';
 
 export function setExportMarker(storage: KeyValueStore, size: Size): void {

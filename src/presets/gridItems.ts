@@ -16,7 +16,7 @@ interface CardItem {
 
 export type GridItem = HeaderItem | CardItem;
 
-const MAX_WIDE_CARD_SHARE = 1 / 3;
+const MAX_WIDE_CARD_FRACTION = 1 / 3;
 
 function getAspect(preset: Preset): number {
   return ASPECT_RATIO_VALUES[preset.projectTemplate.aspectRatio];
@@ -40,17 +40,17 @@ function createCards(
   columnCount: number,
 ): CardItem[] {
   const rowCount = Math.ceil(presets.length / columnCount);
-  let spareCount = rowCount * columnCount - presets.length;
-  if (spareCount > presets.length * MAX_WIDE_CARD_SHARE) {
+  let emptyCellCount = rowCount * columnCount - presets.length;
+  if (emptyCellCount > presets.length * MAX_WIDE_CARD_FRACTION) {
     return createRow(presets, 0);
   }
 
   const cards: CardItem[] = [];
   for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-    const wideCount = Math.ceil(spareCount / (rowCount - rowIndex));
+    const wideCount = Math.ceil(emptyCellCount / (rowCount - rowIndex));
     const endIndex = cards.length + columnCount - wideCount;
     cards.push(...createRow(presets.slice(cards.length, endIndex), wideCount));
-    spareCount -= wideCount;
+    emptyCellCount -= wideCount;
   }
   return cards;
 }

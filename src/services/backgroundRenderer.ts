@@ -9,7 +9,7 @@ export interface ImageEncoding {
 
 export interface StillOptions {
   signal: AbortSignal;
-  /** `fraction` is the share of tiles painted so far. */
+  /** Reports the fraction of tiles painted, 0–1. */
   onPaintProgress(fraction: number): void;
   onEncodeStart(estimatedDurationMs: number): void;
 }

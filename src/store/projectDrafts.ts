@@ -5,7 +5,7 @@ import type { KeyValueStore } from '../services/keyValueStore';
 import type { Services } from '../services/services';
 
 // A draft is a copy of a project whose latest edit is not in the database yet.
-// It is written synchronously, so it outlives a process that ends before autosave.
+// It is written synchronously, so it persists if the process ends before autosave.
 
 const DRAFTS_KEY = 'projectDrafts';
 

@@ -7,7 +7,7 @@ import {
   createDocument,
   createZipBomb,
 } from '../support/archives';
-import { HOSTILE_NAMES } from '../support/hostileNames';
+import { EDGE_CASE_NAMES } from '../support/edgeCaseNames';
 import { expectImportOf, expectRefusal } from './expectations';
 import project from './fixtures/project-v1.json';
 
@@ -38,7 +38,7 @@ describe('round trip', () => {
     await expectImportOf(await writeDocument(project, null), project);
   });
 
-  test.each(Object.entries(HOSTILE_NAMES))(
+  test.each(Object.entries(EDGE_CASE_NAMES))(
     'a name survives: %s',
     async (_, name) => {
       const named = { ...project, name };

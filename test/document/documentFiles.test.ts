@@ -3,7 +3,7 @@ import {
   writeDocumentFile,
 } from '../../src/document/documentFiles';
 import { shareExportFile } from '../../src/export/exportFiles';
-import { HOSTILE_NAMES } from '../support/hostileNames';
+import { EDGE_CASE_NAMES } from '../support/edgeCaseNames';
 import { createMemoryFileStore } from '../support/memoryFileStore';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 import { expectImportOf } from './expectations';
@@ -37,7 +37,7 @@ test('an oversized file that reports no size is refused', async () => {
   ).rejects.toMatchObject(SIZE_REFUSAL);
 });
 
-test.each(Object.entries(HOSTILE_NAMES))(
+test.each(Object.entries(EDGE_CASE_NAMES))(
   'the file name is safe: %s',
   async (_, name) => {
     const path = await writeDocumentFile(createServices(), {

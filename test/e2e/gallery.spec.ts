@@ -1,4 +1,4 @@
-import { HOSTILE_NAMES } from '../support/hostileNames';
+import { EDGE_CASE_NAMES } from '../support/edgeCaseNames';
 import { getButton, openApp, readStoredProjects } from './support/app';
 import { leaveEditor, waitForEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
@@ -74,12 +74,14 @@ test('a new name survives a reload', async ({ page }) => {
   await openGallery(page, createNamedProjects(['Dusk']));
 
   await chooseMenuItem(page, 'Dusk', 'Rename');
-  await page.getByRole('textbox', { name: 'Name' }).fill(HOSTILE_NAMES.quotes);
+  await page
+    .getByRole('textbox', { name: 'Name' })
+    .fill(EDGE_CASE_NAMES.quotes);
   await getButton(page, 'Save').tap();
-  await getCard(page, HOSTILE_NAMES.quotes).waitFor();
+  await getCard(page, EDGE_CASE_NAMES.quotes).waitFor();
   await page.reload();
 
-  await expect(getCard(page, HOSTILE_NAMES.quotes)).toBeVisible();
+  await expect(getCard(page, EDGE_CASE_NAMES.quotes)).toBeVisible();
 });
 
 test('closing Rename asks before discarding a typed name', async ({ page }) => {
@@ -140,7 +142,7 @@ test('search narrows a large Gallery as the user types', async ({ page }) => {
 });
 
 test('no name changes the size of its card', async ({ page }) => {
-  const names = Object.values(HOSTILE_NAMES);
+  const names = Object.values(EDGE_CASE_NAMES);
   await page.setViewportSize({ width: 320, height: 1200 });
   await openGallery(page, createNamedProjects(names));
   await expect(getMenuButtons(page)).toHaveCount(names.length);

@@ -109,7 +109,7 @@ describe('the job', () => {
     expect(renderStill).toHaveBeenCalledTimes(1);
   });
 
-  test('pauses in the background and carries on after it', async () => {
+  test('pauses in the background and resumes in the foreground', async () => {
     const { job, getStatus } = createExportFixture();
     const completion = job.start(createPlan('png'));
     setAppState('background');

@@ -89,10 +89,10 @@ describe('the catalogue', () => {
       1 / 8,
       ({ palette }) => palette.some(swatch => swatch.space === 'p3'),
     ],
-  ])('at least %s', (_description, minShare, predicate) => {
+  ])('at least %s', (_description, minFraction, predicate) => {
     expect(
       templates.filter(predicate).length / templates.length,
-    ).toBeGreaterThanOrEqual(minShare);
+    ).toBeGreaterThanOrEqual(minFraction);
   });
 
   test('shows every aspect ratio', () => {

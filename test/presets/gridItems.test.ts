@@ -45,7 +45,7 @@ test.each([2, 3, 4, 5, 6])(
   },
 );
 
-test('the widest design of a row takes the spare column', () => {
+test('the widest design of a row takes the empty column', () => {
   const presets = [
     createPreset('A'),
     createPreset('B', { aspectRatio: '16:9' }),

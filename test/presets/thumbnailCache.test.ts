@@ -51,7 +51,7 @@ test('a file that the system deleted renders again', async () => {
   expect(getRenderedSeeds()).toEqual([1, 1]);
 });
 
-test('visible presets overtake queued ones', async () => {
+test('visible presets render before other queued ones', async () => {
   const { cache, getRenderedSeeds } = createFixture();
   cache.setVisibleIds([THIRD.id]);
   await Promise.all(

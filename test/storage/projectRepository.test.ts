@@ -1,7 +1,7 @@
 import { UnreadableProjectError } from '../../src/services/projectRepository';
 import { createSqlProjectRepository } from '../../src/storage/sqlProjectRepository';
 import project from '../document/fixtures/project-v1.json';
-import { HOSTILE_NAMES } from '../support/hostileNames';
+import { EDGE_CASE_NAMES } from '../support/edgeCaseNames';
 import { createMemoryProjectRepository } from '../support/memoryProjectRepository';
 import { startSqlite } from '../support/sqlite';
 
@@ -71,7 +71,7 @@ describe.each([
     expect(results[2].name).toBe('Second');
   });
 
-  test.each(Object.entries(HOSTILE_NAMES))(
+  test.each(Object.entries(EDGE_CASE_NAMES))(
     'a name is stored exactly: %s',
     async (_label, name) => {
       await projects.put({ ...project, name });

@@ -12,7 +12,7 @@ import {
 } from './renderContext';
 import { BYTES_PER_PIXEL, copyTile } from './tiles';
 
-/** The share of a still's rows that is encoded to estimate the time for all. */
+/** The fraction of a still's rows that is encoded to estimate the time for all. */
 const SAMPLE_ROW_FRACTION = 0.01;
 
 interface EncodeInput {

@@ -85,7 +85,7 @@ export function createThreadedRenderer(
     renderImage: (request, encoding, options) =>
       enqueueGpuTask('paintImage', { request, encoding }, options),
 
-    // Skia's encoder cannot be interrupted, so a still takes the warm thread out
+    // Skia's encoder cannot be interrupted, so a still takes the idle thread out
     // of the queue, and later tasks start another instead of waiting for it.
     renderStill(request, encoding, options) {
       const renderOnOwnThread = async () => {

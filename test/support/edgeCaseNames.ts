@@ -1,5 +1,5 @@
-/** Names that break naive SQL, file paths or layouts, by description. */
-export const HOSTILE_NAMES = {
+/** Edge cases for SQL, file paths and layouts, keyed by description. */
+export const EDGE_CASE_NAMES = {
   empty: '',
   '500 characters': 'W'.repeat(500),
   emoji: '🌈 👩‍👩‍👧‍👦 dusk',
