@@ -4,12 +4,12 @@ import { getLongEdge, scaleToLongEdge } from './sizes';
 
 const MIN_EDGE = 16;
 
-export interface NamedSize {
+interface NamedSize {
   name: string;
   size: Size;
 }
 
-export type ParsedEdge =
+type ParsedEdge =
   | { pixelCount: number; errorMessage?: undefined }
   | { pixelCount?: undefined; errorMessage: string };
 

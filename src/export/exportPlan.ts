@@ -12,7 +12,7 @@ export interface EncodingOptions {
   loopCount: number;
 }
 
-export interface ExportOptions extends EncodingOptions {
+interface ExportOptions extends EncodingOptions {
   format: ExportFormat;
   size: Size;
 }
