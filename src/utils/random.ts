@@ -11,12 +11,8 @@ export function createRandomSource(seed: number): RandomSource {
   return () => uniformFloat64(generator);
 }
 
-export function createSeed(): number {
-  return Math.floor(Math.random() * SEED_COUNT);
-}
-
 /** Returns a random seed other than `currentSeed`, so that a reroll changes the picture. */
 export function createDifferentSeed(currentSeed: number): number {
-  const seed = createSeed();
+  const seed = Math.floor(Math.random() * SEED_COUNT);
   return seed === currentSeed ? seed + 1 : seed;
 }

@@ -1,1 +1,0 @@
-export { createDifferentSeed } from './random';
