@@ -10,6 +10,7 @@ import {
   openBlankEditor,
   waitForEditor,
 } from './support/editor';
+import { openExportSheet } from './support/exportedFiles';
 import { expect, test } from './support/fixtures';
 import {
   chooseMenuItem,
@@ -171,6 +172,24 @@ test('an open Editor keeps its work beneath a dropped document', async ({
 
   await expect(getHandles(page)).toHaveCount(10);
   await expect(getButton(page, 'Undo')).toBeEnabled();
+});
+
+test('an open sheet hides for a dropped document, and returns with its typed text', async ({
+  page,
+}) => {
+  await openBlankEditor(page);
+  const sheet = await openExportSheet(page, {
+    size: { width: 1234, height: 600 },
+  });
+
+  await dropFiles(page, { 'Design.huefold': createDocument(project) });
+  await expect(getHandles(page)).toHaveCount(project.points.length);
+  await expect(sheet).toBeHidden();
+  await getButton(page, 'Back').tap();
+
+  await expect(sheet.getByRole('textbox', { name: 'Width' })).toHaveValue(
+    '1234',
+  );
 });
 
 test('a dropped image opens Image Import', async ({ page }) => {
