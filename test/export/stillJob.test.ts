@@ -202,6 +202,13 @@ describe('failures', () => {
     expect(files.contents.size).toBe(0);
   });
 
+  test("a design's name does not turn a write error into the memory message", async () => {
+    const { job, files, getStatus } = createExportFixture();
+    files.writeFile = path => Promise.reject(new Error(`Cannot write ${path}`));
+    await job.start({ ...createPlan('png'), name: 'Budget allocation' });
+    expect(getStatus().error.message).toBe('Export failed');
+  });
+
   test('a failed clean-up does not hide the cause', async () => {
     const { job, files, getStatus } = createExportFixture({
       capacityByteCount: 0,
