@@ -19,6 +19,10 @@ registerMode(modeOklch);
 registerMode(modeP3);
 
 const P3_HEX_PREFIX = /^p3\s*(?=#)/;
+/** Soft hyphen, zero-width and bidirectional marks, and the byte-order mark. */
+const INVISIBLE_CHARACTERS =
+  /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const SURROUNDING_PUNCTUATION = /[;"'‘’“”]|[,.](?=[\s"'’”]*$)/g;
 const MAX_QUOTED_LENGTH = 24;
 
 /** Clamps each channel as CSS does. culori omits a channel written as `none`. */
@@ -67,9 +71,14 @@ function parseCssColor(text: string): Color | null {
   return color && Number.isFinite(color.r + color.g + color.b) ? color : null;
 }
 
-/** Removes the spaces that CSS forbids in `# 635BFF` and `rgb (…)`. */
-export function removeStraySpaces(text: string): string {
+/**
+ * Removes invisible characters, the spaces that CSS forbids in `# 635BFF` and
+ * `rgb (…)`, and converts full-width forms to ASCII.
+ */
+export function normalizeColorText(text: string): string {
   return text
+    .normalize('NFKC')
+    .replace(INVISIBLE_CHARACTERS, '')
     .replace(/#[^\S\n]+/g, '#')
     .replace(/\b(rgba?|hsla?|oklch|color)\s+\(/gi, '$1(')
     .trim();
@@ -80,7 +89,10 @@ export function removeStraySpaces(text: string): string {
  * `formatColorText`. Returns null for anything else.
  */
 export function parseColorText(text: string): Color | null {
-  const cssText = removeStraySpaces(text.replace(/[;"']/g, ' ')).toLowerCase();
+  const cssText = normalizeColorText(text)
+    .replace(SURROUNDING_PUNCTUATION, ' ')
+    .trim()
+    .toLowerCase();
   const color = parseCssColor(cssText.replace(P3_HEX_PREFIX, ''));
   return color && P3_HEX_PREFIX.test(cssText)
     ? { ...color, space: 'p3' }

@@ -25,6 +25,10 @@ test.each([
   ['a URL with dashes', 'https://example.com/palette/264653-2a9d8f-e9c46a?a=1'],
   ['a URL without them', 'example.com/palette/2646532a9d8fe9c46a/'],
   ['Sass variables', '/* Brand */ $a: #264653;\n$b: #2a9d8f;\n$c: #e9c46a;'],
+  ['invisible characters', '\u200E#264653\u200B, #2a9\u00ADd8f, \u2060#e9c46a'],
+  ['full-width forms', '＃２６４６５３，＃２ａ９ｄ８ｆ，＃Ｅ９Ｃ４６Ａ'],
+  ['plain codes beside a variable', '#264653; --brand: #2a9d8f; #e9c46a'],
+  ['bare codes before a label', '264653 2a9d8f accent: e9c46a'],
 ])('reads a list with %s', (_name, text) => {
   expect(parseColorList(text)).toEqual({
     colors: ['#264653', '#2A9D8F', '#E9C46A'].map(hex => parseHexColor(hex)),
