@@ -1,10 +1,12 @@
 import { sumBy } from '../utils/aggregate';
-import { getItem } from '../utils/getItem';
+import { clamp } from '../utils/math';
 import { getSquaredDistance, mergeBins, type ColorBin, type Lab } from './lab';
 
 const POWER_ITERATION_COUNT = 3;
 /** Not perpendicular to any of the Lab axes or their diagonals. */
 const INITIAL_AXIS: Lab = { l: 1, a: 0.6, b: 0.3 };
+/** The length of the axis that is sliced, in standard deviations. */
+const SLICED_RANGE = 4;
 
 export interface Cluster {
   mean: ColorBin;
@@ -37,7 +39,12 @@ function createAxisProjection({ mean, bins }: Cluster): (bin: Lab) => number {
       nextAxis.a += moment * (bin.a - mean.a);
       nextAxis.b += moment * (bin.b - mean.b);
     }
-    axis = nextAxis;
+    const length = Math.hypot(nextAxis.l, nextAxis.a, nextAxis.b) || 1;
+    axis = {
+      l: nextAxis.l / length,
+      a: nextAxis.a / length,
+      b: nextAxis.b / length,
+    };
   }
   return getOffset;
 }
@@ -51,19 +58,41 @@ export function splitCluster(cluster: Cluster): Cluster[] {
   ]);
 }
 
-/** Cuts `bins` into at most `sliceCount` equal weights along their axis of greatest variance. */
+/**
+ * Cuts `bins` into at most `sliceCount` slices of equal width along their axis of
+ * greatest variance. A slice's mean includes part of its neighbours, so it does
+ * not jump when a bin crosses a boundary.
+ */
 export function sliceBins(bins: ColorBin[], sliceCount: number): Cluster[] {
   const mean = mergeBins(bins);
   const getOffset = createAxisProjection({ mean, bins });
-  const sortedBins = bins
-    .map(bin => ({ bin, offset: getOffset(bin) }))
-    .sort((first, second) => first.offset - second.offset);
-  const slices = Array.from({ length: sliceCount }, (): ColorBin[] => []);
-  let precedingWeight = 0;
-  for (const { bin } of sortedBins) {
-    const fraction = (precedingWeight + bin.weight / 2) / mean.weight;
-    getItem(slices, Math.floor(fraction * sliceCount)).push(bin);
-    precedingWeight += bin.weight;
+  const variance =
+    sumBy(bins, bin => bin.weight * getOffset(bin) ** 2) / mean.weight;
+  const sliceWidth = (SLICED_RANGE * Math.sqrt(variance)) / sliceCount || 1;
+  const lastIndex = sliceCount - 1;
+  const entries = bins.map(bin => ({
+    bin,
+    position: clamp(lastIndex / 2 + getOffset(bin) / sliceWidth, 0, lastIndex),
+  }));
+
+  const slices: Cluster[] = [];
+  for (let index = 0; index < sliceCount; index++) {
+    const nearby = entries.filter(
+      ({ position }) => Math.abs(position - index) < 1,
+    );
+    const members = nearby.filter(
+      ({ position }) => Math.round(position) === index,
+    );
+    if (members.length > 0) {
+      const weightedBins = nearby.map(({ bin, position }) => ({
+        ...bin,
+        weight: bin.weight * (1 - Math.abs(position - index)),
+      }));
+      slices.push({
+        mean: mergeBins(weightedBins),
+        bins: members.map(({ bin }) => bin),
+      });
+    }
   }
-  return createClusters(slices);
+  return slices;
 }

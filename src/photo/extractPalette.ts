@@ -1,6 +1,5 @@
 import type { Color } from '../document/types';
-import type { PixelBuffer } from '../render/types';
-import { sumBy } from '../utils/aggregate';
+import { findMaxBy, sumBy } from '../utils/aggregate';
 import {
   getSquaredError,
   sliceBins,
@@ -8,19 +7,13 @@ import {
   type Cluster,
 } from './clusters';
 import { collectColorBins } from './colorBins';
+import { MAX_FLAT_COLOR_COUNT } from './flatColors';
 import { runKMeans } from './kMeans';
-import {
-  convertLabToColor,
-  getSquaredDistance,
-  mergeBins,
-  type Lab,
-} from './lab';
+import { convertLabToColor, getSquaredDistance, type ColorBin } from './lab';
 
 const MIN_CLUSTER_FRACTION = 0.02;
 /** Clusters closer than this in Lab would be duplicate swatches. */
 const MIN_SWATCH_DISTANCE = 3;
-/** In multiples of a cluster's variance. */
-const OUTLIER_SQUARED_DISTANCE = 9;
 
 function sortByError(clusters: Cluster[]): Cluster[] {
   return clusters
@@ -69,40 +62,43 @@ function splitUntilCount(
   return clusters;
 }
 
-/** The mean without outliers, such as the blended pixels along a flat area's edge. */
-function getTrimmedMean(cluster: Cluster): Lab {
-  const { mean, bins } = cluster;
-  const variance = getSquaredError(cluster) / mean.weight;
-  return mergeBins(
-    bins.filter(
-      bin =>
-        getSquaredDistance(bin, mean) <= variance * OUTLIER_SQUARED_DISTANCE,
-    ),
-  );
+function findClusters(
+  bins: ColorBin[],
+  clusterCount: number,
+  minWeight: number,
+): Cluster[] {
+  // Seeds that vary smoothly with the image keep the result stable; random ones do not.
+  const seeds = splitUntilCount(
+    sliceBins(bins, clusterCount),
+    clusterCount,
+    0,
+  ).map(({ mean }) => mean);
+  const clusters = filterClusters(runKMeans(bins, seeds), minWeight);
+  return splitUntilCount(clusters, clusterCount, minWeight);
 }
 
 /**
- * Returns the main colours of `image`, from dark to light. A flat image gives
- * fewer than `swatchCount`, and a fully transparent one gives none.
+ * Returns the main colours of `pixels`, from dark to light. A flat image can give
+ * fewer than `swatchCount`, and an empty one gives none.
  */
 export function extractPalette(
-  image: PixelBuffer,
+  pixels: ColorBin[],
   swatchCount: number,
 ): Color[] {
-  const bins = collectColorBins(image);
+  const bins = collectColorBins(pixels);
   if (bins.length === 0) {
     return [];
   }
   const minWeight = MIN_CLUSTER_FRACTION * sumBy(bins, bin => bin.weight);
-  // Seeds that vary smoothly with the image keep the result stable; random ones do not.
-  const seeds = splitUntilCount(
-    sliceBins(bins, swatchCount),
-    swatchCount,
-    0,
-  ).map(({ mean }) => mean);
-  const clusters = filterClusters(runKMeans(bins, seeds), minWeight);
-  return splitUntilCount(clusters, swatchCount, minWeight)
-    .map(getTrimmedMean)
+  // The bins are counted first because that is cheaper; a faint gradient also has few.
+  const isFlat =
+    bins.length <= MAX_FLAT_COLOR_COUNT &&
+    new Set(pixels.map(({ l }) => l)).size <= MAX_FLAT_COLOR_COUNT;
+  // A mean of flat colours is not in the artwork, so the commonest stands for them.
+  const getSwatch = (cluster: Cluster) =>
+    isFlat ? findMaxBy(cluster.bins, bin => bin.weight) : cluster.mean;
+  return findClusters(bins, swatchCount, minWeight)
+    .map(getSwatch)
     .sort((first, second) => first.l - second.l)
     .map(convertLabToColor);
 }

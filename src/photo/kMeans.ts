@@ -1,26 +1,39 @@
 import { getItem } from '../utils/getItem';
-import { createClusters, type Cluster } from './clusters';
+import type { Cluster } from './clusters';
 import { findNearestIndex, type ColorBin, type Lab } from './lab';
 
 const ITERATION_COUNT = 30;
 /** The fraction of its last step that a centre repeats. It halves the iterations needed. */
 const MOMENTUM = 0.8;
+/** In Lab units: about the smallest difference that is visible. */
+const SHARING_RADIUS = 3;
 
 /** Puts each bin in the cluster of its nearest centre. */
-function assignBins(bins: ColorBin[], centers: Lab[]): Cluster[] {
+function assignBins(bins: ColorBin[], centers: ColorBin[]): Cluster[] {
   const groups = centers.map((): ColorBin[] => []);
   for (const bin of bins) {
     getItem(groups, findNearestIndex(centers, bin)).push(bin);
   }
-  return createClusters(groups);
+  return centers
+    .map((mean, index) => ({ mean, bins: getItem(groups, index) }))
+    .filter(cluster => cluster.bins.length > 0);
 }
 
-/**
- * One iteration of soft k-means, in which a bin belongs to every centre in
- * proportion to distance⁻⁴. Hard assignments have many more local minima, and
- * copies of one photo would settle in different ones.
- */
-function moveCenters(bins: ColorBin[], centers: Lab[]): Lab[] {
+/** The weighted sums of one centre's share of the bins. */
+interface CenterShare {
+  sumL: number;
+  sumA: number;
+  sumB: number;
+  weight: number;
+}
+
+/** Divides each bin among `centers`, in proportion to (distance² + radius²)⁻². */
+export function shareBins(
+  bins: ColorBin[],
+  centers: Lab[],
+  radius: number,
+): CenterShare[] {
+  const squaredRadius = radius * radius;
   const states = centers.map(({ l, a, b }) => ({
     l,
     a,
@@ -39,7 +52,7 @@ function moveCenters(bins: ColorBin[], centers: Lab[]): Lab[] {
       const deltaA = a - state.a;
       const deltaB = b - state.b;
       const softDistance =
-        1 + deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
+        squaredRadius + deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
       const affinity = 1 / (softDistance * softDistance);
       state.affinity = affinity;
       totalAffinity += affinity;
@@ -53,11 +66,22 @@ function moveCenters(bins: ColorBin[], centers: Lab[]): Lab[] {
       state.weight += share;
     }
   }
-  return states.map(({ sumL, sumA, sumB, weight }) => ({
-    l: sumL / weight,
-    a: sumA / weight,
-    b: sumB / weight,
-  }));
+  return states;
+}
+
+/**
+ * One iteration of soft k-means. Hard assignments have many more local minima,
+ * and copies of one photo would settle in different ones.
+ */
+function moveCenters(bins: ColorBin[], centers: Lab[]): ColorBin[] {
+  return shareBins(bins, centers, SHARING_RADIUS).map(
+    ({ sumL, sumA, sumB, weight }) => ({
+      l: sumL / weight,
+      a: sumA / weight,
+      b: sumB / weight,
+      weight,
+    }),
+  );
 }
 
 function applyMomentum(previousCenters: Lab[], centers: Lab[]): Lab[] {
@@ -71,7 +95,10 @@ function applyMomentum(previousCenters: Lab[], centers: Lab[]): Lab[] {
   });
 }
 
-export function runKMeans(bins: ColorBin[], initialCenters: Lab[]): Cluster[] {
+export function runKMeans(
+  bins: ColorBin[],
+  initialCenters: ColorBin[],
+): Cluster[] {
   let centers = initialCenters;
   let previousCenters = centers;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {

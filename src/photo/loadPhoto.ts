@@ -1,17 +1,26 @@
 import type { PixelBuffer } from '../render/types';
 import type { ExternalFile } from '../services/fileExchange';
+import type { PhotoService } from '../services/photoService';
 import type { Services } from '../services/services';
 import { UserFacingError } from '../utils/errors';
 import type { Size } from '../utils/geometry';
+import { downscaleFlatArtwork } from './flatArtwork';
 import {
   detectImageFormat,
   SIGNATURE_BYTE_COUNT,
   type ImageFormat,
 } from './imageFormat';
+import { hasAtMostColors } from './rgb';
 
 export const UNREADABLE_IMAGE_MESSAGE = "Can't open this image";
 const MAX_MEGAPIXELS = 40;
 const SAMPLE_LONG_EDGE = 128;
+/** Limits the full-size decode of artwork to 50 MB. */
+const MAX_ARTWORK_PIXEL_COUNT = 4096 * 3072;
+const MAX_ARTWORK_BYTE_COUNT = 400_000;
+/** At 5 bits a channel, with the blends that downscaling adds. */
+const MAX_ARTWORK_COLOR_COUNT = 256;
+const FIVE_BIT_MASK = 0xf8f8f8;
 /** Every platform decodes these, so a failure means a damaged file. */
 const UNIVERSAL_FORMATS: ImageFormat[] = ['JPEG', 'PNG', 'GIF', 'WebP'];
 
@@ -48,6 +57,34 @@ function describeDecodeFailure(header: Uint8Array): string {
     : `This ${format} image can't be read here. Save it as a JPEG or PNG and try again.`;
 }
 
+/**
+ * The decoder averages pixels, which suits photos but mixes the colours of flat
+ * artwork. A small file or one with few colours may be such artwork, so it is
+ * also inspected at full size.
+ */
+async function decodeSample(
+  photos: PhotoService,
+  file: ExternalFile,
+  { width, height }: Size,
+): Promise<PixelBuffer> {
+  const averaged = await photos.decodePhoto(file, SAMPLE_LONG_EDGE);
+  const isPossibleArtwork =
+    file.byteCount <= MAX_ARTWORK_BYTE_COUNT ||
+    hasAtMostColors(averaged, MAX_ARTWORK_COLOR_COUNT, FIVE_BIT_MASK);
+  if (!isPossibleArtwork) {
+    return averaged;
+  }
+  const scale = Math.min(
+    1,
+    Math.sqrt(MAX_ARTWORK_PIXEL_COUNT / (width * height)),
+  );
+  const fullSize = await photos
+    .decodePhoto(file, Math.floor(Math.max(width, height) * scale))
+    // The file has decoded once, so this is a lack of memory, and `averaged` is still usable.
+    .catch(() => averaged);
+  return downscaleFlatArtwork(fullSize, averaged) ?? averaged;
+}
+
 /** Checks the size from the header, then decodes a small copy. */
 export async function loadPhoto(
   { photos, fileExchange }: Pick<Services, 'photos' | 'fileExchange'>,
@@ -63,9 +100,7 @@ export async function loadPhoto(
 
   const size = await photos.measurePhoto(file).catch(throwDecodeError);
   assertSizeAllowed(size);
-  const sample = await photos
-    .decodePhoto(file, SAMPLE_LONG_EDGE)
-    .catch(throwDecodeError);
+  const sample = await decodeSample(photos, file, size).catch(throwDecodeError);
   if (!hasVisiblePixel(sample)) {
     throw new UserFacingError(
       'No colours in this image',

@@ -1,82 +1,76 @@
 import { convertRgbToLab65 } from 'culori/fn';
 import type { Color } from '../document/types';
-import type { PixelBuffer } from '../render/types';
 import { findMaxBy, sumBy } from '../utils/aggregate';
 import type { Position } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
-import { findNearestIndex } from './lab';
+import { shareBins } from './kMeans';
+import type { LabPixel } from './labPixels';
 
-const PIXEL_STRIDE = 2;
+const BLOCKS_PER_EDGE = 12;
+const PIXEL_STRIDE = 3;
 /** The distance, as a fraction of the image, at which a pixel counts an eighth. */
 const CELL_RADIUS = 0.15;
+/** In Lab units. Sharing pixels between similar swatches keeps noise from deciding a cell. */
+const SHARING_RADIUS = 20;
 
-interface PixelSample extends Position {
-  opacity: number;
-  swatchIndex: number;
+interface Block extends Position {
+  swatchWeights: number[];
 }
 
-/** Samples the visible pixels of `image`, each with its nearest swatch in Lab. */
-function classifyPixels(
-  { pixels, width, height }: PixelBuffer,
-  palette: Color[],
-): PixelSample[] {
+/** Divides the image into blocks, and the weight of each block among the swatches. */
+function measureBlocks(pixels: LabPixel[], palette: Color[]): Block[] {
   const swatches = palette.map(({ r, g, b }) => convertRgbToLab65({ r, g, b }));
-  const readChannel = (offset: number) => (pixels[offset] ?? 0) / 255;
-  const samples: PixelSample[] = [];
-  for (let row = 0; row < height; row += PIXEL_STRIDE) {
-    for (let column = 0; column < width; column += PIXEL_STRIDE) {
-      const offset = (row * width + column) * 4;
-      const color = convertRgbToLab65({
-        r: readChannel(offset),
-        g: readChannel(offset + 1),
-        b: readChannel(offset + 2),
-      });
-      samples.push({
-        x: (column + 0.5) / width,
-        y: (row + 0.5) / height,
-        opacity: readChannel(offset + 3),
-        swatchIndex: findNearestIndex(swatches, color),
-      });
-    }
+  const groups = Array.from(
+    { length: BLOCKS_PER_EDGE ** 2 },
+    (): LabPixel[] => [],
+  );
+  for (let index = 0; index < pixels.length; index += PIXEL_STRIDE) {
+    const pixel = getItem(pixels, index);
+    const row = Math.floor(pixel.y * BLOCKS_PER_EDGE);
+    const column = Math.floor(pixel.x * BLOCKS_PER_EDGE);
+    getItem(groups, row * BLOCKS_PER_EDGE + column).push(pixel);
   }
-  return samples;
+  return groups.map((group, index) => ({
+    x: ((index % BLOCKS_PER_EDGE) + 0.5) / BLOCKS_PER_EDGE,
+    y: (Math.floor(index / BLOCKS_PER_EDGE) + 0.5) / BLOCKS_PER_EDGE,
+    swatchWeights: shareBins(group, swatches, SHARING_RADIUS).map(
+      ({ weight }) => weight,
+    ),
+  }));
 }
 
 /** Returns each swatch's fraction of the pixels around `center`. */
 function measureCoverage(
-  samples: PixelSample[],
+  blocks: Block[],
   swatchCount: number,
   center: Position,
 ): number[] {
   const weights = new Array<number>(swatchCount).fill(0);
-  for (const { x, y, opacity, swatchIndex } of samples) {
-    const deltaX = x - center.x;
-    const deltaY = y - center.y;
+  for (const { x, y, swatchWeights } of blocks) {
     // The falloff never reaches 0, so a transparent cell takes its neighbours' colour.
     const falloff =
-      CELL_RADIUS * CELL_RADIUS + deltaX * deltaX + deltaY * deltaY;
-    weights[swatchIndex] =
-      (weights[swatchIndex] ?? 0) + opacity / (falloff * falloff * falloff);
+      (CELL_RADIUS ** 2 + (x - center.x) ** 2 + (y - center.y) ** 2) ** -3;
+    swatchWeights.forEach((weight, index) => {
+      weights[index] = (weights[index] ?? 0) + weight * falloff;
+    });
   }
   const totalWeight = sumBy(weights, weight => weight);
-  return totalWeight > 0
-    ? weights.map(weight => weight / totalWeight)
-    : weights;
+  return weights.map(weight => weight / totalWeight);
 }
 
 /**
- * Returns, for each grid cell, the index of the swatch that most of its pixels
- * are nearest to. A swatch that wins no cell takes the one where it covers
+ * Returns, for each grid cell, the index of the swatch that covers most of the
+ * pixels around it. A swatch that wins no cell takes the one where it covers
  * most, so that the whole palette appears. Cells must outnumber swatches.
  */
 export function placeSwatches(
-  image: PixelBuffer,
+  pixels: LabPixel[],
   palette: Color[],
   cellCenters: Position[],
 ): number[] {
-  const samples = classifyPixels(image, palette);
+  const blocks = measureBlocks(pixels, palette);
   const cells = cellCenters.map(center => {
-    const coverage = measureCoverage(samples, palette.length, center);
+    const coverage = measureCoverage(blocks, palette.length, center);
     return { coverage, swatchIndex: coverage.indexOf(Math.max(...coverage)) };
   });
   const countCells = (swatchIndex: number) =>

@@ -11,6 +11,7 @@ import type { Size } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
 import { createId } from '../utils/id';
 import { extractPalette } from './extractPalette';
+import { convertImageToLab } from './labPixels';
 import type { Photo } from './loadPhoto';
 import { placeSwatches } from './placeSwatches';
 
@@ -29,12 +30,13 @@ function findNearestAspectRatio({ width, height }: Size): AspectRatio {
 
 /** The palette is shorter than `swatchCount` when the photo has too few colours. */
 export function createProjectFromPhoto(
-  { size, sample }: Photo,
+  { size, sample }: Pick<Photo, 'size' | 'sample'>,
   swatchCount: number,
 ): Project {
-  const palette = extractPalette(sample, swatchCount);
+  const pixels = convertImageToLab(sample);
+  const palette = extractPalette(pixels, swatchCount);
   const positions = getGridPositions(GRID_SIZE, GRID_SIZE);
-  const points = placeSwatches(sample, palette, positions).map(
+  const points = placeSwatches(pixels, palette, positions).map(
     (swatchIndex, index) => ({
       id: createId(),
       ...getItem(positions, index),

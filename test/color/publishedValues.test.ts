@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { convertToOklab, convertToSpace } from '../../src/color/conversion';
 import { convertToOklch } from '../../src/color/oklch';
-import { collectColorBins } from '../../src/photo/colorBins';
+import { convertImageToLab } from '../../src/photo/labPixels';
 import { clamp } from '../../src/utils/math';
 import { HAS_SAMPLES, SAMPLE_DIRECTORY } from '../support/colors';
 import { createImage } from '../support/images';
@@ -13,7 +13,7 @@ const CONVERTERS = {
   oklab: convertToOklab,
   oklch: convertToOklch,
   'lab-d65': ({ r, g, b }) =>
-    collectColorBins(createImage(1, 1, () => [r * 255, g * 255, b * 255]))[0],
+    convertImageToLab(createImage(1, 1, () => [r * 255, g * 255, b * 255]))[0],
 };
 
 (HAS_SAMPLES ? test : test.skip).each(Object.keys(CONVERTERS))(

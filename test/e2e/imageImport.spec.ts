@@ -1,9 +1,12 @@
 import sharp from 'sharp';
 import { formatHexColor, parseHexColor } from '../../src/color/hex';
+import { createProjectFromPhoto } from '../../src/photo/projectFromPhoto';
 import { getPaletteDifference } from '../support/colors';
 import {
   createImage,
+  createRepeatingStripes,
   createStripes,
+  loadPhotoWithSharp,
   STRIPE_HEX_COLORS,
   toSharpImage,
 } from '../support/images';
@@ -97,6 +100,18 @@ test('two flat stripes with 5 swatches give those two and a note', async ({
   );
 });
 
+test('stripes of 2 px in a large image give their colours and no blends', async ({
+  page,
+}) => {
+  const stripes = createRepeatingStripes(STRIPE_HEX_COLORS, 2, 1280, 720);
+  await openImageImport(page);
+  await selectOption(page, '8');
+  await pickImage(page, toFile(await toSharpImage(stripes).png().toBuffer()));
+
+  await expect(getPaletteColors(page)).toHaveCount(5);
+  expect(getStripeDifference(await readShownPalette(page))).toBe(0);
+});
+
 test('cancelling a picker keeps the photo and shows no error', async ({
   page,
 }) => {
@@ -138,7 +153,30 @@ test('a Display P3 profile is honoured', async ({ page }) => {
   await openImageImport(page);
   await pickImage(page, toFile(bytes));
 
+  await expect(getPaletteColors(page)).toHaveCount(5);
   expect(getStripeDifference(await readShownPalette(page))).toBeLessThan(1.5);
+});
+
+test('a CMYK profile is honoured for light colours', async ({ page }) => {
+  // Chromium merges black ink into the other three before it applies the profile,
+  // and has no black point compensation, so its dark colours differ from sharp's.
+  const lightStripes = createStripes([
+    '#8FD3F0',
+    '#F6A9C9',
+    '#FFF07A',
+    '#A5D9A7',
+  ]);
+  const bytes = await toSharpImage(lightStripes)
+    .removeAlpha()
+    .toColourspace('cmyk')
+    .withIccProfile('cmyk')
+    .jpeg({ quality: 95 })
+    .toBuffer();
+  const expected = createProjectFromPhoto(await loadPhotoWithSharp(bytes), 4);
+  await openImageImport(page);
+  const [{ palette }] = await importImageBytes(page, bytes, [4]);
+
+  expect(getPaletteDifference(palette, expected.palette)).toBeLessThan(3);
 });
 
 test('each EXIF orientation gives an upright mesh', async ({ page }) => {

@@ -2,6 +2,8 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { formatHexColor, parseHexColor } from '../../src/color/hex';
 import { extractPalette } from '../../src/photo/extractPalette';
+import { convertImageToLab } from '../../src/photo/labPixels';
+import { PHOTO_SWATCH_COUNTS } from '../../src/photo/projectFromPhoto';
 import {
   getPaletteDifference,
   HAS_SAMPLES,
@@ -15,8 +17,10 @@ import {
   toSharpImage,
 } from '../support/images';
 
+const extractImagePalette = (image, swatchCount) =>
+  extractPalette(convertImageToLab(image), swatchCount);
 const extractHexCodes = (image, swatchCount) =>
-  extractPalette(image, swatchCount).map(formatHexColor);
+  extractImagePalette(image, swatchCount).map(formatHexColor);
 
 /** A blue ramp with a red band over `redFraction` of it. */
 const createAccentImage = redFraction =>
@@ -31,7 +35,7 @@ test.each([5, 2])(
     const image = await downscaleImage(
       toSharpImage(createStripes(hexColors, 333, 200)),
     );
-    const palette = extractPalette(image, 5);
+    const palette = extractImagePalette(image, 5);
     const expected = hexColors.map(hex => parseHexColor(hex));
 
     expect(palette).toHaveLength(stripeCount);
@@ -65,9 +69,19 @@ test('an accent covering 3% becomes a swatch', () => {
 });
 
 test('an accent covering 1% is dropped, and a split restores the count', () => {
-  const palette = extractPalette(createAccentImage(0.01), 5);
+  const palette = extractImagePalette(createAccentImage(0.01), 5);
 
   expect(palette.map(({ r }) => r < 0.15)).toEqual(Array(5).fill(true));
+});
+
+test('an image that spans the whole sRGB gamut gives 8 swatches', () => {
+  const image = createImage(512, 512, (x, y) => [
+    256 * ((8 * x) % 1),
+    256 * ((8 * y) % 1),
+    4.04 * (8 * Math.floor(8 * y) + Math.floor(8 * x)),
+  ]);
+
+  expect(extractImagePalette(image, 8)).toHaveLength(8);
 });
 
 (HAS_SAMPLES ? test : test.skip).each([
@@ -86,12 +100,11 @@ test('an accent covering 1% is dropped, and a split restores the count', () => {
       .toBuffer();
     const copy = await downscaleImage(sharp(copyBytes), 'lanczos3');
 
-    // With 8 swatches, a photo of few hues can have two equally good clusterings.
-    for (const count of [4, 5, 6, 7]) {
+    for (const count of PHOTO_SWATCH_COUNTS) {
       expect(
         getPaletteDifference(
-          extractPalette(original, count),
-          extractPalette(copy, count),
+          extractImagePalette(original, count),
+          extractImagePalette(copy, count),
         ),
       ).toBeLessThan(3);
     }

@@ -1,5 +1,5 @@
 import { loadPhoto } from '../../src/photo/loadPhoto';
-import { createStripes } from '../support/images';
+import { createImage, createStripes } from '../support/images';
 
 const FILE = { uri: 'file:///photo.jpg', name: 'photo.jpg', byteCount: 100 };
 
@@ -17,6 +17,31 @@ test('an image of exactly 40 MP is decoded at 128 px', async () => {
   await loadPhoto(services, FILE);
 
   expect(services.photos.decodePhoto).toHaveBeenCalledWith(FILE, 128);
+});
+
+test('a large file with many colours is decoded once', async () => {
+  const sample = createImage(128, 96, (x, y) => [255 * x, 255 * y, 128]);
+  const services = createServices({ width: 4000, height: 3000 }, sample);
+  await loadPhoto(services, { ...FILE, byteCount: 3_000_000 });
+
+  expect(services.photos.decodePhoto).toHaveBeenCalledTimes(1);
+});
+
+test('the second decode of 36 MP artwork is limited to 12.6 MP', async () => {
+  const services = createServices({ width: 6000, height: 6000 });
+  await loadPhoto(services, FILE);
+
+  expect(services.photos.decodePhoto).toHaveBeenLastCalledWith(FILE, 3547);
+});
+
+test('a failed second decode falls back to the 128 px copy', async () => {
+  const sample = createImage(128, 96, x => [255 * x, 0, 0]);
+  const services = createServices({ width: 4000, height: 3000 });
+  services.photos.decodePhoto
+    .mockResolvedValueOnce(sample)
+    .mockRejectedValueOnce(new Error('Out of memory'));
+
+  expect((await loadPhoto(services, FILE)).sample).toBe(sample);
 });
 
 test('an image over 40 MP is refused before it is decoded', async () => {

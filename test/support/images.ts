@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { parseHexColor } from '../../src/color/hex';
+import { loadPhoto } from '../../src/photo/loadPhoto';
 
 export const STRIPE_HEX_COLORS = [
   '#264653',
@@ -37,14 +38,44 @@ export function toSharpImage({ width, height, pixels }) {
   return sharp(pixels, { raw: { width, height, channels: 4 } });
 }
 
-/** Returns an upright sRGB `PixelBuffer` of at most 128 px. */
-export async function downscaleImage(sharpImage, kernel = 'mitchell') {
+/** Returns an upright sRGB `PixelBuffer` of at most `maxLongEdge` pixels. */
+export async function downscaleImage(
+  sharpImage,
+  kernel = 'mitchell',
+  maxLongEdge = 128,
+) {
   const { data, info } = await sharpImage
     .autoOrient()
-    .resize(128, 128, { fit: 'inside', withoutEnlargement: true, kernel })
+    .resize(maxLongEdge, maxLongEdge, {
+      fit: 'inside',
+      withoutEnlargement: true,
+      kernel,
+    })
     .toColourspace('srgb')
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { width: info.width, height: info.height, pixels: data };
+}
+
+/** Runs `loadPhoto` on an encoded image, with sharp as the decoder. */
+export function loadPhotoWithSharp(bytes, kernel = 'mitchell') {
+  const photos = {
+    measurePhoto: async () => (await sharp(bytes).metadata()).autoOrient,
+    decodePhoto: (_file, maxLongEdge) =>
+      downscaleImage(sharp(bytes), kernel, maxLongEdge),
+  };
+  return loadPhoto(
+    { photos },
+    { uri: 'file:///image', name: 'image', byteCount: bytes.length },
+  );
+}
+
+/** Vertical stripes of `stripeWidth` pixels that cycle through `hexColors`. */
+export function createRepeatingStripes(hexColors, stripeWidth, width, height) {
+  const stripeColors = Array.from(
+    { length: Math.round(width / stripeWidth) },
+    (_, index) => hexColors[index % hexColors.length],
+  );
+  return createStripes(stripeColors, width, height);
 }

@@ -19,14 +19,22 @@ export async function readShownPalette(page) {
 /** Runs the screen's decode and extraction on `bytes`, and returns a project for each count. */
 export function importImageBytes(page, bytes, swatchCounts) {
   return page.evaluate(
-    async ({ base64, counts }) => {
+    async ({ base64, byteCount, counts }) => {
       const { loadPhoto } = await import('/src/photo/loadPhoto.ts');
       const { createProjectFromPhoto } =
         await import('/src/photo/projectFromPhoto.ts');
       const uri = `data:application/octet-stream;base64,${base64}`;
-      const photo = await loadPhoto(window.services, { uri, name: 'image' });
+      const photo = await loadPhoto(window.services, {
+        uri,
+        name: 'image',
+        byteCount,
+      });
       return counts.map(count => createProjectFromPhoto(photo, count));
     },
-    { base64: bytes.toString('base64'), counts: swatchCounts },
+    {
+      base64: bytes.toString('base64'),
+      byteCount: bytes.length,
+      counts: swatchCounts,
+    },
   );
 }

@@ -1,0 +1,57 @@
+import type { PixelBuffer } from '../render/types';
+import { clamp } from '../utils/math';
+
+/** An 8-bit sRGB colour as 0xRRGGBB. */
+export type PackedRgb = number;
+
+export function readRgb(
+  { pixels }: PixelBuffer,
+  pixelIndex: number,
+): PackedRgb {
+  const offset = pixelIndex * 4;
+  return (
+    ((pixels[offset] ?? 0) << 16) |
+    ((pixels[offset + 1] ?? 0) << 8) |
+    (pixels[offset + 2] ?? 0)
+  );
+}
+
+/** Reads the pixel at an offset from `pixelIndex`, clamped to the image. */
+export function readNeighborRgb(
+  image: PixelBuffer,
+  pixelIndex: number,
+  columnOffset: number,
+  rowOffset: number,
+): PackedRgb {
+  const { width, height } = image;
+  const row = clamp(Math.floor(pixelIndex / width) + rowOffset, 0, height - 1);
+  const column = clamp((pixelIndex % width) + columnOffset, 0, width - 1);
+  return readRgb(image, row * width + column);
+}
+
+export function readAlpha({ pixels }: PixelBuffer, pixelIndex: number): number {
+  return pixels[pixelIndex * 4 + 3] ?? 0;
+}
+
+export function getRgbDistance(first: PackedRgb, second: PackedRgb): number {
+  const r = (first >> 16) - (second >> 16);
+  const g = ((first >> 8) & 255) - ((second >> 8) & 255);
+  const b = (first & 255) - (second & 255);
+  return Math.sqrt(r * r + g * g + b * b);
+}
+
+/** Counts the colours of visible pixels, comparing only the bits in `mask`. */
+export function hasAtMostColors(
+  image: PixelBuffer,
+  maxCount: number,
+  mask: PackedRgb = 0xffffff,
+): boolean {
+  const colors = new Set<PackedRgb>();
+  const pixelCount = image.width * image.height;
+  for (let index = 0; index < pixelCount && colors.size <= maxCount; index++) {
+    if (readAlpha(image, index) > 0) {
+      colors.add(readRgb(image, index) & mask);
+    }
+  }
+  return colors.size <= maxCount;
+}
