@@ -72,7 +72,7 @@ async function capturePhoneScreens({ page, captureScreen }: EmulatedDevice) {
   const presets = await captureScreen();
 
   await selectTab(page, 'Gallery');
-  await openDesign(page, 'Afterglow');
+  await openDesign(page, 'Site header');
   await getHandle(page, 5).press('Enter');
   const mesh = await captureScreen();
   await leaveEditor(page);
@@ -90,6 +90,11 @@ async function captureTabletScreen(device: EmulatedDevice) {
   await device.setDisplay(TABLET_DISPLAY);
   await openDesign(device.page, 'Launch slide');
   await selectTab(device.page, 'Effects');
+  for (const effect of ['Chromatic aberration', 'Vignette']) {
+    await getButton(device.page, 'Add effect').tap();
+    await getButton(device.page, `Add ${effect}`).tap();
+  }
+  await getButton(device.page, 'Hide Vignette').first().tap();
   await getButton(device.page, 'Adjust Glass').tap();
   return device.captureScreen();
 }
@@ -100,8 +105,11 @@ export async function writeReadmeImages(host: BrowserHost): Promise<void> {
   await storeProjects(device.page, [
     createSampleProject('lagoon', { name: 'Launch slide', aspectRatio: '1:1' }),
     createSampleProject('ember', { name: 'Lock screen' }),
-    createSampleProject('afterglow', { aspectRatio: '1:1' }),
-    createSampleProject('borealis', { name: 'Story loop', aspectRatio: '1:1' }),
+    createSampleProject('poppy', { name: 'Site header', aspectRatio: '1:1' }),
+    createSampleProject('oil-slick', {
+      name: 'Story loop',
+      aspectRatio: '1:1',
+    }),
   ]);
   const phoneScreens = await capturePhoneScreens(device);
   await writeFramedScreens('phones.webp', phoneScreens, DEFAULT_DISPLAY, 92);
