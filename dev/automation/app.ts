@@ -24,8 +24,12 @@ export async function openApp<Argument>(
     .waitFor({ timeout: STARTUP_TIMEOUT_MS });
 }
 
+/** Matches the whole accessible name, or its part before a comma and a description. */
 export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
+  const escapedName = name.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+  return scope.getByRole('button', {
+    name: new RegExp(`^${escapedName}(, |$)`),
+  });
 }
 
 export function selectTab(page: Page, name: string): Promise<void> {

@@ -42,7 +42,9 @@ export function ArtworkCard({
   longPressLabel,
 }: ArtworkCardProps) {
   const styles = useStyles();
-  const labelParts = [title, caption, loopDurationSec !== null && 'animated'];
+  const duration =
+    loopDurationSec === null ? null : formatSeconds(loopDurationSec);
+  const labelParts = [title, caption, duration && `${duration} loop`];
 
   return (
     <View style={styles.cell}>
@@ -59,9 +61,7 @@ export function ArtworkCard({
         <View style={[styles.picture, { aspectRatio: pictureAspect }]}>
           {picture}
         </View>
-        {loopDurationSec !== null && (
-          <ArtworkBadge icon="play" label={formatSeconds(loopDurationSec)} />
-        )}
+
         <View style={styles.footer}>
           <AppText
             variant="strong"
@@ -82,6 +82,7 @@ export function ArtworkCard({
             </AppText>
           )}
         </View>
+        {duration !== null && <ArtworkBadge icon="play" label={duration} />}
       </PressableScale>
       <View style={styles.accessory}>{accessory}</View>
     </View>

@@ -28,11 +28,13 @@ export function HintedScrollView({
   const { colors } = useTheme();
   const { LinearGradient } = useServices().views;
   const metrics = useRef({ contentHeight: 0, visibleHeight: 0, offset: 0 });
+  const [isScrollable, setIsScrollable] = useState(false);
   const [hasContentBelow, setHasContentBelow] = useState(false);
 
   const updateMetrics = (changes: Partial<typeof metrics.current>) => {
     metrics.current = { ...metrics.current, ...changes };
     const { contentHeight, visibleHeight, offset } = metrics.current;
+    setIsScrollable(contentHeight > visibleHeight);
     setHasContentBelow(
       contentHeight - visibleHeight - offset > MAX_IGNORED_OVERFLOW,
     );
@@ -41,6 +43,7 @@ export function HintedScrollView({
   return (
     <View style={styles.container}>
       <ScrollView
+        tabIndex={isScrollable ? 0 : undefined}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}

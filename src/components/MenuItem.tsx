@@ -23,8 +23,9 @@ export function MenuItem({
   const styles = useStyles();
   return (
     <PressableScale
-      aria-label={label}
-      accessibilityHint={description}
+      aria-label={
+        description === undefined ? label : `${label}, ${description}`
+      }
       onPress={onPress}
       style={styles.item}
     >

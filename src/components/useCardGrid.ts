@@ -23,7 +23,7 @@ export function useCardGrid() {
     ),
     contentPadding: {
       paddingHorizontal: pageInset - GRID_GUTTER / 2,
-      paddingTop: SPACING.md,
+      paddingTop: insets.top > 0 ? SPACING.xs : SPACING.md,
       paddingBottom:
         Math.max(insets.bottom, SPACING.md) + FLOATING_BAR_HEIGHT + SPACING.md,
     },

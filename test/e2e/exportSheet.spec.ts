@@ -167,3 +167,19 @@ test('a failed share says why and keeps the file for saving', async ({
   const { path } = await saveExportResult(page);
   expect((await sharp(path).metadata()).height).toBe(1080);
 });
+
+test('MP4 says that a design with intensity 0 will not move', async ({
+  page,
+}) => {
+  const project = createProject();
+  await openEditor(page, {
+    ...project,
+    motion: { ...project.motion, enabled: true, intensity: 0 },
+  });
+
+  const sheet = await openExportSheet(page, { format: 'mp4' });
+
+  await expect(sheet.getByRole('alert')).toContainText(
+    'Intensity is 0, so nothing will move',
+  );
+});

@@ -171,3 +171,16 @@ test.describe('with reduced motion', () => {
     await expect(getPresetCard(page, PRESET.name)).toBeVisible();
   });
 });
+
+test('a favourite that cannot be stored shows a message', async ({ page }) => {
+  await openLibrary(page);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Storage is full');
+    };
+  });
+
+  await getButton(page, `Add ${PRESET.name} to favourites`).tap();
+
+  await expect(page.getByText("Can't save this setting")).toBeVisible();
+});

@@ -6,9 +6,13 @@ import { listNamedSizes } from '../../export/customSize';
 import type { ExportFormat } from '../../export/formats';
 import { formatSize } from '../../export/labels';
 import { isSameSize } from '../../export/sizes';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { type Size } from '../../utils/geometry';
+
+/** At the default text size. */
+const MIN_OPTION_WIDTH = 140;
 
 function getScreenPixelSize(): Size {
   const { width, height, scale } = Dimensions.get('screen');
@@ -30,6 +34,7 @@ export function NamedSizePicker({
   onChange,
 }: NamedSizePickerProps) {
   const styles = useStyles();
+  const flexBasis = MIN_OPTION_WIDTH * useFontScale();
   return (
     <View role="radiogroup" aria-label="Common sizes" style={styles.grid}>
       {listNamedSizes(getScreenPixelSize(), format).map(({ name, size }) => {
@@ -41,7 +46,11 @@ export function NamedSizePicker({
             aria-label={`${name} ${formatSize(size)}`}
             aria-checked={isSelected}
             onPress={() => onChange(size)}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={[
+              styles.option,
+              { flexBasis },
+              isSelected && styles.selectedOption,
+            ]}
           >
             <AspectShape
               aspect={size.width / size.height}
@@ -71,10 +80,11 @@ const useStyles = createThemedStyles(({ surfaces }) => ({
     ...surfaces.control,
     flexGrow: 1,
     minWidth: '40%',
+
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: 6,
   },
   selectedOption: surfaces.selectedControl,

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { buttonPairStyles } from '../../components/buttonPairStyles';
+import { ButtonPair } from '../../components/ButtonPair';
 import { Notice } from '../../components/Notice';
 import { shareExportFile } from '../../export/exportFiles';
 import { useServices } from '../../providers/servicesContext';
+import { SPACING } from '../../theme/tokens';
 import { getErrorMessage } from '../../utils/errors';
 
 type Destination = 'share' | 'save';
@@ -26,7 +27,7 @@ export function ResultActions({ path, mimeType }: ResultActionsProps) {
     isBusy: delivery.isPending && delivery.variables === destination,
     disabled: delivery.isPending && delivery.variables !== destination,
     onPress: () => delivery.mutate(destination),
-    style: buttonPairStyles.button,
+    style: styles.button,
   });
 
   return (
@@ -41,7 +42,7 @@ export function ResultActions({ path, mimeType }: ResultActionsProps) {
       {delivery.data === 'completed' && delivery.variables === 'save' && (
         <Notice tone="success" message="Saved" />
       )}
-      <View style={buttonPairStyles.row}>
+      <ButtonPair>
         <Button
           label="Save to Files"
           icon="folder-open-outline"
@@ -53,7 +54,10 @@ export function ResultActions({ path, mimeType }: ResultActionsProps) {
           variant="primary"
           {...getButtonProps('share')}
         />
-      </View>
+      </ButtonPair>
     </>
   );
 }
+
+// Keeps "Save to Files" on one line in a 320 pt window.
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.xs } });

@@ -48,8 +48,7 @@ export function EmptyGallery() {
         {options.map(({ label, description, icon, onPress }) => (
           <PressableScale
             key={label}
-            aria-label={label}
-            accessibilityHint={description}
+            aria-label={`${label}, ${description}`}
             onPress={onPress}
             style={[styles.option, isWide && styles.wideOption]}
           >

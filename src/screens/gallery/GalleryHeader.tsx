@@ -4,11 +4,14 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/SearchField';
 import { GRID_GUTTER } from '../../components/useCardGrid';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { formatCount } from '../../utils/format';
 import { OpenFileButton } from '../document/OpenFileButton';
 
 const MIN_SEARCHABLE_COUNT = 9;
+/** At the default text size. */
+const MIN_BUTTON_WIDTH = 104;
 
 interface GalleryHeaderProps {
   projectCount: number;
@@ -30,7 +33,10 @@ export function GalleryHeader({
   onNew,
 }: GalleryHeaderProps) {
   const isWide = useIsWideLayout();
-  const buttonStyle = isWide ? styles.wideButton : styles.button;
+  const fontScale = useFontScale();
+  const buttonStyle = isWide
+    ? styles.wideButton
+    : { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
   const hasSearch = projectCount >= MIN_SEARCHABLE_COUNT || searchQuery !== '';
 
   return (
@@ -72,9 +78,8 @@ const styles = StyleSheet.create({
     paddingBottom: GRID_GUTTER / 2,
   },
   controls: { gap: GRID_GUTTER },
-  row: { flexDirection: 'row', gap: GRID_GUTTER },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GUTTER },
   fill: { flex: 1 },
-  // Equal halves, unless large text needs more for one label.
-  button: { flexGrow: 1, minWidth: '40%' },
+
   wideButton: { minWidth: 180 },
 });

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { buttonPairStyles } from '../../components/buttonPairStyles';
+import { ButtonPair } from '../../components/ButtonPair';
 import { TextField } from '../../components/TextField';
 
 interface RenameFormProps {
@@ -37,21 +36,16 @@ export function RenameForm({
         selectTextOnFocus
         enterKeyHint="done"
       />
-      <View style={buttonPairStyles.row}>
-        <Button
-          label="Cancel"
-          onPress={onCancel}
-          style={buttonPairStyles.button}
-        />
+      <ButtonPair>
+        <Button label="Cancel" onPress={onCancel} />
         <Button
           label="Save"
           variant="primary"
           disabled={isBlank}
           isBusy={isBusy}
           onPress={saveName}
-          style={buttonPairStyles.button}
         />
-      </View>
+      </ButtonPair>
     </>
   );
 }

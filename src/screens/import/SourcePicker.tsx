@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { buttonPairStyles } from '../../components/buttonPairStyles';
+import { ButtonPair } from '../../components/ButtonPair';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../providers/servicesContext';
 import type { ImportStatus, PhotoSource } from './usePhotoImport';
@@ -39,21 +38,19 @@ export function SourcePicker({ status, isPrimary, onPick }: SourcePickerProps) {
           detail={status.error.detail}
         />
       )}
-      <View style={buttonPairStyles.row}>
+      <ButtonPair>
         <Button
           variant={isPrimary ? 'primary' : 'secondary'}
           icon="images-outline"
           label="Photos"
           onPress={() => onPick('photos')}
-          style={buttonPairStyles.button}
         />
         <Button
           icon="folder-open-outline"
           label="Files"
           onPress={() => onPick('files')}
-          style={buttonPairStyles.button}
         />
-      </View>
+      </ButtonPair>
     </>
   );
 }

@@ -18,6 +18,8 @@ import { useSettings } from '../../providers/settingsContext';
 import { SPACING } from '../../theme/tokens';
 import { ExportDefaultsCard } from './ExportDefaultsCard';
 
+const ABOUT_SUMMARY = `Version ${version}, privacy and licences`;
+
 function HapticsCard() {
   const isOn = useSettings(settings => settings.haptics);
   const updateSettings = useUpdateSettings();
@@ -43,13 +45,13 @@ function AboutCard() {
   const navigation = useNavigation();
   return (
     <PressableScale
-      aria-label="About"
+      aria-label={`About, ${ABOUT_SUMMARY}`}
       onPress={() => navigation.navigate('About')}
     >
       <Card style={styles.row}>
         <View style={styles.text}>
           <SectionHeader icon="information-circle" title="About" />
-          <AppText color="textMuted">{`Version ${version}, privacy and licences`}</AppText>
+          <AppText color="textMuted">{ABOUT_SUMMARY}</AppText>
         </View>
         <Icon name="chevron-forward" color="textMuted" />
       </Card>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { Color, ProjectEdit } from '../../../document/types';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useServices } from '../../../providers/servicesContext';
 import { PanelScrollView } from '../PanelScrollView';
 import { ColorPicker } from './picker/ColorPicker';
@@ -29,6 +30,7 @@ export function ColorEditor({
     createEdit,
     onInterrupt: onClose,
   });
+  useAndroidBack(onClose);
   const pickerProps = { title, initialColor, onClose };
 
   return (

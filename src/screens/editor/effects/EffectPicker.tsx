@@ -42,7 +42,11 @@ export function EffectPicker({ onAdded, onCancel }: EffectPickerProps) {
 
   return (
     <>
-      <PanelHeader title="Add effect" onBack={hasLayers ? onCancel : undefined}>
+      <PanelHeader
+        title="Add effect"
+        icon="layers"
+        onBack={hasLayers ? onCancel : undefined}
+      >
         {!hasLayers && (
           <AppText variant="caption" color="textMuted">
             No effects yet

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { canAddLayer } from '../../../edits/effectLayers';
-import { createThemedStyles } from '../../../theme/theme';
-import { SPACING } from '../../../theme/tokens';
 import { useEditorState } from '../editorContext';
 import { usePanelShape } from '../usePanelShape';
 import { EffectPicker } from './EffectPicker';
@@ -11,7 +9,6 @@ import { LayerSettings } from './LayerSettings';
 
 /** A short panel shows the list or one layer's settings; a tall inspector shows both. */
 export function EffectsPanel() {
-  const styles = useStyles();
   const layers = useEditorState(state => state.project.effects);
   const canAdd = useEditorState(state => canAddLayer(state.project));
   const { isTall } = usePanelShape();
@@ -58,11 +55,4 @@ export function EffectsPanel() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  list: {
-    maxHeight: '52%',
-    paddingVertical: SPACING.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-}));
+const styles = StyleSheet.create({ list: { maxHeight: '52%', paddingTop: 6 } });

@@ -67,7 +67,7 @@ export function LayerList({
 
   return (
     <>
-      <PanelHeader title={formatCount(layers.length, 'layer')}>
+      <PanelHeader icon="layers" title={formatCount(layers.length, 'layer')}>
         {canAdd ? (
           <Button
             label="Add effect"

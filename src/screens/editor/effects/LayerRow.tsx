@@ -65,6 +65,7 @@ export function LayerRow({ layer, isSelected, onSelect }: LayerRowProps) {
   const playHaptic = useHaptics();
   const canDuplicate = useEditorState(state => canAddLayer(state.project));
   const { label } = EFFECTS[layer.type];
+  const summary = summarizeLayer(layer);
 
   const handleDuplicate = () => {
     applyEdit(`Duplicate ${label}`, duplicateLayer(layer.id, createId()));
@@ -75,7 +76,7 @@ export function LayerRow({ layer, isSelected, onSelect }: LayerRowProps) {
     <View style={[styles.row, isSelected && styles.selectedRow]}>
       <ReorderHandle layer={layer} />
       <PressableScale
-        aria-label={`Adjust ${label}`}
+        aria-label={`Adjust ${label}, ${summary}`}
         onPress={() => onSelect(layer.id)}
         style={styles.title}
       >
@@ -93,7 +94,7 @@ export function LayerRow({ layer, isSelected, onSelect }: LayerRowProps) {
             numberOfLines={1}
             style={styles.summaryText}
           >
-            {summarizeLayer(layer)}
+            {summary}
           </AppText>
           <Icon name="chevron-forward" size={11} color="textMuted" />
         </View>

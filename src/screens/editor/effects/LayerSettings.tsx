@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { buttonPairStyles } from '../../../components/buttonPairStyles';
+import { ButtonPair } from '../../../components/ButtonPair';
+import { Card } from '../../../components/Card';
 import { HintedScrollView } from '../../../components/HintedScrollView';
 import { IconButton } from '../../../components/IconButton';
 import { UNIT_RANGE } from '../../../document/limits';
@@ -18,6 +19,7 @@ import { SPACING } from '../../../theme/tokens';
 import { formatPercent } from '../../../utils/format';
 import { useEditor, useEditorState } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
+import { usePanelShape } from '../usePanelShape';
 import { getLayerParameters } from './layerParameters';
 import { PanelHeader } from './PanelHeader';
 import { ParameterControl } from './ParameterControl';
@@ -36,15 +38,18 @@ export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
   const { applyEdit } = useEditor();
   const layers = useEditorState(state => state.project.effects);
   const playHaptic = useHaptics();
+  const { isTall } = usePanelShape();
   const fontScale = useFontScale();
   const index = layers.indexOf(layer);
-  const { label } = EFFECTS[layer.type];
-  const cellStyle = {
+  const { label, icon } = EFFECTS[layer.type];
+  const sharedRowStyle = {
     flexGrow: 1,
     flexBasis: MIN_CELL_WIDTH * fontScale,
     // A slider has a blank margin inside its touch target.
     marginBottom: -SPACING.xs,
   };
+  const cellStyle = !isTall && sharedRowStyle;
+  const ControlGroup = isTall ? Card : View;
 
   const moveToIndex = (targetIndex: number) => {
     applyEdit('Move layer', moveLayer(layer.id, targetIndex));
@@ -53,7 +58,7 @@ export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
 
   return (
     <>
-      <PanelHeader title={label} onBack={onBack}>
+      <PanelHeader title={label} icon={icon} onBack={onBack}>
         <VisibilityButton layer={layer} />
         <IconButton
           icon="refresh-outline"
@@ -64,7 +69,7 @@ export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
         />
       </PanelHeader>
       <HintedScrollView contentContainerStyle={styles.content}>
-        <View style={styles.cells}>
+        <ControlGroup style={isTall ? styles.card : styles.cells}>
           {getLayerParameters(layer).map(parameter => (
             <ParameterControl
               key={parameter.key}
@@ -82,24 +87,22 @@ export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
             createEdit={opacity => setLayerOpacity(layer.id, opacity)}
             style={cellStyle}
           />
-        </View>
+        </ControlGroup>
         {layers.length > 1 && (
-          <View style={buttonPairStyles.row}>
+          <ButtonPair>
             <Button
               label="Move up"
               icon="arrow-up-outline"
               disabled={index === layers.length - 1}
               onPress={() => moveToIndex(index + 1)}
-              style={buttonPairStyles.button}
             />
             <Button
               label="Move down"
               icon="arrow-down-outline"
               disabled={index === 0}
               onPress={() => moveToIndex(index - 1)}
-              style={buttonPairStyles.button}
             />
-          </View>
+          </ButtonPair>
         )}
       </HintedScrollView>
     </>
@@ -108,5 +111,6 @@ export function LayerSettings({ layer, onBack }: LayerSettingsProps) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xs, padding: SPACING.md, paddingTop: 2 },
+  card: { gap: SPACING.xs, marginBottom: SPACING.sm },
   cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
 });

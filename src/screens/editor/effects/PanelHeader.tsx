@@ -1,20 +1,38 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import type { IconName } from '../../../components/Icon';
+import { IconBadge } from '../../../components/IconBadge';
 import { IconButton } from '../../../components/IconButton';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
+import { usePanelShape } from '../usePanelShape';
 
 interface PanelHeaderProps {
   title: string;
+  /** Shown in a tablet's inspector. */
+  icon: IconName;
   /** Shows a button that returns to the layer list. */
   onBack?: () => void;
   /** Controls at the end of the row. */
   children?: ReactNode;
 }
 
-export function PanelHeader({ title, onBack, children }: PanelHeaderProps) {
+export function PanelHeader({
+  title,
+  icon,
+  onBack,
+  children,
+}: PanelHeaderProps) {
+  const { isTall } = usePanelShape();
+  useAndroidBack(onBack);
   return (
     <View style={styles.header}>
+      {isTall && !onBack && (
+        <View style={styles.badge}>
+          <IconBadge icon={icon} />
+        </View>
+      )}
       {onBack && (
         <IconButton
           icon="chevron-back"
@@ -44,6 +62,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.md,
     marginTop: SPACING.sm,
   },
+  badge: { marginRight: SPACING.sm },
   backButton: { marginLeft: -12, marginRight: -SPACING.xs },
   title: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { SPACING } from '../../../theme/tokens';
 import { useEditorState } from '../editorContext';
 import { PanelScrollView } from '../PanelScrollView';
@@ -8,6 +9,7 @@ import { GridSizePicker } from './GridSizePicker';
 
 export function GridSizePage({ onClose }: { onClose: () => void }) {
   const pointCount = useEditorState(state => state.project.points.length);
+  useAndroidBack(onClose);
   return (
     <PanelScrollView>
       <View style={styles.header}>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { buttonPairStyles } from '../../../components/buttonPairStyles';
+import { ButtonPair } from '../../../components/ButtonPair';
 import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Toggle } from '../../../components/Toggle';
@@ -82,15 +82,14 @@ export function MotionPanel() {
     </View>
   );
   const pathButtons = (
-    <View style={buttonPairStyles.row}>
+    <ButtonPair>
       <Button
         label="New paths"
         icon="dice-outline"
         onPress={() => applyEditAndPlay('New paths', rerollMotion)}
-        style={buttonPairStyles.button}
       />
-      <PinButton style={buttonPairStyles.button} />
-    </View>
+      <PinButton />
+    </ButtonPair>
   );
 
   if (!isTall) {

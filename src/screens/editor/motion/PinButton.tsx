@@ -1,11 +1,10 @@
-import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../../components/Button';
 import { showToast } from '../../../components/Toast';
 import { togglePointPin } from '../../../edits/motion';
 import { getSelectedPoint } from '../../../store/editorStore';
 import { useEditor, useEditorState } from '../editorContext';
 
-export function PinButton({ style }: { style: StyleProp<ViewStyle> }) {
+export function PinButton() {
   const { applyEdit } = useEditor();
   const point = useEditorState(getSelectedPoint);
   const label = point?.pinned ? 'Unpin point' : 'Pin point';
@@ -23,7 +22,6 @@ export function PinButton({ style }: { style: StyleProp<ViewStyle> }) {
       label={label}
       icon={point?.pinned ? 'pin' : 'pin-outline'}
       onPress={handlePress}
-      style={style}
     />
   );
 }

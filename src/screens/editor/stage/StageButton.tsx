@@ -28,7 +28,7 @@ export function StageButton({
   const styles = useStyles();
   return (
     <PressableScale
-      aria-label={label}
+      aria-label={readout === undefined ? label : `${label}, ${readout}`}
       onPress={onPress}
       style={[styles.target, styles[corner]]}
     >

@@ -1,5 +1,5 @@
 import type { MeshPoint } from '../../../document/types';
-import type { Position, Rect } from '../../../utils/geometry';
+import { getDistance, type Position, type Rect } from '../../../utils/geometry';
 import { toArtworkPosition, toStagePosition } from './viewport';
 
 const HIT_RADIUS = 26;
@@ -19,11 +19,6 @@ export interface PointDrag {
 
 export interface Tap extends Position {
   timeMs: number;
-}
-
-function getDistance(first: Position, second: Position): number {
-  'worklet';
-  return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
 /** Returns the nearest point within reach of `pointer`. A tie goes to the topmost handle. */

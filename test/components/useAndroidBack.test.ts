@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { renderHook } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { useAndroidBack } from '../../src/hooks/useAndroidBack';
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+
+const listeners = new Set();
+
+/** Returns whether a listener handled the press. */
+function pressBack() {
+  return [...listeners].some(listener => listener());
+}
+
+beforeEach(() => {
+  useIsFocused.mockReturnValue(true);
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_name, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+});
+
+test('Back calls onBack instead of leaving the screen', () => {
+  const onBack = jest.fn();
+  renderHook(() => useAndroidBack(onBack));
+
+  expect(pressBack()).toBe(true);
+  expect(onBack).toHaveBeenCalledTimes(1);
+});
+
+test('Back is not handled after unmounting', () => {
+  renderHook(() => useAndroidBack(jest.fn())).unmount();
+
+  expect(pressBack()).toBe(false);
+});
+
+test('Back is not handled while another screen has the focus', () => {
+  useIsFocused.mockReturnValue(false);
+  renderHook(() => useAndroidBack(jest.fn()));
+
+  expect(pressBack()).toBe(false);
+});

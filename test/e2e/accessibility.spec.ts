@@ -1,0 +1,93 @@
+import axe from 'axe-core';
+import { runTour } from '../../dev/automation/tour/tour';
+import { MIN_TOUCH_SIZE } from '../../src/theme/tokens';
+import { openApp } from './support/app';
+import { expect, test } from './support/fixtures';
+
+const TARGET_SELECTOR = [
+  ...['button', 'radio', 'slider', 'switch', 'tab'].map(
+    role => `[role="${role}"]`,
+  ),
+  'input:not([readonly])',
+  'textarea',
+].join();
+
+/** Contrast is measured on the final colours, so no fade may be under way. */
+function waitForFades(page) {
+  return page.evaluate(async () => {
+    const readOpacities = async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+      return [...document.querySelectorAll('[style*="opacity"]')]
+        .map(element => getComputedStyle(element).opacity)
+        .join();
+    };
+    let previousOpacities;
+    let opacities = await readOpacities();
+    while (opacities !== previousOpacities) {
+      previousOpacities = opacities;
+      opacities = await readOpacities();
+    }
+  });
+}
+
+function findSeriousViolations(page, axeOptions) {
+  return page.evaluate(async options => {
+    const { violations } = await window.axe.run({
+      resultTypes: ['violations'],
+      ...options,
+    });
+    return violations
+      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+      .flatMap(({ id, nodes }) =>
+        nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+      );
+  }, axeOptions);
+}
+
+function findSmallTargets(page) {
+  return page.locator(TARGET_SELECTOR).evaluateAll(
+    (targets, minSize) =>
+      targets
+        .filter(target => target.checkVisibility())
+        .filter(
+          target => Math.min(target.offsetWidth, target.offsetHeight) < minSize,
+        )
+        .map(
+          target =>
+            `${target.ariaLabel}: ${target.offsetWidth}x${target.offsetHeight}`,
+        ),
+    MIN_TOUCH_SIZE,
+  );
+}
+
+test('every state passes axe in light and dark, and has 44 pt targets', async ({
+  page,
+}) => {
+  test.slow();
+  await openApp(page);
+  await page.addScriptTag({ content: axe.source });
+  let colorScheme = 'light';
+
+  await runTour(page, async stopName => {
+    await waitForFades(page);
+    expect.soft(await findSmallTargets(page), stopName).toEqual([]);
+    expect
+      .soft(
+        await findSeriousViolations(page, {}),
+        `${stopName}, ${colorScheme}`,
+      )
+      .toEqual([]);
+
+    // Only colours differ between the schemes. The next stop starts in this one.
+    colorScheme = colorScheme === 'light' ? 'dark' : 'light';
+    await page.emulateMedia({ colorScheme });
+    await waitForFades(page);
+    expect
+      .soft(
+        await findSeriousViolations(page, { runOnly: 'color-contrast' }),
+        `${stopName}, ${colorScheme}`,
+      )
+      .toEqual([]);
+  });
+});
