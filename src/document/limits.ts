@@ -12,5 +12,5 @@ export const MAX_EFFECT_LAYER_COUNT = 12;
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_DOCUMENT_BYTE_COUNT = 20 * BYTES_PER_MEGABYTE;
 /** Limits on archive entries apply to their inflated size. */
-export const MAX_PROJECT_JSON_BYTE_COUNT = BYTES_PER_MEGABYTE;
+export const MAX_PROJECT_JSON_BYTE_COUNT = 1 * BYTES_PER_MEGABYTE;
 export const MAX_THUMBNAIL_BYTE_COUNT = 8 * BYTES_PER_MEGABYTE;

@@ -153,8 +153,8 @@ test('a transparent fill shows a checkerboard through translucent points', async
   await selectOption(page, 'Transparent');
   await expect(async () => {
     const { data } = await readCanvasPixels(page);
-    const darkCellShare =
+    const darkCellFraction =
       data.filter(level => level === 0xcf).length / data.length;
-    expect(Math.abs(darkCellShare - 0.5)).toBeLessThan(0.1);
+    expect(Math.abs(darkCellFraction - 0.5)).toBeLessThan(0.1);
   }).toPass();
 });
