@@ -14,7 +14,7 @@ export interface Cluster {
 }
 
 /** Omits empty groups. */
-export function createClusters(groups: ColorBin[][]): Cluster[] {
+function createClusters(groups: ColorBin[][]): Cluster[] {
   return groups
     .filter(bins => bins.length > 0)
     .map(bins => ({ mean: mergeBins(bins), bins }));

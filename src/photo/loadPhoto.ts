@@ -10,7 +10,7 @@ import {
   SIGNATURE_BYTE_COUNT,
   type ImageFormat,
 } from './imageFormat';
-import { hasAtMostColors } from './rgb';
+import { getRepeatedPixelFraction } from './rgb';
 
 export const UNREADABLE_IMAGE_MESSAGE = "Can't open this image";
 const MAX_MEGAPIXELS = 40;
@@ -18,9 +18,7 @@ const SAMPLE_LONG_EDGE = 128;
 /** Limits the full-size decode of artwork to 50 MB. */
 const MAX_ARTWORK_PIXEL_COUNT = 4096 * 3072;
 const MAX_ARTWORK_BYTE_COUNT = 400_000;
-/** At 5 bits a channel, with the blends that downscaling adds. */
-const MAX_ARTWORK_COLOR_COUNT = 256;
-const FIVE_BIT_MASK = 0xf8f8f8;
+const MIN_ARTWORK_REPEATED_FRACTION = 0.7;
 /** Every platform decodes these, so a failure means a damaged file. */
 const UNIVERSAL_FORMATS: ImageFormat[] = ['JPEG', 'PNG', 'GIF', 'WebP'];
 
@@ -59,7 +57,7 @@ function describeDecodeFailure(header: Uint8Array): string {
 
 /**
  * The decoder averages pixels, which suits photos but mixes the colours of flat
- * artwork. A small file or one with few colours may be such artwork, so it is
+ * artwork. A small file or one with flat areas may be such artwork, so it is
  * also inspected at full size.
  */
 async function decodeSample(
@@ -70,7 +68,7 @@ async function decodeSample(
   const averaged = await photos.decodePhoto(file, SAMPLE_LONG_EDGE);
   const isPossibleArtwork =
     file.byteCount <= MAX_ARTWORK_BYTE_COUNT ||
-    hasAtMostColors(averaged, MAX_ARTWORK_COLOR_COUNT, FIVE_BIT_MASK);
+    getRepeatedPixelFraction(averaged) >= MIN_ARTWORK_REPEATED_FRACTION;
   if (!isPossibleArtwork) {
     return averaged;
   }

@@ -40,18 +40,17 @@ export function getRgbDistance(first: PackedRgb, second: PackedRgb): number {
   return Math.sqrt(r * r + g * g + b * b);
 }
 
-/** Counts the colours of visible pixels, comparing only the bits in `mask`. */
-export function hasAtMostColors(
-  image: PixelBuffer,
-  maxCount: number,
-  mask: PackedRgb = 0xffffff,
-): boolean {
-  const colors = new Set<PackedRgb>();
+/** Returns the fraction of pixels that equal the previous one or the one above. */
+export function getRepeatedPixelFraction(image: PixelBuffer): number {
   const pixelCount = image.width * image.height;
-  for (let index = 0; index < pixelCount && colors.size <= maxCount; index++) {
-    if (readAlpha(image, index) > 0) {
-      colors.add(readRgb(image, index) & mask);
+  const colors = new Int32Array(pixelCount);
+  let repeatedCount = 0;
+  for (let index = 0; index < pixelCount; index++) {
+    const color = readRgb(image, index);
+    colors[index] = color;
+    if (color === colors[index - 1] || color === colors[index - image.width]) {
+      repeatedCount++;
     }
   }
-  return colors.size <= maxCount;
+  return repeatedCount / pixelCount;
 }

@@ -19,13 +19,22 @@ test('an image of exactly 40 MP is decoded at 128 px', async () => {
   expect(services.photos.decodePhoto).toHaveBeenCalledWith(FILE, 128);
 });
 
-test('a large file with many colours is decoded once', async () => {
-  const sample = createImage(128, 96, (x, y) => [255 * x, 255 * y, 128]);
-  const services = createServices({ width: 4000, height: 3000 }, sample);
-  await loadPhoto(services, { ...FILE, byteCount: 3_000_000 });
+test.each([
+  [
+    'shading',
+    1,
+    createImage(128, 96, (x, y) => Array(3).fill(128 * x + 96 * y)),
+  ],
+  ['flat areas', 2, createStripes(['#635BFF', '#0A2540'])],
+])(
+  'a large file with %s has a decode count of %i',
+  async (_name, expected, sample) => {
+    const services = createServices({ width: 4000, height: 3000 }, sample);
+    await loadPhoto(services, { ...FILE, byteCount: 3_000_000 });
 
-  expect(services.photos.decodePhoto).toHaveBeenCalledTimes(1);
-});
+    expect(services.photos.decodePhoto).toHaveBeenCalledTimes(expected);
+  },
+);
 
 test('the second decode of 36 MP artwork is limited to 12.6 MP', async () => {
   const services = createServices({ width: 6000, height: 6000 });
