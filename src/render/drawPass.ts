@@ -10,7 +10,6 @@ import {
   type SkRuntimeEffect,
   type SkShader,
 } from '@shopify/react-native-skia';
-import type { Position } from '../utils/geometry';
 import type { FramePlan } from './planFrame';
 import type { PlannedPass } from './planPasses';
 import type { PooledSurface } from './surfacePool';
@@ -23,33 +22,21 @@ export interface PassOutput {
   pooled: PooledSurface;
 }
 
-/** Maps the texels of the surface that `pass` draws on to artwork units. */
-function createTexelToUnitMatrix(
-  { bounds, gridDensity }: PlannedPass,
-  halfExtent: Position,
-): SkMatrix {
+/** Maps the pixels of the surface that `source` drew on to the grid of `target`. */
+function createInputMatrix(source: PlannedPass, target: PlannedPass): SkMatrix {
   'worklet';
   return Skia.Matrix()
-    .translate(-halfExtent.x, -halfExtent.y)
-    .scale(1 / gridDensity.x, 1 / gridDensity.y)
-    .translate(bounds.x, bounds.y);
+    .scale(
+      target.gridDensity.x / source.gridDensity.x,
+      target.gridDensity.y / source.gridDensity.y,
+    )
+    .translate(source.bounds.x, source.bounds.y);
 }
 
-function createUnitToTexelMatrix(
-  { bounds, gridDensity }: PlannedPass,
-  halfExtent: Position,
-): SkMatrix {
-  'worklet';
-  return Skia.Matrix()
-    .translate(-bounds.x, -bounds.y)
-    .scale(gridDensity.x, gridDensity.y)
-    .translate(halfExtent.x, halfExtent.y);
-}
-
-/** Returns a shader that samples `input` at positions in artwork units. */
+/** Returns a shader that samples `input` at texels of the grid of `pass`. */
 function createInputShader(
   input: PassOutput | null,
-  halfExtent: Position,
+  pass: PlannedPass,
 ): SkShader {
   'worklet';
   if (!input) {
@@ -61,7 +48,7 @@ function createInputShader(
     TileMode.Clamp,
     FilterMode.Linear,
     MipmapMode.None,
-    createTexelToUnitMatrix(input.pass, halfExtent),
+    createInputMatrix(input.pass, pass),
   );
   image.dispose();
   return shader;
@@ -84,14 +71,14 @@ export function drawPass(
     density,
     gridDensity,
     layerOpacity: pass.opacity,
-    ditherPhase: 0.5 + remainingCount * DITHER_PHASE_STEP,
+    ditherPhase: remainingCount * DITHER_PHASE_STEP,
     isOpaque: Number(isOpaque),
   });
-  const children = inputs.map(input => createInputShader(input, halfExtent));
+  const children = inputs.map(input => createInputShader(input, pass));
   const shader = program.makeShaderWithChildren(
     uniformValues,
     children,
-    createUnitToTexelMatrix(pass, halfExtent),
+    Skia.Matrix().translate(-bounds.x, -bounds.y),
   );
   const paint = Skia.Paint();
   paint.setAntiAlias(false);

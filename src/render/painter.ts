@@ -42,13 +42,15 @@ export function paintPlan(
   let layerInput: PassOutput | null = null;
   plan.passes.forEach(pass => {
     const program = getProgram(painter, buildPassShader(pass));
-    const inputs = [input, layerInput];
+    const inputs = [input, pass.opacity < 1 ? layerInput : null];
     if (pass.isFinal) {
       drawPass(canvas, program, plan, pass, inputs);
       return;
     }
 
-    const busySurfaces = inputs.flatMap(output => output?.pooled ?? []);
+    const busySurfaces = [input, layerInput].flatMap(
+      output => output?.pooled ?? [],
+    );
     const pooled = acquireSurface(painter.pool, pass.bounds, busySurfaces);
     drawPass(pooled.canvas, program, plan, pass, inputs);
     input = { pass, pooled };

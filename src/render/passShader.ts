@@ -5,6 +5,7 @@ export const OVERSCAN = 0.1;
 const RESIDUAL_STEPS = 16;
 
 const DECLARATIONS = `
+// Both images are evaluated in texels of this pass's grid.
 uniform shader inputImage;       // Output of the previous pass.
 uniform shader layerInputImage;  // Output of the layer below.
 uniform float2 halfExtent;       // Half of the artwork's size.
@@ -25,7 +26,8 @@ float4 decodeResidual(float4 texel) {
 
 float4 sampleInput(float2 position) {
   float2 limit = halfExtent + OVERSCAN;
-  return decodeResidual(inputImage.eval(clamp(position, -limit, limit)));
+  float2 texel = (clamp(position, -limit, limit) + halfExtent) * gridDensity;
+  return decodeResidual(inputImage.eval(texel));
 }
 
 // Compresses everything outside the artwork into the overscan. A large
@@ -39,9 +41,8 @@ float2 compressOverscan(float2 position) {
 // The thresholds form a rank-1 lattice: every row and column holds all 65, and
 // the short period compresses well. They stay 1/16 away from 0 and 1, so that a
 // half-precision sample of a flat colour is not speckled.
-float4 ditherToLevels(float4 color, float2 position) {
-  float2 texel = floor((position + halfExtent) * gridDensity);
-  float threshold = fract((dot(texel, float2(49, 37)) + ditherPhase) * (1.0 / 65));
+float4 ditherToLevels(float4 color, float2 texel, float phase) {
+  float threshold = fract((dot(floor(texel), float2(49, 37)) + (phase + 0.5)) * (1.0 / 65));
   return floor(color * 255 + (0.0625 + 0.875 * threshold));
 }
 
@@ -57,7 +58,7 @@ float4 encodeResidual(float4 levels, float4 color) {
 `;
 
 const OPACITY_STATEMENT =
-  'color = mix(decodeResidual(layerInputImage.eval(position)), color, layerOpacity);';
+  'color = mix(decodeResidual(layerInputImage.eval(texel)), color, layerOpacity);';
 const RESIDUAL_STATEMENT = 'levels = encodeResidual(levels, color);';
 
 interface PassVariant {
@@ -76,10 +77,11 @@ export function buildPassShader({
   // Skia maps coordinates per vertex only for an `eval` of main's own parameter,
   // which makes `inputColor` cheaper than `sampleInput(position)`.
   return `${DECLARATIONS}${source}
-half4 main(float2 position) {
-  float4 color = getColor(position, decodeResidual(inputImage.eval(position)));
+half4 main(float2 texel) {
+  float2 position = texel / gridDensity - halfExtent;
+  float4 color = getColor(position, decodeResidual(inputImage.eval(texel)));
   ${opacity < 1 ? OPACITY_STATEMENT : ''}
-  float4 levels = ditherToLevels(color, position);
+  float4 levels = ditherToLevels(color, texel, ${isFinal ? '0' : 'ditherPhase'});
   ${isFinal ? '' : RESIDUAL_STATEMENT}
   return levels * (1.0 / 255);
 }
