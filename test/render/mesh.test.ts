@@ -77,27 +77,59 @@ describe('the pixel under a handle', () => {
     softness: percent,
   });
 
+  /** Returns the largest difference between a handle's levels and the pixel under it. */
+  function getMaxHandleError(handles, settings, space) {
+    const points = handles.map(({ x, y, levels, influence }) => {
+      const [r, g, b] = levels.map(value => value / 255);
+      const color = { r, g, b, a: 1, space };
+      return { x: (x + 0.5) / EDGE, y: (y + 0.5) / EDGE, color, influence };
+    });
+    const design = createDesign([], { ...settings, points });
+    const errors = handles.map(({ x, y, levels }) => {
+      const image = renderDesign(design, {
+        size: { width: EDGE, height: EDGE },
+        region: { x, y, width: 1, height: 1 },
+        colorSpace: space,
+      });
+      return compareImages(image, createFlatImage(image, [...levels, 255])).max;
+    });
+    return Math.max(...errors);
+  }
+
   it('is its colour within 2 levels when points are at least 0.1 apart', () => {
     const property = fc.property(
       separatedHandles,
       blend,
-      (handles, settings) => {
-        const points = handles.map(({ x, y, levels, influence }) => {
-          const [r, g, b] = levels.map(value => value / 255);
-          const color = { r, g, b, a: 1, space: 'srgb' };
-          return { x: (x + 0.5) / EDGE, y: (y + 0.5) / EDGE, color, influence };
-        });
-        const design = createDesign([], { ...settings, points });
-        for (const { x, y, levels } of handles) {
-          const image = renderDesign(design, {
-            size: { width: EDGE, height: EDGE },
-            region: { x, y, width: 1, height: 1 },
-          });
-          const expected = createFlatImage(image, [...levels, 255]);
-          expect(compareImages(image, expected).max).toBeLessThanOrEqual(2);
-        }
+      fc.constantFrom('srgb', 'p3'),
+      (handles, settings, space) => {
+        expect(getMaxHandleError(handles, settings, space)).toBeLessThanOrEqual(
+          2,
+        );
       },
     );
+    fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
+  });
+
+  it('is its colour within 2 levels in a tight, saturated cluster at full softness', () => {
+    const extremeLevel = fc.constantFrom(0, 4, 255);
+    const cluster = fc
+      .array(fc.tuple(extremeLevel, extremeLevel, extremeLevel), {
+        minLength: 4,
+        maxLength: 9,
+      })
+      .map(colors =>
+        colors.map((levels, index) => ({
+          x: 400 + 110 * (index % 3),
+          y: 400 + 110 * Math.floor(index / 3),
+          levels,
+          influence: 1,
+        })),
+      );
+    const property = fc.property(cluster, handles => {
+      expect(
+        getMaxHandleError(handles, { softness: 1 }, 'srgb'),
+      ).toBeLessThanOrEqual(2);
+    });
     fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
   });
 });

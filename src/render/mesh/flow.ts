@@ -2,6 +2,7 @@ import type { Uniforms } from '@shopify/react-native-skia';
 import type { Position } from '../../utils/geometry';
 import { lerp } from '../../utils/math';
 import { createHashSequence } from '../hashSequence';
+import { unrollLoop } from '../unrollLoop';
 
 const WAVE_COUNT = 3;
 const FOLD_COUNT = 2;
@@ -32,6 +33,11 @@ export interface Flow {
   foldWidth: number;
 }
 
+export interface BentPosition extends Position {
+  /** How many times steeper the folds make a blend near this position. */
+  foldStretch: number;
+}
+
 export function createFlow(amount: number, seed: number): Flow {
   'worklet';
   const getRandom = createHashSequence(seed);
@@ -58,10 +64,11 @@ export function createFlow(amount: number, seed: number): Flow {
 }
 
 /** Must match `bendPosition` in `FLOW_SHADER`. The result is centred on (0, 0). */
-export function bendPosition(flow: Flow, position: Position): Position {
+export function bendPosition(flow: Flow, position: Position): BentPosition {
   'worklet';
   let x = position.x - 0.5;
   let y = position.y - 0.5;
+  let foldStretch = 1;
   flow.waves.forEach(({ normal, frequency, phase }) => {
     const across = x * normal.x + y * normal.y;
     const shift =
@@ -76,8 +83,10 @@ export function bendPosition(flow: Flow, position: Position): Position {
     const shift = (flow.foldDepth * across) / Math.hypot(across, width);
     x += normal.x * shift;
     y += normal.y * shift;
+    foldStretch *=
+      1 + (flow.foldDepth * width) / (across * across + width * width);
   });
-  return { x, y };
+  return { x, y, foldStretch };
 }
 
 export function getFlowUniforms(flow: Flow): Uniforms {
@@ -98,20 +107,22 @@ uniform float waveSlope;
 uniform float foldDepth;
 uniform float foldWidth;
 
+float2 applyWave(float2 bent, float4 wave) {
+  float shift = sin(dot(bent, wave.xy) * wave.z + wave.w) * waveSlope / wave.z;
+  return bent + float2(-wave.y, wave.x) * shift;
+}
+
+float2 applyFold(float2 bent, float4 fold) {
+  float across = dot(bent, fold.xy) - fold.z;
+  float along = dot(bent, float2(-fold.y, fold.x)) - fold.w;
+  float width = foldWidth + ${FOLD_TAPER} * along * along;
+  return bent + fold.xy * (foldDepth * across / length(float2(across, width)));
+}
+
 float2 bendPosition(float2 position) {
   float2 bent = position - 0.5;
-  for (int index = 0; index < ${WAVE_COUNT}; index++) {
-    float4 wave = waves[index];
-    float shift = sin(dot(bent, wave.xy) * wave.z + wave.w) * waveSlope / wave.z;
-    bent += float2(-wave.y, wave.x) * shift;
-  }
-  for (int index = 0; index < ${FOLD_COUNT}; index++) {
-    float4 fold = folds[index];
-    float across = dot(bent, fold.xy) - fold.z;
-    float along = dot(bent, float2(-fold.y, fold.x)) - fold.w;
-    float width = foldWidth + ${FOLD_TAPER} * along * along;
-    bent += fold.xy * (foldDepth * across / length(float2(across, width)));
-  }
+  ${unrollLoop(WAVE_COUNT, index => `bent = applyWave(bent, waves[${index}]);`)}
+  ${unrollLoop(FOLD_COUNT, index => `bent = applyFold(bent, folds[${index}]);`)}
   return bent;
 }
 `;

@@ -1,7 +1,7 @@
 import type { MeshPoint } from '../../document/types';
 import type { Position } from '../../utils/geometry';
 import { lerp } from '../../utils/math';
-import { bendPosition, type Flow } from './flow';
+import { bendPosition, type BentPosition, type Flow } from './flow';
 
 /** Keeps the radii of coincident points above zero. */
 const MIN_SPACING = 0.06;
@@ -10,7 +10,7 @@ const MIN_RADIUS_RATIO = 0.66;
 const MAX_RADIUS_RATIO = 1.62;
 
 /** The weight function of one point, in the bent plane. */
-export interface Kernel extends Position {
+export interface Kernel extends BentPosition {
   distanceScale: number;
   centerFalloff: number;
 }
@@ -68,6 +68,7 @@ export function createKernels(
     return {
       x: kernel.x,
       y: kernel.y,
+      foldStretch: kernel.foldStretch,
       distanceScale: kernel.distanceScale / gain,
       centerFalloff: (radius * radius) / gain,
     };

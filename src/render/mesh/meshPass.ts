@@ -9,11 +9,12 @@ import type { Size } from '../../utils/geometry';
 import { getPixelsPerUnit } from '../artworkUnits';
 import type { ShaderPass } from '../types';
 import { getChromaMoments, getChromaUniforms } from './chroma';
-import { createFlow, getFlowUniforms, type Flow } from './flow';
+import { createFlow, getFlowUniforms } from './flow';
 import { expandAlpha } from './gamut';
-import { createKernels, type Kernel } from './kernels';
+import { createKernels } from './kernels';
 import { getMeshShader } from './meshShader';
-import { getBlendSpace, getPointColors, type PointColor } from './pointColors';
+import { getBlendSpace, getPointColors } from './pointColors';
+import { estimateResolution } from './resolution';
 import { solveCoefficients } from './solveCoefficients';
 
 const IDENTITY_MATRIX: Matrix3 = [
@@ -37,22 +38,6 @@ interface SolvedMesh {
   uniforms: Uniforms;
   /** Texels along a canvas edge that keep bilinear interpolation within one level. */
   resolution: number;
-}
-
-/** The constants are a fit to the resolution that random vivid meshes need. */
-function estimateResolution(
-  kernels: Kernel[],
-  colors: PointColor[],
-  flow: Flow,
-): number {
-  'worklet';
-  const sharpness = kernels.reduce((sum, kernel, index) => {
-    const toeSteepness = colors[index]?.toeSteepness ?? 0;
-    const inverseRadiusSquared = kernel.distanceScale / kernel.centerFalloff;
-    return sum + inverseRadiusSquared * Math.max(1, toeSteepness / 25) ** 2.5;
-  }, 0);
-  const foldStretch = 1 + flow.foldDepth / flow.foldWidth;
-  return 22 * Math.pow(sharpness, 0.3) * Math.sqrt(foldStretch);
 }
 
 export function solveMesh(design: Design, outputSpace: ColorSpace): SolvedMesh {
@@ -101,7 +86,7 @@ export function solveMesh(design: Design, outputSpace: ColorSpace): SolvedMesh {
       blendToOutputSpace:
         blendSpace === outputSpace ? IDENTITY_MATRIX : LINEAR_SRGB_TO_P3,
     },
-    resolution: estimateResolution(kernels, colors, flow),
+    resolution: estimateResolution(kernels, colors, coefficients, flow),
   };
 }
 

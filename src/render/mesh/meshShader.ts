@@ -1,5 +1,6 @@
 import { OKLAB_TO_LMS } from '../../color/conversion';
 import { POINT_COUNT_RANGE } from '../../document/limits';
+import { unrollLoop } from '../unrollLoop';
 import { CHROMA_SHADER } from './chroma';
 import { FLOW_SHADER } from './flow';
 import { GAMUT_SHADER } from './gamut';
@@ -51,9 +52,9 @@ float4 convertBlend(float4 color, float4 moments) {
 `;
 
 function buildMeshShader(capacity: number): string {
-  const terms = Array.from(
-    { length: capacity },
-    (_, index) => `
+  const terms = unrollLoop(
+    capacity,
+    index => `
   weight = getKernelWeight(kernels[${index}], bent);
   color += weight * colors[${index}];
   moments += weight * chromaMoments[${index}];
@@ -72,7 +73,7 @@ float4 getMeshColor(float2 fraction) {
   float4 moments = float4(0);
   float weightSum = 0;
   float weight;
-  ${terms.join('')}
+  ${terms}
   return convertBlend(color / weightSum, moments / weightSum);
 }
 `;

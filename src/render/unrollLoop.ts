@@ -1,0 +1,9 @@
+/** Repeats SkSL with constant indexes, which read a uniform array faster than a loop counter. */
+export function unrollLoop(
+  count: number,
+  buildStatements: (index: number) => string,
+): string {
+  return Array.from({ length: count }, (_, index) =>
+    buildStatements(index),
+  ).join('\n');
+}
