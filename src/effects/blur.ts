@@ -1,5 +1,5 @@
 import type { ShaderPass } from '../render/types';
-import type { EffectDefinition, PassContext } from './definition';
+import type { EffectDefinition, PassContext, Resampling } from './definition';
 import {
   createAngleParameter,
   createChoiceParameter,
@@ -14,6 +14,8 @@ const TAPS_PER_SIGMA = 1.7;
 const TEXELS_PER_SIGMA = 9;
 /** Taps further apart than this many texels would skip detail. */
 const MAX_TAP_GAP = 1.5;
+/** A tap this many texels off a texel's centre blurs as much as one at a random position. */
+const MEAN_TAP_OFFSET = 0.2;
 
 const parameters = {
   style: createChoiceParameter('Style', ['Even', 'Directional']),
@@ -68,6 +70,40 @@ function getMaxInputDensity({ style, amount }: Record<Key, number>): number {
  * Each axis gets a 9-tap Gaussian. Before it, 4-tap box filters fill the gaps
  * between its taps, each with a quarter of the spacing of the next.
  */
+function listTapSpacings(amount: number, density: number): number[] {
+  'worklet';
+  const gaussianSpacing = getSigma(amount) / TAPS_PER_SIGMA;
+  const spacings = [gaussianSpacing];
+  for (let gap = gaussianSpacing; gap * density > MAX_TAP_GAP; gap /= 4) {
+    spacings.unshift(gap / 4);
+  }
+  return spacings;
+}
+
+function getResampling(
+  { style, amount, angle }: Record<Key, number>,
+  density: number,
+): Resampling {
+  'worklet';
+  const spacings = listTapSpacings(amount, density);
+  const describeAxis = (blurSigma: number, offsetPerSpacing: number) => ({
+    minification: 1,
+    blurSigma,
+    interpolationCount: spacings.reduce(
+      (count, spacing) =>
+        count +
+        Math.min(1, (spacing * offsetPerSpacing * density) / MEAN_TAP_OFFSET),
+      0,
+    ),
+  });
+  const primary = describeAxis(getSigma(amount), 1);
+  // Only oblique taps fall between the rows of texels that they run along.
+  const { x, y } = getDirection(angle);
+  return style === DIRECTIONAL_STYLE
+    ? { angle, primary, secondary: describeAxis(0, Math.abs(x * y)) }
+    : { primary, secondary: primary };
+}
+
 function createPasses(
   params: Record<Key, number>,
   { inputDensity }: PassContext,
@@ -75,14 +111,10 @@ function createPasses(
   'worklet';
   const isDirectional = params.style === DIRECTIONAL_STYLE;
   const angles = isDirectional ? [params.angle] : [0, 90];
-  const gaussianSpacing = getSigma(params.amount) / TAPS_PER_SIGMA;
-  const spacings = [gaussianSpacing];
-  for (let gap = gaussianSpacing; gap * inputDensity > MAX_TAP_GAP; gap /= 4) {
-    spacings.unshift(gap / 4);
-  }
+  const spacings = listTapSpacings(params.amount, inputDensity);
 
-  return spacings.flatMap(spacing => {
-    const isGaussian = spacing === gaussianSpacing;
+  return spacings.flatMap((spacing, index) => {
+    const isGaussian = index === spacings.length - 1;
     const density = isDirectional
       ? inputDensity
       : Math.min(inputDensity, TEXELS_PER_SIGMA / (spacing * TAPS_PER_SIGMA));
@@ -101,4 +133,5 @@ export const blur: EffectDefinition<Key> = {
   parameters,
   createPasses,
   getMaxInputDensity,
+  getResampling,
 };

@@ -1,5 +1,6 @@
 import type { ShaderPass } from '../render/types';
-import type { EffectDefinition, PassContext } from './definition';
+import type { EffectDefinition, PassContext, Resampling } from './definition';
+import { describeDisplacement } from './noiseGain';
 import {
   createAngleParameter,
   createChoiceParameter,
@@ -42,12 +43,22 @@ float4 getColor(float2 position, float4 inputColor) {
 }
 `;
 
+function getShift(amount: number): number {
+  'worklet';
+  return MAX_SHIFT * amount * (0.2 + 0.8 * amount);
+}
+
+function getResampling({ amount }: Record<Key, number>): Resampling {
+  'worklet';
+  return describeDisplacement(getShift(amount), 1, 1);
+}
+
 function createPasses(
   { style, amount, angle }: Record<Key, number>,
   { inputDensity }: PassContext,
 ): ShaderPass[] {
   'worklet';
-  const shift = MAX_SHIFT * amount * (0.2 + 0.8 * amount);
+  const shift = getShift(amount);
   const linearShift = style === LINEAR_STYLE ? shift : 0;
   const radialShift = shift - linearShift;
   const direction = getDirection(angle);
@@ -69,4 +80,5 @@ export const chromatic: EffectDefinition<Key> = {
   icon: 'color-filter',
   parameters,
   createPasses,
+  getResampling,
 };

@@ -1,5 +1,6 @@
 import type { ShaderPass } from '../render/types';
-import type { EffectDefinition } from './definition';
+import type { EffectDefinition, PassContext, Resampling } from './definition';
+import { describeDisplacement, getNoiseGain } from './noiseGain';
 import { NOISE_SHADER } from './noiseShader';
 import {
   createAngleParameter,
@@ -11,6 +12,8 @@ import {
 
 const FLUTED_STYLE = 0;
 const RIPPLED_STYLE = 1;
+const FROSTED_STYLE = 2;
+const FACETS_PER_RIB = 18;
 
 const parameters = {
   style: createChoiceParameter('Style', ['Fluted', 'Rippled', 'Frosted']),
@@ -103,9 +106,10 @@ const FROSTED_SOURCE = `
 ${COMMON_SOURCE}
 ${NOISE_SHADER}
 
+uniform float facetGain;
+
 float4 getColor(float2 position, float4 inputColor) {
-  float facetFrequency = 18 * frequency;
-  float3 noise = getNoise(position * facetFrequency) * getNoiseAttenuation(facetFrequency);
+  float3 noise = getNoise(position * (${FACETS_PER_RIB} * frequency)) * facetGain;
   float4 color = sampleRefracted(position, 0.7 * noise.yz);
   float lit = max(noise.x, 0);
   return applyLight(color, 0.2 + 0.35 * noise.x + 0.5 * lit * lit, 0.1 - 0.25 * noise.x);
@@ -114,20 +118,57 @@ float4 getColor(float2 position, float4 inputColor) {
 
 const STYLE_SOURCES = [FLUTED_SOURCE, RIPPLED_SOURCE, FROSTED_SOURCE];
 
-function createPasses(params: Record<Key, number>): ShaderPass[] {
+/** By style: the typical change of the deflection over the width of one rib. */
+const STYLE_CURVATURES = [1.6, 1.1, 9];
+
+function getOptics({ size, strength }: Record<Key, number>, density: number) {
   'worklet';
-  const ribWidth = lerpExponential(0.02, 0.28, params.size);
-  const refraction = params.strength * (0.3 + 0.7 * ribWidth);
+  const ribWidth = lerpExponential(0.02, 0.28, size);
+  return {
+    frequency: 1 / ribWidth,
+    refraction: strength * (0.3 + 0.7 * ribWidth),
+    facetGain: getNoiseGain(FACETS_PER_RIB / ribWidth, density, []),
+  };
+}
+
+function getResampling(
+  params: Record<Key, number>,
+  density: number,
+): Resampling {
+  'worklet';
+  const { frequency, refraction, facetGain } = getOptics(params, density);
+  const gradient =
+    refraction * frequency * (STYLE_CURVATURES[params.style] ?? 0);
+  if (params.style === FROSTED_STYLE) {
+    const minification = Math.hypot(1, gradient * facetGain);
+    return describeDisplacement(refraction, minification, minification);
+  }
+  // A line of texels along an oblique or bent rib also steps across it.
+  const { x, y } = getDirection(params.angle);
+  const obliqueness =
+    params.style === RIPPLED_STYLE ? 0.15 : 0.5 * Math.abs(x * y);
+  const alongMinification = Math.hypot(1, gradient * obliqueness);
+  return {
+    angle: params.angle,
+    ...describeDisplacement(refraction, 1 + gradient, alongMinification),
+  };
+}
+
+function createPasses(
+  params: Record<Key, number>,
+  { maxDensity }: PassContext,
+): ShaderPass[] {
+  'worklet';
+  const optics = getOptics(params, maxDensity);
   return [
     {
       source: STYLE_SOURCES[params.style] ?? FLUTED_SOURCE,
       uniforms: {
         across: getDirection(params.angle),
-        frequency: 1 / ribWidth,
-        refraction,
+        ...optics,
         light: params.light,
       },
-      sampleRadius: refraction,
+      sampleRadius: optics.refraction,
       density: Infinity,
     },
   ];
@@ -138,4 +179,5 @@ export const glass: EffectDefinition<Key> = {
   icon: 'prism',
   parameters,
   createPasses,
+  getResampling,
 };

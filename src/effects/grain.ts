@@ -1,5 +1,6 @@
 import type { ShaderPass } from '../render/types';
-import type { EffectDefinition } from './definition';
+import type { EffectDefinition, PassContext } from './definition';
+import { getNoiseGain } from './noiseGain';
 import { NOISE_SHADER } from './noiseShader';
 import { createPercentParameter, lerpExponential } from './parameters';
 
@@ -26,16 +27,21 @@ float4 getColor(float2 position, float4 inputColor) {
   // As on film, grain is strongest in the midtones.
   float luma = dot(inputColor.rgb, LUMA_WEIGHTS);
   float response = 0.25 * inputColor.a + 3 * luma * (inputColor.a - luma);
-  float3 grained = inputColor.rgb + grain * (response * getNoiseAttenuation(frequency));
+  float3 grained = inputColor.rgb + grain * response;
   return float4(clamp(grained, 0, inputColor.a), inputColor.a);
 }
 `;
 
-function createPasses(params: Record<Key, number>): ShaderPass[] {
+function createPasses(
+  params: Record<Key, number>,
+  { maxDensity, resamplingAbove }: PassContext,
+): ShaderPass[] {
   'worklet';
-  const amplitude = 0.42 * params.amount;
+  const frequency = lerpExponential(1000, 170, params.size);
+  const amplitude =
+    0.42 * params.amount * getNoiseGain(frequency, maxDensity, resamplingAbove);
   const uniforms = {
-    frequency: lerpExponential(1000, 170, params.size),
+    frequency,
     lumaAmplitude: amplitude * (1 - 0.35 * params.color),
     chromaAmplitude: amplitude * 1.2 * params.color,
   };

@@ -1,4 +1,4 @@
-/** Defines `getNoise` and `getNoiseAttenuation`, for use in a `ShaderPass.source`. */
+/** Defines `getNoise`, for use in a `ShaderPass.source`. */
 export const NOISE_SHADER = `
 // Three values in -0.5..0.5. The first step is exact in 32-bit floats, because
 // the later ones would amplify any rounding that differs between GPUs.
@@ -30,11 +30,5 @@ float3 getNoise(float2 position) {
     + getVertexNoise(
       cell + float2(1 - isUpper, isUpper),
       offset - float2(1 - 1.5 * isUpper, 0.866025 * isUpper));
-}
-
-// The share of the noise's amplitude that survives averaging over one texel.
-float getNoiseAttenuation(float frequency) {
-  float cellsPerTexel = frequency / density;
-  return inversesqrt(1 + 1.5 * cellsPerTexel * cellsPerTexel);
 }
 `;

@@ -1,7 +1,9 @@
 import { createHashSequence } from '../render/hashSequence';
 import type { ShaderPass } from '../render/types';
+import { unrollLoop } from '../render/unrollLoop';
 import { lerp } from '../utils/math';
-import type { EffectDefinition, PassContext } from './definition';
+import type { EffectDefinition, PassContext, Resampling } from './definition';
+import { describeDisplacement } from './noiseGain';
 import { createPercentParameter, lerpExponential } from './parameters';
 
 const WAVE_COUNT = 8;
@@ -21,20 +23,19 @@ type Key = keyof typeof parameters;
 const SOURCE = `
 uniform float4 waves[${WAVE_COUNT}];  // wave vector, phase, amplitude / frequency
 
+float2 applyWave(float2 position, float4 wave) {
+  return position + float2(-wave.y, wave.x) * (wave.w * sin(dot(position, wave.xy) + wave.z));
+}
+
 float4 getColor(float2 position, float4 inputColor) {
   float2 warped = position;
-  for (int index = 0; index < ${WAVE_COUNT}; index++) {
-    float4 wave = waves[index];
-    warped += float2(-wave.y, wave.x) * (wave.w * sin(dot(warped, wave.xy) + wave.z));
-  }
+  ${unrollLoop(WAVE_COUNT, index => `warped = applyWave(warped, waves[${index}]);`)}
   return sampleInput(compressOverscan(warped));
 }
 `;
 
-function createPasses(
-  { amount, scale, detail, seed }: Record<Key, number>,
-  { inputDensity }: PassContext,
-): ShaderPass[] {
+/** `stretch` is the factor by which the waves compress detail where they are steep. */
+function createWaves({ amount, scale, detail, seed }: Record<Key, number>) {
   'worklet';
   const getRandom = createHashSequence(seed);
   const baseAngle = getRandom() * 2 * Math.PI;
@@ -55,6 +56,22 @@ function createPasses(
     frequency *= FREQUENCY_RATIO;
     slope *= lerp(0.55, 0.93, detail);
   }
+  return { waves, sampleRadius, stretch };
+}
+
+function getResampling(params: Record<Key, number>): Resampling {
+  'worklet';
+  const { sampleRadius, stretch } = createWaves(params);
+  // Fitted averages: a shear compresses one direction and stretches the other.
+  return describeDisplacement(sampleRadius, stretch ** 0.5, stretch ** -0.3);
+}
+
+function createPasses(
+  params: Record<Key, number>,
+  { inputDensity }: PassContext,
+): ShaderPass[] {
+  'worklet';
+  const { waves, sampleRadius, stretch } = createWaves(params);
   return [
     {
       source: SOURCE,
@@ -70,4 +87,5 @@ export const warp: EffectDefinition<Key> = {
   icon: 'finger-print',
   parameters,
   createPasses,
+  getResampling,
 };

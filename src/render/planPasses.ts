@@ -1,4 +1,5 @@
 import type { EffectLayer } from '../document/types';
+import type { LayerResampling } from '../effects/definition';
 import { EFFECTS } from '../effects/registry';
 import { resolveEffectParams } from '../effects/resolveEffectParams';
 import type { Position, Rect, Size } from '../utils/geometry';
@@ -33,12 +34,22 @@ function getDensityLimit(layers: EffectLayer[], pixelsPerUnit: number): number {
   const limits = layers.map(layer => {
     const { getMaxInputDensity } = EFFECTS[layer.type];
     return getMaxInputDensity && layer.opacity === 1
-      ? getMaxInputDensity(resolveEffectParams(layer))
+      ? getMaxInputDensity(layer.params)
       : Infinity;
   });
   return Math.min(pixelsPerUnit, ...limits);
 }
 
+function getLayerResampling(
+  { type, params, opacity }: EffectLayer,
+  density: number,
+): LayerResampling | null {
+  'worklet';
+  const { getResampling } = EFFECTS[type];
+  return getResampling ? { ...getResampling(params, density), opacity } : null;
+}
+
+/** `layers` must have resolved params. */
 function listPasses(
   meshPass: ShaderPass,
   layers: EffectLayer[],
@@ -52,14 +63,21 @@ function listPasses(
     getDensityLimit(layers, pixelsPerUnit),
   );
   const passes = [{ ...meshPass, density, opacity: 1, isLastInLayer: true }];
+  const resamplings = layers.map(layer =>
+    getLayerResampling(layer, pixelsPerUnit),
+  );
 
   layers.forEach((layer, layerIndex) => {
     const inputDensity = density;
     const limit = getDensityLimit(layers.slice(layerIndex + 1), pixelsPerUnit);
-    const layerPasses = EFFECTS[layer.type].createPasses(
-      resolveEffectParams(layer),
-      { inputDensity, halfExtent },
-    );
+    const layerPasses = EFFECTS[layer.type].createPasses(layer.params, {
+      inputDensity,
+      maxDensity: limit,
+      resamplingAbove: resamplings
+        .slice(layerIndex + 1)
+        .filter(resampling => resampling !== null),
+      halfExtent,
+    });
     layerPasses.forEach((pass, passIndex) => {
       const isLastInLayer = passIndex === layerPasses.length - 1;
       const opacity = isLastInLayer ? layer.opacity : 1;
@@ -90,9 +108,9 @@ export function planPasses(
   region: Rect,
 ): PlannedPass[] {
   'worklet';
-  const drawnLayers = layers.filter(
-    layer => layer.visible && layer.opacity > 0,
-  );
+  const drawnLayers = layers
+    .filter(layer => layer.visible && layer.opacity > 0)
+    .map(layer => ({ ...layer, params: resolveEffectParams(layer) }));
   // Walks from the last pass to the first, accumulating how far they sample.
   let margin = 0;
   return listPasses(meshPass, drawnLayers, size)

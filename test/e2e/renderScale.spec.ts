@@ -30,8 +30,22 @@ async function transformImage({ width, height, pixels }, transform) {
   return { width: info.width, height: info.height, pixels: data };
 }
 
-function createGreyGrain(params = {}) {
-  return withLayers(createFlatProject('#808080'), [{ type: 'grain', params }]);
+function createGreyGrain(params = {}, layersAbove = []) {
+  return withLayers(createFlatProject('#808080'), [
+    { type: 'grain', params },
+    ...layersAbove,
+  ]);
+}
+
+/** Returns the grain strength of `small` over that of `large` scaled down to its size. */
+async function getStrengthRatio(small, large) {
+  const scaled = await transformImage(large, image =>
+    image.resize(small.width),
+  );
+  return (
+    getStandardDeviation(getChannel(small, 1)) /
+    getStandardDeviation(getChannel(scaled, 1))
+  );
 }
 
 /** Returns the correlation of `values` with themselves, `lag` entries later. */
@@ -74,18 +88,46 @@ for (const size of [0, 0.3, 1]) {
     const large = await render(design, getCornerRequest(3840));
     for (const edge of [1080, 360]) {
       const small = await render(design, getCornerRequest(edge));
-      const scaled = await transformImage(large, image =>
-        image.resize(small.width),
-      );
-      const ratio =
-        getStandardDeviation(getChannel(small, 1)) /
-        getStandardDeviation(getChannel(scaled, 1));
+      const ratio = await getStrengthRatio(small, large);
       expect
         .soft(Math.abs(ratio - 1), `ratio ${ratio} at ${edge}`)
         .toBeLessThan(0.2);
     }
   });
 }
+
+test.describe('grain keeps its strength within 20% at 1080 and at 3840 scaled down', () => {
+  // Without edge light, all variation on flat grey is grain.
+  const createGlass = params => ({
+    type: 'glass',
+    params: { light: 0, ...params },
+  });
+  const createDirectionalBlur = angle => ({
+    type: 'blur',
+    params: { style: 1, amount: 0.2, angle },
+  });
+  const stacks = {
+    'fluted glass': [createGlass({ style: 0 })],
+    'oblique fluted glass': [createGlass({ style: 0, angle: 45 })],
+    'translucent glass': [{ ...createGlass({ style: 0 }), opacity: 0.5 }],
+    'strong rippled glass': [createGlass({ style: 1, strength: 1, size: 0.1 })],
+    'frosted glass': [createGlass({ style: 2 })],
+    'a horizontal blur': [createDirectionalBlur(0)],
+    'an oblique blur': [createDirectionalBlur(30)],
+    'a warp': [{ type: 'warp' }],
+    'glass and a blur': [createGlass({ style: 0 }), createDirectionalBlur(60)],
+  };
+  for (const [name, layers] of Object.entries(stacks)) {
+    test(`below ${name}`, async ({ render }) => {
+      const design = createGreyGrain({ amount: 1 }, layers);
+      const ratio = await getStrengthRatio(
+        await render(design, getCornerRequest(1080)),
+        await render(design, getCornerRequest(3840)),
+      );
+      expect(Math.abs(ratio - 1), `ratio ${ratio}`).toBeLessThan(0.2);
+    });
+  }
+});
 
 for (const [axis, width, height, rotation] of [
   ['horizontal', 7680, 256, 0],
