@@ -10,6 +10,8 @@ import { getDirection } from './parameters';
 const NOISE_WIDTH = 1 / 1.5;
 /** Of one bilinear sample between texels, in texels. */
 const INTERPOLATION_WIDTH = 1.8;
+/** Of noise that minification has made independent from texel to texel, in texels. */
+const ALIASED_NOISE_WIDTH = 0.45;
 /** Of a Gaussian, in standard deviations. */
 const GAUSSIAN_WIDTH = 4 * Math.PI;
 /** Fitted: scaling an image down removes very fine noise faster than a box filter. */
@@ -55,16 +57,16 @@ function rotateWidths(
   };
 }
 
-function getPixelShare({ primary, secondary }: Widths): number {
+function getPixelFraction({ primary, secondary }: Widths): number {
   'worklet';
   return Math.sqrt((primary / (primary + 1)) * (secondary / (secondary + 1)));
 }
 
 /**
- * Follows noise through `steps`. Returns the share of its variance that exact
- * filtering would keep, and the share that the passes keep.
+ * Follows noise through `steps`. Returns the fraction of its variance that exact
+ * filtering would keep, and the fraction that the passes keep.
  */
-function getVarianceShares(
+function getVarianceFractions(
   frequency: number,
   density: number,
   steps: Resampling[],
@@ -72,7 +74,7 @@ function getVarianceShares(
   'worklet';
   const noiseWidth = NOISE_WIDTH * (density / frequency) ** 2;
   const initialWidths = { primary: noiseWidth, secondary: noiseWidth };
-  const shares = { exact: 1, sampled: 1 };
+  const fractions = { exact: 1, sampled: 1 };
   let exactWidths = initialWidths;
   let sampledWidths = initialWidths;
   let angle = 0;
@@ -85,7 +87,7 @@ function getVarianceShares(
       const { minification, blurSigma, interpolationCount } = step[axis];
       const blurWidth = GAUSSIAN_WIDTH * (blurSigma * density) ** 2;
       const exactWidth = exactWidths[axis] + blurWidth;
-      shares.exact *= Math.sqrt(exactWidths[axis] / exactWidth);
+      fractions.exact *= Math.sqrt(exactWidths[axis] / exactWidth);
       exactWidths[axis] = exactWidth / minification ** 2;
 
       const sampledWidth =
@@ -93,19 +95,23 @@ function getVarianceShares(
         blurWidth +
         INTERPOLATION_WIDTH * interpolationCount;
       // Sampled noise is never finer than one texel.
-      shares.sampled *= Math.sqrt(
+      fractions.sampled *= Math.sqrt(
         Math.max(sampledWidths[axis], 1) / Math.max(sampledWidth, 1),
       );
-      sampledWidths[axis] = sampledWidth / minification ** 2;
+      sampledWidths[axis] = Math.max(
+        sampledWidth / minification ** 2,
+        ALIASED_NOISE_WIDTH,
+      );
     });
   });
-  const pixelShare = getPixelShare(exactWidths);
-  const cutoff = (pixelShare / getPixelShare(initialWidths)) ** CUTOFF_EXPONENT;
-  shares.exact *= pixelShare * cutoff;
-  return shares;
+  const pixelFraction = getPixelFraction(exactWidths);
+  const cutoff =
+    (pixelFraction / getPixelFraction(initialWidths)) ** CUTOFF_EXPONENT;
+  fractions.exact *= pixelFraction * cutoff;
+  return fractions;
 }
 
-/** Weakens the resampling of a translucent layer by the share of the noise that shows through it. */
+/** Weakens the resampling of a translucent layer by the fraction of the noise that shows through it. */
 function applyOpacity(
   frequency: number,
   density: number,
@@ -113,9 +119,11 @@ function applyOpacity(
 ): Resampling {
   'worklet';
   const resampledVariance =
-    layer.opacity ** 2 * getVarianceShares(frequency, density, [layer]).exact;
+    layer.opacity ** 2 *
+    getVarianceFractions(frequency, density, [layer]).exact;
   const unchangedVariance =
-    (1 - layer.opacity) ** 2 * getVarianceShares(frequency, density, []).exact;
+    (1 - layer.opacity) ** 2 *
+    getVarianceFractions(frequency, density, []).exact;
   const weight = resampledVariance / (resampledVariance + unchangedVariance);
   return {
     angle: layer.angle,
@@ -137,6 +145,6 @@ export function getNoiseGain(
   const steps = layers.map(layer =>
     layer.opacity < 1 ? applyOpacity(frequency, density, layer) : layer,
   );
-  const { exact, sampled } = getVarianceShares(frequency, density, steps);
+  const { exact, sampled } = getVarianceFractions(frequency, density, steps);
   return Math.sqrt(exact / sampled);
 }

@@ -23,7 +23,7 @@ float4 getColor(float2 position, float4 inputColor) {
   float ramp = smoothstep(radii.x, radii.y, length(position / halfExtent));
   float coverage = amount * ramp * sqrt(ramp);
 
-  // Multiplying the colour by itself deepens it; scaling alone turns it muddy.
+  // Multiplying the colour by itself deepens it; scaling alone desaturates it.
   float3 squared = inputColor.rgb * inputColor.rgb / max(inputColor.a, 0.001);
   float3 darkened = mix(inputColor.rgb, squared, 0.6 * coverage) * (1 - coverage);
   float3 lightened = mix(inputColor.rgb, inputColor.aaa, coverage);

@@ -11,7 +11,7 @@ export interface FramePlan {
   isOpaque: boolean;
 }
 
-/** Works out everything about a frame that needs no GPU. */
+/** Computes everything about a frame that needs no GPU. */
 export function planFrame(request: FrameRequest): FramePlan {
   'worklet';
   const { design, size, timeSec } = request;

@@ -153,7 +153,7 @@ describe('coincident points', () => {
   });
 
   it.each([
-    ['one spot', () => 0.5],
+    ['one position', () => 0.5],
     ['one line', index => index / 35],
   ])('stay near their own colours when all 36 are on %s', (_name, getX) => {
     const design = createDesign(

@@ -34,7 +34,7 @@ export function getChromaMoments({ a, b }: OklabColor): number[] {
 }
 
 /**
- * Returns a push toward the side of grey that pairs of opposite hues mostly pass
+ * Returns a bias vector toward the side of grey that pairs of opposite hues mostly pass
  * on. It depends on no position, so moving a point never flips an arc.
  */
 function getArcBias(colors: OklabColor[]): number[] {
@@ -50,7 +50,7 @@ function getArcBias(colors: OklabColor[]): number[] {
       const side = cross / Math.hypot(cross, SIDE_TOLERANCE * opposition);
       sum.a += opposition * side * (second.b - first.b);
       sum.b += opposition * side * (first.a - second.a);
-      // A pair that already passes wide of grey needs less of a push.
+      // A pair that already passes wide of grey needs a smaller bias.
       sum.closeness += opposition / (1 + (8 * Math.abs(cross)) / opposition);
       sum.weight += opposition;
     });

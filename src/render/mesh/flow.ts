@@ -6,7 +6,7 @@ import { unrollLoop } from '../unrollLoop';
 
 const WAVE_COUNT = 3;
 const FOLD_COUNT = 2;
-/** How fast a fold widens with the squared distance from its sharpest spot. */
+/** How fast a fold widens with the squared distance from its sharpest position. */
 const FOLD_TAPER = 0.55;
 
 /** A sinusoidal shear: it slides the plane at right angles to `normal`. */

@@ -37,11 +37,11 @@ export function getBlendSpace(
 function compositeColors(top: Color, bottom: Color): Color {
   'worklet';
   const alpha = lerp(bottom.a, 1, top.a);
-  const topShare = alpha > 0 ? top.a / alpha : 1;
+  const topWeight = alpha > 0 ? top.a / alpha : 1;
   return {
-    r: lerp(bottom.r, top.r, topShare),
-    g: lerp(bottom.g, top.g, topShare),
-    b: lerp(bottom.b, top.b, topShare),
+    r: lerp(bottom.r, top.r, topWeight),
+    g: lerp(bottom.g, top.g, topWeight),
+    b: lerp(bottom.b, top.b, topWeight),
     a: alpha,
     space: top.space,
   };
@@ -62,12 +62,12 @@ function replaceFaintColor(color: PointColor, all: PointColor[]): PointColor {
     sum.b += other.b * weight;
     sum.weight += weight;
   });
-  const ownShare = color.alpha / FAINT_ALPHA;
+  const ownWeight = color.alpha / FAINT_ALPHA;
   return {
     ...color,
-    l: lerp(sum.l / sum.weight, color.l, ownShare),
-    a: lerp(sum.a / sum.weight, color.a, ownShare),
-    b: lerp(sum.b / sum.weight, color.b, ownShare),
+    l: lerp(sum.l / sum.weight, color.l, ownWeight),
+    a: lerp(sum.a / sum.weight, color.a, ownWeight),
+    b: lerp(sum.b / sum.weight, color.b, ownWeight),
   };
 }
 

@@ -2,7 +2,7 @@ import type { Position } from '../../utils/geometry';
 import { getKernelWeight, type Kernel } from './kernels';
 import { solveLinearSystem } from './solveLinearSystem';
 
-/** Points closer than this fraction of the canvas give up their exact colours. */
+/** Points closer than this fraction of the canvas are approximated, not interpolated. */
 const DAMPING_DISTANCE = 0.1;
 
 /** Returns 0 for an isolated position, rising smoothly to 1 per coincident one. */
