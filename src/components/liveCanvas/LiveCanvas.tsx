@@ -22,6 +22,13 @@ interface LiveCanvasProps {
   artworkRect: ReadableValue<Rect>;
   viewSize: Size;
   cornerRadius?: number;
+  /** Lets the first frame of a drag use the lower density too. */
+  isDragging?: ReadableValue<boolean>;
+}
+
+function countVisibleLayers({ effects }: Design): number {
+  'worklet';
+  return effects.filter(layer => layer.visible).length;
 }
 
 /**
@@ -34,10 +41,26 @@ export const LiveCanvas = memo(function LiveCanvas({
   artworkRect,
   viewSize,
   cornerRadius = 0,
+  isDragging,
 }: LiveCanvasProps) {
   const { FrameView } = useServices().views;
   const isInForeground = useIsAppInForeground();
-  const { density, recordChange } = useAdaptiveDensity();
+  const { density, recordChange, resetMeasurements } =
+    useAdaptiveDensity(isDragging);
+
+  useAnimatedReaction(
+    () => ({
+      layerCount: countVisibleLayers(design.get()),
+      loopPhase: loopPhase.get(),
+      artworkRect: artworkRect.get(),
+    }),
+    (current, previous) => {
+      if (previous && current.layerCount > previous.layerCount) {
+        resetMeasurements();
+      }
+      recordChange();
+    },
+  );
 
   const frame = useDerivedValue<ViewFrame | null>(() => {
     const visible = getVisibleRegion(
@@ -56,11 +79,6 @@ export const LiveCanvas = memo(function LiveCanvas({
       destination,
     };
   });
-
-  useAnimatedReaction(
-    () => [design.get(), loopPhase.get(), artworkRect.get()],
-    recordChange,
-  );
 
   return <FrameView frame={frame} cornerRadius={cornerRadius} />;
 });

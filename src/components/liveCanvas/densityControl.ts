@@ -1,13 +1,17 @@
 /** Pixels per point that a moving canvas can use, highest first. */
 const DENSITY_STEPS = [3, 2, 1.5, 1, 0.75, 0.5];
 const MIN_DENSITY = 0.5;
+/** An unmeasured canvas starts low and climbs, so that a slow device never stalls. */
+const INITIAL_DENSITY = 1;
 
 const TARGET_FRAME_MS = 1000 / 60;
 const SLOW_FRAME_MS = 25;
 const SLOW_FRAME_LIMIT = 2;
 /** An isolated slow frame is forgotten after this many fast ones. */
 const SLOW_FRAME_WINDOW = 6;
-const INITIAL_RECOVERY_FRAME_COUNT = 120;
+/** Longer than a GPU's queue of frames, which delays the first slow one. */
+const INITIAL_RECOVERY_FRAME_COUNT = 6;
+const MIN_BACKOFF_FRAME_COUNT = 120;
 
 export interface DensityState {
   density: number;
@@ -17,10 +21,10 @@ export interface DensityState {
   recoveryFrameCount: number;
 }
 
-export function createDensityState(density: number): DensityState {
+export function createDensityState(maxDensity: number): DensityState {
   'worklet';
   return {
-    density,
+    density: Math.min(INITIAL_DENSITY, maxDensity),
     slowFrameCount: 0,
     fastFrameCount: 0,
     recoveryFrameCount: INITIAL_RECOVERY_FRAME_COUNT,
@@ -34,9 +38,16 @@ function recordSlowFrame(state: DensityState, frameMs: number): DensityState {
     return { ...state, slowFrameCount, fastFrameCount: 0 };
   }
   // Frame time grows with the pixel count, which is the density squared.
-  const affordable = state.density * Math.sqrt(TARGET_FRAME_MS / frameMs);
-  const density = DENSITY_STEPS.find(step => step <= affordable) ?? MIN_DENSITY;
-  return { ...state, density, slowFrameCount: 0, fastFrameCount: 0 };
+  const maxSustainableDensity =
+    state.density * Math.sqrt(TARGET_FRAME_MS / frameMs);
+  const density =
+    DENSITY_STEPS.find(step => step <= maxSustainableDensity) ?? MIN_DENSITY;
+  // Backs off, so that a device at its limit does not alternate densities.
+  const recoveryFrameCount =
+    density < state.density
+      ? Math.max(MIN_BACKOFF_FRAME_COUNT, 2 * state.recoveryFrameCount)
+      : state.recoveryFrameCount;
+  return { density, slowFrameCount: 0, fastFrameCount: 0, recoveryFrameCount };
 }
 
 function recordFastFrame(
@@ -55,9 +66,10 @@ function recordFastFrame(
   }
   const higherSteps = DENSITY_STEPS.filter(step => step > state.density);
   return {
-    ...createDensityState(Math.min(maxDensity, ...higherSteps)),
-    // Backs off, so that a device at its limit does not alternate densities.
-    recoveryFrameCount: state.recoveryFrameCount * 2,
+    ...state,
+    density: Math.min(maxDensity, ...higherSteps),
+    slowFrameCount: 0,
+    fastFrameCount: 0,
   };
 }
 

@@ -1,5 +1,9 @@
 import { useWindowDimensions } from 'react-native';
-import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import {
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 import { createDensityState, recordFrameTime } from './densityControl';
 
 /**
@@ -10,17 +14,21 @@ const IDLE_FRAME_LIMIT = 16;
 
 /**
  * Returns the pixels per point to paint at, and a worklet to call on each
- * change of the picture. While changes keep arriving, the density is what the
- * device can sustain.
+ * change of the picture. During a drag, or while changes keep arriving, the
+ * density is what the device can sustain.
  */
-export function useAdaptiveDensity() {
+export function useAdaptiveDensity(
+  isDragging?: Pick<DerivedValue<boolean>, 'get'>,
+) {
   const { scale: screenDensity } = useWindowDimensions();
   const densityState = useSharedValue(createDensityState(screenDensity));
-  const densityLimit = useSharedValue(Infinity);
+  const hasRepeatedChanges = useSharedValue(false);
   const isMonitoring = useSharedValue(false);
   const hasNewChange = useSharedValue(false);
   const density = useDerivedValue(() =>
-    Math.min(screenDensity, densityLimit.get()),
+    hasRepeatedChanges.get() || isDragging?.get()
+      ? Math.min(screenDensity, densityState.get().density)
+      : screenDensity,
   );
 
   const monitorFramesUntilIdle = () => {
@@ -36,7 +44,6 @@ export function useAdaptiveDensity() {
         densityState.set(
           recordFrameTime(densityState.get(), frameMs, screenDensity),
         );
-        densityLimit.set(densityState.get().density);
       } else {
         idleFrameCount++;
       }
@@ -45,7 +52,7 @@ export function useAdaptiveDensity() {
         requestAnimationFrame(handleFrame);
       } else {
         isMonitoring.set(false);
-        densityLimit.set(Infinity);
+        hasRepeatedChanges.set(false);
       }
     };
     isMonitoring.set(true);
@@ -56,10 +63,17 @@ export function useAdaptiveDensity() {
     'worklet';
     if (isMonitoring.get()) {
       hasNewChange.set(true);
+      hasRepeatedChanges.set(true);
     } else {
       monitorFramesUntilIdle();
     }
   };
 
-  return { density, recordChange };
+  /** Restarts from a low density, for when frames have become more expensive. */
+  const resetMeasurements = () => {
+    'worklet';
+    densityState.set(createDensityState(densityState.get().density));
+  };
+
+  return { density, recordChange, resetMeasurements };
 }

@@ -69,6 +69,7 @@ function StageContent({ size }: { size: Size }) {
             loopPhase={loopPhase}
             artworkRect={artworkRect}
             viewSize={size}
+            isDragging={drag.isDragging}
             cornerRadius={ARTWORK_RADIUS}
           />
           {isMotionTool && <MotionPathOverlay artworkRect={artworkRect} />}

@@ -28,6 +28,7 @@ export function usePointDrag(
   const { liveProject, applyEdit, selectPoint } = useEditor();
   const playHaptic = useHaptics();
   const activeDrag = useSharedValue<PointDrag | null>(null);
+  const isDragging = useSharedValue(false);
   const draggedPointId = useDerivedValue(
     () => activeDrag.get()?.pointId ?? null,
   );
@@ -70,6 +71,7 @@ export function usePointDrag(
     },
     onActivate: () => {
       if (activeDrag.get()) {
+        isDragging.set(true);
         scheduleOnRN(playHaptic, 'grab');
       }
     },
@@ -87,8 +89,11 @@ export function usePointDrag(
         commitDrag(drag);
       }
     },
-    onFinalize: () => activeDrag.set(null),
+    onFinalize: () => {
+      activeDrag.set(null);
+      isDragging.set(false);
+    },
   });
 
-  return { gesture, draggedPointId };
+  return { gesture, draggedPointId, isDragging };
 }
