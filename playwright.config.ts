@@ -6,8 +6,8 @@ const port = Number(process.env.HUEFOLD_TEST_PORT ?? 5199);
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '**/*.spec.ts',
-  // Software WebGL uses every core, so parallel workers would gain nothing.
-  workers: 1,
+  // Each worker runs a browser with several busy threads.
+  workers: '50%',
   timeout: 240_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),
