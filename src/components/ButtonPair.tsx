@@ -3,18 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '../hooks/useFontScale';
 import { SPACING } from '../theme/tokens';
 
-/** At the default text size. */
-const MIN_BUTTON_WIDTH = 134;
+interface ButtonPairProps {
+  /** At the default text size. Short labels need less. */
+  minButtonWidth?: number;
+  children: [ReactElement, ReactElement];
+}
 
 /** Two buttons in equal halves, stacked when large text needs the whole width. */
 export function ButtonPair({
+  minButtonWidth = 134,
   children: [first, second],
-}: {
-  children: [ReactElement, ReactElement];
-}) {
+}: ButtonPairProps) {
   const cellStyle = {
     flexGrow: 1,
-    flexBasis: MIN_BUTTON_WIDTH * useFontScale(),
+    flexBasis: minButtonWidth * useFontScale(),
   };
   return (
     <View style={styles.row}>

@@ -1,12 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useFontScale } from '../hooks/useFontScale';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
+
+/** At the default text size. */
+const MIN_GRID_COLUMN_WIDTH = 140;
 
 interface DialogAction {
   label: string;
@@ -34,10 +38,16 @@ export function MessageDialog({
   onDismiss,
 }: MessageDialogProps) {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const isFocused = useIsFocused();
   if (!isFocused) {
     return null;
   }
+
+  const gridStyle = actions.length > 2 && {
+    flexBasis: MIN_GRID_COLUMN_WIDTH * fontScale,
+    paddingHorizontal: SPACING.xs,
+  };
 
   return (
     <Portal>
@@ -60,7 +70,11 @@ export function MessageDialog({
           <AppText color="textMuted">{message}</AppText>
           <View style={styles.actions}>
             {actions.map(action => (
-              <Button key={action.label} {...action} style={styles.action} />
+              <Button
+                key={action.label}
+                {...action}
+                style={[styles.action, gridStyle]}
+              />
             ))}
           </View>
         </ScrollView>

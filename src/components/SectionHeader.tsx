@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SPACING } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -24,7 +24,11 @@ export function SectionHeader({
         {title}
       </AppText>
       {caption !== undefined && (
-        <AppText variant="caption" color="textMuted">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {caption}
         </AppText>
       )}

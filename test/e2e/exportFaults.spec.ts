@@ -76,6 +76,16 @@ test('closing during an export asks first, then leaves no file', async ({
   await expect.poll(() => listStoredExports(page)).toEqual([]);
 });
 
+test('an export finishes after Keep rendering', async ({ page }) => {
+  const sheet = await startBlockedVideo(page);
+
+  await getButton(sheet, 'Close').tap();
+  await getButton(sheet, 'Keep rendering').tap();
+  await page.evaluate(() => window.releaseEncoder());
+
+  expect(probeVideo((await saveExportResult(page)).path).nb_frames).toBe('60');
+});
+
 test('the second tap of a double tap on Render does not press Cancel', async ({
   page,
 }) => {

@@ -51,6 +51,7 @@ async function tourVideoExport(page: Page, visitStop: VisitStop) {
   await visitStop('export-progress');
   await pressButton(sheet, 'Close');
   await visitStop('export-close-requested');
+  await pressButton(sheet, 'Keep rendering');
   await pressButton(sheet, 'Cancel');
   await getButton(sheet, 'Render').click({ trial: true });
   await visitStop('export-cancelled');

@@ -94,7 +94,7 @@ async function captureTabletScreen(device: EmulatedDevice) {
     await getButton(device.page, 'Add effect').tap();
     await getButton(device.page, `Add ${effect}`).tap();
   }
-  await getButton(device.page, 'Hide Vignette').first().tap();
+  await getButton(device.page, 'Hide Chromatic aberration').first().tap();
   await getButton(device.page, 'Adjust Glass').tap();
   return device.captureScreen();
 }

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import type { Project } from '../../document/types';
 import {
@@ -13,6 +11,7 @@ import { planExport } from '../../export/exportPlan';
 import { useServices } from '../../providers/servicesContext';
 import { useSettingsStore } from '../../providers/settingsContext';
 import { SPACING } from '../../theme/tokens';
+import { CloseConfirmation } from './CloseConfirmation';
 import { ExportFooter } from './ExportFooter';
 import { ExportOptionsForm } from './ExportOptionsForm';
 import { ExportStage } from './ExportStage';
@@ -50,7 +49,13 @@ export function ExportSheet({
   const plan = planExport(project, { ...form, size: selection.size }, timeSec);
   const isRunning = status === null;
   const isFormShown = !isRunning && status?.state !== 'done';
-  const { isSideBySide, panelWidth, minHeight } = useExportLayout();
+  const isConfirmingClose = isRunning && isCloseRequested;
+  const hasFooterNotice =
+    isConfirmingClose ||
+    status?.state === 'failed' ||
+    status?.state === 'cancelled';
+  const { isSideBySide, panelWidth, minHeight } =
+    useExportLayout(hasFooterNotice);
   const columnStyle = isSideBySide && [styles.column, { minHeight }];
 
   function handleFormChange(nextForm: ExportForm) {
@@ -79,21 +84,19 @@ export function ExportSheet({
       panelWidth={panelWidth}
       onClose={handleClose}
       footer={
-        <>
-          {isRunning && isCloseRequested && (
-            <Notice
-              tone="warning"
-              message="Closing stops this export"
-              action={<Button label="Stop and close" onPress={onClose} />}
-            />
-          )}
+        isConfirmingClose ? (
+          <CloseConfirmation
+            onContinue={() => setIsCloseRequested(false)}
+            onClose={onClose}
+          />
+        ) : (
           <ExportFooter
             status={status}
             disabled={isWithinDoubleTap || !selection.isValid}
             onRender={handleRender}
             onCancel={handleCancel}
           />
-        </>
+        )
       }
     >
       <View style={[styles.group, isSideBySide && styles.row, { minHeight }]}>

@@ -36,7 +36,7 @@ export function RenameForm({
         selectTextOnFocus
         enterKeyHint="done"
       />
-      <ButtonPair>
+      <ButtonPair minButtonWidth={88}>
         <Button label="Cancel" onPress={onCancel} />
         <Button
           label="Save"

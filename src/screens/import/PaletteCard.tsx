@@ -29,7 +29,7 @@ export function PaletteCard({
 }: PaletteCardProps) {
   return (
     <Card style={style}>
-      <SectionHeader icon="color-palette" title="Swatches" />
+      <SectionHeader icon="color-palette" title="Swatches" caption="How many" />
       {palette && <PaletteBar colors={palette} />}
       <SegmentedControl
         label="Number of swatches"

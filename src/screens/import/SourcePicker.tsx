@@ -38,7 +38,7 @@ export function SourcePicker({ status, isPrimary, onPick }: SourcePickerProps) {
           detail={status.error.detail}
         />
       )}
-      <ButtonPair>
+      <ButtonPair minButtonWidth={88}>
         <Button
           variant={isPrimary ? 'primary' : 'secondary'}
           icon="images-outline"

@@ -14,7 +14,12 @@ import {
 } from '../../legibility/contrast';
 import type { ColorRole } from '../../theme/colors';
 import { createThemedStyles, useTheme } from '../../theme/theme';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../theme/tokens';
 import { CONTRAST_CARD_HEIGHT } from './previewLayout';
 import { TEXT_COLOR_OPTIONS } from './textColorOptions';
 
@@ -43,13 +48,21 @@ function Verdict({
   const verdict = VERDICTS[rateLegibility(ratio)];
   return (
     <>
-      <AppText variant="strong">
+      <AppText maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="strong">
         {`${TEXT_COLOR_OPTIONS[betterColor].label} reads better`}
       </AppText>
-      <AppText variant="caption" color="textMuted">
+      <AppText
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="caption"
+        color="textMuted"
+      >
         {`${formatContrastRatio(ratio)} at worst${isAnimated ? ' in the loop' : ''}`}
       </AppText>
-      <AppText variant="captionStrong" color={verdict.color}>
+      <AppText
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        variant="captionStrong"
+        color={verdict.color}
+      >
         {verdict.text}
       </AppText>
     </>
@@ -74,6 +87,7 @@ export function ContrastCard({
           <Verdict contrast={contrast} isAnimated={isAnimated} />
         ) : (
           <AppText
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             variant="label"
             color={query.isError ? 'danger' : 'textMuted'}
           >
@@ -111,7 +125,11 @@ export function ContrastCard({
                 <View
                   style={[styles.swatch, { backgroundColor: colors[role] }]}
                 >
-                  <AppText variant="captionStrong" color={inverseRole}>
+                  <AppText
+                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                    variant="captionStrong"
+                    color={inverseRole}
+                  >
                     {ratioText}
                   </AppText>
                 </View>
