@@ -5,13 +5,14 @@ import { IconBadge } from '../../components/IconBadge';
 import { PressableScale } from '../../components/PressableScale';
 import { GRID_GUTTER } from '../../components/useCardGrid';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { SHOWCASE_ASPECT, ShowcaseFan } from './ShowcaseFan';
 import { useStartOptions } from './useStartOptions';
 
-const HEADER_AND_TAB_BAR_HEIGHT = 310;
+const HEADER_AND_TAB_BAR_HEIGHT = { regular: 310, short: 258 };
 const TEXT_AND_OPTIONS_HEIGHT = 228;
 const MIN_SHOWCASE_HEIGHT = 80;
 const MAX_SHOWCASE_HEIGHT = 380;
@@ -20,11 +21,15 @@ export function EmptyGallery() {
   const styles = useStyles();
   const options = useStartOptions();
   const isWide = useIsWideLayout();
+  const isShortWindow = useIsShortWindow();
   const fontScale = useFontScale();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const availableHeight =
-    window.height - insets.top - insets.bottom - HEADER_AND_TAB_BAR_HEIGHT;
+    window.height -
+    insets.top -
+    insets.bottom -
+    HEADER_AND_TAB_BAR_HEIGHT[isShortWindow ? 'short' : 'regular'];
   const showcaseHeight = Math.min(
     MAX_SHOWCASE_HEIGHT,
     availableHeight - TEXT_AND_OPTIONS_HEIGHT * fontScale,
@@ -88,6 +93,7 @@ const useStyles = createThemedStyles(({ surfaces }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
 
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
   },
   wideOption: {
