@@ -20,7 +20,7 @@ import {
   readSavedProject,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { getCenter, startTouch } from './support/touch';
+import { getCenter, startTouch } from '../../dev/automation/touch';
 
 /** Makes later writes `succeed`, `fail` or `hang`. */
 function setWriteBehavior(page, behavior) {

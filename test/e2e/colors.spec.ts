@@ -7,7 +7,7 @@ import {
   readSavedProject,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { dragSlider, getCenter, startTouch } from './support/touch';
+import { dragSlider, getCenter, startTouch } from '../../dev/automation/touch';
 
 const getSwatch = (page, swatchNumber) =>
   page.getByRole('button', { name: new RegExp(`^Swatch ${swatchNumber},`) });

@@ -14,7 +14,7 @@ import {
   probeVideo,
 } from './support/exportedFiles';
 import { expect, test } from './support/fixtures';
-import { dragSlider, getCenter } from './support/touch';
+import { dragSlider, getCenter } from '../../dev/automation/touch';
 
 const BRAND_PURPLE = [0x63, 0x5b, 0xff, 255];
 const BRAND_PIXELS = [

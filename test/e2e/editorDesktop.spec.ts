@@ -8,7 +8,7 @@ import {
   readSavedProject,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { getBounds, getCenter } from './support/touch';
+import { getBounds, getCenter } from '../../dev/automation/touch';
 
 test.use({ viewport: { width: 820, height: 560 } });
 test.beforeEach(({ page }) => openBlankEditor(page));

@@ -12,7 +12,7 @@ import {
   expectHandleAt,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { dragFinger, getCenter, startTouch } from './support/touch';
+import { dragFinger, getCenter, startTouch } from '../../dev/automation/touch';
 
 const offsetPosition = ({ x, y }, deltaX, deltaY) => ({
   x: x + deltaX,

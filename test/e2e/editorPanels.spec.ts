@@ -20,7 +20,7 @@ import {
   readSavedProject,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { dragSlider, getBounds, getCenter } from './support/touch';
+import { dragSlider, getBounds, getCenter } from '../../dev/automation/touch';
 
 test.describe('on a blank design', () => {
   test.beforeEach(({ page }) => openBlankEditor(page));

@@ -8,7 +8,7 @@ import {
 } from './support/editor';
 import { getMeanDifference } from './support/exportedFiles';
 import { expect, test } from './support/fixtures';
-import { getCenter, startTouch } from './support/touch';
+import { getCenter, startTouch } from '../../dev/automation/touch';
 
 /** Hidden, so that twelve layers cost nothing to draw. */
 const TWELVE_LAYERS = [...Array(11).fill('grain'), 'blur'].map(type => ({

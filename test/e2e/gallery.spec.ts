@@ -12,7 +12,7 @@ import {
   openGallery,
   readCardNames,
 } from './support/gallery';
-import { getCenter, startTouch } from './support/touch';
+import { getCenter, startTouch } from '../../dev/automation/touch';
 
 test('acceptance 1: a fresh install offers Blank, Preset and From image', async ({
   page,

@@ -25,7 +25,7 @@ import {
   pickImage,
   readShownPalette,
 } from './support/imageImport';
-import { getCenter } from './support/touch';
+import { getCenter } from '../../dev/automation/touch';
 
 const toFile = buffer => ({ name: 'image.png', mimeType: 'image/png', buffer });
 const createStripeImage = (stripeCount = 5) =>

@@ -16,7 +16,7 @@ import {
 } from './support/editor';
 import { getMeanDifference } from './support/exportedFiles';
 import { expect, test } from './support/fixtures';
-import { dragFinger, dragSlider, getCenter } from './support/touch';
+import { dragFinger, dragSlider, getCenter } from '../../dev/automation/touch';
 
 const getTimeline = page => page.getByRole('slider', { name: 'Timeline' });
 const getReadout = page => page.getByRole('tabpanel').locator('input');

@@ -7,7 +7,7 @@ import {
   probeVideo,
 } from './support/exportedFiles';
 import { expect, test } from './support/fixtures';
-import { dragFinger, dragSlider, getCenter } from './support/touch';
+import { dragFinger, dragSlider, getCenter } from '../../dev/automation/touch';
 
 const EXPORT_SIZE = { width: 320, height: 240 };
 

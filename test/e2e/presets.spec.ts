@@ -21,7 +21,7 @@ import {
   waitForEditor,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { dragFinger, getCenter, startTouch } from './support/touch';
+import { dragFinger, getCenter, startTouch } from '../../dev/automation/touch';
 
 const [PRESET] = getPresets();
 

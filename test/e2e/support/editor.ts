@@ -8,7 +8,7 @@ import {
 } from '../../../dev/automation/editor';
 import { getButton, openApp, readStoredProjects } from './app';
 import { expect } from './fixtures';
-import { dragFinger, getCenter } from './touch';
+import { dragFinger, getCenter } from '../../../dev/automation/touch';
 
 export * from '../../../dev/automation/editor';
 
