@@ -25,11 +25,23 @@ export interface H264Encoder {
   close(): void;
 }
 
-export function createH264Config({ size, fps, bitsPerSecond }: VideoOptions): VideoEncoderConfig {
-  return { ...size, codec: CODEC_STRING, framerate: fps, bitrate: bitsPerSecond };
+export function createH264Config({
+  size,
+  fps,
+  bitsPerSecond,
+}: VideoOptions): VideoEncoderConfig {
+  return {
+    ...size,
+    codec: CODEC_STRING,
+    framerate: fps,
+    bitrate: bitsPerSecond,
+  };
 }
 
-export function createH264Encoder(options: VideoOptions, track: EncodedVideoPacketSource): H264Encoder {
+export function createH264Encoder(
+  options: VideoOptions,
+  track: EncodedVideoPacketSource,
+): H264Encoder {
   const { size, fps } = options;
   let frameCount = 0;
   let decoderConfig: VideoDecoderConfig | undefined;
@@ -44,7 +56,9 @@ export function createH264Encoder(options: VideoOptions, track: EncodedVideoPack
       decoderConfig = metadata?.decoderConfig ?? decoderConfig;
       if (chunk.timestamp >= 0) {
         pendingWrites = pendingWrites
-          .then(() => track.add(EncodedPacket.fromEncodedChunk(chunk), { decoderConfig }))
+          .then(() =>
+            track.add(EncodedPacket.fromEncodedChunk(chunk), { decoderConfig }),
+          )
           .catch(recordError);
       }
     },
@@ -59,7 +73,11 @@ export function createH264Encoder(options: VideoOptions, track: EncodedVideoPack
     }
   }
 
-  function submitPlanes(planes: Uint8Array, frameIndex: number, keyFrame: boolean): void {
+  function submitPlanes(
+    planes: Uint8Array,
+    frameIndex: number,
+    keyFrame: boolean,
+  ): void {
     const frame = new VideoFrame(planes, {
       format: 'I420',
       codedWidth: size.width,
@@ -80,10 +98,16 @@ export function createH264Encoder(options: VideoOptions, track: EncodedVideoPack
         // Rate control starts from a coarse guess, so a discarded frame calibrates it.
         submitPlanes(planes, -1, true);
       }
-      submitPlanes(planes, frameCount, frameCount % (KEY_FRAME_INTERVAL_SEC * fps) === 0);
+      submitPlanes(
+        planes,
+        frameCount,
+        frameCount % (KEY_FRAME_INTERVAL_SEC * fps) === 0,
+      );
       frameCount++;
       if (encoder.encodeQueueSize > MAX_QUEUED_FRAME_COUNT) {
-        await new Promise(resolve => encoder.addEventListener('dequeue', resolve, { once: true }));
+        await new Promise(resolve =>
+          encoder.addEventListener('dequeue', resolve, { once: true }),
+        );
       }
     },
 

@@ -1,8 +1,21 @@
 import { expose } from 'comlink';
-import { EncodedVideoPacketSource, Mp4OutputFormat, Output, StreamTarget, type StreamTargetChunk } from 'mediabunny';
-import type { VideoEncoder as VideoEncoderService, VideoOptions } from '../../src/services/videoEncoder';
+import {
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+  StreamTarget,
+  type StreamTargetChunk,
+} from 'mediabunny';
+import type {
+  VideoEncoder as VideoEncoderService,
+  VideoOptions,
+} from '../../src/services/videoEncoder';
 import { createTaskQueue } from '../../src/utils/taskQueue';
-import { createH264Config, createH264Encoder, type H264Encoder } from './h264Encoder';
+import {
+  createH264Config,
+  createH264Encoder,
+  type H264Encoder,
+} from './h264Encoder';
 import { getFileHandle, resolvePath } from './opfsPaths';
 
 const WRITE_CHUNK_BYTE_COUNT = 2 ** 20;
@@ -24,17 +37,24 @@ function getRecording(): Recording {
 }
 
 async function startRecording(options: VideoOptions) {
-  const { supported } = await VideoEncoder.isConfigSupported(createH264Config(options));
+  const { supported } = await VideoEncoder.isConfigSupported(
+    createH264Config(options),
+  );
   if (!supported) {
     return 'refused';
   }
   const handle = await getFileHandle(options.path, { create: true });
   const file = await handle.createWritable();
   // Mediabunny closes its stream on cancel, which would commit the partial file.
-  const stream = new WritableStream<StreamTargetChunk>({ write: chunk => file.write(chunk) });
+  const stream = new WritableStream<StreamTargetChunk>({
+    write: chunk => file.write(chunk),
+  });
   const output = new Output({
     format: new Mp4OutputFormat(),
-    target: new StreamTarget(stream, { chunked: true, chunkSize: WRITE_CHUNK_BYTE_COUNT }),
+    target: new StreamTarget(stream, {
+      chunked: true,
+      chunkSize: WRITE_CHUNK_BYTE_COUNT,
+    }),
   });
   const track = new EncodedVideoPacketSource('avc');
   output.addVideoTrack(track, { frameRate: options.fps });
@@ -73,7 +93,8 @@ const enqueueCall = createTaskQueue();
 
 expose({
   start: options => enqueueCall(() => startRecording(options)),
-  append: frame => enqueueCall(async () => getRecording().encoder.encodeFrame(frame)),
+  append: frame =>
+    enqueueCall(async () => getRecording().encoder.encodeFrame(frame)),
   finish: () => enqueueCall(finishRecording),
   cancel: () => enqueueCall(cancelRecording),
 } satisfies VideoEncoderService);
