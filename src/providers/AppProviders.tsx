@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../services/services';
 import { createSettingsStore } from '../store/settingsStore';
 import { createPaperTheme } from '../theme/libraryThemes';
-import { useTheme } from '../theme/theme';
+import { ThemeContext, useSystemTheme } from '../theme/theme';
 import { ServicesContext } from './servicesContext';
 import { SettingsContext } from './settingsContext';
 
@@ -30,7 +30,7 @@ export function AppProviders({ services, children }: AppProvidersProps) {
   const [settingsStore] = useState(() =>
     createSettingsStore(services.keyValueStore),
   );
-  const theme = useTheme();
+  const theme = useSystemTheme();
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
   return (
@@ -39,7 +39,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
         <ServicesContext value={services}>
           <SettingsContext value={settingsStore}>
             <QueryClientProvider client={queryClient}>
-              <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+              <ThemeContext value={theme}>
+                <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+              </ThemeContext>
             </QueryClientProvider>
           </SettingsContext>
         </ServicesContext>

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
 import { MIN_TOUCH_SIZE, RADIUS } from './tokens';
@@ -48,8 +49,15 @@ export type Theme = ReturnType<typeof createTheme>;
 const LIGHT_THEME = createTheme(LIGHT_COLORS, false);
 const DARK_THEME = createTheme(DARK_COLORS, true);
 
-export function useTheme(): Theme {
+/** One subscription at the root, so every component changes mode in the same render. */
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
 }
 
 /** Builds one style sheet per mode, and returns a hook for the current one. */
