@@ -23,7 +23,8 @@ export default defineConfig({
     actionTimeout: 30_000,
   },
   webServer: {
-    command: `npm run dev -- --host 127.0.0.1 --port ${port} --strictPort`,
+    command: `npm run dev -- --mode test --host 127.0.0.1 --port ${port} --strictPort`,
     port,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
   },
 });

@@ -85,6 +85,8 @@ export default defineConfig(({ mode }) => {
   };
   return {
     root: PROJECT_ROOT,
+    // Vite locks its cache, so the tests and tools get their own and run beside `npm run dev`.
+    cacheDir: `node_modules/.vite-${mode}`,
     appType: 'mpa',
     define,
     plugins: [

@@ -20,7 +20,6 @@ export async function runWithBrowser<Result>(
   const server = await createServer({
     configFile: VITE_CONFIG_PATH,
     mode: 'production',
-    cacheDir: 'node_modules/.vite-production',
     logLevel: 'error',
     // A cache from before a new import would need a page reload, and HMR is off.
     optimizeDeps: { force: true },
