@@ -11,6 +11,7 @@ import { PanelScrollView } from '../PanelScrollView';
 import { usePanelShape } from '../usePanelShape';
 import { ColorEditor } from './ColorEditor';
 import { PaletteActions } from './PaletteActions';
+import { PaletteSheets, type PaletteSheetName } from './PaletteSheets';
 import { SwatchList } from './SwatchList';
 import { SwatchStrip } from './SwatchStrip';
 
@@ -20,6 +21,7 @@ export function ColorsPanel() {
   const palette = useEditorState(state => state.project.palette);
   const { isTall } = usePanelShape();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const [openSheet, setOpenSheet] = useState<PaletteSheetName | null>(null);
 
   const editedSwatch = editedIndex !== null && palette[editedIndex];
   if (editedSwatch) {
@@ -45,23 +47,26 @@ export function ColorsPanel() {
     }
   };
   const listProps = { palette, onEdit: setEditedIndex, onAdd: handleAdd };
-
-  if (isTall) {
-    return (
-      <PanelScrollView>
-        <Card>
-          <SectionHeader icon="color-wand" title="Recolour" />
-          <PaletteActions />
-        </Card>
-        <SwatchList {...listProps} />
-      </PanelScrollView>
-    );
-  }
+  const actions = <PaletteActions onOpenSheet={setOpenSheet} />;
 
   return (
     <PanelScrollView>
-      <SwatchStrip {...listProps} />
-      <PaletteActions />
+      {isTall ? (
+        <>
+          <Card>
+            <SectionHeader icon="color-wand" title="Recolour" />
+            {actions}
+          </Card>
+          <SwatchList {...listProps} />
+        </>
+      ) : (
+        <>
+          <SwatchStrip {...listProps} />
+          {actions}
+        </>
+      )}
+      {/* Outside both layouts, so that a resize keeps the open sheet and its text. */}
+      <PaletteSheets openSheet={openSheet} onClose={() => setOpenSheet(null)} />
     </PanelScrollView>
   );
 }

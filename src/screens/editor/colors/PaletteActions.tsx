@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { showToast } from '../../../components/Toast';
@@ -8,10 +7,7 @@ import { createVariation } from '../../../edits/variation';
 import { SPACING } from '../../../theme/tokens';
 import { useEditor } from '../editorContext';
 import { usePanelShape } from '../usePanelShape';
-import { usePausedPlayback } from '../usePausedPlayback';
-import { CopyPaletteSheet } from './CopyPaletteSheet';
-import { ExploreSheet } from './explore/ExploreSheet';
-import { PastePaletteSheet } from './PastePaletteSheet';
+import type { PaletteSheetName } from './PaletteSheets';
 
 const RANDOM_EDITS = [
   { label: 'Shuffle palette', icon: 'shuffle', generate: shufflePalette },
@@ -26,15 +22,14 @@ const SHEETS = [
 ] as const;
 
 type RandomEdit = (typeof RANDOM_EDITS)[number];
-type SheetLabel = (typeof SHEETS)[number]['label'];
 
-export function PaletteActions() {
+interface PaletteActionsProps {
+  onOpenSheet: (name: PaletteSheetName) => void;
+}
+
+export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
   const { store, applyEdit } = useEditor();
   const { isNarrow, isTall } = usePanelShape();
-  const [openSheet, setOpenSheet] = useState<SheetLabel | null>(null);
-  const [pastedText, setPastedText] = useState('');
-  const closeSheet = () => setOpenSheet(null);
-  usePausedPlayback(openSheet !== null);
 
   const applyRandomEdit = ({ label, generate }: RandomEdit) => {
     const { project } = store.getState();
@@ -65,20 +60,11 @@ export function PaletteActions() {
             key={sheet.label}
             label={sheet.label}
             icon={sheet.icon}
-            onPress={() => setOpenSheet(sheet.label)}
+            onPress={() => onOpenSheet(sheet.label)}
             style={styles.button}
           />
         ))}
       </View>
-      {openSheet === 'Explore' && <ExploreSheet onClose={closeSheet} />}
-      {openSheet === 'Paste' && (
-        <PastePaletteSheet
-          text={pastedText}
-          onChangeText={setPastedText}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'Copy' && <CopyPaletteSheet onClose={closeSheet} />}
     </View>
   );
 }
