@@ -4,6 +4,33 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+/** Each directory of src/ imports only from those before it. */
+const DIRECTORY_ORDER = [
+  'assets',
+  'utils',
+  'theme',
+  'color',
+  'shader',
+  'effects',
+  'motion',
+  'document',
+  'composition',
+  'render',
+  'services',
+  'renderThread',
+  'edits',
+  'photo',
+  'legibility',
+  'export',
+  'storage',
+  'presets',
+  'providers',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+];
+
 const toolingImports = {
   regex: '^(\\.\\.?/)+(dev|test)/',
   message: 'App source must not import from dev/ or test/.',
@@ -30,6 +57,19 @@ const nativeLibraryImports = {
 
 const restrictImports = (...patterns) => ({
   'no-restricted-imports': ['error', { patterns }],
+});
+
+const createDirectoryConfig = (directory, index) => ({
+  files: [`src/${directory}/**/*.{ts,tsx}`],
+  rules: restrictImports(
+    toolingImports,
+    nativeAdapterImports,
+    nativeLibraryImports,
+    ...DIRECTORY_ORDER.slice(index + 1).map(laterDirectory => ({
+      regex: `^(\\.\\./)+${laterDirectory}/`,
+      message: `src/${laterDirectory}/ comes after src/${directory}/ in DIRECTORY_ORDER.`,
+    })),
+  ),
 });
 
 export default defineConfig(
@@ -61,6 +101,7 @@ export default defineConfig(
       nativeLibraryImports,
     ),
   },
+  DIRECTORY_ORDER.map(createDirectoryConfig),
   {
     files: ['index.js', 'src/native/**/*.{ts,tsx}'],
     rules: restrictImports(toolingImports),

@@ -1,7 +1,7 @@
 import {
   createThreadedRenderer,
   type RenderThread,
-} from '../../src/export/renderer/threadedRenderer';
+} from '../../src/renderThread/threadedRenderer';
 import type { BackgroundRenderer } from '../../src/services/backgroundRenderer';
 import { getCanvasKitWasmUrl } from '../canvasKitWasm';
 import type { RenderWorkerApi } from './backgroundRenderer.worker';

@@ -4,14 +4,14 @@ import type {
   TaskInput,
   TaskName,
   TaskOutput,
-} from '../../src/export/renderer/renderTasks';
+} from '../../src/renderThread/renderTasks';
 
 async function loadRenderer(wasmUrl: string) {
   await LoadSkiaWeb({ locateFile: () => wasmUrl });
   const [{ createRenderContext }, { runRenderTask }, { createWebGlTarget }] =
     await Promise.all([
-      import('../../src/export/renderer/renderContext'),
-      import('../../src/export/renderer/renderTasks'),
+      import('../../src/renderThread/renderContext'),
+      import('../../src/renderThread/renderTasks'),
       import('../webGlTarget'),
     ]);
   const canvas = new OffscreenCanvas(1, 1);

@@ -1,6 +1,6 @@
-import type { Color } from '../document/types';
 import { normalizeColorText, parseColorText } from './colorText';
 import { getColorDistance } from './distance';
+import type { Color } from './types';
 
 const CSS_COMMENT = /\/\*[^]*?\*\//g;
 /** A CSS custom property or a Sass variable: its name, then its value. */

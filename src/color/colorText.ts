@@ -8,10 +8,10 @@ import {
   useMode as registerMode,
   type Color as CssColor,
 } from 'culori/fn';
-import type { Color, ColorSpace } from '../document/types';
 import { clamp } from '../utils/math';
 import { formatHexColor } from './hex';
 import { convertFromOklch, isInGamut } from './oklch';
+import type { Color, ColorSpace } from './types';
 
 registerMode(modeRgb);
 registerMode(modeHsl);

@@ -1,5 +1,5 @@
-import type { Color, ColorSpace } from '../document/types';
 import { clamp } from '../utils/math';
+import type { Color, ColorSpace } from './types';
 
 // The painter calls these conversions on the UI thread, where only worklets
 // run, so they cannot come from culori. Matrices: CSS Color 4.

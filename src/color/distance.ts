@@ -1,5 +1,5 @@
-import type { Color } from '../document/types';
 import { convertToOklab, type OklabColor } from './conversion';
+import type { Color } from './types';
 
 /** Ignores alpha. Black to white is 1, and about 0.02 is just noticeable. */
 export function getOklabDistance(

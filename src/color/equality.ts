@@ -1,4 +1,4 @@
-import type { Color } from '../document/types';
+import type { Color } from './types';
 
 export function areColorsEqual(first: Color, second: Color): boolean {
   return (

@@ -1,5 +1,5 @@
 import { parseHex, serializeHex, serializeHex8 } from 'culori/fn';
-import type { Color, ColorSpace } from '../document/types';
+import type { Color, ColorSpace } from './types';
 
 /** Reads a hex literal with 3, 4, 6 or 8 digits as channel values of `space`. */
 export function parseHexColor(hex: string, space: ColorSpace = 'srgb'): Color {

@@ -1,5 +1,5 @@
 import { convertHsvToRgb, convertRgbToHsv } from 'culori/fn';
-import type { Color, ColorSpace } from '../document/types';
+import type { Color, ColorSpace } from './types';
 
 /** Hue in degrees; saturation and brightness 0–1, relative to a colour's own space. */
 export interface Hsv {

@@ -1,4 +1,3 @@
-import type { Color, ColorSpace } from '../document/types';
 import { clamp } from '../utils/math';
 import {
   convertFromOklab,
@@ -6,6 +5,7 @@ import {
   type OklabColor,
 } from './conversion';
 import { getOklabDistance } from './distance';
+import type { Color, ColorSpace } from './types';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Above the chroma of every Display P3 colour. */

@@ -1,6 +1,6 @@
-import type { Color } from '../document/types';
 import { convertToSpace } from './conversion';
 import { formatHexColor } from './hex';
+import type { Color } from './types';
 
 const P3_DECIMAL_COUNT = 5;
 

@@ -1,7 +1,7 @@
-import type { Color, ColorSpace } from '../document/types';
 import { convertToSpace } from './conversion';
 import { roundToHexPrecision } from './hex';
 import { applyHsv, convertToHsv, type Hsv } from './hsv';
+import type { Color, ColorSpace } from './types';
 
 /**
  * What a colour picker shows. The colour is kept beside its HSV form, because

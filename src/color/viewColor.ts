@@ -1,5 +1,5 @@
-import type { Color } from '../document/types';
 import { convertToSpace } from './conversion';
+import type { Color } from './types';
 
 /** Formats `color` for a React Native style, which takes sRGB only. */
 export function formatViewColor(color: Color): string {

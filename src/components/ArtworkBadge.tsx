@@ -1,8 +1,9 @@
 import { View } from 'react-native';
+import type { IconName } from '../theme/iconName';
 import { createThemedStyles } from '../theme/theme';
 import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface ArtworkBadgeProps {
   label: string;

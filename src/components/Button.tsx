@@ -4,10 +4,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { ColorRole } from '../theme/colors';
+import type { IconName } from '../theme/iconName';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger';

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { IconName } from '../theme/iconName';
 import { createThemedStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
 interface ChipProps {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import type { Color } from '../color/types';
 import { formatViewColor } from '../color/viewColor';
-import type { Color } from '../document/types';
 import { useServices } from '../providers/servicesContext';
 import { createThemedStyles } from '../theme/theme';
 

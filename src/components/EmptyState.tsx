@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
+import type { IconName } from '../theme/iconName';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 
 interface EmptyStateProps {

@@ -1,8 +1,9 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { IconName } from '../theme/iconName';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
 export const FLOATING_BAR_HEIGHT = 66;

@@ -1,11 +1,7 @@
-import {
-  Ionicons,
-  type IoniconsIconName,
-} from '@react-native-vector-icons/ionicons/static';
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import type { ColorRole } from '../theme/colors';
+import type { IconName } from '../theme/iconName';
 import { useTheme } from '../theme/theme';
-
-export type IconName = IoniconsIconName;
 
 interface IconProps {
   name: IconName;

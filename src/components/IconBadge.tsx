@@ -1,6 +1,7 @@
 import { View } from 'react-native';
+import type { IconName } from '../theme/iconName';
 import { createThemedStyles } from '../theme/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface IconBadgeProps {
   icon: IconName;

@@ -1,7 +1,8 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorRole } from '../theme/colors';
+import type { IconName } from '../theme/iconName';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
 interface IconButtonProps {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import type { IconName } from '../theme/iconName';
 import { createThemedStyles } from '../theme/theme';
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { PressableScale } from './PressableScale';
 

@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useFontScale } from '../hooks/useFontScale';
+import type { IconName } from '../theme/iconName';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
-import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 
 /** At the default text size. */

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorRole } from '../theme/colors';
+import type { IconName } from '../theme/iconName';
 import { useTheme } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 const TONES = {
   info: { icon: 'information-circle', color: 'accentText', tint: 'accentTint' },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatColorText } from '../color/colorText';
+import type { Color } from '../color/types';
 import { formatViewColor } from '../color/viewColor';
-import type { Color } from '../document/types';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { IconName } from '../theme/iconName';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 
 interface SectionHeaderProps {

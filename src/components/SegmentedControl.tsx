@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../theme/iconName';
 import { SPACING } from '../theme/tokens';
 import { Chip } from './Chip';
-import type { IconName } from './Icon';
 
 export interface SegmentOption<Value> {
   value: Value;

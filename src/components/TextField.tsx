@@ -6,10 +6,11 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import type { IconName } from '../theme/iconName';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { FONT_FAMILY, MAX_FONT_SCALE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;

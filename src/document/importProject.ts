@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { areColorsEqual } from '../color/equality';
+import type { Color } from '../color/types';
 import { createId } from '../utils/id';
 import { describeIssue } from './describeIssue';
 import { InvalidDocumentError } from './errors';
 import { createProjectIdentity } from './projectIdentity';
 import { projectSchema, swatchListSchema } from './schema';
-import type { Color, MeshPoint, Project } from './types';
+import type { MeshPoint, Project } from './types';
 
 /** A document may list no swatches, although the Editor needs one. */
 const documentSchema = v.object({

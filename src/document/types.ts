@@ -1,17 +1,7 @@
+import type { Color } from '../color/types';
 import type { EffectType } from '../effects/registry';
 import type { MotionStyle } from '../motion/registry';
 import type { AspectRatio } from './aspectRatio';
-
-export type ColorSpace = 'srgb' | 'p3';
-
-/** Gamma-encoded channels and straight (not premultiplied) alpha, each 0–1. */
-export interface Color {
-  r: number;
-  g: number;
-  b: number;
-  a: number;
-  space: ColorSpace;
-}
 
 export interface Swatch extends Color {
   /** Shuffle, Variation and Remix keep this swatch and its points' colours. */

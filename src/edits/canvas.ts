@@ -1,6 +1,7 @@
 import { areColorsEqual } from '../color/equality';
+import type { Color } from '../color/types';
 import type { AspectRatio } from '../document/aspectRatio';
-import type { Color, Project } from '../document/types';
+import type { Project } from '../document/types';
 
 export function setAspectRatio(
   project: Project,

@@ -1,8 +1,9 @@
 import { areColorsEqual } from '../color/equality';
+import type { Color } from '../color/types';
 import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
 import { INFLUENCE_RANGE, POINT_COUNT_RANGE } from '../document/limits';
 import { getGridPositions } from '../document/meshGrid';
-import type { Color, MeshPoint, Project } from '../document/types';
+import type { MeshPoint, Project } from '../document/types';
 import { sampleMeshColors } from '../render/sampleMeshColors';
 import { findMaxBy } from '../utils/aggregate';
 import type { Position } from '../utils/geometry';

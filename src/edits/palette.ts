@@ -1,8 +1,9 @@
 import { getColorDistance } from '../color/distance';
 import { roundToHexPrecision } from '../color/hex';
 import { convertFromOklch, convertToOklch } from '../color/oklch';
+import type { Color } from '../color/types';
 import { SWATCH_COUNT_RANGE } from '../document/limits';
-import type { Color, Project, Swatch } from '../document/types';
+import type { Project, Swatch } from '../document/types';
 import { findMaxBy } from '../utils/aggregate';
 import { getItem } from '../utils/getItem';
 import {

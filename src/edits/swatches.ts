@@ -1,7 +1,8 @@
 import { convertFromOklab, convertToOklab } from '../color/conversion';
 import { getColorDistance } from '../color/distance';
 import { areColorsEqual } from '../color/equality';
-import type { Color, MeshPoint, Project, Swatch } from '../document/types';
+import type { Color } from '../color/types';
+import type { MeshPoint, Project, Swatch } from '../document/types';
 import { getItem } from '../utils/getItem';
 
 /** Returns the colour of `swatch`, without its lock. */

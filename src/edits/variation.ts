@@ -1,6 +1,7 @@
 import { applyHsv, convertToHsv } from '../color/hsv';
 import { convertToOklch, getHueDifference } from '../color/oklch';
-import type { Color, Project } from '../document/types';
+import type { Color } from '../color/types';
+import type { Project } from '../document/types';
 import { getItem } from '../utils/getItem';
 import { clamp, type NumberRange } from '../utils/math';
 import type { RandomSource } from '../utils/random';

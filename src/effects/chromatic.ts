@@ -1,4 +1,4 @@
-import type { ShaderPass } from '../render/types';
+import type { ShaderPass } from '../shader/shaderPass';
 import type { EffectDefinition, PassContext, Resampling } from './definition';
 import { describeDisplacement } from './noiseGain';
 import {

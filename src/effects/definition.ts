@@ -1,5 +1,5 @@
-import type { IconName } from '../components/Icon';
-import type { ShaderPass } from '../render/types';
+import type { ShaderPass } from '../shader/shaderPass';
+import type { IconName } from '../theme/iconName';
 import type { Position } from '../utils/geometry';
 
 /** A continuous value, shown as a slider. */

@@ -1,4 +1,4 @@
-import type { ShaderPass } from '../render/types';
+import type { ShaderPass } from '../shader/shaderPass';
 import type { EffectDefinition, PassContext } from './definition';
 import { getNoiseGain } from './noiseGain';
 import { NOISE_SHADER } from './noiseShader';

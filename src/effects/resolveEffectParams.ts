@@ -1,7 +1,6 @@
-import type { EffectLayer } from '../document/types';
 import { clamp } from '../utils/math';
 import type { EffectParameter } from './definition';
-import { EFFECTS } from './registry';
+import { EFFECTS, type EffectType } from './registry';
 
 function clampValue(parameter: EffectParameter, value: number): number {
   'worklet';
@@ -16,9 +15,10 @@ function clampValue(parameter: EffectParameter, value: number): number {
 }
 
 /** Returns a valid value for every parameter of the layer's effect, and no others. */
-export function resolveEffectParams(
-  layer: Pick<EffectLayer, 'type' | 'params'>,
-): Record<string, number> {
+export function resolveEffectParams(layer: {
+  type: EffectType;
+  params: Record<string, number>;
+}): Record<string, number> {
   'worklet';
   const params: Record<string, number> = {};
   Object.entries(EFFECTS[layer.type].parameters).forEach(([key, parameter]) => {

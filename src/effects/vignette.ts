@@ -1,4 +1,4 @@
-import type { ShaderPass } from '../render/types';
+import type { ShaderPass } from '../shader/shaderPass';
 import { lerp } from '../utils/math';
 import type { EffectDefinition, PassContext } from './definition';
 import { createChoiceParameter, createPercentParameter } from './parameters';

@@ -1,7 +1,7 @@
-import { createHashSequence } from '../render/hashSequence';
-import type { ShaderPass } from '../render/types';
-import { unrollLoop } from '../render/unrollLoop';
+import type { ShaderPass } from '../shader/shaderPass';
+import { unrollLoop } from '../shader/unrollLoop';
 import { lerp } from '../utils/math';
+import { createHashSequence } from '../utils/seededHash';
 import type { EffectDefinition, PassContext, Resampling } from './definition';
 import { describeDisplacement } from './noiseGain';
 import { createPercentParameter, lerpExponential } from './parameters';

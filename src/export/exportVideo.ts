@@ -1,4 +1,8 @@
 import type { PixelBuffer } from '../render/types';
+import {
+  waitForForeground,
+  watchForBackground,
+} from '../renderThread/foreground';
 import { StorageFullError } from '../services/fileStore';
 import { runUntilAborted } from '../utils/abort';
 import { isAppInForeground } from '../utils/appState';
@@ -8,7 +12,6 @@ import { EXPORT_FAILED_MESSAGE } from './exportErrors';
 import { getFrameTimeSec, type VideoPlan } from './exportPlan';
 import { PROGRESS_INTERVAL_MS, type ExportRun } from './exportRun';
 import { formatSize } from './labels';
-import { waitForForeground, watchForBackground } from './renderer/foreground';
 import { listFallbackSizes } from './sizes';
 import { createTimeEstimator } from './timeEstimator';
 import { getBitsPerSecond } from './videoBitrate';

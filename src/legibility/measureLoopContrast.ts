@@ -1,7 +1,7 @@
+import { hasMovement } from '../composition/animatePoints';
 import type { Design, Motion } from '../document/types';
-import { hasMovement } from '../motion/animatePoints';
+import { getVisibleRegion } from '../render/visibleRegion';
 import type { BackgroundRenderer } from '../services/backgroundRenderer';
-import { getVisibleRegion } from '../components/liveCanvas/visibleRegion';
 import type { Rect, Size } from '../utils/geometry';
 import { getWorstContrast, type WorstContrast } from './contrast';
 

@@ -1,4 +1,4 @@
-import type { IconName } from '../components/Icon';
+import type { IconName } from '../theme/iconName';
 import type { Position } from '../utils/geometry';
 
 /** Everything that a point's offset depends on. Ids are excluded, since copies get new ones. */

@@ -1,6 +1,6 @@
+import { getSeededValue } from '../utils/seededHash';
 import type { Position } from '../utils/geometry';
 import type { MotionDefinition, OffsetInput } from './definition';
-import { getSeededValue } from './seededValues';
 
 /** Multiples of the golden angle stay far apart for any number of points. */
 const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));

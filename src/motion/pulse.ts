@@ -1,8 +1,9 @@
 import type { Position } from '../utils/geometry';
 import { lerp } from '../utils/math';
+import { getSeededValue } from '../utils/seededHash';
 import type { MotionDefinition, OffsetInput } from './definition';
 import { getLaggedSine } from './laggedSine';
-import { getSeededCenter, getSeededValue } from './seededValues';
+import { getSeededCenter } from './seededValues';
 
 /** Inside this radius the offset shrinks linearly, so that no point crosses the centre. */
 const CORE_RADIUS = 0.3;

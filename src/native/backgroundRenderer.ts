@@ -3,19 +3,19 @@ import {
   runOnRuntimeAsync,
   type WorkletRuntime,
 } from 'react-native-worklets';
-import { collectGarbage } from '../export/renderer/memoryRelease';
+import { collectGarbage } from '../renderThread/memoryRelease';
 import {
   createRenderContext,
   releaseGpuResources,
   type RenderContext,
-} from '../export/renderer/renderContext';
+} from '../renderThread/renderContext';
 import {
   runRenderTask,
   type TaskInput,
   type TaskName,
   type TaskOutput,
-} from '../export/renderer/renderTasks';
-import { createThreadedRenderer } from '../export/renderer/threadedRenderer';
+} from '../renderThread/renderTasks';
+import { createThreadedRenderer } from '../renderThread/threadedRenderer';
 import type { BackgroundRenderer } from '../services/backgroundRenderer';
 import { createSurfaceFactory } from './surfaceFactory';
 

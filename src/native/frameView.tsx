@@ -10,7 +10,7 @@ import { memo, useEffect, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { isUIRuntime, scheduleOnUI } from 'react-native-worklets';
-import type { ColorSpace } from '../document/types';
+import type { ColorSpace } from '../color/types';
 import {
   createPainter,
   disposePainter,

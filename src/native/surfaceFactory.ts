@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
-import type { ColorSpace } from '../document/types';
+import type { ColorSpace } from '../color/types';
 import type { SurfaceFactory } from '../render/types';
 
 /** Returns a factory of GPU surfaces for the calling thread, tagged `colorSpace`. */

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { FloatingBar, type FloatingBarItem } from '../components/FloatingBar';
 import { GalleryScreen } from '../screens/gallery/GalleryScreen';
 import { PresetsScreen } from '../screens/presets/PresetsScreen';
+import type { HomeTabParams } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SPACING } from '../theme/tokens';
-import type { HomeTabParams } from './routes';
 import { renderScreenBoundary } from './ScreenBoundary';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();

@@ -7,11 +7,11 @@ import { ReadOnlyDocumentScreen } from '../screens/document/ReadOnlyDocumentScre
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ExportRecovery } from '../screens/export/ExportRecovery';
 import { ImageImportScreen } from '../screens/import/ImageImportScreen';
+import type { RootStackParams } from '../screens/routes';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/theme';
 import { HomeTabs } from './HomeTabs';
-import type { RootStackParams } from './routes';
 import { renderScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator<RootStackParams>();

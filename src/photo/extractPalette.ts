@@ -1,4 +1,4 @@
-import type { Color } from '../document/types';
+import type { Color } from '../color/types';
 import { findMaxBy, sumBy } from '../utils/aggregate';
 import {
   getSquaredError,

@@ -1,6 +1,6 @@
 import { convertLab65ToRgb } from 'culori/fn';
 import { roundToHexPrecision } from '../color/hex';
-import type { Color } from '../document/types';
+import type { Color } from '../color/types';
 import { clamp } from '../utils/math';
 
 /** CIELAB under D65. */

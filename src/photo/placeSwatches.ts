@@ -1,5 +1,5 @@
 import { convertRgbToLab65 } from 'culori/fn';
-import type { Color } from '../document/types';
+import type { Color } from '../color/types';
 import { findMaxBy, sumBy } from '../utils/aggregate';
 import type { Position } from '../utils/geometry';
 import { getItem } from '../utils/getItem';

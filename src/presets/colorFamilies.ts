@@ -1,5 +1,5 @@
 import { convertToOklch } from '../color/oklch';
-import type { Color } from '../document/types';
+import type { Color } from '../color/types';
 
 /** The words that find each colour family in a search. */
 export const COLOR_FAMILY_TERMS = {

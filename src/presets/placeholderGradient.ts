@@ -1,6 +1,7 @@
 import { convertToOklab } from '../color/conversion';
+import type { Color } from '../color/types';
 import { formatViewColor } from '../color/viewColor';
-import type { Color, Design, MeshPoint } from '../document/types';
+import type { Design, MeshPoint } from '../document/types';
 import type { LinearGradientProps } from '../services/platformViews';
 import { findMinBy } from '../utils/aggregate';
 import { getDistance, type Position } from '../utils/geometry';

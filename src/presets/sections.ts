@@ -1,4 +1,4 @@
-import type { IconName } from '../components/Icon';
+import type { IconName } from '../theme/iconName';
 import {
   CATEGORY_ICONS,
   PRESET_CATEGORIES,

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../services/services';
-import { createSettingsStore } from '../store/settingsStore';
+import { createSettingsStore } from '../storage/settingsStore';
 import { createPaperTheme } from '../theme/libraryThemes';
 import { ThemeContext, useSystemTheme } from '../theme/theme';
 import { ServicesContext } from './servicesContext';

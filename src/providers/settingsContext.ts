@@ -1,5 +1,5 @@
 import { useStore, type StoreApi } from 'zustand';
-import type { Settings } from '../store/settingsStore';
+import type { Settings } from '../storage/settingsStore';
 import { createRequiredContext } from '../utils/requiredContext';
 
 export const [SettingsContext, useSettingsStore] =

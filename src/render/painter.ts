@@ -1,5 +1,5 @@
 import type { SkCanvas, SkRuntimeEffect } from '@shopify/react-native-skia';
-import { compileShader } from './compileShader';
+import { compileShader } from '../shader/compileShader';
 import { drawPass, type PassOutput } from './drawPass';
 import { buildPassShader } from './passShader';
 import { planFrame, type FramePlan } from './planFrame';

@@ -1,5 +1,5 @@
+import { getPixelsPerUnit } from '../shader/artworkUnits';
 import type { Position, Rect, Size } from '../utils/geometry';
-import { getPixelsPerUnit } from './artworkUnits';
 import { OVERSCAN } from './passShader';
 
 /** The texture limit of the smallest GPUs, less the texels added by rounding outward. */

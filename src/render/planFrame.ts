@@ -1,6 +1,6 @@
-import { animatePoints } from '../motion/animatePoints';
+import { animatePoints } from '../composition/animatePoints';
+import { getHalfExtent } from '../shader/artworkUnits';
 import type { Position } from '../utils/geometry';
-import { getHalfExtent } from './artworkUnits';
 import { createMeshPass } from './mesh/meshPass';
 import { planPasses, type PlannedPass } from './planPasses';
 import type { FrameRequest } from './types';

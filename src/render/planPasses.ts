@@ -2,10 +2,10 @@ import type { EffectLayer } from '../document/types';
 import type { LayerResampling } from '../effects/definition';
 import { EFFECTS } from '../effects/registry';
 import { resolveEffectParams } from '../effects/resolveEffectParams';
+import { getHalfExtent, getPixelsPerUnit } from '../shader/artworkUnits';
+import type { ShaderPass } from '../shader/shaderPass';
 import type { Position, Rect, Size } from '../utils/geometry';
-import { getHalfExtent, getPixelsPerUnit } from './artworkUnits';
 import { getFittingDensity, getTexelBounds } from './passBounds';
-import type { ShaderPass } from './types';
 
 interface LayerPass extends ShaderPass {
   /** Below 1 only for the last pass of a layer. */

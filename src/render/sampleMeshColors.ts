@@ -6,9 +6,10 @@ import {
   Skia,
   type SkShader,
 } from '@shopify/react-native-skia';
-import type { Color, Design } from '../document/types';
+import type { Color } from '../color/types';
+import type { Design } from '../document/types';
+import { compileShader } from '../shader/compileShader';
 import type { Position } from '../utils/geometry';
-import { compileShader } from './compileShader';
 import { solveMesh } from './mesh/meshPass';
 import { getBlendSpace } from './mesh/pointColors';
 

@@ -1,6 +1,7 @@
-import type { SkSurface, Uniforms } from '@shopify/react-native-skia';
-import type { ColorSpace, Design } from '../document/types';
-import type { Position, Rect, Size } from '../utils/geometry';
+import type { SkSurface } from '@shopify/react-native-skia';
+import type { ColorSpace } from '../color/types';
+import type { Design } from '../document/types';
+import type { Rect, Size } from '../utils/geometry';
 
 /** Everything that determines the pixels of one frame. */
 export interface FrameRequest {
@@ -28,20 +29,4 @@ export type SurfaceFactory = (width: number, height: number) => SkSurface;
 /** Tightly packed 8-bit RGBA rows with straight alpha. */
 export interface PixelBuffer extends Size {
   pixels: Uint8Array;
-}
-
-/** One shader draw. Lengths are in the units of `artworkUnits.ts`. */
-export interface ShaderPass {
-  /**
-   * SkSL that defines `float4 getColor(float2 position, float4 inputColor)`.
-   * Colours are premultiplied. It may use the declarations in `passShader.ts`.
-   */
-  source: string;
-  uniforms: Uniforms;
-  /** The greatest distance from `position`, on either axis, at which the input is sampled. */
-  sampleRadius: number;
-  /** Texels per unit that the output needs. `Infinity` means full resolution. */
-  density: number;
-  /** Caps `density` per axis, for output that is smoother along one of them. */
-  maxAxisDensity?: Position;
 }

@@ -1,4 +1,4 @@
-import type { Color } from '../document/types';
+import type { Color } from '../color/types';
 
 export interface DeviceMemory {
   /** Returns null when the platform does not know. */

@@ -7,7 +7,7 @@ import {
   deleteDraft,
   loadLatestProject,
   type ProjectStorage,
-} from '../store/projectDrafts';
+} from './projectDrafts';
 import { getThumbnailPath } from './thumbnailCache';
 
 export async function loadProject(

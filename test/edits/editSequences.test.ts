@@ -5,7 +5,7 @@ import { projectSchema } from '../../src/document/schema';
 import {
   createEditorActions,
   createEditorStore,
-} from '../../src/store/editorStore';
+} from '../../src/screens/editor/editorStore';
 import {
   createFlatProject,
   createLayers,

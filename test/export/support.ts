@@ -8,9 +8,9 @@ import {
 import {
   createRenderContext,
   releaseGpuResources,
-} from '../../src/export/renderer/renderContext';
-import { runRenderTask } from '../../src/export/renderer/renderTasks';
-import { createThreadedRenderer } from '../../src/export/renderer/threadedRenderer';
+} from '../../src/renderThread/renderContext';
+import { runRenderTask } from '../../src/renderThread/renderTasks';
+import { createThreadedRenderer } from '../../src/renderThread/threadedRenderer';
 import { createMemoryFileStore } from '../support/memoryFileStore';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 import { createProject } from '../support/projects';

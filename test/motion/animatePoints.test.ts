@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { animatePoints } from '../../src/composition/animatePoints';
 import { ASPECT_RATIOS } from '../../src/document/aspectRatio';
-import { animatePoints } from '../../src/motion/animatePoints';
 import { MOTION_STYLES } from '../../src/motion/registry';
 import {
   createAnimatedProject,

@@ -1,4 +1,4 @@
-import { animatePoints } from '../../src/motion/animatePoints';
+import { animatePoints } from '../../src/composition/animatePoints';
 import { getSeededCenter } from '../../src/motion/seededValues';
 import {
   createAnimatedProject,

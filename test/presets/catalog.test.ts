@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
+import { hasMovement } from '../../src/composition/animatePoints';
 import { ASPECT_RATIOS } from '../../src/document/aspectRatio';
 import { projectSchema } from '../../src/document/schema';
 import { EFFECTS } from '../../src/effects/registry';
-import { hasMovement } from '../../src/motion/animatePoints';
 import { getPresets } from '../../src/presets/catalog';
 import { PRESET_CATEGORIES } from '../../src/presets/categories';
 import { COLOR_FAMILY_TERMS } from '../../src/presets/colorFamilies';

@@ -1,9 +1,9 @@
+import { recoverDrafts, writeDraft } from '../../src/storage/projectDrafts';
 import {
   deleteStoredProject,
   duplicateStoredProject,
   renameStoredProject,
 } from '../../src/storage/projectOperations';
-import { recoverDrafts, writeDraft } from '../../src/store/projectDrafts';
 import project from '../document/fixtures/project-v1.json';
 import { createMemoryFileStore } from '../support/memoryFileStore';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';

@@ -1,4 +1,4 @@
-import { createSettingsStore } from '../../src/store/settingsStore';
+import { createSettingsStore } from '../../src/storage/settingsStore';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 import storedSettings from './fixtures/settings-v1.json';
 

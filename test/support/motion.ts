@@ -1,4 +1,4 @@
-import { animatePoints } from '../../src/motion/animatePoints';
+import { animatePoints } from '../../src/composition/animatePoints';
 import { createProject } from './projects';
 
 /** A project with a 6 s drift at full intensity, unless `motion` overrides it. */

@@ -7,10 +7,10 @@ import {
 import type { Design } from '../../document/types';
 import { useIsAppInForeground } from '../../hooks/useIsAppInForeground';
 import { useServices } from '../../providers/servicesContext';
+import { getVisibleRegion } from '../../render/visibleRegion';
 import type { ViewFrame } from '../../services/platformViews';
 import type { Rect, Size } from '../../utils/geometry';
 import { useAdaptiveDensity } from './useAdaptiveDensity';
-import { getVisibleRegion } from './visibleRegion';
 
 type ReadableValue<Value> = Pick<DerivedValue<Value>, 'get'>;
 

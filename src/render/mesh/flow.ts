@@ -1,8 +1,8 @@
 import type { Uniforms } from '@shopify/react-native-skia';
+import { unrollLoop } from '../../shader/unrollLoop';
 import type { Position } from '../../utils/geometry';
 import { lerp } from '../../utils/math';
-import { createHashSequence } from '../hashSequence';
-import { unrollLoop } from '../unrollLoop';
+import { createHashSequence } from '../../utils/seededHash';
 
 const WAVE_COUNT = 3;
 const FOLD_COUNT = 2;

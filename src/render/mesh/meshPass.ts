@@ -4,10 +4,11 @@ import {
   LMS_TO_LINEAR_RGB,
   type Matrix3,
 } from '../../color/conversion';
-import type { ColorSpace, Design } from '../../document/types';
+import type { ColorSpace } from '../../color/types';
+import type { Design } from '../../document/types';
+import { getPixelsPerUnit } from '../../shader/artworkUnits';
+import type { ShaderPass } from '../../shader/shaderPass';
 import type { Size } from '../../utils/geometry';
-import { getPixelsPerUnit } from '../artworkUnits';
-import type { ShaderPass } from '../types';
 import { getChromaMoments, getChromaUniforms } from './chroma';
 import { createFlow, getFlowUniforms } from './flow';
 import { expandAlpha } from './gamut';

@@ -1,6 +1,6 @@
 import { OKLAB_TO_LMS } from '../../color/conversion';
 import { POINT_COUNT_RANGE } from '../../document/limits';
-import { unrollLoop } from '../unrollLoop';
+import { unrollLoop } from '../../shader/unrollLoop';
 import { CHROMA_SHADER } from './chroma';
 import { FLOW_SHADER } from './flow';
 import { GAMUT_SHADER } from './gamut';

@@ -5,7 +5,8 @@ import {
   type OklabColor,
   type Vector3,
 } from '../../color/conversion';
-import type { Color, ColorSpace, Design } from '../../document/types';
+import type { Color, ColorSpace } from '../../color/types';
+import type { Design } from '../../document/types';
 import type { Position } from '../../utils/geometry';
 import { lerp } from '../../utils/math';
 import { expandGamut, getToeSteepness } from './gamut';

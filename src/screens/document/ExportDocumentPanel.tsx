@@ -6,12 +6,12 @@ import { Card } from '../../components/Card';
 import { DesignImage } from '../../components/DesignImage';
 import { Notice } from '../../components/Notice';
 import { getPixelSize } from '../../document/aspectRatio';
+import { DOCUMENT_MIME_TYPE } from '../../document/documentType';
+import type { Project } from '../../document/types';
 import {
   getDocumentFileName,
   writeDocumentFile,
-} from '../../document/documentFiles';
-import { DOCUMENT_MIME_TYPE } from '../../document/documentType';
-import type { Project } from '../../document/types';
+} from '../../export/documentFiles';
 import { useServices } from '../../providers/servicesContext';
 import { StorageFullError } from '../../services/fileStore';
 import { useTheme } from '../../theme/theme';

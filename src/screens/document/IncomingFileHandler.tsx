@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { readDocumentFile } from '../../document/documentFiles';
 import { CANNOT_OPEN_HEADLINE } from '../../document/errors';
-import { createTaskQueue } from '../../utils/taskQueue';
-import { createOpenDocumentAction } from '../../navigation/actions';
+import { readDocumentFile } from '../../export/documentFiles';
 import { useServices } from '../../providers/servicesContext';
 import type { ExternalFile } from '../../services/fileExchange';
 import { toUserFacingError, type UserFacingError } from '../../utils/errors';
+import { createTaskQueue } from '../../utils/taskQueue';
 import { useRefreshProjectList } from '../gallery/useProjectList';
+import { createOpenDocumentAction } from '../routeActions';
 import { OpenFailureDialog } from './OpenFailureDialog';
 
 const IMAGE_FILE_NAME = /\.(avif|bmp|gif|hei[cf]|jfif|jpe?g|png|tiff?|webp)$/i;

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
-import { readDocumentFile } from '../../document/documentFiles';
 import { CANNOT_OPEN_HEADLINE } from '../../document/errors';
+import { readDocumentFile } from '../../export/documentFiles';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { createOpenDocumentAction } from '../../navigation/actions';
 import { useServices } from '../../providers/servicesContext';
+import { createOpenDocumentAction } from '../routeActions';
 import { OpenFailureDialog } from './OpenFailureDialog';
 
 export function OpenFileButton({ style }: { style: StyleProp<ViewStyle> }) {

@@ -12,10 +12,10 @@ import { ASPECT_RATIO_VALUES } from '../../document/aspectRatio';
 import { NEWER_VERSION_HEADLINE } from '../../document/errors';
 import { getDisplayName } from '../../document/projectName';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import type { RootScreenProps } from '../../navigation/routes';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { fitAspectInside } from '../../utils/geometry';
+import type { RootScreenProps } from '../routes';
 
 function describePicture(hasDesign: boolean, hasThumbnail: boolean): string {
   if (hasDesign) {

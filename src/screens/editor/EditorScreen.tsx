@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { StatusBar } from 'react-native';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps } from '../routes';
 import { ProjectLoader } from './ProjectLoader';
 
 export function EditorScreen({

@@ -5,7 +5,7 @@ import {
   loadLatestProject,
   type LoadedProject,
   type ProjectStorage,
-} from '../../store/projectDrafts';
+} from '../../storage/projectDrafts';
 import { toUserFacingError, UserFacingError } from '../../utils/errors';
 import { EmptyStage } from './EmptyStage';
 import { Workspace } from './Workspace';

@@ -5,13 +5,13 @@ import {
   FloatingBar,
   type FloatingBarItem,
 } from '../../components/FloatingBar';
-import type { EditorTool } from '../../store/editorStore';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { CanvasPanel } from './canvas/CanvasPanel';
 import { ColorsPanel } from './colors/ColorsPanel';
 import { useEditor, useEditorState } from './editorContext';
 import type { EditorLayout } from './editorLayout';
+import type { EditorTool } from './editorStore';
 import { EffectsPanel } from './effects/EffectsPanel';
 import { MeshPanel } from './mesh/MeshPanel';
 import { MotionPanel } from './motion/MotionPanel';

@@ -2,13 +2,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore, type StoreApi } from 'zustand';
 import type { Project, ProjectEdit } from '../../document/types';
+import { createRequiredContext } from '../../utils/requiredContext';
 import {
   createEditorActions,
   createEditorStore,
   type EditorActions,
   type EditorState,
-} from '../../store/editorStore';
-import { createRequiredContext } from '../../utils/requiredContext';
+} from './editorStore';
 
 export interface Editor extends EditorActions {
   store: StoreApi<EditorState>;

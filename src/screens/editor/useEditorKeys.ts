@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 import { movePoint } from '../../edits/meshPoints';
 import { useServices } from '../../providers/servicesContext';
 import type { KeyPress } from '../../services/desktopInput';
-import { areHandlesVisible, getSelectedPoint } from '../../store/editorStore';
 import type { Position } from '../../utils/geometry';
 import { useEditor, type Editor } from './editorContext';
+import { areHandlesVisible, getSelectedPoint } from './editorStore';
 import { usePointActions } from './mesh/usePointActions';
 import { togglePlayback } from './motion/togglePlayback';
 

@@ -1,9 +1,9 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { hasMovement } from '../../composition/animatePoints';
 import type { ExportPlan } from '../../export/exportPlan';
-import { isFrameOpaque } from '../../export/renderer/renderContext';
 import type { ExportOutput } from '../../export/runExport';
-import { hasMovement } from '../../motion/animatePoints';
+import { isFrameOpaque } from '../../renderThread/renderContext';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { listExportFacts } from './exportFacts';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { IconName } from '../../components/Icon';
 import { createBlankProject } from '../../document/blankProject';
-import { useOpenNewProject } from '../../navigation/useOpenNewProject';
+import type { IconName } from '../../theme/iconName';
+import { useOpenNewProject } from '../useOpenNewProject';
 
 interface StartOption {
   label: string;

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { PageBackground } from '../../components/PageBackground';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import type { RootScreenProps } from '../../navigation/routes';
 import {
   createProjectFromPhoto,
   DEFAULT_PHOTO_SWATCH_COUNT,
 } from '../../photo/projectFromPhoto';
 import { SPACING } from '../../theme/tokens';
+import type { RootScreenProps } from '../routes';
 import { ImportStage } from './ImportStage';
 import { PaletteCard } from './PaletteCard';
 import { SourcePicker } from './SourcePicker';

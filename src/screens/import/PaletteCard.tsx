@@ -1,10 +1,10 @@
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { Color } from '../../color/types';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { PaletteBar } from '../../components/PaletteBar';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { Color } from '../../document/types';
 import { PHOTO_SWATCH_COUNTS } from '../../photo/projectFromPhoto';
 import { formatCount } from '../../utils/format';
 

@@ -1,9 +1,9 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import type { Preset } from '../../presets/preset';
 import { useSettings, useSettingsStore } from '../../providers/settingsContext';
+import { useUpdateSettings } from '../useUpdateSettings';
 
 interface FavoriteButtonProps {
   preset: Preset;

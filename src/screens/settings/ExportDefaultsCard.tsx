@@ -3,9 +3,9 @@ import { FormField } from '../../components/FormField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getLongEdges, MAX_LONG_EDGE } from '../../export/formats';
-import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { useSettings } from '../../providers/settingsContext';
 import { FORMAT_OPTIONS } from '../export/formatOptions';
+import { useUpdateSettings } from '../useUpdateSettings';
 
 export function ExportDefaultsCard() {
   const format = useSettings(settings => settings.defaultFormat);

@@ -13,9 +13,9 @@ import { Toggle } from '../../components/Toggle';
 import { GRID_GUTTER, useCardGrid } from '../../components/useCardGrid';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { useSettings } from '../../providers/settingsContext';
 import { SPACING } from '../../theme/tokens';
+import { useUpdateSettings } from '../useUpdateSettings';
 import { ExportDefaultsCard } from './ExportDefaultsCard';
 
 const ABOUT_SUMMARY = `Version ${version}, privacy and licences`;

@@ -1,13 +1,13 @@
 import { Skia } from '@shopify/react-native-skia';
 import sharp from 'sharp';
 import { EFFECT_TYPES } from '../../../src/effects/registry';
-import {
-  createRenderContext,
-  paintPixels,
-} from '../../../src/export/renderer/renderContext';
 import { MOTION_STYLES } from '../../../src/motion/registry';
 import { createWorkletRenderer } from '../../../src/native/backgroundRenderer';
 import { createSurfaceFactory } from '../../../src/native/surfaceFactory';
+import {
+  createRenderContext,
+  paintPixels,
+} from '../../../src/renderThread/renderContext';
 import { createLayers, createProject } from '../../support/projects';
 import { shareByReference } from '../support/isolatedRuntime';
 

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { areColorsEqual } from '../../../color/equality';
+import type { Color } from '../../../color/types';
 import { AppText } from '../../../components/AppText';
 import { AspectRatioPicker } from '../../../components/AspectRatioPicker';
 import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
-import type { Color, ProjectEdit } from '../../../document/types';
+import type { ProjectEdit } from '../../../document/types';
 import { setAspectRatio, setBackgroundColor } from '../../../edits/canvas';
 import { ColorEditor } from '../colors/ColorEditor';
 import { useEditor, useEditorState } from '../editorContext';

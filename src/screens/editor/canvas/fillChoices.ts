@@ -1,5 +1,6 @@
 import { areColorsEqual } from '../../../color/equality';
-import type { Color, Swatch } from '../../../document/types';
+import type { Color } from '../../../color/types';
+import type { Swatch } from '../../../document/types';
 import { getSwatchColor } from '../../../edits/swatches';
 import type { SwatchChoice } from '../SwatchChoices';
 

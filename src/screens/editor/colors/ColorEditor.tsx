@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import type { Color, ProjectEdit } from '../../../document/types';
+import type { Color } from '../../../color/types';
+import type { ProjectEdit } from '../../../document/types';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useServices } from '../../../providers/servicesContext';
 import { PanelScrollView } from '../PanelScrollView';

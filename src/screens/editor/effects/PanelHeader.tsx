@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import type { IconName } from '../../../components/Icon';
 import { IconBadge } from '../../../components/IconBadge';
 import { IconButton } from '../../../components/IconButton';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
+import type { IconName } from '../../../theme/iconName';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { usePanelShape } from '../usePanelShape';
 

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import type { IconName } from '../../../components/Icon';
 import { resetMesh } from '../../../edits/meshGrid';
 import {
   canAddPoint,
@@ -8,10 +7,11 @@ import {
   findWidestGap,
 } from '../../../edits/meshPoints';
 import { useFontScale } from '../../../hooks/useFontScale';
-import { getSelectedPoint } from '../../../store/editorStore';
+import type { IconName } from '../../../theme/iconName';
 import { SPACING } from '../../../theme/tokens';
 import { useEditor, useEditorState } from '../editorContext';
 import { useEditorLayout } from '../editorLayout';
+import { getSelectedPoint } from '../editorStore';
 import { usePointActions } from './usePointActions';
 
 /** The narrowest panel that fits four buttons with icons, at normal text size. */

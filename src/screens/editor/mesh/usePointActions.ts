@@ -8,9 +8,9 @@ import {
   deletePoint,
 } from '../../../edits/meshPoints';
 import { useHaptics } from '../../../hooks/useHaptics';
-import { getSelectedPoint } from '../../../store/editorStore';
 import type { Position } from '../../../utils/geometry';
 import { useEditor } from '../editorContext';
+import { getSelectedPoint } from '../editorStore';
 
 /** Adds and deletes points for the panel, the stage and the keyboard, and explains a refusal. */
 export function usePointActions() {

@@ -4,7 +4,7 @@ import Animated, {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { animatePoint, hasMovement } from '../../../motion/animatePoints';
+import { animatePoint, hasMovement } from '../../../composition/animatePoints';
 import { createThemedStyles } from '../../../theme/theme';
 import type { Rect } from '../../../utils/geometry';
 import { useEditor, useEditorState } from '../editorContext';

@@ -1,8 +1,8 @@
 import { Button } from '../../../components/Button';
 import { showToast } from '../../../components/Toast';
 import { togglePointPin } from '../../../edits/motion';
-import { getSelectedPoint } from '../../../store/editorStore';
 import { useEditor, useEditorState } from '../editorContext';
+import { getSelectedPoint } from '../editorStore';
 
 export function PinButton() {
   const { applyEdit } = useEditor();

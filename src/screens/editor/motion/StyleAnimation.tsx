@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type CSSStyle } from 'react-native-reanimated';
-import { MAX_AMPLITUDE } from '../../../motion/animatePoints';
+import { MAX_AMPLITUDE } from '../../../composition/animatePoints';
 import { MOTION_DEFINITIONS, type MotionStyle } from '../../../motion/registry';
 import { getSeededCenter } from '../../../motion/seededValues';
 import type { ColorRole } from '../../../theme/colors';

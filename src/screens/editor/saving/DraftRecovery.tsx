@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../../../providers/servicesContext';
-import { listDraftIds, recoverDrafts } from '../../../store/projectDrafts';
+import { listDraftIds, recoverDrafts } from '../../../storage/projectDrafts';
 
 /** At launch, saves edits that the previous run left unsaved before any screen reads projects. */
 export function DraftRecovery({ children }: { children: ReactNode }) {

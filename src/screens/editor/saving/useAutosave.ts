@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { showToast } from '../../../components/Toast';
 import { useServices } from '../../../providers/servicesContext';
-import { createAutosave, type Autosave } from '../../../store/autosave';
+import { createAutosave, type Autosave } from '../../../storage/autosave';
 import { subscribeToAppState } from '../../../utils/appState';
 import { useEditor } from '../editorContext';
 

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
-import type { Autosave } from '../../../store/autosave';
+import type { Autosave } from '../../../storage/autosave';
 
 /** Holds back leaving until the project is saved. `blockedAction` is set when saving failed. */
 export function useLeaveGuard(autosave: Autosave) {

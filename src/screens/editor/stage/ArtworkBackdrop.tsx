@@ -4,7 +4,7 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { Checkerboard } from '../../../components/Checkerboard';
-import { getVisibleRegion } from '../../../components/liveCanvas/visibleRegion';
+import { getVisibleRegion } from '../../../render/visibleRegion';
 import type { Rect, Size } from '../../../utils/geometry';
 import { useEditor } from '../editorContext';
 

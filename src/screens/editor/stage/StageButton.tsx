@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
+import type { IconName } from '../../../theme/iconName';
 import { createThemedStyles } from '../../../theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 

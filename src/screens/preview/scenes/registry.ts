@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
-import type { IconName } from '../../../components/Icon';
 import { ASPECT_RATIO_VALUES } from '../../../document/aspectRatio';
+import type { IconName } from '../../../theme/iconName';
 import { fitAspectInside, type Rect } from '../../../utils/geometry';
 import { isLandscape } from '../previewLayout';
 import { BROWSER_EDGE_HEIGHT } from './BrowserFrame';

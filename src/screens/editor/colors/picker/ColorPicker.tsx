@@ -4,6 +4,7 @@ import {
   changeOpacity,
   changeSpace,
 } from '../../../../color/pickerValue';
+import type { Color, ColorSpace } from '../../../../color/types';
 import { AppText } from '../../../../components/AppText';
 import { IconButton } from '../../../../components/IconButton';
 import { SectionHeader } from '../../../../components/SectionHeader';
@@ -14,7 +15,6 @@ import {
 import { Slider } from '../../../../components/Slider';
 import { SliderRow } from '../../../../components/SliderRow';
 import { UNIT_RANGE } from '../../../../document/limits';
-import type { Color, ColorSpace } from '../../../../document/types';
 import { createThemedStyles } from '../../../../theme/theme';
 import { SPACING } from '../../../../theme/tokens';
 import { formatPercent } from '../../../../utils/format';

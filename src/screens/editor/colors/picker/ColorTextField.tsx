@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import type { Color } from '../../../../color/types';
 import { ColorChip } from '../../../../components/ColorChip';
 import { TextField } from '../../../../components/TextField';
-import type { Color } from '../../../../document/types';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../../../theme/tokens';
 
 interface ColorTextFieldProps {

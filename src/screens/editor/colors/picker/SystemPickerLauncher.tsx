@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
+import type { Color } from '../../../../color/types';
 import { SectionHeader } from '../../../../components/SectionHeader';
-import type { Color } from '../../../../document/types';
 import type { SystemColorPicker } from '../../../../services/device';
 
 interface SystemPickerLauncherProps {

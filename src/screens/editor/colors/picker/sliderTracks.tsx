@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { createHueColor } from '../../../../color/hsv';
+import type { Color } from '../../../../color/types';
 import { formatViewColor } from '../../../../color/viewColor';
 import { Checkerboard } from '../../../../components/Checkerboard';
-import type { Color } from '../../../../document/types';
 import { useServices } from '../../../../providers/servicesContext';
 
 const HUE_STOPS = [0, 60, 120, 180, 240, 300, 360].map(hue =>

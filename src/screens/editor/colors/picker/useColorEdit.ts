@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { areColorsEqual } from '../../../../color/equality';
-import type { Color, ProjectEdit } from '../../../../document/types';
+import type { Color } from '../../../../color/types';
+import type { ProjectEdit } from '../../../../document/types';
 import { createId } from '../../../../utils/id';
 import { useEditor } from '../../editorContext';
 

@@ -8,7 +8,7 @@ import {
   createPickerValue,
   type PickerValue,
 } from '../../../../color/pickerValue';
-import type { Color } from '../../../../document/types';
+import type { Color } from '../../../../color/types';
 
 interface TextDraft {
   text: string;

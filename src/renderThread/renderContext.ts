@@ -8,13 +8,13 @@ import {
   disposePainter,
   paintFrame,
   type Painter,
-} from '../../render/painter';
+} from '../render/painter';
 import type {
   FrameRequest,
   PixelBuffer,
   SurfaceFactory,
-} from '../../render/types';
-import type { Size } from '../../utils/geometry';
+} from '../render/types';
+import type { Size } from '../utils/geometry';
 
 /** The state of one render thread. It never leaves that thread. */
 export interface RenderContext {

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import { createThreadedRenderer } from '../../src/export/renderer/threadedRenderer';
-import { planTiles } from '../../src/export/renderer/tiles';
+import { createThreadedRenderer } from '../../src/renderThread/threadedRenderer';
+import { planTiles } from '../../src/renderThread/tiles';
 import {
   createPlan,
   flushPromises,
   replaceTask,
   setAppState,
   startCpuThread,
-} from './support';
+} from '../export/support';
 
 const { request } = createPlan('webp');
 

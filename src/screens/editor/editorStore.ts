@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { Project, ProjectEdit } from '../document/types';
+import type { Project, ProjectEdit } from '../../document/types';
 import {
   createHistory,
   recordEdit,
   redoEdit,
   undoEdit,
   type History,
-} from '../edits/history';
+} from '../../edits/history';
 
 export type EditorTool = 'mesh' | 'colors' | 'effects' | 'motion' | 'canvas';
 

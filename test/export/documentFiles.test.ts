@@ -1,13 +1,13 @@
 import {
   readDocumentFile,
   writeDocumentFile,
-} from '../../src/document/documentFiles';
+} from '../../src/export/documentFiles';
 import { shareExportFile } from '../../src/export/exportFiles';
+import { expectImportOf } from '../document/expectations';
+import project from '../document/fixtures/project-v1.json';
 import { EDGE_CASE_NAMES } from '../support/edgeCaseNames';
 import { createMemoryFileStore } from '../support/memoryFileStore';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
-import { expectImportOf } from './expectations';
-import project from './fixtures/project-v1.json';
 
 const SIZE_REFUSAL = { detail: expect.stringContaining('limit of 20 MB') };
 

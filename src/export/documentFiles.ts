@@ -1,13 +1,17 @@
-import { findUnusedExportPath } from '../export/exportFiles';
-import { createSafeFileName } from '../export/fileName';
+import {
+  assertDocumentSize,
+  readDocument,
+  writeDocument,
+} from '../document/archive';
+import { getPixelSize } from '../document/aspectRatio';
+import { DOCUMENT_EXTENSION } from '../document/documentType';
+import { MAX_DOCUMENT_BYTE_COUNT } from '../document/limits';
+import type { Project } from '../document/types';
 import type { BackgroundRenderer } from '../services/backgroundRenderer';
 import type { ExternalFile, FileExchange } from '../services/fileExchange';
 import type { Services } from '../services/services';
-import { assertDocumentSize, readDocument, writeDocument } from './archive';
-import { getPixelSize } from './aspectRatio';
-import { DOCUMENT_EXTENSION } from './documentType';
-import { MAX_DOCUMENT_BYTE_COUNT } from './limits';
-import type { Project } from './types';
+import { findUnusedExportPath } from './exportFiles';
+import { createSafeFileName } from './fileName';
 
 const THUMBNAIL_LONG_EDGE = 512;
 

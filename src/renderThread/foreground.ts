@@ -1,5 +1,5 @@
-import { runUntilAborted, throwIfAborted } from '../../utils/abort';
-import { isAppInForeground, subscribeToAppState } from '../../utils/appState';
+import { runUntilAborted, throwIfAborted } from '../utils/abort';
+import { isAppInForeground, subscribeToAppState } from '../utils/appState';
 
 function waitForAppStateChange(): Promise<void> {
   return new Promise(resolve => {

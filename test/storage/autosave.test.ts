@@ -1,9 +1,9 @@
-import { createAutosave } from '../../src/store/autosave';
+import { createAutosave } from '../../src/storage/autosave';
 import {
   listDraftIds,
   loadLatestProject,
   recoverDrafts,
-} from '../../src/store/projectDrafts';
+} from '../../src/storage/projectDrafts';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 import { createMemoryProjectRepository } from '../support/memoryProjectRepository';
 import { createProject } from '../support/projects';

@@ -1,5 +1,5 @@
-import type { Rect, Size } from '../../utils/geometry';
-import { clamp } from '../../utils/math';
+import type { Rect, Size } from '../utils/geometry';
+import { clamp } from '../utils/math';
 
 interface VisibleRegion {
   /** Pixel size of the whole artwork. */

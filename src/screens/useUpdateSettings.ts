@@ -1,6 +1,6 @@
 import { showToast } from '../components/Toast';
 import { useSettingsStore } from '../providers/settingsContext';
-import type { Settings } from '../store/settingsStore';
+import type { Settings } from '../storage/settingsStore';
 import { getErrorMessage } from '../utils/errors';
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {

@@ -1,4 +1,4 @@
-import { getVisibleRegion } from '../../src/components/liveCanvas/visibleRegion';
+import { getVisibleRegion } from '../../src/render/visibleRegion';
 
 const VIEW_SIZE = { width: 400, height: 500 };
 

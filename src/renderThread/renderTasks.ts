@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { FrameRequest, PixelBuffer } from '../../render/types';
-import type { ImageEncoding } from '../../services/backgroundRenderer';
-import type { Rect } from '../../utils/geometry';
+import type { FrameRequest, PixelBuffer } from '../render/types';
+import type { ImageEncoding } from '../services/backgroundRenderer';
+import type { Rect } from '../utils/geometry';
 import { createRasterImage, encodeAndDisposeImage } from './imageCodec';
 import { collectGarbage, detachBuffer } from './memoryRelease';
 import {

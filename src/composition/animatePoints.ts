@@ -1,7 +1,7 @@
 import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
 import { INTENSITY_RANGE } from '../document/limits';
 import type { Design, MeshPoint, Motion } from '../document/types';
-import { MOTION_DEFINITIONS } from './registry';
+import { MOTION_DEFINITIONS } from '../motion/registry';
 
 /** The largest offset at full intensity, as a fraction of the canvas. */
 export const MAX_AMPLITUDE = 0.15;

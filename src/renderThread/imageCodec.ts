@@ -5,8 +5,8 @@ import {
   Skia,
   type SkImage,
 } from '@shopify/react-native-skia';
-import type { PixelBuffer } from '../../render/types';
-import type { ImageEncoding } from '../../services/backgroundRenderer';
+import type { PixelBuffer } from '../render/types';
+import type { ImageEncoding } from '../services/backgroundRenderer';
 import { BYTES_PER_PIXEL } from './tiles';
 
 const SKIA_FORMATS = {

@@ -1,5 +1,5 @@
-import type { PixelBuffer } from '../../render/types';
-import type { Position, Rect, Size } from '../../utils/geometry';
+import type { PixelBuffer } from '../render/types';
+import type { Position, Rect, Size } from '../utils/geometry';
 
 /** Half the smallest texture limit on phones, which leaves room for effect margins. */
 const MAX_TILE_EDGE = 2048;

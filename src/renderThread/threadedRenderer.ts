@@ -1,13 +1,13 @@
-import type { FrameRequest } from '../../render/types';
+import type { FrameRequest } from '../render/types';
 import type {
   BackgroundRenderer,
   ImageEncoding,
   StillOptions,
-} from '../../services/backgroundRenderer';
-import { runUntilAborted } from '../../utils/abort';
+} from '../services/backgroundRenderer';
+import { runUntilAborted } from '../utils/abort';
+import { createTaskQueue, type TaskOptions } from '../utils/taskQueue';
 import { runInForeground } from './foreground';
 import type { TaskInput, TaskName, TaskOutput } from './renderTasks';
-import { createTaskQueue, type TaskOptions } from '../../utils/taskQueue';
 import { planTiles } from './tiles';
 
 /** A thread that calls `runRenderTask` with a `RenderContext` of its own. */

@@ -1,0 +1,10 @@
+export type ColorSpace = 'srgb' | 'p3';
+
+/** Gamma-encoded channels and straight (not premultiplied) alpha, each 0–1. */
+export interface Color {
+  r: number;
+  g: number;
+  b: number;
+  a: number;
+  space: ColorSpace;
+}
