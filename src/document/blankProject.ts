@@ -1,5 +1,6 @@
 import { parseHexColor } from '../color/hex';
 import { createId } from '../utils/id';
+import { DEFAULT_FRAME } from './frameSchema';
 import { getGridPositions } from './meshGrid';
 import { createProjectIdentity } from './projectIdentity';
 import { DEFAULT_SOFTNESS, SCHEMA_VERSION } from './schema';
@@ -44,6 +45,8 @@ export function createBlankProject(): Project {
     meshRows: GRID_SIZE,
     points,
     palette: PALETTE_HEXES.map(hex => parseHexColor(hex)),
+    folds: [],
+    frame: DEFAULT_FRAME,
     effects: [],
     motion: {
       enabled: false,
@@ -51,6 +54,7 @@ export function createBlankProject(): Project {
       durationSec: 8,
       style: 'drift',
       seed: 1,
+      colorShift: 0,
     },
     flow: 0.5,
     flowSeed: 7,

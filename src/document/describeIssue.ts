@@ -7,6 +7,7 @@ const MAX_QUOTED_LENGTH = 40;
 const ITEM_NOUNS: Record<string, string> = {
   points: 'point',
   palette: 'swatch',
+  folds: 'fold',
   effects: 'effect',
 };
 

@@ -9,6 +9,7 @@ const DISABLED_MOTION: Motion = {
   durationSec: DURATION_SEC_RANGE.min,
   style: 'drift',
   seed: 0,
+  colorShift: 0,
 };
 
 const { entries } = projectSchema;
@@ -27,6 +28,9 @@ const newerDesignSchema = v.object({
   aspectRatio: entries.aspectRatio,
   backgroundColor: entries.backgroundColor,
   points: entries.points,
+  palette: v.fallback(entries.palette, []),
+  folds: entries.folds,
+  frame: entries.frame,
   effects: knownEffectsSchema,
   motion: v.fallback(entries.motion, DISABLED_MOTION),
   flow: entries.flow,

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
+import { AREA_SHAPES, AREA_SIZE_RANGE } from '../effects/layerArea';
 import { EFFECT_TYPES } from '../effects/registry';
 import { MOTION_STYLES } from '../motion/registry';
-import type { NumberRange } from '../utils/math';
 import { ASPECT_RATIOS } from './aspectRatio';
+import { foldListSchema } from './foldSchema';
+import { frameSchema } from './frameSchema';
 import {
   DURATION_SEC_RANGE,
   GRID_SIZE_RANGE,
@@ -14,17 +16,17 @@ import {
   UNIT_RANGE,
 } from './limits';
 import type { Project } from './types';
+import {
+  angleSchema,
+  createIntegerSchema,
+  createNumberSchema,
+  planePositionSchema,
+  unitSchema,
+} from './valueSchemas';
 
 export const SCHEMA_VERSION = 1;
 export const DEFAULT_SOFTNESS = 0.7;
 
-const createNumberSchema = ({ min, max }: NumberRange) =>
-  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-
-const createIntegerSchema = (range: NumberRange) =>
-  v.pipe(createNumberSchema(range), v.integer());
-
-const unitSchema = createNumberSchema(UNIT_RANGE);
 const coordinateSchema = v.pipe(
   v.number(),
   v.toMinValue(UNIT_RANGE.min),
@@ -60,6 +62,15 @@ const pointSchema = v.object({
   pinned: v.optional(v.boolean()),
 });
 
+const areaSchema = v.object({
+  shape: v.picklist(AREA_SHAPES),
+  center: v.optional(planePositionSchema, { x: 0.5, y: 0.5 }),
+  angle: v.optional(angleSchema, 0),
+  size: v.optional(createNumberSchema(AREA_SIZE_RANGE), 0.25),
+  feather: v.optional(unitSchema, 0),
+  inverted: v.optional(v.boolean(), false),
+});
+
 export const effectLayerSchema = v.object({
   id: v.string(),
   type: v.picklist(EFFECT_TYPES),
@@ -67,6 +78,8 @@ export const effectLayerSchema = v.object({
   order: integerSchema,
   opacity: unitSchema,
   params: v.optional(v.record(v.string(), v.pipe(v.number(), v.finite())), {}),
+  area: v.optional(areaSchema),
+  animated: v.optional(v.boolean()),
 });
 
 const motionSchema = v.object({
@@ -75,6 +88,7 @@ const motionSchema = v.object({
   durationSec: createNumberSchema(DURATION_SEC_RANGE),
   style: v.picklist(MOTION_STYLES),
   seed: integerSchema,
+  colorShift: v.optional(unitSchema, 0),
 });
 
 export const projectSchema = v.object({
@@ -92,6 +106,8 @@ export const projectSchema = v.object({
     v.maxLength(POINT_COUNT_RANGE.max),
   ),
   palette: v.pipe(swatchListSchema, v.minLength(SWATCH_COUNT_RANGE.min)),
+  folds: v.optional(foldListSchema, []),
+  frame: v.optional(frameSchema, {}),
   effects: v.pipe(
     v.array(effectLayerSchema),
     v.maxLength(MAX_EFFECT_LAYER_COUNT),
