@@ -1,9 +1,17 @@
 import { transformAsync } from '@babel/core';
+import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
 import { createWorkerBundlePlugin } from './workerBundlePlugin.mts';
 
 const PROJECT_ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+const TEST_PAGES = [
+  'dev/automation/app.html',
+  ...readdirSync(`${PROJECT_ROOT}test/e2e/support`)
+    .filter(fileName => fileName.endsWith('.html'))
+    .map(fileName => `test/e2e/support/${fileName}`),
+];
 
 // Libraries ship their browser builds as `.web.*` files. The app has none.
 const EXTENSIONS = [
@@ -83,14 +91,19 @@ export default defineConfig(({ mode }) => {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,
   };
+  // This library ships its worklets untransformed.
+  const libraryWorkletsPlugin = createWorkletsPlugin({
+    include: /react-native-sortables/,
+  });
   return {
     root: PROJECT_ROOT,
-    // Vite locks its cache, so the tests and tools get their own and run beside `npm run dev`.
+    // Vite locks its cache, so the tools get their own and run beside `npm run dev`.
     cacheDir: `node_modules/.vite-${mode}`,
     appType: 'mpa',
     define,
     plugins: [
       createWorkletsPlugin({ include: /\.tsx?$/, exclude: /node_modules/ }),
+      { ...libraryWorkletsPlugin, apply: 'build' },
       createEntryPagePlugin(),
       createInlineImagesPlugin(),
       createWorkerBundlePlugin({ root: PROJECT_ROOT, mode, define, resolve }),
@@ -103,8 +116,7 @@ export default defineConfig(({ mode }) => {
         resolve: { extensions: EXTENSIONS },
         moduleTypes: { '.js': 'jsx' },
         transform: { define },
-        // This library ships its worklets untransformed.
-        plugins: [createWorkletsPlugin({ include: /react-native-sortables/ })],
+        plugins: [libraryWorkletsPlugin],
       },
     },
     server: { watch: { ignored: ['**/{android,ios,build,test-results}/**'] } },
@@ -112,6 +124,14 @@ export default defineConfig(({ mode }) => {
       format: 'es',
       rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
     },
-    build: { rolldownOptions: { moduleTypes: { '.js': 'jsx' } } },
+    // Only the Chromium tests use the build: a page loads it far faster than separate modules.
+    build: {
+      outDir: 'build/test-pages',
+      minify: false,
+      modulePreload: false,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
+      rolldownOptions: { input: TEST_PAGES, moduleTypes: { '.js': 'jsx' } },
+    },
   };
 });

@@ -22,6 +22,7 @@ import {
   getPaletteColors,
   importImageBytes,
   openImageImport,
+  openPhotoHarness,
   pickImage,
   readShownPalette,
 } from './support/imageImport';
@@ -173,7 +174,7 @@ test('a CMYK profile is honoured for light colours', async ({ page }) => {
     .jpeg({ quality: 95 })
     .toBuffer();
   const expected = createProjectFromPhoto(await loadPhotoWithSharp(bytes), 4);
-  await openImageImport(page);
+  await openPhotoHarness(page);
   const [{ palette }] = await importImageBytes(page, bytes, [4]);
 
   expect(getPaletteDifference(palette, expected.palette)).toBeLessThan(3);
@@ -192,7 +193,7 @@ test('each EXIF orientation gives an upright mesh', async ({ page }) => {
       swatchIndices: points.map(point => point.swatchIndex),
     };
   };
-  await openImageImport(page);
+  await openPhotoHarness(page);
 
   for (let orientation = 1; orientation <= 8; orientation++) {
     const tagged = await toSharpImage(quadrants)

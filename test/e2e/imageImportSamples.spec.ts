@@ -20,6 +20,7 @@ import { expect, test } from './support/fixtures';
 import {
   importImageBytes,
   openImageImport,
+  openPhotoHarness,
   pickImage,
 } from './support/imageImport';
 
@@ -72,7 +73,7 @@ function readReferenceBytes(name) {
 
 test.skip(!HAS_SAMPLES, 'The sample images are not present');
 
-test.beforeEach(({ page }) => openImageImport(page));
+test.beforeEach(({ page }) => openPhotoHarness(page));
 
 test('every sample gives the palette of an independent decode', async ({
   page,
@@ -141,6 +142,7 @@ test('copies of one photo in other profiles give the same palette at every count
 test('a HEIC that Chromium cannot decode is named as such', async ({
   page,
 }) => {
+  await openImageImport(page);
   for (const name of ['rgb8.heic', 'rgb10.heic']) {
     await pickImage(page, getSamplePath(name));
     await expect(page.getByRole('alert')).toContainText(

@@ -16,25 +16,14 @@ export async function readShownPalette(page) {
   return labels.map(label => parseHexColor(label.replace('Colour ', '')));
 }
 
-/** Runs the screen's decode and extraction on `bytes`, and returns a project for each count. */
+export function openPhotoHarness(page) {
+  return page.goto('/test/e2e/support/photoHarness.html');
+}
+
+/** Runs the screen's decode and extraction in the photo harness, and returns a project for each count. */
 export function importImageBytes(page, bytes, swatchCounts) {
   return page.evaluate(
-    async ({ base64, byteCount, counts }) => {
-      const { loadPhoto } = await import('/src/photo/loadPhoto.ts');
-      const { createProjectFromPhoto } =
-        await import('/src/photo/projectFromPhoto.ts');
-      const uri = `data:application/octet-stream;base64,${base64}`;
-      const photo = await loadPhoto(window.services, {
-        uri,
-        name: 'image',
-        byteCount,
-      });
-      return counts.map(count => createProjectFromPhoto(photo, count));
-    },
-    {
-      base64: bytes.toString('base64'),
-      byteCount: bytes.length,
-      counts: swatchCounts,
-    },
+    async input => (await window.harness).importImage(input),
+    { base64: bytes.toString('base64'), byteCount: bytes.length, swatchCounts },
   );
 }
