@@ -64,13 +64,13 @@ function exportInBrowser(
 }
 
 async function renderDocument(args: string[]): Promise<void> {
-  const { documentPath, outputPath, longEdge, timeSec, options } =
+  const { documentPath, outputPath, longEdge, exactSize, timeSec, options } =
     parseRenderArguments(args);
   const project = await readProject(documentPath);
   if (options.format === 'mp4' && !project.motion.enabled) {
     console.log(MOTION_OFF_MESSAGE);
   }
-  const size = getPixelSize(project.aspectRatio, longEdge);
+  const size = exactSize ?? getPixelSize(project.aspectRatio, longEdge);
   const output = await exportInBrowser(
     planExport(project, { ...options, size }, timeSec),
     outputPath,

@@ -8,16 +8,21 @@ import {
   FRAME_RATES,
   LOOP_COUNTS,
   WEBP_QUALITY_RANGE,
+  type ExportFormat,
 } from '../../src/export/formats';
 import { getErrorMessage, UserFacingError } from '../../src/utils/errors';
+import type { Size } from '../../src/utils/geometry';
 
 const USAGE =
-  'Usage: npm run render -- DESIGN.huefold --out FILE [--long-edge N] [--time SECONDS] [--quality N] [--fps N] [--loops N]';
+  'Usage: npm run render -- DESIGN.huefold --out FILE [--long-edge N | --size WIDTHxHEIGHT] [--time SECONDS] [--quality N] [--fps N] [--loops N]';
+
+const DEFAULT_LONG_EDGE = '2160';
 
 const { quality, fps, loopCount } = DEFAULT_ENCODING_OPTIONS;
 const OPTIONS = {
   out: { type: 'string' },
-  'long-edge': { type: 'string', default: '2160' },
+  'long-edge': { type: 'string' },
+  size: { type: 'string' },
   time: { type: 'string', default: '0' },
   quality: { type: 'string', default: String(quality) },
   fps: { type: 'string', default: String(fps) },
@@ -56,6 +61,29 @@ function resolveFromCaller(filePath: string): string {
   return path.resolve(process.env.INIT_CWD ?? '', filePath);
 }
 
+function parseEdgeOption(
+  optionName: string,
+  text: string,
+  format: ExportFormat,
+): number {
+  const { pixelCount, errorMessage } = parseEdge(text, format);
+  if (pixelCount === undefined) {
+    throw new Error(`${optionName}: ${errorMessage}`);
+  }
+  return pixelCount;
+}
+
+function parseSizeOption(text: string, format: ExportFormat): Size {
+  const [width, height, ...extraParts] = text.split(/(?<!p)x|×/i);
+  if (!width || !height || extraParts.length > 0) {
+    throw new Error('--size must be WIDTHxHEIGHT, such as 1920x1080');
+  }
+  return {
+    width: parseEdgeOption('--size', width, format),
+    height: parseEdgeOption('--size', height, format),
+  };
+}
+
 function validateArguments(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
@@ -70,10 +98,10 @@ function validateArguments(args: string[]) {
     v.picklist(EXPORT_FORMATS, '--out must end in .png, .webp or .mp4'),
     path.extname(values.out).slice(1).toLowerCase(),
   );
-  const longEdge = parseEdge(values['long-edge'], format);
-  if (longEdge.pixelCount === undefined) {
-    throw new Error(`--long-edge: ${longEdge.errorMessage}`);
+  if (values.size !== undefined && values['long-edge'] !== undefined) {
+    throw new Error('Use either --size or --long-edge');
   }
+  const longEdgeText = values['long-edge'] ?? DEFAULT_LONG_EDGE;
   const { time, loops, ...encodingOptions } = v.parse(
     numericOptionsSchema,
     values,
@@ -81,7 +109,9 @@ function validateArguments(args: string[]) {
   return {
     documentPath: resolveFromCaller(documentPath),
     outputPath: resolveFromCaller(values.out),
-    longEdge: longEdge.pixelCount,
+    longEdge: parseEdgeOption('--long-edge', longEdgeText, format),
+    exactSize:
+      values.size === undefined ? null : parseSizeOption(values.size, format),
     timeSec: time,
     options: { ...encodingOptions, format, loopCount: loops },
   };
