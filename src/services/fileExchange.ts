@@ -5,6 +5,13 @@ export interface ExternalFile {
   byteCount: number;
 }
 
+/** A file that the app has written, to hand to another app. */
+export interface OutputFile {
+  /** A `FileStore` path. */
+  path: string;
+  mimeType: string;
+}
+
 export type DialogOutcome = 'completed' | 'cancelled';
 
 /** The system's pickers and share sheet. A cancelled pick resolves to null. */
