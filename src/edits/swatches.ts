@@ -1,9 +1,11 @@
-import { convertFromOklab, convertToOklab } from '../color/conversion';
+import { convertToOklab } from '../color/conversion';
 import { getColorDistance } from '../color/distance';
 import { areColorsEqual } from '../color/equality';
+import { createShade } from '../color/shade';
 import type { Color } from '../color/types';
 import type { MeshPoint, Project, Swatch } from '../document/types';
 import { getItem } from '../utils/getItem';
+import { clamp } from '../utils/math';
 
 /** Returns the colour of `swatch`, without its lock. */
 export function getSwatchColor({ r, g, b, a, space }: Swatch): Color {
@@ -52,28 +54,19 @@ export function isPointLocked(palette: Swatch[], point: MeshPoint): boolean {
   return palette[getSwatchIndex(palette, point)]?.locked === true;
 }
 
-/** Moves `color` in OKLab by the difference from `oldSwatch` to `newSwatch`. */
+/** Returns `newSwatch`, as much lighter and more opaque as `color` is than `oldSwatch`. */
 function followSwatch(color: Color, oldSwatch: Color, newSwatch: Color): Color {
-  if (areColorsEqual(color, oldSwatch)) {
-    return getSwatchColor(newSwatch);
-  }
-  const current = convertToOklab(color);
-  const start = convertToOklab(oldSwatch);
-  const end = convertToOklab(newSwatch);
-  return convertFromOklab(
-    {
-      l: current.l + end.l - start.l,
-      a: current.a + end.a - start.a,
-      b: current.b + end.b - start.b,
-      alpha: current.alpha + end.alpha - start.alpha,
-    },
-    color.space === 'p3' ? 'p3' : newSwatch.space,
-  );
+  const offset = convertToOklab(color).l - convertToOklab(oldSwatch).l;
+  const shade =
+    offset === 0
+      ? getSwatchColor(newSwatch)
+      : createShade(newSwatch, convertToOklab(newSwatch).l + offset);
+  return { ...shade, a: clamp(newSwatch.a + (color.a - oldSwatch.a), 0, 1) };
 }
 
 /**
  * Gives each swatch the colour at its index in `colors`. Every point keeps its
- * offset from its swatch.
+ * lightness offset from its swatch, in the swatch's hue.
  */
 export function recolorSwatches(project: Project, colors: Color[]): Project {
   const palette = project.palette.map((swatch, index) => {
