@@ -1,4 +1,5 @@
 import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
+import { collectGarbage } from '../utils/collectGarbage';
 import type { Size } from '../utils/geometry';
 import type { SurfaceFactory } from './types';
 
@@ -7,7 +8,7 @@ const SIZE_STEP = 128;
 
 export interface PooledSurface extends Size {
   surface: SkSurface;
-  /** Fetched once: on phones each `getCanvas()` result retains the surface until collected. */
+  /** The surface's only canvas. No running function may have read it when the surface is released. */
   canvas: SkCanvas;
 }
 
@@ -19,6 +20,21 @@ export interface SurfacePool {
 function roundUpToStep(length: number): number {
   'worklet';
   return Math.ceil(length / SIZE_STEP) * SIZE_STEP;
+}
+
+/**
+ * On phones a canvas retains its surface and has no `dispose`. If it held the
+ * last reference, Hermes's collector thread would free the GPU surface, which
+ * corrupts the GPU context. The canvases are therefore collected first.
+ */
+function releaseSurfaces(released: Partial<PooledSurface>[]): void {
+  'worklet';
+  if (released.length === 0) {
+    return;
+  }
+  released.forEach(pooled => delete pooled.canvas);
+  collectGarbage();
+  released.forEach(pooled => pooled.surface?.dispose());
 }
 
 /**
@@ -44,8 +60,7 @@ export function acquireSurface(
 
   const replaced = idleSurfaces[0];
   if (replaced) {
-    pool.surfaces.splice(pool.surfaces.indexOf(replaced), 1);
-    replaced.surface.dispose();
+    releaseSurfaces(pool.surfaces.splice(pool.surfaces.indexOf(replaced), 1));
   }
   const width = Math.max(roundUpToStep(size.width), replaced?.width ?? 0);
   const height = Math.max(roundUpToStep(size.height), replaced?.height ?? 0);
@@ -57,5 +72,5 @@ export function acquireSurface(
 
 export function disposeSurfaces(pool: SurfacePool): void {
   'worklet';
-  pool.surfaces.splice(0).forEach(({ surface }) => surface.dispose());
+  releaseSurfaces(pool.surfaces.splice(0));
 }
