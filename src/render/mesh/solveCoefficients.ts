@@ -1,6 +1,6 @@
 import type { Position } from '../../utils/geometry';
 import { getKernelWeight, type Kernel } from './kernels';
-import { solveLinearSystem } from './solveLinearSystem';
+import { solveLinearSystem } from '../../utils/solveLinearSystem';
 
 /** Points closer than this fraction of the canvas are approximated, not interpolated. */
 const DAMPING_DISTANCE = 0.1;
