@@ -11,8 +11,8 @@ import {
   MAX_THUMBNAIL_BYTE_COUNT,
 } from './limits';
 import { parseNewerDesign } from './newerDesign';
-import { SCHEMA_VERSION } from './schema';
 import type { Design, Project } from './types';
+import { hasNewerSchemaVersion } from './upgradeProject';
 import { openZipEntry } from './zipEntry';
 
 const PROJECT_FILE_NAME = 'project.json';
@@ -86,11 +86,10 @@ export async function readDocument(
 ): Promise<OpenedDocument> {
   assertDocumentSize(archive.length);
   const fields = await readProjectFields(archive);
-  const { schemaVersion, name } = fields;
-  if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION) {
+  if (hasNewerSchemaVersion(fields)) {
     return {
       kind: 'newer',
-      name: typeof name === 'string' ? name : '',
+      name: typeof fields.name === 'string' ? fields.name : '',
       design: parseNewerDesign(fields),
       thumbnailUri: await readThumbnailUri(archive),
     };

@@ -3,8 +3,9 @@ import { createId } from '../utils/id';
 import { DEFAULT_FRAME } from './frameSchema';
 import { getGridPositions } from './meshGrid';
 import { createProjectIdentity } from './projectIdentity';
-import { DEFAULT_SOFTNESS, SCHEMA_VERSION } from './schema';
+import { DEFAULT_SOFTNESS } from './schema';
 import type { Project } from './types';
+import { SCHEMA_VERSION } from './upgradeProject';
 
 const NAVY = '#1B1464';
 const VIOLET = '#5B2BD9';

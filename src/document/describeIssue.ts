@@ -8,6 +8,7 @@ const ITEM_NOUNS: Record<string, string> = {
   points: 'point',
   palette: 'swatch',
   folds: 'fold',
+  handles: 'handle',
   effects: 'effect',
 };
 
@@ -19,21 +20,16 @@ const TYPE_DESCRIPTIONS: Record<string, string> = {
   string: 'text in quotes',
   boolean: 'true or false',
   array: 'a list',
-  object: 'a set of fields',
-  record: 'a set of fields',
 };
 
 /** Turns the path `points.2.color.r` into `“color.r” of point 3`. */
-function describeField({ path }: Issue): string {
-  const keys = path?.map(item => item.key) ?? [];
+function describeField(keys: unknown[]): string {
   const [listKey, index, ...innerKeys] = keys;
   if (typeof index !== 'number') {
-    return `“${keys.join('.')}”`;
+    return `“${truncateText(keys.join('.'))}”`;
   }
   const item = `${ITEM_NOUNS[String(listKey)]} ${index + 1}`;
-  return innerKeys.length > 0
-    ? `“${truncateText(innerKeys.join('.'))}” of ${item}`
-    : item;
+  return innerKeys.length > 0 ? `${describeField(innerKeys)} of ${item}` : item;
 }
 
 function truncateText(text: string): string {
@@ -53,12 +49,16 @@ function describeValue(value: unknown): string {
 }
 
 function describeExpectation({ type, requirement, expected }: Issue): string {
+  if (expected === 'Object') {
+    return 'a set of fields';
+  }
   switch (type) {
     case 'min_value':
       return `at least ${requirement}`;
     case 'max_value':
       return `at most ${requirement}`;
     case 'picklist':
+    case 'variant':
       return `one of ${expected?.match(/[\w:]+/g)?.join(', ')}`;
     default:
       return TYPE_DESCRIPTIONS[type] ?? String(expected);
@@ -67,7 +67,7 @@ function describeExpectation({ type, requirement, expected }: Issue): string {
 
 /** Says which field of a project is invalid and why, for someone who edited it. */
 export function describeIssue(issue: Issue): string {
-  const field = describeField(issue);
+  const field = describeField(issue.path?.map(item => item.key) ?? []);
   if (issue.input === undefined) {
     return `${field} is missing`;
   }

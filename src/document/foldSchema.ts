@@ -37,7 +37,9 @@ const ringSchema = v.object({
   radius: createNumberSchema(RING_RADIUS_RANGE),
 });
 
+export const foldSchema = v.variant('shape', [curveSchema, ringSchema]);
+
 export const foldListSchema = v.pipe(
-  v.array(v.variant('shape', [curveSchema, ringSchema])),
+  v.array(foldSchema),
   v.maxLength(MAX_FOLD_COUNT),
 );

@@ -5,16 +5,13 @@ import { createId } from '../utils/id';
 import { describeIssue } from './describeIssue';
 import { InvalidDocumentError } from './errors';
 import { createProjectIdentity } from './projectIdentity';
-import { projectSchema, swatchListSchema } from './schema';
+import { createProjectSchema } from './schema';
 import type { MeshPoint, Project } from './types';
 
 /** A document may list no swatches, although the Editor needs one. */
-const documentSchema = v.object({
-  ...projectSchema.entries,
-  palette: swatchListSchema,
-});
+const documentSchema = createProjectSchema(0);
 
-/** Copying a point or a layer in a text editor repeats its id. */
+/** Copying a point, a fold or a layer in a text editor repeats its id. */
 function replaceDuplicateIds<Item extends { id: string }>(items: Item[]) {
   return items.map((item, index) =>
     items.findIndex(other => other.id === item.id) === index
@@ -63,6 +60,7 @@ export function importProject(fields: Record<string, unknown>): Project {
       project.palette.length > 0
         ? project.palette
         : listDistinctColors(project.points),
+    folds: replaceDuplicateIds(project.folds),
     effects: replaceDuplicateIds(project.effects),
   };
 }

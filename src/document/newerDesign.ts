@@ -1,6 +1,12 @@
 import * as v from 'valibot';
-import { DURATION_SEC_RANGE, MAX_EFFECT_LAYER_COUNT } from './limits';
-import { effectLayerSchema, projectSchema } from './schema';
+import { foldSchema } from './foldSchema';
+import { frameSchema } from './frameSchema';
+import {
+  DURATION_SEC_RANGE,
+  MAX_EFFECT_LAYER_COUNT,
+  MAX_FOLD_COUNT,
+} from './limits';
+import { effectLayerSchema, projectEntries } from './schema';
 import type { Design, Motion } from './types';
 
 const DISABLED_MOTION: Motion = {
@@ -12,37 +18,58 @@ const DISABLED_MOTION: Motion = {
   colorShift: 0,
 };
 
-const { entries } = projectSchema;
-
-const knownEffectsSchema = v.pipe(
-  v.fallback(v.array(v.unknown()), []),
-  v.transform(layers =>
-    layers
-      .filter(layer => v.is(effectLayerSchema, layer))
-      .slice(0, MAX_EFFECT_LAYER_COUNT),
-  ),
-  entries.effects,
-);
-
-const newerDesignSchema = v.object({
-  aspectRatio: entries.aspectRatio,
-  backgroundColor: entries.backgroundColor,
-  points: entries.points,
-  palette: v.fallback(entries.palette, []),
-  folds: entries.folds,
-  frame: entries.frame,
-  effects: knownEffectsSchema,
-  motion: v.fallback(entries.motion, DISABLED_MOTION),
-  flow: entries.flow,
-  flowSeed: entries.flowSeed,
-  softness: entries.softness,
+const designSchema = v.object({
+  aspectRatio: projectEntries.aspectRatio,
+  backgroundColor: projectEntries.backgroundColor,
+  points: projectEntries.points,
+  palette: v.optional(projectEntries.palette, []),
+  folds: projectEntries.folds,
+  frame: projectEntries.frame,
+  effects: projectEntries.effects,
+  motion: v.optional(projectEntries.motion, DISABLED_MOTION),
+  flow: projectEntries.flow,
+  flowSeed: projectEntries.flowSeed,
+  softness: projectEntries.softness,
 });
 
+function filterValidItems(items: unknown, itemSchema: v.GenericSchema) {
+  return Array.isArray(items)
+    ? items.filter(item => v.is(itemSchema, item))
+    : [];
+}
+
+function filterValidFields(
+  fields: unknown,
+  entries: Record<string, v.GenericSchema>,
+) {
+  if (!v.is(v.looseObject({}), fields)) {
+    return {};
+  }
+  return Object.fromEntries(
+    Object.entries(entries)
+      .filter(([key, schema]) => v.is(schema, fields[key]))
+      .map(([key]) => [key, fields[key]]),
+  );
+}
+
 /**
- * Reads a later schema version without the effects and motion that this one
- * lacks. Returns null when the mesh or the canvas is not understood.
+ * Reads a later schema version without the folds, effects and settings that
+ * this one lacks. Returns null when the mesh or the canvas is not understood.
  */
-export function parseNewerDesign(fields: unknown): Design | null {
-  const result = v.safeParse(newerDesignSchema, fields, { abortEarly: true });
+export function parseNewerDesign(
+  fields: Record<string, unknown>,
+): Design | null {
+  const folds = filterValidItems(fields.folds, foldSchema);
+  const effects = filterValidItems(fields.effects, effectLayerSchema);
+  const knownFields = filterValidFields(
+    {
+      ...fields,
+      folds: folds.slice(0, MAX_FOLD_COUNT),
+      frame: filterValidFields(fields.frame, frameSchema.entries),
+      effects: effects.slice(0, MAX_EFFECT_LAYER_COUNT),
+    },
+    designSchema.entries,
+  );
+  const result = v.safeParse(designSchema, knownFields, { abortEarly: true });
   return result.success ? result.output : null;
 }

@@ -16,6 +16,7 @@ import {
   UNIT_RANGE,
 } from './limits';
 import type { Project } from './types';
+import { schemaVersionSchema, upgradeProject } from './upgradeProject';
 import {
   angleSchema,
   createIntegerSchema,
@@ -24,7 +25,6 @@ import {
   unitSchema,
 } from './valueSchemas';
 
-export const SCHEMA_VERSION = 1;
 export const DEFAULT_SOFTNESS = 0.7;
 
 const coordinateSchema = v.pipe(
@@ -34,7 +34,7 @@ const coordinateSchema = v.pipe(
 );
 const integerSchema = v.pipe(v.number(), v.safeInteger());
 
-const colorSchema = v.object({
+export const colorSchema = v.object({
   r: unitSchema,
   g: unitSchema,
   b: unitSchema,
@@ -47,7 +47,7 @@ const swatchSchema = v.object({
   locked: v.optional(v.boolean()),
 });
 
-export const swatchListSchema = v.pipe(
+const swatchListSchema = v.pipe(
   v.array(swatchSchema),
   v.maxLength(SWATCH_COUNT_RANGE.max),
 );
@@ -59,6 +59,7 @@ const pointSchema = v.object({
   color: colorSchema,
   influence: createNumberSchema(INFLUENCE_RANGE),
   swatchIndex: v.optional(v.pipe(integerSchema, v.minValue(0))),
+  custom: v.optional(v.boolean()),
   pinned: v.optional(v.boolean()),
 });
 
@@ -91,7 +92,7 @@ const motionSchema = v.object({
   colorShift: v.optional(unitSchema, 0),
 });
 
-export const projectSchema = v.object({
+export const projectEntries = {
   id: v.string(),
   name: v.string(),
   createdAt: v.string(),
@@ -105,7 +106,7 @@ export const projectSchema = v.object({
     v.minLength(POINT_COUNT_RANGE.min),
     v.maxLength(POINT_COUNT_RANGE.max),
   ),
-  palette: v.pipe(swatchListSchema, v.minLength(SWATCH_COUNT_RANGE.min)),
+  palette: swatchListSchema,
   folds: v.optional(foldListSchema, []),
   frame: v.optional(frameSchema, {}),
   effects: v.pipe(
@@ -119,5 +120,21 @@ export const projectSchema = v.object({
   softness: v.optional(unitSchema, DEFAULT_SOFTNESS),
   thumbnailPath: v.nullable(v.string()),
   sourcePresetId: v.nullable(v.string()),
-  schemaVersion: v.literal(SCHEMA_VERSION),
-}) satisfies v.GenericSchema<unknown, Project>;
+  schemaVersion: schemaVersionSchema,
+};
+
+/** The parser of rows, drafts, documents and presets. It upgrades earlier versions. */
+export function createProjectSchema(
+  minSwatchCount: number,
+): v.GenericSchema<unknown, Project> {
+  return v.pipe(
+    v.unknown(),
+    v.transform(upgradeProject),
+    v.object({
+      ...projectEntries,
+      palette: v.pipe(swatchListSchema, v.minLength(minSwatchCount)),
+    }),
+  );
+}
+
+export const projectSchema = createProjectSchema(SWATCH_COUNT_RANGE.min);

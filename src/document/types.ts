@@ -20,6 +20,8 @@ export interface MeshPoint {
   influence: number;
   /** Index into `Project.palette`. Absent means the nearest swatch in OKLab. */
   swatchIndex?: number;
+  /** Coloured individually: editing or removing its swatch leaves its colour. */
+  custom?: boolean;
   /** Motion leaves this point at its resting position. */
   pinned?: boolean;
 }

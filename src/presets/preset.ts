@@ -33,6 +33,7 @@ export function createProjectFromPreset(
     name: preset.name,
     aspectRatio,
     points: template.points.map(point => ({ ...point, id: createId() })),
+    folds: template.folds.map(fold => ({ ...fold, id: createId() })),
     effects: template.effects.map(layer => ({ ...layer, id: createId() })),
     sourcePresetId: preset.id,
   };

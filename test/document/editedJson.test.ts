@@ -2,7 +2,7 @@ import { readDocument } from '../../src/document/archive';
 import { DEFAULT_SOFTNESS } from '../../src/document/schema';
 import { createDocument } from '../support/archives';
 import { expectImportOf, expectRefusal, replaceField } from './expectations';
-import project from './fixtures/project-v1.json';
+import project from './fixtures/project-v2.json';
 
 const createEditedDocument = (path, value) =>
   createDocument(replaceField(project, path, value));
@@ -24,6 +24,22 @@ test('absent optional fields take their defaults', async () => {
     flowSeed: 0,
     softness: DEFAULT_SOFTNESS,
   });
+});
+
+test("a fold's absent settings take their defaults", async () => {
+  const ring = { id: 'r', shape: 'ring', center: { x: 0, y: 2 }, radius: 1 };
+
+  expect((await openEditedProject('folds', [ring])).folds).toEqual([
+    {
+      ...ring,
+      sharpness: 1,
+      fade: 0,
+      shadow: 0,
+      light: 0,
+      flipped: false,
+      pinned: false,
+    },
+  ]);
 });
 
 test.each([
@@ -63,7 +79,7 @@ test.each([
   expect(points[0].x).toBe(expectedX);
 });
 
-test.each(['points', 'effects'])(
+test.each(['points', 'folds', 'effects'])(
   'a copied item of %s gets its own id',
   async key => {
     const firstId = project[key][0].id;
@@ -154,7 +170,64 @@ test.each([
     '“motion.intensity” must be a whole number, but is 0.5.',
   ],
   ['motion', undefined, '“motion” is missing.'],
-  ['schemaVersion', '1', '“schemaVersion” must be 1, but is the text “1”.'],
+  [
+    'schemaVersion',
+    '1',
+    '“schemaVersion” must be one of 1, 2, but is the text “1”.',
+  ],
+  ['schemaVersion', 0, '“schemaVersion” must be one of 1, 2, but is 0.'],
+  ['schemaVersion', undefined, '“schemaVersion” is missing.'],
+  [
+    'folds',
+    Array(7).fill(project.folds[0]),
+    '“folds” must list at most 6, but lists 7.',
+  ],
+  ['folds.1', 4, 'fold 2 must be a set of fields, but is 4.'],
+  [
+    'folds.0.shape',
+    'line',
+    '“shape” of fold 1 must be one of curve, ring, but is the text “line”.',
+  ],
+  ['folds.0.shape', undefined, '“shape” of fold 1 is missing.'],
+  ['folds.0.shadow', 60, '“shadow” of fold 1 must be at most 1, but is 60.'],
+  [
+    'folds.0.handles',
+    [{ x: 0, y: 0 }],
+    '“handles” of fold 1 must list at least 2, but lists 1.',
+  ],
+  [
+    'folds.0.handles.2.y',
+    640,
+    '“y” of handle 3 of fold 1 must be at most 11, but is 640.',
+  ],
+  ['folds.1.radius', 0, '“radius” of fold 2 must be at least 0.01, but is 0.'],
+  ['folds.1.center.x', undefined, '“center.x” of fold 2 is missing.'],
+  [
+    'frame.fit',
+    'fill',
+    '“frame.fit” must be one of stretch, cover, contain, but is the text “fill”.',
+  ],
+  [
+    'frame.aspect',
+    '16:9',
+    '“frame.aspect” must be a number, but is the text “16:9”.',
+  ],
+  ['frame.scale', 0, '“frame.scale” must be at least 0.25, but is 0.'],
+  [
+    'effects.1.area.shape',
+    'star',
+    '“area.shape” of effect 2 must be one of half, band, circle,',
+  ],
+  [
+    'effects.1.area.feather',
+    -1,
+    '“area.feather” of effect 2 must be at least 0, but is -1.',
+  ],
+  [
+    'motion.colorShift',
+    50,
+    '“motion.colorShift” must be at most 1, but is 50.',
+  ],
 ])('a wrong %s is named in the message', async (path, value, cause) => {
   await expectRefusal(
     createEditedDocument(path, value),

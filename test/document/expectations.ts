@@ -28,3 +28,21 @@ export function replaceField(fields, path, value) {
   keys.reduce((parent, key) => parent[key], copy)[lastKey] = value;
   return copy;
 }
+
+/** Returns the expected result of upgrading the version 1 project `fields`. */
+export function addVersion2Defaults(fields) {
+  return {
+    ...fields,
+    folds: [],
+    frame: {
+      fit: 'stretch',
+      offsetX: 0,
+      offsetY: 0,
+      scale: 1,
+      rotation: 0,
+      mirrored: false,
+    },
+    motion: { ...fields.motion, colorShift: 0 },
+    schemaVersion: 2,
+  };
+}

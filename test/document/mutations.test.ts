@@ -5,7 +5,7 @@ import { InvalidDocumentError } from '../../src/document/errors';
 import { projectSchema } from '../../src/document/schema';
 import { createArchive, createDocument } from '../support/archives';
 import { replaceField } from './expectations';
-import project from './fixtures/project-v1.json';
+import project from './fixtures/project-v2.json';
 
 const RUN_OPTIONS = { seed: 20260104, numRuns: 400 };
 const json = JSON.stringify(project);
@@ -82,7 +82,7 @@ describe.each([0, 6])('an archive at compression level %i', level => {
     ));
 });
 
-test.each([1, 2])(
+test.each([1, 2, 3])(
   'version %i with any value in any field opens or is refused',
   schemaVersion =>
     fc.assert(

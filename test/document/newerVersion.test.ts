@@ -1,9 +1,9 @@
 import { readDocument } from '../../src/document/archive';
 import { createDocument, createZipBomb } from '../support/archives';
 import { replaceField } from './expectations';
-import project from './fixtures/project-v1.json';
+import project from './fixtures/project-v2.json';
 
-const newerProject = { ...project, schemaVersion: 2 };
+const newerProject = { ...project, schemaVersion: 99 };
 
 const openNewerDocument = (path, value) =>
   readDocument(
@@ -25,6 +25,32 @@ test('an unknown effect is left out', async () => {
   expect(design.effects).toEqual([project.effects[1]]);
 });
 
+test('an effect with an unknown area is left out', async () => {
+  const { design } = await openNewerDocument('effects.1.area.shape', 'star');
+  expect(design.effects).toEqual([project.effects[0]]);
+});
+
+test('an unknown fold is left out', async () => {
+  const { design } = await openNewerDocument('folds.0.shape', 'spiral');
+  expect(design.folds).toEqual([project.folds[1]]);
+});
+
+test('folds past the limit are left out', async () => {
+  const folds = Array(9).fill(project.folds[0]);
+  const { design } = await openNewerDocument('folds', folds);
+  expect(design.folds).toHaveLength(6);
+});
+
+test('an unknown fit keeps the rest of the frame', async () => {
+  const { design } = await openNewerDocument('frame.fit', 'tile');
+  expect(design.frame).toEqual({ ...project.frame, fit: 'stretch' });
+});
+
+test('a flow outside the known range takes its default', async () => {
+  const { design } = await openNewerDocument('flow', 3);
+  expect(design.flow).toBe(0);
+});
+
 test('an unknown motion style is drawn still', async () => {
   const { design } = await openNewerDocument('motion.style', 'orbit');
   expect(design.motion.enabled).toBe(false);
@@ -39,7 +65,7 @@ test('an unknown mesh is shown by thumb.png', async () => {
 
 test('an oversized thumb.png counts as absent', async () => {
   const archive = createZipBomb('thumb.png', {
-    'project.json': '{"schemaVersion":2}',
+    'project.json': '{"schemaVersion":99}',
   });
   expect(await readDocument(archive)).toEqual({
     kind: 'newer',

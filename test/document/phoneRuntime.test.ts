@@ -1,7 +1,7 @@
 import { writeDocument } from '../../src/document/archive';
 import { createZipBomb } from '../support/archives';
 import { expectImportOf, expectRefusal } from './expectations';
-import project from './fixtures/project-v1.json';
+import project from './fixtures/project-v2.json';
 
 // Metro resolves JSZip to this prebuilt file. It runs here without the globals
 // that Hermes lacks, and with React Native's microtask-based `setImmediate`.

@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
-import project from '../document/fixtures/project-v1.json';
+import project from '../document/fixtures/project-v2.json';
 import { createDocument, createZipBomb } from '../support/archives';
 import { getButton, openApp, readStoredProjects } from './support/app';
 import {
@@ -121,7 +121,7 @@ test('a newer document is drawn read-only and never stored', async ({
 }) => {
   await openApp(page);
 
-  await openFile(page, createDocument({ ...project, schemaVersion: 2 }));
+  await openFile(page, createDocument({ ...project, schemaVersion: 99 }));
 
   await expect(page.getByText('Made with a newer version')).toBeVisible();
   await expect(
@@ -138,7 +138,7 @@ test('a newer document that cannot be drawn shows its saved picture', async ({
 
   await openFile(
     page,
-    createDocument({ schemaVersion: 2 }, { 'thumb.png': await createPng() }),
+    createDocument({ schemaVersion: 99 }, { 'thumb.png': await createPng() }),
   );
 
   await expect(page.getByAltText('Saved picture')).toHaveJSProperty(

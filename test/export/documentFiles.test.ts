@@ -4,7 +4,7 @@ import {
 } from '../../src/export/documentFiles';
 import { shareExportFile } from '../../src/export/exportFiles';
 import { expectImportOf } from '../document/expectations';
-import project from '../document/fixtures/project-v1.json';
+import project from '../document/fixtures/project-v2.json';
 import { EDGE_CASE_NAMES } from '../support/edgeCaseNames';
 import { createMemoryFileStore } from '../support/memoryFileStore';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';

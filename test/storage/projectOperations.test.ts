@@ -4,7 +4,7 @@ import {
   duplicateStoredProject,
   renameStoredProject,
 } from '../../src/storage/projectOperations';
-import project from '../document/fixtures/project-v1.json';
+import project from '../document/fixtures/project-v2.json';
 import { createMemoryFileStore } from '../support/memoryFileStore';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
 import { createMemoryProjectRepository } from '../support/memoryProjectRepository';

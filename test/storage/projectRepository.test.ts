@@ -1,6 +1,6 @@
 import { UnreadableProjectError } from '../../src/services/projectRepository';
 import { createSqlProjectRepository } from '../../src/storage/sqlProjectRepository';
-import project from '../document/fixtures/project-v1.json';
+import project from '../document/fixtures/project-v2.json';
 import { EDGE_CASE_NAMES } from '../support/edgeCaseNames';
 import { createMemoryProjectRepository } from '../support/memoryProjectRepository';
 import { startSqlite } from '../support/sqlite';
