@@ -1,3 +1,4 @@
+import { StorageFullError } from '../../src/services/fileStore';
 import type { Services } from '../../src/services/services';
 import { loadSkia } from '../loadSkia';
 
@@ -6,6 +7,7 @@ import { loadSkia } from '../loadSkia';
 declare global {
   interface Window {
     services: Services;
+    StorageFullError: typeof StorageFullError;
     prepareServices?: (services: Services) => unknown;
   }
 }
@@ -16,6 +18,7 @@ const [{ createBrowserServices }, { mountApp }] = await Promise.all([
   import('../mountApp'),
 ]);
 
+window.StorageFullError = StorageFullError;
 window.services = createBrowserServices();
 await window.prepareServices?.(window.services);
 mountApp(window.services);

@@ -1,8 +1,18 @@
+import { ClassifiedError, type ErrorOptions } from '../utils/errors';
+
 /** The operating system may empty `presetThumbnails` and `exports` at any time. */
 export type StorageDirectory = 'thumbnails' | 'presetThumbnails' | 'exports';
 
-/** Raised by a write when the device has no storage left. */
-export class StorageFullError extends Error {}
+/** Raised by any service's write when the device has no storage left. */
+export class StorageFullError extends ClassifiedError {
+  constructor(message: string, options?: ErrorOptions) {
+    super(
+      message,
+      'This device is out of storage. Free some space, then try again.',
+      options,
+    );
+  }
+}
 
 /**
  * The app's private files. A `path` is `<StorageDirectory>/<file name>`, and is

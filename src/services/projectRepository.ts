@@ -1,4 +1,5 @@
 import type { Project } from '../document/types';
+import { ClassifiedError } from '../utils/errors';
 
 /** What the Gallery shows of a project, available without parsing its JSON. */
 export interface ProjectSummary {
@@ -14,7 +15,11 @@ export interface ProjectSummary {
 }
 
 /** Raised by `get` when the stored JSON is not a valid project. */
-export class UnreadableProjectError extends Error {}
+export class UnreadableProjectError extends ClassifiedError {
+  constructor(message: string) {
+    super(message, 'Its saved data is damaged.');
+  }
+}
 
 /** Operations complete in call order, and reject when the database fails. */
 export interface ProjectRepository {

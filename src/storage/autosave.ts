@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { describeIssue } from '../document/describeIssue';
 import { projectSchema } from '../document/schema';
 import type { Project } from '../document/types';
-import { getErrorMessage } from '../utils/errors';
+import { ClassifiedError, describeError } from '../utils/errors';
 import { deleteDraft, writeDraft, type ProjectStorage } from './projectDrafts';
 
 const AUTOSAVE_DELAY_MS = 800;
@@ -39,7 +39,10 @@ function setUpdatedAt(project: Project): Project {
 function assertValidProject(project: Project): void {
   const { issues } = v.safeParse(projectSchema, project, { abortEarly: true });
   if (issues) {
-    throw new Error(describeIssue(issues[0]));
+    throw new ClassifiedError(
+      v.summarize(issues),
+      `Undo the last change: ${describeIssue(issues[0])}.`,
+    );
   }
 }
 
@@ -73,7 +76,7 @@ export function createAutosave({
       await projects.put(setUpdatedAt(save.project));
     } catch (error) {
       if (save === pendingSave) {
-        status.setState({ errorMessage: getErrorMessage(error) });
+        status.setState({ errorMessage: describeError(error) });
         restartTimer(RETRY_DELAY_MS);
       }
       return false;

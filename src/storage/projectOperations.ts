@@ -3,6 +3,7 @@ import { createCopyName } from '../document/projectName';
 import type { Project } from '../document/types';
 import type { ProjectSummary } from '../services/projectRepository';
 import type { Services } from '../services/services';
+import { ClassifiedError } from '../utils/errors';
 import {
   deleteDraft,
   loadLatestProject,
@@ -16,7 +17,10 @@ export async function loadProject(
 ): Promise<Project> {
   const latest = await loadLatestProject(storage, id);
   if (!latest) {
-    throw new Error('It has been deleted.');
+    throw new ClassifiedError(
+      `No project has the id ${id}`,
+      'It has been deleted.',
+    );
   }
   return latest.project;
 }

@@ -54,7 +54,7 @@ function readSummary(row: SqlRow): ProjectSummary {
 function readProject(row: SqlRow): Project {
   const result = v.safeParse(storedProjectSchema, row.project_json);
   if (!result.success) {
-    throw new UnreadableProjectError('Its saved data is damaged.');
+    throw new UnreadableProjectError(v.summarize(result.issues));
   }
   return {
     ...result.output,

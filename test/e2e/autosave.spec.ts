@@ -28,7 +28,7 @@ function setWriteBehavior(page, behavior) {
     const { projects } = window.services;
     window.writeBehaviors ??= {
       succeed: projects.put,
-      fail: () => Promise.reject(new Error('database or disk is full')),
+      fail: () => Promise.reject(new window.StorageFullError('SQLITE_FULL')),
       hang: () => new Promise(() => {}),
     };
     projects.put = window.writeBehaviors[name];
@@ -121,7 +121,7 @@ test('an edit is saved when the screen crashes', async ({
   expect(consoleProblems.splice(0).join()).toContain('Injected render failure');
 });
 
-test('a design that cannot be read says why and opens on a retry', async ({
+test('a design that cannot be read says so and opens on a retry', async ({
   page,
 }) => {
   await openApp(
@@ -136,7 +136,7 @@ test('a design that cannot be read says why and opens on a retry', async ({
   );
   await page.getByText('Untitled').tap();
   await expect(page.getByText("Can't open this design")).toBeVisible();
-  await expect(page.getByText('disk I/O error')).toBeVisible();
+  await expect(page.getByText('Something unexpected went wrong')).toBeVisible();
 
   await page.evaluate(() => (window.canRead = true));
   await getButton(page, 'Try again').tap();
@@ -162,7 +162,7 @@ test.describe('when writes fail', () => {
 
   test('leaving offers a retry, which saves and leaves', async ({ page }) => {
     await getButton(page, 'Back').tap();
-    await expect(page.getByText('database or disk is full')).toBeVisible();
+    await expect(page.getByText('out of storage')).toBeVisible();
     // The automatic retry must not close the dialog before the button is pressed.
     await getButton(page, 'Try again').evaluate(button => {
       window.services.projects.put = window.writeBehaviors.succeed;

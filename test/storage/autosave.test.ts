@@ -1,3 +1,4 @@
+import { StorageFullError } from '../../src/services/fileStore';
 import { createAutosave } from '../../src/storage/autosave';
 import {
   listDraftIds,
@@ -13,7 +14,7 @@ const project = createProject({
   updatedAt: '2029-01-01T00:00:00.000Z',
 });
 const editedProject = { ...project, flow: 0.9 };
-const diskFullError = new Error('disk is full');
+const diskFullError = new StorageFullError('SQLITE_FULL');
 
 function createFixture() {
   const keyValueStore = createMemoryKeyValueStore();
@@ -94,7 +95,7 @@ describe('after a failed write', () => {
 
   test('the status names the cause', async () => {
     const { autosave } = await createFailedFixture();
-    expect(autosave.status.getState().errorMessage).toBe('disk is full');
+    expect(autosave.status.getState().errorMessage).toContain('out of storage');
   });
 
   test('the next edit is written', async () => {

@@ -33,7 +33,7 @@ export function LeaveDialog({
     <MessageDialog
       icon="warning"
       title="Can't save this design"
-      message={`Free some storage and try again, or export the document to keep your changes.\n\nCause: ${errorMessage}`}
+      message={`${errorMessage} You can also export the document to keep your changes.`}
       actions={[
         { label: 'Try again', variant: 'primary', onPress: onRetry },
         { label: 'Export document', onPress: () => setIsExporting(true) },
