@@ -26,6 +26,17 @@ export function getSwatchIndex(palette: Color[], point: MeshPoint): number {
     : findNearestSwatchIndex(palette, color);
 }
 
+/** Returns `point` following the swatch at `swatchIndex`, in `color`: that swatch, or its tint or shade. */
+export function linkPoint(
+  point: MeshPoint,
+  swatchIndex: number,
+  color: Color,
+): MeshPoint {
+  const linked = { ...point, color, swatchIndex };
+  delete linked.custom;
+  return linked;
+}
+
 /** Moves a point to a swatch and gives it exactly that swatch's colour. */
 export function assignPointSwatch(
   project: Project,
@@ -38,12 +49,13 @@ export function assignPointSwatch(
     return project;
   }
   const isAssigned =
+    !target.custom &&
     getSwatchIndex(project.palette, target) === swatchIndex &&
     areColorsEqual(target.color, swatch);
   if (isAssigned) {
     return project;
   }
-  const assigned = { ...target, color: getSwatchColor(swatch), swatchIndex };
+  const assigned = linkPoint(target, swatchIndex, getSwatchColor(swatch));
   return {
     ...project,
     points: project.points.map(point => (point === target ? assigned : point)),
@@ -66,7 +78,7 @@ function followSwatch(color: Color, oldSwatch: Color, newSwatch: Color): Color {
 
 /**
  * Gives each swatch the colour at its index in `colors`. Every point keeps its
- * lightness offset from its swatch, in the swatch's hue.
+ * lightness offset from its swatch, in the swatch's hue. Custom points stay.
  */
 export function recolorSwatches(project: Project, colors: Color[]): Project {
   const palette = project.palette.map((swatch, index) => {
@@ -85,7 +97,7 @@ export function recolorSwatches(project: Project, colors: Color[]): Project {
     const oldSwatch = getItem(project.palette, swatchIndex);
     const newSwatch = getItem(palette, swatchIndex);
     const color =
-      newSwatch === oldSwatch
+      newSwatch === oldSwatch || point.custom
         ? point.color
         : followSwatch(point.color, oldSwatch, newSwatch);
     return { ...point, color, swatchIndex };
