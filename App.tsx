@@ -1,4 +1,3 @@
-import { ToastHost } from './src/components/Toast';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AppProviders } from './src/providers/AppProviders';
 import { DraftRecovery } from './src/screens/editor/saving/DraftRecovery';
@@ -10,7 +9,6 @@ export function App({ services }: { services: Services }) {
       <DraftRecovery>
         <RootNavigator />
       </DraftRecovery>
-      <ToastHost />
     </AppProviders>
   );
 }

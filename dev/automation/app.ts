@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Services } from '../../src/services/services';
+import { installDoubleTapTimer } from './doubleTapTimer';
 
 const STARTUP_TIMEOUT_MS = 120_000;
 
@@ -13,6 +14,7 @@ export async function openApp<Argument>(
   prepareServices?: (services: Services, argument: Argument) => unknown,
   argument?: Argument,
 ): Promise<void> {
+  await installDoubleTapTimer(page);
   if (prepareServices) {
     await page.addInitScript(
       `window.prepareServices = services => (${prepareServices})(services, ${JSON.stringify(argument)})`,

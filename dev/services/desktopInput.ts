@@ -1,6 +1,7 @@
 import type { DesktopInput } from '../../src/services/desktopInput';
+import { createFocusTrap } from './focusTrap';
 
-const MODAL_SELECTOR = '[aria-modal="true"], [role="alertdialog"]';
+const MODAL_SELECTOR = '[aria-modal="true"]';
 const WHEEL_LINE_HEIGHT = 16;
 
 function isKeyUsedByTarget(
@@ -19,7 +20,11 @@ function isKeyUsedByTarget(
 }
 
 export function createDesktopInput(): DesktopInput {
+  const trapFocus = createFocusTrap();
   return {
+    trapFocus: (view, onEscape) =>
+      trapFocus(view as unknown as HTMLElement, onEscape),
+
     subscribeToKeys(onKey) {
       let keyboardFocusTarget: Element | null = null;
       const handleFocus = () => {

@@ -8,6 +8,7 @@ import type { IconName } from '../theme/iconName';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import type { RepeatableProps } from './doubleTap/GuardedPressable';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
@@ -19,7 +20,7 @@ const CONTENT_COLORS: Record<ButtonVariant, ColorRole> = {
   danger: 'danger',
 };
 
-interface ButtonProps {
+interface ButtonProps extends RepeatableProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
@@ -39,6 +40,7 @@ export function Button({
   icon,
   accessibilityLabel,
   disabled,
+  isRepeatable,
   isBusy,
   style,
 }: ButtonProps) {
@@ -51,6 +53,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       onPress={isBusy ? undefined : onPress}
       style={[styles.button, styles[variant], style]}
     >

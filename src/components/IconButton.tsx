@@ -2,10 +2,11 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorRole } from '../theme/colors';
 import type { IconName } from '../theme/iconName';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/tokens';
+import type { RepeatableProps } from './doubleTap/GuardedPressable';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
-interface IconButtonProps {
+interface IconButtonProps extends RepeatableProps {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
@@ -21,12 +22,14 @@ export function IconButton({
   onPress,
   color,
   disabled,
+  isRepeatable,
   style,
 }: IconButtonProps) {
   return (
     <PressableScale
       aria-label={label}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, style]}
     >

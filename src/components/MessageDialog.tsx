@@ -1,13 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import { ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFontScale } from '../hooks/useFontScale';
 import type { IconName } from '../theme/iconName';
-import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { IconBadge } from './IconBadge';
+import { ModalPanel } from './overlay/ModalPanel';
 
 /** At the default text size. */
 const MIN_GRID_COLUMN_WIDTH = 140;
@@ -26,10 +26,7 @@ interface MessageDialogProps {
   onDismiss: () => void;
 }
 
-/**
- * A question or an error, visible while mounted on the focused screen. It is not
- * a native modal, so it can appear as a `Sheet` closes, but never above an open one.
- */
+/** A question or an error, visible while mounted on the focused screen, above any open `Sheet`. */
 export function MessageDialog({
   icon,
   title,
@@ -37,29 +34,22 @@ export function MessageDialog({
   actions,
   onDismiss,
 }: MessageDialogProps) {
-  const styles = useStyles();
   const fontScale = useFontScale();
-  const isFocused = useIsFocused();
-  if (!isFocused) {
-    return null;
-  }
-
+  const insets = useSafeAreaInsets();
+  const marginVertical = Math.max(insets.top, insets.bottom) + SPACING.md;
   const gridStyle = actions.length > 2 && {
     flexBasis: MIN_GRID_COLUMN_WIDTH * fontScale,
     paddingHorizontal: SPACING.xs,
   };
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel="Dismiss"
-        contentContainerStyle={styles.dialog}
+    <AppModal role="alertdialog" label={title} onClose={onDismiss}>
+      <ModalPanel
+        placement="center"
+        onClose={onDismiss}
+        style={[styles.dialog, { marginVertical }]}
       >
         <ScrollView
-          role="alertdialog"
-          aria-label={title}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
@@ -78,20 +68,13 @@ export function MessageDialog({
             ))}
           </View>
         </ScrollView>
-      </Modal>
-    </Portal>
+      </ModalPanel>
+    </AppModal>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  dialog: {
-    alignSelf: 'center',
-    width: 380,
-    maxWidth: '88%',
-    maxHeight: '92%',
-    borderRadius: RADIUS.sheet,
-    backgroundColor: colors.panel,
-  },
+const styles = StyleSheet.create({
+  dialog: { width: 380, maxWidth: '88%', borderRadius: RADIUS.sheet },
   content: { gap: SPACING.sm, padding: SPACING.lg },
   actions: {
     flexDirection: 'row',
@@ -100,4 +83,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginTop: SPACING.sm,
   },
   action: { flexGrow: 1 },
-}));
+});

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import {
-  Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
@@ -11,18 +10,22 @@ import Animated, {
   type CSSTransitionProperties,
 } from 'react-native-reanimated';
 import { DISABLED_OPACITY, DURATION_MS } from '../theme/tokens';
+import {
+  GuardedPressable,
+  type RepeatableProps,
+} from './doubleTap/GuardedPressable';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const AnimatedPressable = Animated.createAnimatedComponent(GuardedPressable);
 
 const PRESS_TRANSITION: CSSTransitionProperties = {
   transitionProperty: ['transform', 'opacity'],
   transitionDuration: DURATION_MS.press,
 };
 
-interface PressableScaleProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
-> {
+interface PressableScaleProps
+  extends
+    RepeatableProps,
+    Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }

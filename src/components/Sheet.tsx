@@ -1,27 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
-import { createThemedStyles } from '../theme/theme';
-import { DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
+import { RADIUS, SPACING } from '../theme/tokens';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { HintedScrollView } from './HintedScrollView';
 import { IconButton } from './IconButton';
-
-const RISE_DISTANCE = 48;
+import { ModalPanel } from './overlay/ModalPanel';
 
 interface SheetProps {
   title: string;
@@ -41,26 +27,9 @@ export function Sheet({
   footer,
   panelWidth = 480,
 }: SheetProps) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
   const isWide = useIsWideLayout();
-  const entrance = useSharedValue(0);
-
-  useEffect(() => {
-    entrance.set(
-      withTiming(1, {
-        duration: DURATION_MS.enter,
-        easing: Easing.out(Easing.cubic),
-      }),
-    );
-  }, [entrance]);
-
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: entrance.get() }));
-  const riseStyle = useAnimatedStyle(() => ({
-    opacity: entrance.get(),
-    transform: [{ translateY: (1 - entrance.get()) * RISE_DISTANCE }],
-  }));
   const bottomInset = Math.max(insets.bottom, SPACING.md);
   const sideInset = Math.max(insets.left, insets.right, SPACING.xl);
   const width = Math.min(panelWidth, windowWidth - 2 * sideInset);
@@ -70,64 +39,44 @@ export function Sheet({
 
   return (
     <AppModal label={title} onClose={onClose}>
-      <Animated.View
-        style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, isWide && styles.centeredContainer]}
+      <ModalPanel
+        placement={isWide ? 'center' : 'bottom'}
+        onClose={onClose}
+        style={[
+          styles.panel,
+          placementStyle,
+          { marginTop: insets.top + SPACING.md },
+        ]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            placementStyle,
-            { marginTop: insets.top + SPACING.md },
-            riseStyle,
-          ]}
-        >
-          <View style={styles.header}>
-            <AppText
-              role="heading"
-              variant="title"
-              numberOfLines={1}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              label="Close"
-              color="textMuted"
-              onPress={onClose}
-            />
-          </View>
-          <HintedScrollView contentContainerStyle={styles.content}>
-            {children}
-          </HintedScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            label="Close"
+            color="textMuted"
+            onPress={onClose}
+          />
+        </View>
+        <HintedScrollView contentContainerStyle={styles.content}>
+          {children}
+        </HintedScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </ModalPanel>
     </AppModal>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  backdrop: { backgroundColor: colors.backdrop },
-  container: { flex: 1, justifyContent: 'flex-end' },
-  centeredContainer: { justifyContent: 'center', alignItems: 'center' },
+const styles = StyleSheet.create({
   panel: {
-    flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.panel,
-    boxShadow: shadows.bar,
   },
   centeredPanel: {
     borderRadius: RADIUS.sheet,
@@ -151,4 +100,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm,
   },
-}));
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import {
   TextInput,
   View,
@@ -14,6 +14,7 @@ import { Icon } from './Icon';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
+  value: string;
   /** Leaves the label to screen readers, where an icon or placeholder names the field. */
   isLabelHidden?: boolean;
   icon?: IconName;
@@ -30,6 +31,8 @@ export function TextField({
   accessory,
   errorMessage,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -37,6 +40,10 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // In an overlay, `value` arrives one commit after the keystroke. A phone's input
+  // would revert to the old text in between, losing the caret and any composition.
+  const [pendingText, setPendingText] = useState<string | null>(null);
+  useLayoutEffect(() => setPendingText(null), [pendingText]);
 
   return (
     <View style={[styles.field, style]}>
@@ -58,6 +65,11 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accentText}
+          value={pendingText ?? value}
+          onChangeText={text => {
+            setPendingText(text);
+            onChangeText?.(text);
+          }}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useIsCovered } from '../providers/coveredContext';
 
 /** While `onBack` is defined, Android's Back calls it instead of leaving the screen. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {
   const isFocused = useIsFocused();
+  const isCovered = useIsCovered();
   useEffect(() => {
-    if (Platform.OS === 'android' && isFocused && onBack) {
+    if (Platform.OS === 'android' && isFocused && !isCovered && onBack) {
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',
         () => {
@@ -16,5 +18,5 @@ export function useAndroidBack(onBack: (() => void) | undefined): void {
       );
       return () => subscription.remove();
     }
-  }, [isFocused, onBack]);
+  }, [isFocused, isCovered, onBack]);
 }

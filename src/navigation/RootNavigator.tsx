@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { StatusBar } from 'react-native';
+import { OverlayHost } from '../components/overlay/OverlayHost';
 import { IncomingFileHandler } from '../screens/document/IncomingFileHandler';
 import { ReadOnlyDocumentScreen } from '../screens/document/ReadOnlyDocumentScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
@@ -16,6 +16,9 @@ import { renderScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+/** The stage is charcoal in both themes. */
+const STAGE_OPTIONS = { statusBarStyle: 'light' } as const;
+
 export function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
@@ -25,20 +28,30 @@ export function RootNavigator() {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: 'fade_from_bottom' }}
-        screenLayout={renderScreenBoundary}
-      >
-        <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="Editor" component={EditorScreen} />
-        <Stack.Screen name="ImageImport" component={ImageImportScreen} />
-        <Stack.Screen
-          name="ReadOnlyDocument"
-          component={ReadOnlyDocumentScreen}
-        />
-        <Stack.Screen name="About" component={AboutScreen} />
-      </Stack.Navigator>
+      <OverlayHost>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            animation: 'fade_from_bottom',
+            statusBarStyle: theme.isDark ? 'light' : 'dark',
+          }}
+          screenLayout={renderScreenBoundary}
+        >
+          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen
+            name="Editor"
+            component={EditorScreen}
+            options={STAGE_OPTIONS}
+          />
+          <Stack.Screen name="ImageImport" component={ImageImportScreen} />
+          <Stack.Screen
+            name="ReadOnlyDocument"
+            component={ReadOnlyDocumentScreen}
+            options={STAGE_OPTIONS}
+          />
+          <Stack.Screen name="About" component={AboutScreen} />
+        </Stack.Navigator>
+      </OverlayHost>
       <IncomingFileHandler />
       <ExportRecovery />
     </NavigationContainer>

@@ -8,7 +8,7 @@ import { EmptyState } from '../components/EmptyState';
 import { PageBackground } from '../components/PageBackground';
 import { useCardGrid } from '../components/useCardGrid';
 import { SPACING } from '../theme/tokens';
-import { getErrorMessage } from '../utils/errors';
+import { describeError } from '../utils/errors';
 
 function CrashScreen({ error, resetErrorBoundary }: FallbackProps) {
   const navigation = useNavigation();
@@ -45,7 +45,7 @@ function CrashScreen({ error, resetErrorBoundary }: FallbackProps) {
           numberOfLines={4}
           style={styles.cause}
         >
-          {getErrorMessage(error)}
+          {describeError(error)}
         </AppText>
       </ScrollView>
     </PageBackground>

@@ -7,7 +7,7 @@ export function useOpenNewProject(): (newProject: Project) => void {
   const navigation = useNavigation();
   return useCallback(
     newProject => {
-      // The first tap of a double tap moves the focus, so the second does nothing.
+      // Of two presses in quick succession on different cards, only the first opens.
       if (navigation.isFocused()) {
         navigation.navigate('Editor', { newProject });
       }

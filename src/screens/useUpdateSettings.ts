@@ -1,7 +1,7 @@
 import { showToast } from '../components/Toast';
 import { useSettingsStore } from '../providers/settingsContext';
 import type { Settings } from '../storage/settingsStore';
-import { getErrorMessage } from '../utils/errors';
+import { describeError } from '../utils/errors';
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const settingsStore = useSettingsStore();
@@ -9,7 +9,7 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
     try {
       settingsStore.setState(changes);
     } catch (error) {
-      showToast("Can't save this setting", getErrorMessage(error));
+      showToast("Can't save this setting", describeError(error));
     }
   };
 }

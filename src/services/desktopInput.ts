@@ -21,6 +21,8 @@ export interface WheelInput {
 export interface DesktopInput {
   /** Skips keys that the focused control uses. `onKey` returns true if it handled the key. */
   subscribeToKeys(onKey: (press: KeyPress) => boolean): () => void;
+  /** Moves the keyboard focus into `view` and keeps it there. Unsubscribing restores it. */
+  trapFocus(view: HostInstance, onEscape: () => void): () => void;
   subscribeToWheel(
     view: HostInstance,
     onWheel: (input: WheelInput) => void,

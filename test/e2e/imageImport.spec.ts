@@ -11,12 +11,8 @@ import {
   toSharpImage,
 } from '../support/images';
 import { getButton, readStoredProjects, selectOption } from './support/app';
-import {
-  doubleTap,
-  leaveEditor,
-  readSavedProject,
-  waitForEditor,
-} from './support/editor';
+import { getTapPosition, tapTwice } from './support/doubleTap';
+import { leaveEditor, readSavedProject, waitForEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 import {
   getPaletteColors,
@@ -26,7 +22,6 @@ import {
   pickImage,
   readShownPalette,
 } from './support/imageImport';
-import { getCenter } from '../../dev/automation/touch';
 
 const toFile = buffer => ({ name: 'image.png', mimeType: 'image/png', buffer });
 const createStripeImage = (stripeCount = 5) =>
@@ -78,7 +73,7 @@ test('a double tap on Create makes one design, and Back leads to the Gallery', a
   await openImageImport(page);
   await pickImage(page, await createStripeFile());
   await selectOption(page, '4');
-  await doubleTap(page, await getCenter(getButton(page, 'Create')));
+  await tapTwice(page, await getTapPosition(getButton(page, 'Create')));
   await waitForEditor(page);
   await leaveEditor(page);
 

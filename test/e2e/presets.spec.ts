@@ -12,8 +12,8 @@ import {
   selectOption,
   selectTab,
 } from './support/app';
+import { getTapPosition, tapTwice } from './support/doubleTap';
 import {
-  doubleTap,
   getCanvasPosition,
   getHandle,
   leaveEditor,
@@ -62,8 +62,7 @@ test.describe('with reduced motion', () => {
 
   test('a double tap makes one project from the preset', async ({ page }) => {
     const card = getPresetCard(page, PRESET.name);
-    await card.tap({ trial: true });
-    await doubleTap(page, await getCenter(card));
+    await tapTwice(page, await getTapPosition(card));
     await waitForEditor(page);
     await leaveEditor(page);
     await readSavedProject(page);

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { Image, StatusBar, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
@@ -70,13 +70,13 @@ export function ReadOnlyDocumentScreen({
 
   return (
     <SafeAreaView style={styles.screen}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <ScreenHeader title={getDisplayName(name)} color="onStage">
         {design?.motion.enabled && (
           <IconButton
             icon={isPlaying ? 'pause' : 'play'}
             label={isPlaying ? 'Pause' : 'Play'}
             color="onStage"
+            isRepeatable
             onPress={() => setIsPlaying(!isPlaying)}
           />
         )}

@@ -75,6 +75,7 @@ export function PresetPreviewSheet({
           <IconButton
             icon="dice-outline"
             label="Another preset"
+            isRepeatable
             onPress={onSurprise}
             style={styles.iconAction}
           />
@@ -82,6 +83,7 @@ export function PresetPreviewSheet({
             <IconButton
               icon={isPlaying ? 'pause-outline' : 'play-outline'}
               label={isPlaying ? 'Pause' : 'Play'}
+              isRepeatable
               onPress={() => setIsPlaying(!isPlaying)}
               style={styles.iconAction}
             />

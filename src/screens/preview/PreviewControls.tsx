@@ -47,6 +47,7 @@ export function PreviewControls({
             icon={isPlaying ? 'pause' : 'play'}
             label={isPlaying ? 'Pause' : 'Play'}
             color="onStage"
+            isRepeatable
             onPress={() => onPlayingChange(!isPlaying)}
             style={styles.cornerButton}
           />

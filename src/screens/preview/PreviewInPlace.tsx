@@ -1,12 +1,14 @@
 import { useMemo, useState } from 'react';
-import { Pressable, StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppModal } from '../../components/AppModal';
+import { GuardedPressable } from '../../components/doubleTap/GuardedPressable';
 import { DesignPlayer } from '../../components/liveCanvas/DesignPlayer';
 import { hasMovement } from '../../composition/animatePoints';
 import { ASPECT_RATIO_VALUES } from '../../document/aspectRatio';
 import type { Design } from '../../document/types';
+import { useHiddenStatusBar } from '../../hooks/useHiddenStatusBar';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { getBetterTextColor, type TextColor } from '../../legibility/contrast';
 import { createThemedStyles, useTheme } from '../../theme/theme';
@@ -61,7 +63,7 @@ function PreviewContent({
 
   return (
     <>
-      <Pressable
+      <GuardedPressable
         role="button"
         aria-label={hasControls ? 'Hide controls' : 'Show controls'}
         onPress={() => setHasControls(!hasControls)}
@@ -122,6 +124,7 @@ export function PreviewInPlace({
 }: PreviewInPlaceProps) {
   const styles = useStyles();
   const [windowSize, handleLayout] = useLayoutSize();
+  useHiddenStatusBar();
   // Contrast is defined only against an opaque background.
   const opaqueDesign = useMemo(
     () => ({ ...design, backgroundColor: { ...design.backgroundColor, a: 1 } }),
@@ -130,12 +133,7 @@ export function PreviewInPlace({
 
   return (
     <AppModal label="Preview in place" onClose={onClose}>
-      <StatusBar hidden />
-      <View
-        onLayout={handleLayout}
-        onAccessibilityEscape={onClose}
-        style={styles.window}
-      >
+      <View onLayout={handleLayout} style={styles.window}>
         {windowSize && (
           <PreviewContent
             design={opaqueDesign}

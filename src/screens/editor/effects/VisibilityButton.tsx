@@ -12,6 +12,7 @@ export function VisibilityButton({ layer }: { layer: EffectLayer }) {
       icon={layer.visible ? 'eye-outline' : 'eye-off'}
       label={label}
       color={layer.visible ? 'textMuted' : 'accentText'}
+      isRepeatable
       onPress={() => applyEdit(label, toggleLayerVisibility(layer.id))}
     />
   );

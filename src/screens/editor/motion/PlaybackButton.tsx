@@ -24,6 +24,7 @@ export function PlaybackButton() {
       icon={isPlaying ? 'pause' : 'play'}
       label={isPlaying ? 'Pause' : 'Play'}
       color="onStage"
+      isRepeatable
       onPress={() => togglePlayback(editor)}
     />
   );
