@@ -1,7 +1,7 @@
-import { strToU8 } from 'fflate';
+import { fromByteArray } from 'base64-js';
+import { strFromU8, strToU8 } from 'fflate';
 import JSZip from 'jszip';
 import * as v from 'valibot';
-import { getErrorMessage } from '../utils/errors';
 import { InvalidDocumentError } from './errors';
 import { importProject } from './importProject';
 import {
@@ -13,7 +13,8 @@ import {
 import { parseNewerDesign } from './newerDesign';
 import type { Design, Project } from './types';
 import { hasNewerSchemaVersion } from './upgradeProject';
-import { openZipEntry } from './zipEntry';
+import { openZipArchive, type ZipArchive } from './zipArchive';
+import { readZipEntry } from './zipEntry';
 
 const PROJECT_FILE_NAME = 'project.json';
 const THUMBNAIL_FILE_NAME = 'thumb.png';
@@ -40,41 +41,54 @@ export function assertDocumentSize(byteCount: number): void {
   }
 }
 
-function parseJson(text: string): unknown {
+function decodeUtf8(bytes: Uint8Array): string {
   try {
-    return JSON.parse(text.replace(BYTE_ORDER_MARK, ''));
-  } catch (error) {
-    const cause = getErrorMessage(error).replace(/\s+/g, ' ');
+    // The strict decoder that Hermes has. JSZip's replaces invalid bytes.
+    return decodeURIComponent(escape(strFromU8(bytes, true)));
+  } catch {
     throw new InvalidDocumentError(
-      `Its project.json isn't valid JSON in UTF-8. ${cause}`,
+      "Its project.json isn't saved as UTF-8. Save it again with the UTF-8 encoding.",
     );
   }
 }
 
-async function readProjectFields(archive: Uint8Array) {
-  const entry = await openZipEntry(
-    archive,
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text.replace(BYTE_ORDER_MARK, ''));
+  } catch {
+    throw new InvalidDocumentError(
+      "Its project.json isn't valid JSON. Look for a comment, or a missing or extra comma, quote or bracket.",
+    );
+  }
+}
+
+async function readProjectFields(zip: ZipArchive) {
+  const bytes = await readZipEntry(
+    zip,
     PROJECT_FILE_NAME,
     MAX_PROJECT_JSON_BYTE_COUNT,
   );
-  if (!entry) {
+  if (!bytes) {
     throw new InvalidDocumentError('It has no project.json inside.');
   }
-  const fields = parseJson(await entry.async('string'));
+  if (bytes.length === 0) {
+    throw new InvalidDocumentError('Its project.json is empty.');
+  }
+  const fields = parseJson(decodeUtf8(bytes));
   if (Array.isArray(fields) || !v.is(v.looseObject({}), fields)) {
     throw new InvalidDocumentError("Its project.json doesn't hold a design.");
   }
   return fields;
 }
 
-async function readThumbnailUri(archive: Uint8Array): Promise<string | null> {
+async function readThumbnailUri(zip: ZipArchive): Promise<string | null> {
   // The picture is optional, so a damaged one counts as absent.
-  const entry = await openZipEntry(
-    archive,
+  const png = await readZipEntry(
+    zip,
     THUMBNAIL_FILE_NAME,
     MAX_THUMBNAIL_BYTE_COUNT,
   ).catch(() => null);
-  return entry && `data:image/png;base64,${await entry.async('base64')}`;
+  return png && `data:image/png;base64,${fromByteArray(png)}`;
 }
 
 /**
@@ -85,13 +99,14 @@ export async function readDocument(
   archive: Uint8Array,
 ): Promise<OpenedDocument> {
   assertDocumentSize(archive.length);
-  const fields = await readProjectFields(archive);
+  const zip = await openZipArchive(archive);
+  const fields = await readProjectFields(zip);
   if (hasNewerSchemaVersion(fields)) {
     return {
       kind: 'newer',
       name: typeof fields.name === 'string' ? fields.name : '',
       design: parseNewerDesign(fields),
-      thumbnailUri: await readThumbnailUri(archive),
+      thumbnailUri: await readThumbnailUri(zip),
     };
   }
   return { kind: 'editable', project: importProject(fields) };

@@ -20,6 +20,7 @@ export const ANGLE_RANGE: NumberRange = { min: -360, max: 360 };
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_DOCUMENT_BYTE_COUNT = 20 * BYTES_PER_MEGABYTE;
+export const MAX_ARCHIVE_ENTRY_COUNT = 1000;
 /** Limits on archive entries apply to their inflated size. */
 export const MAX_PROJECT_JSON_BYTE_COUNT = 1 * BYTES_PER_MEGABYTE;
 export const MAX_THUMBNAIL_BYTE_COUNT = 8 * BYTES_PER_MEGABYTE;

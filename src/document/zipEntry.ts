@@ -1,7 +1,8 @@
-import JSZip from 'jszip';
-import { getErrorMessage } from '../utils/errors';
-import { InvalidDocumentError } from './errors';
+import type JSZip from 'jszip';
+import { computeCrc32 } from '../utils/crc32';
+import { DAMAGED_DOCUMENT_DETAIL, InvalidDocumentError } from './errors';
 import { BYTES_PER_MEGABYTE } from './limits';
+import type { ZipArchive } from './zipArchive';
 
 declare module 'jszip' {
   interface JSZipObject {
@@ -10,15 +11,12 @@ declare module 'jszip' {
   }
 }
 
-const ZIP_SIGNATURE = [0x50, 0x4b];
-
-function hasZipSignature(bytes: Uint8Array): boolean {
-  return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-}
-
 /** Returns the least nested entry named `fileName`, in any letter case. */
-function findEntry(zip: JSZip, fileName: string): JSZip.JSZipObject | null {
-  const [first, second] = Object.values(zip.files)
+function findEntry(
+  entries: JSZip.JSZipObject[],
+  fileName: string,
+): JSZip.JSZipObject | null {
+  const [first, second] = entries
     .map(entry => ({
       entry,
       segments: entry.name.toLowerCase().split(/[/\\]/),
@@ -37,77 +35,55 @@ function findEntry(zip: JSZip, fileName: string): JSZip.JSZipObject | null {
 }
 
 /** Counts bytes as they inflate, because an archive's declared sizes can be false. */
-function assertInflatedSize(
+function inflateEntry(
   entry: JSZip.JSZipObject,
   fileName: string,
   maxByteCount: number,
-): Promise<void> {
+): Promise<Uint8Array> {
   return new Promise((resolve, reject) => {
     const stream = entry.internalStream('uint8array');
+    const bytes = new Uint8Array(maxByteCount);
     let byteCount = 0;
-    const countChunk = (chunk: Uint8Array) => {
-      byteCount += chunk.length;
-      if (byteCount > maxByteCount) {
+    const appendChunk = (chunk: Uint8Array) => {
+      if (byteCount + chunk.length > maxByteCount) {
         stream.pause();
         reject(
           new InvalidDocumentError(
             `Its ${fileName} is larger than the limit of ${maxByteCount / BYTES_PER_MEGABYTE} MB.`,
           ),
         );
+        return;
       }
+      bytes.set(chunk, byteCount);
+      byteCount += chunk.length;
     };
-    stream.on('data', countChunk).on('error', reject).on('end', resolve);
-    stream.resume();
+    stream
+      .on('data', appendChunk)
+      .on('error', () =>
+        reject(new InvalidDocumentError(DAMAGED_DOCUMENT_DETAIL)),
+      )
+      .on('end', () => resolve(bytes.subarray(0, byteCount)))
+      .resume();
   });
 }
 
 /**
- * JSZip verifies CRCs only for a whole archive, inflating it without a limit,
- * so `entry` is repacked alone. Repacking keeps the original CRC only under the
- * entry's own compression method, which JSZip does not expose.
+ * Returns the contents of the entry named `fileName`, or null when there is
+ * none. Rejects with `InvalidDocumentError`.
  */
-async function assertChecksum(zip: JSZip, entry: JSZip.JSZipObject) {
-  for (const other of zip.filter((_, file) => file !== entry && !file.dir)) {
-    zip.remove(other.name);
-  }
-  for (const compression of ['STORE', 'DEFLATE'] as const) {
-    const bytes = await zip.generateAsync({ type: 'uint8array', compression });
-    await JSZip.loadAsync(bytes, { checkCRC32: true });
-  }
-}
-
-function describeZipFailure(archive: Uint8Array, error: unknown): string {
-  if (archive.length === 0) {
-    return 'The file is empty.';
-  }
-  if (!hasZipSignature(archive)) {
-    return "It isn't a Huefold document.";
-  }
-  return getErrorMessage(error).startsWith('Encrypted')
-    ? 'It is protected by a password. Zip it again without one.'
-    : 'It is damaged or incomplete. Try copying or downloading it again.';
-}
-
-/**
- * Returns the entry named `fileName` once its size and checksum are verified,
- * or null when there is none. Rejects with `InvalidDocumentError`.
- */
-export async function openZipEntry(
-  archive: Uint8Array,
+export async function readZipEntry(
+  { entries, checksums }: ZipArchive,
   fileName: string,
   maxByteCount: number,
-): Promise<JSZip.JSZipObject | null> {
-  try {
-    const zip = await JSZip.loadAsync(archive);
-    const entry = findEntry(zip, fileName);
-    if (entry) {
-      await assertInflatedSize(entry, fileName, maxByteCount);
-      await assertChecksum(zip, entry);
-    }
-    return entry;
-  } catch (error) {
-    throw error instanceof InvalidDocumentError
-      ? error
-      : new InvalidDocumentError(describeZipFailure(archive, error));
+): Promise<Uint8Array | null> {
+  const entry = findEntry(entries, fileName);
+  if (!entry) {
+    return null;
   }
+  const bytes = await inflateEntry(entry, fileName, maxByteCount);
+  // JSZip's own check would inflate every entry, without a limit.
+  if (!checksums.includes(computeCrc32(bytes))) {
+    throw new InvalidDocumentError(DAMAGED_DOCUMENT_DETAIL);
+  }
+  return bytes;
 }

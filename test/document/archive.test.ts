@@ -1,5 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { writeDocument } from '../../src/document/archive';
+import { readDocument, writeDocument } from '../../src/document/archive';
 import {
   createArchive,
   createDocument,
@@ -95,6 +95,38 @@ describe('archives that a person zipped', () => {
     archive[archive.lastIndexOf('PK\x01\x02') + 8] |= 1;
     await expectRefusal(archive, 'password');
   });
+
+  test.each([
+    ['bzip2', 12],
+    ['LZMA', 14],
+    ['Deflate64', 9],
+  ])('%s compression is named as the cause', async (name, method) => {
+    const archive = createDocument(project);
+    archive.writeUInt16LE(method, archive.lastIndexOf('PK\x01\x02') + 10);
+    await expectRefusal(archive, `compressed with ${name}.`);
+  });
+
+  test('opens with an archive comment', async () => {
+    const comment = Buffer.from('Packed for Print');
+    const archive = createDocument(project);
+    archive.writeUInt16LE(comment.length, archive.length - 2);
+    await expectImportOf(Buffer.concat([archive, comment]), project);
+  });
+
+  test.each([
+    ['Windows-1252', Buffer.from(json, 'latin1')],
+    ['UTF-16', Buffer.from(`\uFEFF${json}`, 'utf16le')],
+  ])('%s text is refused, naming the encoding', async (_, bytes) => {
+    await expectRefusal(
+      createArchive({ 'project.json': bytes }),
+      "isn't saved as UTF-8",
+    );
+  });
+
+  test('a name may hold a percent escape and the replacement character', async () => {
+    const named = { ...project, name: '100% %C3 \uFFFD' };
+    await expectImportOf(createDocument(named), named);
+  });
 });
 
 describe('corrupt archives', () => {
@@ -103,11 +135,24 @@ describe('corrupt archives', () => {
     ['plain JSON', Buffer.from(json), "isn't a Huefold document"],
     ['a truncated zip', createDocument(project).subarray(0, 200), 'damaged'],
     ['another kind of zip', createArchive({ 'a.txt': 'a' }), 'no project.json'],
-    ['invalid JSON', createArchive({ 'project.json': '{"a":' }), 'valid JSON'],
+    [
+      'an empty project.json',
+      createArchive({ 'project.json': '' }),
+      'project.json is empty',
+    ],
+    ['a zip without entries', createArchive({}), 'no project.json'],
     ['a JSON list', createDocument([project]), "doesn't hold a design"],
     ['JSON null', createDocument(null), "doesn't hold a design"],
   ])('%s is refused with its cause', async (_, archive, cause) => {
     await expectRefusal(archive, cause);
+  });
+
+  test("invalid JSON is refused without the parser's text", async () => {
+    const archive = createArchive({ 'project.json': '{"a":' });
+    await expect(readDocument(archive)).rejects.toMatchObject({
+      detail:
+        "Its project.json isn't valid JSON. Look for a comment, or a missing or extra comma, quote or bracket.",
+    });
   });
 
   test.each([0, 6])(
@@ -138,6 +183,25 @@ describe('limits', () => {
 
   test('a project.json one byte over 1 MB is refused', async () => {
     await expectRefusal(createPaddedArchive(MEGABYTE + 1), 'limit of 1 MB');
+  });
+
+  const createDirectories = count =>
+    Object.fromEntries(
+      Array.from({ length: count }, (_, index) => [`${index}/`, '']),
+    );
+
+  test('an archive of 1000 entries opens', async () => {
+    await expectImportOf(
+      createDocument(project, createDirectories(999)),
+      project,
+    );
+  });
+
+  test('an archive of 1001 entries is refused, whatever count it declares', async () => {
+    const archive = createDocument(project, createDirectories(1000));
+    archive.writeUInt16LE(1, archive.length - 14);
+    archive.writeUInt16LE(1, archive.length - 12);
+    await expectRefusal(archive, 'limit of 1000 files and folders');
   });
 
   test('a document over 20 MB is refused', async () => {
