@@ -137,10 +137,15 @@ describe('Info.plist', () => {
     expect(info).not.toHaveProperty('UIRequiresFullScreen');
   });
 
-  test('has usage strings for the photo library only', () => {
+  test('lets each screen set the status bar, as react-native-screens requires', () => {
+    expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
+  test('has usage strings for exactly the protected APIs that the app links', () => {
     expect(
       Object.keys(info).filter(key => key.endsWith('UsageDescription')),
     ).toEqual([
+      'NSCameraUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
