@@ -3,7 +3,6 @@ import {
   runOnRuntimeAsync,
   type WorkletRuntime,
 } from 'react-native-worklets';
-import { collectGarbage } from '../renderThread/memoryRelease';
 import {
   createRenderContext,
   releaseGpuResources,
@@ -17,7 +16,13 @@ import {
 } from '../renderThread/renderTasks';
 import { createThreadedRenderer } from '../renderThread/threadedRenderer';
 import type { BackgroundRenderer } from '../services/backgroundRenderer';
-import { createSurfaceFactory } from './surfaceFactory';
+import { collectGarbage } from '../utils/collectGarbage';
+import { createRenderPlatform } from './renderPlatform';
+import {
+  captureResult,
+  unwrapResult,
+  type RuntimeResult,
+} from './runtimeErrors';
 
 /** Captured values are copied for each call, so lasting state is a runtime global. */
 interface RuntimeGlobals {
@@ -27,13 +32,15 @@ interface RuntimeGlobals {
 function runTaskOnRuntime<Name extends TaskName>(
   name: Name,
   input: TaskInput<Name>,
-): TaskOutput<Name> {
+): RuntimeResult<TaskOutput<Name>> {
   'worklet';
-  const globals = globalThis as RuntimeGlobals;
-  // The shaders write the requested colour space and `readPixels` converts
-  // nothing, so surfaces with one tag serve both spaces.
-  globals.renderContext ??= createRenderContext(createSurfaceFactory('srgb'));
-  return runRenderTask(globals.renderContext, name, input);
+  return captureResult(() => {
+    const globals = globalThis as RuntimeGlobals;
+    globals.renderContext ??= createRenderContext(
+      createRenderPlatform().createSurface,
+    );
+    return runRenderTask(globals.renderContext, name, input);
+  });
 }
 
 function resetRuntime(): void {
@@ -55,7 +62,12 @@ export function createWorkletRenderer(): BackgroundRenderer {
       idleRuntimes.pop() ?? createWorkletRuntime({ name: 'renderer' });
     return {
       runTask: (name, input) =>
-        runOnRuntimeAsync(runtime, runTaskOnRuntime, name, input),
+        runOnRuntimeAsync(
+          runtime,
+          runTaskOnRuntime<typeof name>,
+          name,
+          input,
+        ).then(unwrapResult),
       dispose() {
         void runOnRuntimeAsync(runtime, resetRuntime).then(() =>
           idleRuntimes.push(runtime),

@@ -1,12 +1,19 @@
 import SystemClipboard from '@react-native-clipboard/clipboard';
-import { nativeColorPicker, nativeDeviceInfo } from 'huefold-native';
+import {
+  nativeColorPicker,
+  nativeDeviceInfo,
+  nativeWakeLock,
+} from 'huefold-native';
 import { trigger } from 'react-native-haptic-feedback';
 import type {
   Clipboard,
   DeviceMemory,
   Haptics,
+  ScreenWakeLock,
   SystemColorPicker,
 } from '../services/device';
+import { createTaskQueue } from '../utils/taskQueue';
+import { createReferenceCount } from './referenceCount';
 
 const FEEDBACK_TYPES = {
   grab: 'impactLight',
@@ -30,9 +37,31 @@ export const clipboard: Clipboard = {
   writeText: async text => SystemClipboard.setString(text),
 };
 
+export const wakeLock: ScreenWakeLock = {
+  acquire: createReferenceCount(isHeld =>
+    nativeWakeLock.setKeepScreenOn(isHeld),
+  ),
+};
+
 export function createSystemColorPicker(): SystemColorPicker | null {
-  // A hybrid object's method throws when it is called without its receiver.
-  return nativeColorPicker
-    ? { pickColor: nativeColorPicker.pickColor.bind(nativeColorPicker) }
-    : null;
+  const picker = nativeColorPicker;
+  if (!picker) {
+    return null;
+  }
+  // UIKit cannot present a picker until the previous one has finished closing.
+  const enqueueTask = createTaskQueue();
+  const dismissPicker = () => picker.dismissPicker();
+  return {
+    pickColor(initialColor, onChange, signal) {
+      const presentPicker = async () => {
+        signal.addEventListener('abort', dismissPicker);
+        try {
+          await picker.pickColor(initialColor, onChange);
+        } finally {
+          signal.removeEventListener('abort', dismissPicker);
+        }
+      };
+      return enqueueTask(presentPicker, { signal });
+    },
+  };
 }

@@ -2,19 +2,27 @@ import {
   errorCodes,
   isErrorWithCode,
   pick,
+  pickDirectory,
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
-import { nativeFileAccess } from 'huefold-native';
+import { nativeDocumentTree, nativeFileAccess } from 'huefold-native';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import type {
   DialogOutcome,
   ExternalFile,
   FileExchange,
+  OutputFile,
 } from '../services/fileExchange';
+import { getItem } from '../utils/getItem';
 import { createIncomingFileSource } from './incomingFiles';
-import { toFileUri } from './storagePaths';
+import {
+  assertCompleted,
+  throwIfStorageIsFull,
+  throwUnreadableFileError,
+} from './nativeErrors';
+import { toFileUri, toLocalFile } from './storagePaths';
 
 /** Declared under `UTExportedTypeDeclarations` in Info.plist. */
 const IOS_DOCUMENT_TYPE = 'app.huefold.document';
@@ -44,34 +52,57 @@ async function readFile(
   maxByteCount: number,
 ): Promise<Uint8Array> {
   return new Uint8Array(
-    await nativeFileAccess.readBytes(file.uri, maxByteCount),
+    await nativeFileAccess
+      .readBytes(file.uri, maxByteCount)
+      .catch(throwUnreadableFileError),
   );
 }
 
-async function saveFile(
-  path: string,
-  mimeType: string,
-): Promise<DialogOutcome> {
+async function saveWithDialog(files: OutputFile[]): Promise<DialogOutcome> {
+  const { path, mimeType } = getItem(files, 0);
   const results = await saveDocuments({
-    sourceUris: [toFileUri(path)],
+    sourceUris: files.map(file => toFileUri(file.path)),
     fileName: path.slice(path.lastIndexOf('/') + 1),
     mimeType,
-    // Without this, iOS moves the file.
+    // Without this, iOS moves the files.
     copy: true,
   }).catch(convertCancellationToNull);
-  if (results?.[0].error) {
-    throw new Error(results[0].error);
+  const errorMessage = results?.find(result => result.error)?.error;
+  if (errorMessage) {
+    throw new Error(errorMessage);
   }
   return results ? 'completed' : 'cancelled';
 }
 
-async function shareFile(
-  path: string,
-  mimeType: string,
-): Promise<DialogOutcome> {
+async function saveFiles(files: OutputFile[]): Promise<DialogOutcome> {
+  if (!nativeDocumentTree || files.length === 1) {
+    return saveWithDialog(files).catch(async error => {
+      await throwIfStorageIsFull(error);
+      throw error;
+    });
+  }
+  // Android's save dialog takes one file, so the user picks a directory for several.
+  const directory = await pickDirectory().catch(convertCancellationToNull);
+  if (!directory) {
+    return 'cancelled';
+  }
+  const status = await nativeDocumentTree.copyFiles(
+    files.map(toLocalFile),
+    directory.uri,
+  );
+  assertCompleted(status, 'DocumentTree.copyFiles', {
+    denied: 'Huefold can’t save to this folder. Choose another one.',
+  });
+  return 'completed';
+}
+
+async function shareFiles(files: OutputFile[]): Promise<DialogOutcome> {
+  const urls = files.map(file => toFileUri(file.path));
   const { success } = await Share.open({
-    url: toFileUri(path),
-    type: mimeType,
+    // On Android, `urls` hides the apps that take only one file.
+    ...(urls.length === 1 ? { url: urls[0] } : { urls }),
+    // The library widens this type to cover the other files.
+    type: getItem(files, 0).mimeType,
     failOnCancel: false,
   });
   return success ? 'completed' : 'cancelled';
@@ -84,8 +115,9 @@ export function createFileExchange(): FileExchange {
       pickFile(Platform.OS === 'ios' ? IOS_DOCUMENT_TYPE : '*/*'),
     pickImageFile: () => pickFile(types.images),
     readFile,
-    saveFile,
-    shareFile,
+    ...{ saveFiles, shareFiles },
+    saveFile: (path, mimeType) => saveFiles([{ path, mimeType }]),
+    shareFile: (path, mimeType) => shareFiles([{ path, mimeType }]),
     subscribeToIncomingFiles: createIncomingFileSource(),
   };
 }

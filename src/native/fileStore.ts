@@ -1,21 +1,31 @@
 import { nativeFileAccess } from 'huefold-native';
 import { exists, readDir, stat, unlink } from 'react-native-fs';
 import type { FileStore } from '../services/fileStore';
-import { rethrowWriteError, toArrayBuffer } from './nativeWrites';
+import { assertCompleted } from './nativeErrors';
 import { toAbsolutePath, toFileUri } from './storagePaths';
+
+/** Nitro passes whole buffers, so a view of part of a buffer is copied. */
+function toArrayBuffer(bytes: Uint8Array): ArrayBuffer {
+  const isWholeBuffer = bytes.byteLength === bytes.buffer.byteLength;
+  return (isWholeBuffer ? bytes : bytes.slice()).buffer as ArrayBuffer;
+}
 
 // Writes bypass react-native-fs, which passes bytes as base64.
 export const fileStore: FileStore = {
   async writeFile(path, bytes) {
-    await nativeFileAccess
-      .writeBytes(toAbsolutePath(path), toArrayBuffer(bytes))
-      .catch(rethrowWriteError);
+    const status = await nativeFileAccess.writeBytes(
+      toAbsolutePath(path),
+      toArrayBuffer(bytes),
+    );
+    assertCompleted(status, 'FileAccess.writeBytes');
   },
 
   async appendFile(path, bytes) {
-    await nativeFileAccess
-      .appendBytes(toAbsolutePath(path), toArrayBuffer(bytes))
-      .catch(rethrowWriteError);
+    const status = await nativeFileAccess.appendBytes(
+      toAbsolutePath(path),
+      toArrayBuffer(bytes),
+    );
+    assertCompleted(status, 'FileAccess.appendBytes');
   },
 
   async deleteFile(path) {

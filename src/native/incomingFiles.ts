@@ -1,11 +1,14 @@
 import { nativeFileAccess } from 'huefold-native';
 import { Linking } from 'react-native';
 import type { ExternalFile, FileExchange } from '../services/fileExchange';
+import { throwUnreadableFileError } from './nativeErrors';
 
 const FILE_URI_PATTERN = /^(file|content):/;
 
 async function describeFile(uri: string): Promise<ExternalFile> {
-  const { name, byteCount } = await nativeFileAccess.readMetadata(uri);
+  const { name, byteCount } = await nativeFileAccess
+    .readMetadata(uri)
+    .catch(throwUnreadableFileError);
   return { uri, name, byteCount };
 }
 

@@ -14,8 +14,12 @@ import { createFrameView } from './frameView';
 import { createKeyValueStore } from './keyValueStore';
 import { LinearGradient } from './LinearGradient';
 import { photoService } from './photoService';
+import { deletePickedCopies } from './pickedCopies';
 import { createSqlDatabase } from './sqlDatabase';
 import { createVideoEncoder } from './videoEncoder';
+
+// A process that ended during Image Import has left its copies.
+deletePickedCopies();
 
 const processServices: Omit<Services, 'fileExchange'> = {
   projects: createSqlProjectRepository(createSqlDatabase()),

@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoPickResult, PhotoService } from '../services/photoService';
 import { UserFacingError } from '../utils/errors';
+import { deletePickedCopies } from './pickedCopies';
+import { createReferenceCount } from './referenceCount';
 
 async function pickPhoto(): Promise<PhotoPickResult> {
   // The picker must not resize or transcode, because the size limit applies to the original.
@@ -22,8 +24,8 @@ async function pickPhoto(): Promise<PhotoPickResult> {
   if (!asset?.uri || !asset.fileSize) {
     throw new UserFacingError(
       "Can't load this photo",
-      errorMessage ??
-        'If it is stored in the cloud, download it to this device and try again.',
+      'If it is stored in the cloud, download it to this device and try again.',
+      { cause: errorMessage },
     );
   }
   const { uri, fileName = '', fileSize } = asset;
@@ -35,6 +37,11 @@ async function pickPhoto(): Promise<PhotoPickResult> {
 
 export const photoService: PhotoService = {
   pickPhoto,
+  retainPickedPhotos: createReferenceCount(isRetained => {
+    if (!isRetained) {
+      deletePickedCopies();
+    }
+  }),
   openAccessSettings: () => Linking.openSettings(),
   measurePhoto: file => nativePhotoDecoder.measurePhoto(file.uri),
 

@@ -1,4 +1,6 @@
+import type { LocalFile } from 'huefold-native';
 import { CachesDirectoryPath, DocumentDirectoryPath } from 'react-native-fs';
+import type { OutputFile } from '../services/fileExchange';
 import type { StorageDirectory } from '../services/fileStore';
 
 const PARENT_DIRECTORIES: Record<string, string> = {
@@ -10,6 +12,7 @@ const PARENT_DIRECTORIES: Record<string, string> = {
 
 /** `path` is a `StorageDirectory` or a `FileStore` path. */
 export function toAbsolutePath(path: string): string {
+  'worklet';
   const [directory = '', ...names] = path.split('/');
   const parentDirectory = PARENT_DIRECTORIES[directory];
   if (!parentDirectory || names.includes('..')) {
@@ -21,4 +24,8 @@ export function toAbsolutePath(path: string): string {
 export function toFileUri(path: string): string {
   const segments = toAbsolutePath(path).split('/').map(encodeURIComponent);
   return `file://${segments.join('/')}`;
+}
+
+export function toLocalFile({ path, mimeType }: OutputFile): LocalFile {
+  return { path: toAbsolutePath(path), mimeType };
 }

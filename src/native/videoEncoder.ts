@@ -1,7 +1,7 @@
 import { nativeVideoEncoder } from 'huefold-native';
 import type { VideoEncoder } from '../services/videoEncoder';
 import { fileStore } from './fileStore';
-import { rethrowWriteError, toArrayBuffer } from './nativeWrites';
+import { assertCompleted } from './nativeErrors';
 import { toAbsolutePath } from './storagePaths';
 
 export function createVideoEncoder(): VideoEncoder {
@@ -9,24 +9,39 @@ export function createVideoEncoder(): VideoEncoder {
   let currentPath: string | null = null;
 
   return {
-    async start({ path, size, fps, bitsPerSecond }) {
+    async start({ path, size, ...options }) {
       currentPath = path;
-      const isStarted = await nativeVideoEncoder
-        .start(toAbsolutePath(path), { ...size, fps, bitsPerSecond })
-        .catch(rethrowWriteError);
-      return isStarted ? 'started' : 'refused';
+      const settings = {
+        isBitRateLimit: false,
+        keyFrameIntervalSec: 2,
+        ...size,
+        ...options,
+      };
+      const status = await nativeVideoEncoder.start(
+        toAbsolutePath(path),
+        settings,
+      );
+      if (status === 'unsupported') {
+        return 'refused';
+      }
+      assertCompleted(status, 'VideoEncoder.start');
+      return 'started';
     },
 
     async append(frame) {
-      await nativeVideoEncoder
-        .append(toArrayBuffer(frame.pixels))
-        .catch(rethrowWriteError);
+      const status = nativeVideoEncoder.appendFrame(
+        frame.pixels.buffer as ArrayBuffer,
+      );
+      assertCompleted(status, 'VideoEncoder.appendFrame');
     },
 
     async finish() {
       finishingPath = currentPath;
       try {
-        await nativeVideoEncoder.finish().catch(rethrowWriteError);
+        assertCompleted(
+          await nativeVideoEncoder.finish(),
+          'VideoEncoder.finish',
+        );
       } finally {
         finishingPath = null;
       }
@@ -35,7 +50,7 @@ export function createVideoEncoder(): VideoEncoder {
     async cancel() {
       // Native calls run in order, so a pending finish completes its file first.
       const completedPath = finishingPath;
-      await nativeVideoEncoder.cancel();
+      assertCompleted(await nativeVideoEncoder.cancel(), 'VideoEncoder.cancel');
       if (completedPath) {
         await fileStore.deleteFile(completedPath);
       }

@@ -30,6 +30,8 @@ export function usePhotoImport(incomingFile: ExternalFile | undefined) {
   const latestFile = useRef<ExternalFile>(null);
   const isPickerOpen = useRef(false);
 
+  useEffect(() => services.photos.retainPickedPhotos?.(), [services]);
+
   const openFile = useCallback(
     async (file: ExternalFile) => {
       latestFile.current = file;

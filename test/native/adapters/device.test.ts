@@ -6,6 +6,7 @@ import {
   createSystemColorPicker,
   deviceMemory,
   haptics,
+  wakeLock,
 } from '../../../src/native/device';
 
 jest.mock('huefold-native', () => require('../support/nativeModuleMock'));
@@ -14,7 +15,7 @@ jest.mock('@react-native-clipboard/clipboard', () => ({
   setString: jest.fn(),
 }));
 
-const { nativeColorPicker, nativeDeviceInfo } = nativeModule;
+const { nativeColorPicker, nativeDeviceInfo, nativeWakeLock } = nativeModule;
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -49,11 +50,38 @@ test('writeText sets the clipboard', async () => {
   expect(SystemClipboard.setString).toHaveBeenCalledWith('#635BFF');
 });
 
+describe('the wake lock', () => {
+  const listStates = () => nativeWakeLock.setKeepScreenOn.mock.calls.flat();
+
+  test('keeps the screen on until it is released', () => {
+    const release = wakeLock.acquire();
+    expect(listStates()).toEqual([true]);
+    release();
+    expect(listStates()).toEqual([true, false]);
+  });
+
+  test('stays held by a second holder when the first releases twice', () => {
+    const [releaseFirst, releaseSecond] = [
+      wakeLock.acquire(),
+      wakeLock.acquire(),
+    ];
+    releaseFirst();
+    releaseFirst();
+    expect(listStates()).toEqual([true]);
+    releaseSecond();
+  });
+});
+
 describe('the system colour picker', () => {
   const initialColor = { r: 0.2, g: 0.4, b: 0.6, a: 1, space: 'srgb' };
   const onChange = jest.fn();
-  const pickColor = () =>
-    createSystemColorPicker().pickColor(initialColor, onChange);
+  let controller;
+  const pickColor = (picker = createSystemColorPicker()) =>
+    picker.pickColor(initialColor, onChange, controller.signal);
+
+  beforeEach(() => {
+    controller = new AbortController();
+  });
 
   test('is absent where the module has none', () => {
     jest.replaceProperty(nativeModule, 'nativeColorPicker', null);
@@ -85,6 +113,40 @@ describe('the system colour picker', () => {
     nativeColorPicker.pickColor.mockResolvedValue(undefined);
     await pickColor();
     expect(onChange).not.toHaveBeenCalled();
+  });
+
+  test('does not dismiss a later picker when its signal aborts after it closed', async () => {
+    await pickColor();
+    controller.abort();
+    expect(nativeColorPicker.dismissPicker).not.toHaveBeenCalled();
+  });
+
+  describe('when its signal aborts', () => {
+    let picker;
+    let finishClosing;
+
+    beforeEach(async () => {
+      nativeColorPicker.pickColor.mockReturnValueOnce(
+        new Promise(resolve => (finishClosing = resolve)),
+      );
+      picker = createSystemColorPicker();
+      const result = pickColor(picker);
+      controller.abort();
+      await Promise.allSettled([result]);
+    });
+
+    test('is dismissed', () => {
+      expect(nativeColorPicker.dismissPicker).toHaveBeenCalledTimes(1);
+    });
+
+    test('opens again only after it has closed', async () => {
+      controller = new AbortController();
+      const result = pickColor(picker);
+      expect(nativeColorPicker.pickColor).toHaveBeenCalledTimes(1);
+      finishClosing();
+      await result;
+      expect(nativeColorPicker.pickColor).toHaveBeenCalledTimes(2);
+    });
   });
 
   test('rejects when it cannot be presented', async () => {

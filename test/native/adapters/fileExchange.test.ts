@@ -1,6 +1,8 @@
-import { nativeFileAccess } from 'huefold-native';
+import * as nativeModule from 'huefold-native';
 import { Platform, TurboModuleRegistry } from 'react-native';
+import { getFSInfo } from 'react-native-fs';
 import { createFileExchange } from '../../../src/native/fileExchange';
+import { StorageFullError } from '../../../src/services/fileStore';
 
 jest.mock('huefold-native', () => require('../support/nativeModuleMock'));
 jest.mock('react-native-fs', () => require('../support/fileSystemMock'));
@@ -12,6 +14,7 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const modules = {
     RNDocumentPicker: {
       pick: jest.fn(),
+      pickDirectory: jest.fn(),
       saveDocument: jest.fn(),
       writeDocuments: jest.fn(),
     },
@@ -27,9 +30,12 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   };
 });
 
-const EXPORT_PATH = 'exports/Dawn #2.png';
-const EXPORT_URI = 'file:///app/Caches/exports/Dawn%20%232.png';
+const STILL = { path: 'exports/Dawn #2.png', mimeType: 'image/png' };
+const STILL_URI = 'file:///app/Caches/exports/Dawn%20%232.png';
+const VIDEO = { path: 'exports/Dawn.mp4', mimeType: 'video/mp4' };
+const VIDEO_URI = 'file:///app/Caches/exports/Dawn.mp4';
 
+const { nativeDocumentTree, nativeFileAccess } = nativeModule;
 const picker = TurboModuleRegistry.getEnforcing('RNDocumentPicker');
 const shareSheet = TurboModuleRegistry.getEnforcing('RNShare');
 const fileExchange = createFileExchange();
@@ -110,30 +116,35 @@ describe('readFile', () => {
     expect(nativeFileAccess.readBytes).toHaveBeenCalledWith(file.uri, 2);
   });
 
-  test('rejects when the file cannot be read', async () => {
+  test('replaces a Java stack trace with readable text', async () => {
     nativeFileAccess.readBytes.mockRejectedValue(
-      new Error('Permission Denial'),
+      new Error(
+        'java.lang.SecurityException: Permission Denial\n\tat android.os.Parcel',
+      ),
     );
-    await expect(fileExchange.readFile(file, 2)).rejects.toThrow(
-      'Permission Denial',
-    );
+    await expect(fileExchange.readFile(file, 2)).rejects.toMatchObject({
+      detail: expect.stringMatching(/^Huefold can’t read this file/),
+    });
   });
 });
 
-describe('saveFile', () => {
+describe('saveFiles', () => {
   const savedFile = {
     uri: 'content://files/8',
     name: 'Dawn #2.png',
     error: null,
   };
-  const saveExport = () => fileExchange.saveFile(EXPORT_PATH, 'image/png');
+  const saveExport = () => fileExchange.saveFiles([STILL]);
 
-  beforeEach(() => picker.writeDocuments.mockResolvedValue([savedFile]));
+  beforeEach(() => {
+    picker.writeDocuments.mockResolvedValue([savedFile]);
+    getFSInfo.mockResolvedValue({ freeSpace: 1e9 });
+  });
 
   test('on iOS, copies the file from its percent-encoded URI', async () => {
     await saveExport();
     expect(picker.writeDocuments.mock.lastCall[0]).toMatchObject({
-      sourceUris: [EXPORT_URI],
+      sourceUris: [STILL_URI],
       copy: true,
     });
   });
@@ -164,19 +175,88 @@ describe('saveFile', () => {
     ]);
     await expect(saveExport()).rejects.toThrow('No data was copied');
   });
+
+  test('reports a failure with no free space as full storage', async () => {
+    picker.writeDocuments.mockRejectedValue(createPickerError('EUNSPECIFIED'));
+    getFSInfo.mockResolvedValue({ freeSpace: 0 });
+    await expect(saveExport()).rejects.toThrow(StorageFullError);
+  });
+
+  test('on iOS, saves several files through one dialog', async () => {
+    jest.replaceProperty(nativeModule, 'nativeDocumentTree', null);
+    await fileExchange.saveFiles([STILL, VIDEO]);
+    expect(picker.writeDocuments.mock.calls).toEqual([
+      [expect.objectContaining({ sourceUris: [STILL_URI, VIDEO_URI] })],
+    ]);
+  });
+
+  describe('for several files on Android', () => {
+    const saveSet = () => fileExchange.saveFiles([STILL, VIDEO]);
+
+    beforeEach(() => {
+      jest.replaceProperty(Platform, 'OS', 'android');
+      picker.pickDirectory.mockResolvedValue({ uri: 'content://tree/1' });
+    });
+
+    test('copies them to the picked directory', async () => {
+      nativeDocumentTree.copyFiles.mockResolvedValue('completed');
+      expect(await saveSet()).toBe('completed');
+      expect(nativeDocumentTree.copyFiles).toHaveBeenCalledWith(
+        [
+          { path: '/app/Caches/exports/Dawn #2.png', mimeType: 'image/png' },
+          { path: '/app/Caches/exports/Dawn.mp4', mimeType: 'video/mp4' },
+        ],
+        'content://tree/1',
+      );
+    });
+
+    test('reports cancellation', async () => {
+      picker.pickDirectory.mockRejectedValue(
+        createPickerError('OPERATION_CANCELED'),
+      );
+      expect(await saveSet()).toBe('cancelled');
+    });
+
+    test.each([
+      ['denied', 'Choose another'],
+      ['storage-full', 'out of storage'],
+    ])('explains the status %s', async (status, expectedText) => {
+      nativeDocumentTree.copyFiles.mockResolvedValue(status);
+      await expect(saveSet()).rejects.toMatchObject({
+        detail: expect.stringContaining(expectedText),
+      });
+    });
+  });
 });
 
-describe('shareFile', () => {
-  const shareExport = () => fileExchange.shareFile(EXPORT_PATH, 'image/png');
+describe('shareFiles', () => {
+  const shareExport = () => fileExchange.shareFiles([STILL]);
 
   test('shares the percent-encoded URI with its type', async () => {
     shareSheet.open.mockResolvedValue({ success: true, message: '' });
     await shareExport();
     expect(shareSheet.open.mock.lastCall[0]).toMatchObject({
-      urls: [EXPORT_URI],
+      urls: [STILL_URI],
       type: 'image/png',
     });
   });
+
+  test.each([
+    ['one file', [STILL], { url: STILL_URI }],
+    ['several files', [STILL, VIDEO], { urls: [STILL_URI, VIDEO_URI] }],
+  ])(
+    'on Android, selects the intent for %s',
+    async (_description, files, expectedOptions) => {
+      jest.replaceProperty(Platform, 'OS', 'android');
+      shareSheet.open.mockResolvedValue({ success: true, message: '' });
+      await fileExchange.shareFiles(files);
+      expect(shareSheet.open.mock.lastCall[0]).toEqual({
+        ...expectedOptions,
+        type: 'image/png',
+        failOnCancel: false,
+      });
+    },
+  );
 
   test.each([
     [true, 'completed'],

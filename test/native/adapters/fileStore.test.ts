@@ -1,6 +1,7 @@
 import { nativeFileAccess } from 'huefold-native';
 import { exists, readDir, stat, unlink } from 'react-native-fs';
 import { fileStore } from '../../../src/native/fileStore';
+import { OutOfMemoryError } from '../../../src/services/device';
 import { StorageFullError } from '../../../src/services/fileStore';
 
 jest.mock('huefold-native', () => require('../support/nativeModuleMock'));
@@ -15,7 +16,7 @@ describe.each([
   const writeBytes = fileStore[methodName];
   const bytes = Uint8Array.of(1, 2, 3, 4);
 
-  beforeEach(() => nativeWrite.mockResolvedValue(undefined));
+  beforeEach(() => nativeWrite.mockResolvedValue('completed'));
 
   test.each([
     ['thumbnails/a.webp', '/app/Documents/thumbnails/a.webp'],
@@ -39,19 +40,14 @@ describe.each([
   });
 
   test.each([
-    'ENOSPC: The volume is out of space.',
-    'java.io.IOException: write failed: ENOSPC (No space left on device)',
-  ])('reports "%s" as full storage', async message => {
-    nativeWrite.mockRejectedValue(new Error(message));
+    ['storage-full', StorageFullError],
+    ['out-of-memory', OutOfMemoryError],
+    ['failed', 'ended with status failed'],
+  ])('rejects for the status %s', async (status, expectedError) => {
+    nativeWrite.mockResolvedValue(status);
     await expect(writeBytes('exports/a.png', bytes)).rejects.toThrow(
-      StorageFullError,
+      expectedError,
     );
-  });
-
-  test('passes other errors through', async () => {
-    const error = new Error('EACCES (Permission denied)');
-    nativeWrite.mockRejectedValue(error);
-    await expect(writeBytes('exports/a.png', bytes)).rejects.toBe(error);
   });
 
   test.each(['mmkv/settings', '/etc/a', 'exports/../huefold.sqlite'])(

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { createIncomingFileSource } from '../../../src/native/incomingFiles';
 
 jest.mock('huefold-native', () => require('../support/nativeModuleMock'));
+jest.mock('react-native-fs', () => require('../support/fileSystemMock'));
 
 const FILE = {
   uri: 'file:///inbox/a.huefold',
@@ -85,7 +86,12 @@ describe('on a warm start', () => {
     nativeFileAccess.readMetadata.mockRejectedValue(error);
     subscribe(onFile, onError);
     await openUrl(FILE.uri);
-    expect(onError).toHaveBeenCalledWith(error);
+    expect(onError).toHaveBeenCalledWith(
+      expect.objectContaining({
+        cause: error,
+        detail: expect.stringContaining('can’t read this file'),
+      }),
+    );
   });
 
   test('reports nothing after unsubscribing', async () => {

@@ -1,6 +1,8 @@
+import { getFSInfo } from 'react-native-fs';
 import { NitroModules } from 'react-native-nitro-modules';
 import { createKeyValueStore } from '../../../src/native/keyValueStore';
 
+jest.mock('react-native-fs', () => require('../support/fileSystemMock'));
 // Both libraries' own JavaScript runs. Under Jest, MMKV keeps its values in memory.
 jest.mock('react-native-nitro-modules', () => {
   const sqlite = { open: jest.fn(), executeAsync: jest.fn() };
@@ -31,6 +33,7 @@ describe('the SQL database', () => {
   let database;
 
   beforeEach(() => {
+    getFSInfo.mockResolvedValue({ freeSpace: 1e9 });
     sqlite.open.mockReset();
     sqlite.executeAsync.mockReset().mockResolvedValue({ results: [] });
     // The library allows one connection to a file for the life of its module.
@@ -72,11 +75,43 @@ describe('the SQL database', () => {
     ]);
   });
 
-  test('rejects when a statement fails', async () => {
-    sqlite.executeAsync.mockRejectedValue(
-      new Error('database or disk is full'),
+  describe('when a statement fails', () => {
+    beforeEach(() =>
+      sqlite.executeAsync.mockRejectedValueOnce(new Error('disk I/O error')),
     );
-    await expect(database.execute('COMMIT')).rejects.toThrow('disk is full');
+
+    test('rejects with its error if the database is intact', async () => {
+      sqlite.executeAsync.mockResolvedValue({
+        results: [{ quick_check: 'ok' }],
+      });
+      await expect(database.execute('COMMIT')).rejects.toMatchObject({
+        name: 'NitroSQLiteError',
+        message: 'disk I/O error',
+      });
+    });
+
+    test('reports full storage if no space is free', async () => {
+      getFSInfo.mockResolvedValue({ freeSpace: 4096 });
+      await expect(database.execute('COMMIT')).rejects.toMatchObject({
+        detail: expect.stringContaining('out of storage'),
+      });
+    });
+
+    test.each([
+      [
+        'lists a fault',
+        async () => ({ results: [{ quick_check: 'Page 4 is never used' }] }),
+      ],
+      ['fails', () => Promise.reject(new Error('file is not a database'))],
+    ])(
+      'reports corruption if the integrity check %s',
+      async (_description, runCheck) => {
+        sqlite.executeAsync.mockImplementation(runCheck);
+        await expect(database.execute('COMMIT')).rejects.toMatchObject({
+          detail: expect.stringContaining('is damaged'),
+        });
+      },
+    );
   });
 
   test('retries opening after a failure', async () => {

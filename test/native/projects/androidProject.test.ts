@@ -133,6 +133,38 @@ test('rotating or resizing does not recreate the activity', () => {
   );
 });
 
+test('changing the wallpaper does not recreate the activity', () => {
+  expect(activity.configChanges.split('|')).toContain('assetsPaths');
+});
+
+test('the activity receives a shared photo', () => {
+  expect(activity['intent-filter']).toContainEqual({
+    action: [{ name: 'android.intent.action.SEND' }],
+    category: [{ name: 'android.intent.category.DEFAULT' }],
+    data: [{ mimeType: 'image/*' }],
+  });
+});
+
+describe("the native module's file provider", () => {
+  const moduleDirectory = 'modules/huefold-native/android/src/main';
+  const [provider] = readXml(`${moduleDirectory}/AndroidManifest.xml`)
+    .manifest[0].application[0].provider;
+
+  test('is readable only through a grant', () => {
+    expect(provider).toMatchObject({
+      exported: 'false',
+      grantUriPermissions: 'true',
+    });
+  });
+
+  test('serves only the exports', () => {
+    const resourcePath = provider['meta-data'][0].resource.slice(1);
+    expect(readXml(`${moduleDirectory}/res/${resourcePath}.xml`).paths).toEqual(
+      [{ 'cache-path': [{ name: 'exports', path: 'exports/' }] }],
+    );
+  });
+});
+
 test('every font family has a file of the same name', () => {
   const fontPaths = Object.values(FONT_FAMILY).map(
     family => `src/assets/fonts/${family}.ttf`,

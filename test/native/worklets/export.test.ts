@@ -11,6 +11,8 @@ import {
 import { createLayers, createProject } from '../../support/projects';
 import { shareByReference } from '../support/isolatedRuntime';
 
+jest.mock('huefold-native', () => require('../support/nativeModuleMock'));
+jest.mock('react-native-fs', () => require('../support/fileSystemMock'));
 jest.mock(
   'react-native-worklets',
   () => require('../support/workletsMock').workletsMock,

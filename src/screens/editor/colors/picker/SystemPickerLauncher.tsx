@@ -13,7 +13,7 @@ interface SystemPickerLauncherProps {
   onError: () => void;
 }
 
-/** Opens the system's picker on mount, and names what it is editing. */
+/** Shows the system's picker while it is mounted, and names what it is editing. */
 export function SystemPickerLauncher({
   picker,
   title,
@@ -28,16 +28,19 @@ export function SystemPickerLauncher({
   const handleError = useEffectEvent(onError);
 
   useEffect(() => {
-    let isMounted = true;
+    const controller = new AbortController();
+    const { signal } = controller;
     picker
-      .pickColor(getInitialColor(), color => isMounted && handleChange(color))
+      .pickColor(
+        getInitialColor(),
+        color => !signal.aborted && handleChange(color),
+        signal,
+      )
       .then(
-        () => isMounted && handleClose(),
-        () => isMounted && handleError(),
+        () => !signal.aborted && handleClose(),
+        () => !signal.aborted && handleError(),
       );
-    return () => {
-      isMounted = false;
-    };
+    return () => controller.abort();
   }, [picker]);
 
   return <SectionHeader icon="color-palette" title={title} />;
