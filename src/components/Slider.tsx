@@ -11,7 +11,7 @@ import Animated, {
   useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useDragSession } from '../hooks/useDragSession';
 import { createThemedStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/tokens';
 import { clamp, lerp, type NumberRange } from '../utils/math';
@@ -49,43 +49,48 @@ export function Slider({
   const styles = useStyles();
   const thumbValue = useSharedValue(value);
   const travelWidth = useSharedValue(0);
-  const isDragging = useSharedValue(false);
+  const { isUncommitted, startDrag, updateDrag, releaseDrag } = useDragSession({
+    onChange,
+    onCommit: (committedValue: number) => {
+      thumbValue.set(committedValue);
+      onCommit(committedValue);
+    },
+  });
 
   // Runs after every render, so that the thumb returns when a commit is rejected.
   useEffect(() => {
-    if (!isDragging.get()) {
+    if (!isUncommitted()) {
       thumbValue.set(value);
     }
   });
 
-  const moveThumb = (x: number) => {
+  const getValueAt = (x: number) => {
     'worklet';
     const fraction = (x - THUMB_SIZE / 2) / travelWidth.get();
-    const nextValue = snapToStep(
-      lerp(range.min, range.max, fraction),
-      range,
-      step,
-    );
-    if (nextValue !== thumbValue.get() && onChange) {
-      scheduleOnRN(onChange, nextValue);
-    }
-    thumbValue.set(nextValue);
+    return snapToStep(lerp(range.min, range.max, fraction), range, step);
+  };
+  const startSlide = (x: number) => {
+    'worklet';
+    thumbValue.set(getValueAt(x));
+    startDrag(thumbValue.get());
   };
   const pan = usePanGesture({
     activeOffsetX: [-SLIDE_THRESHOLD, SLIDE_THRESHOLD],
     failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],
-    onActivate: () => isDragging.set(true),
-    onUpdate: event => moveThumb(event.x),
-    onDeactivate: () => {
-      isDragging.set(false);
-      scheduleOnRN(onCommit, thumbValue.get());
+    onActivate: event => startSlide(event.x),
+    onUpdate: event => {
+      const nextValue = getValueAt(event.x);
+      if (nextValue !== thumbValue.get() && updateDrag(nextValue)) {
+        thumbValue.set(nextValue);
+      }
     },
+    onFinalize: releaseDrag,
   });
   const tap = useTapGesture({
     maxDistance: SCROLL_THRESHOLD,
     onActivate: event => {
-      moveThumb(event.x);
-      scheduleOnRN(onCommit, thumbValue.get());
+      startSlide(event.x);
+      releaseDrag();
     },
   });
   const gesture = useCompetingGestures(pan, tap);

@@ -95,7 +95,7 @@ export async function tourUnsaved(page: Page, visitStop: VisitStop) {
   const workingPut = await page.evaluateHandle(() => {
     const { put } = window.services.projects;
     window.services.projects.put = () =>
-      Promise.reject(new Error('database or disk is full'));
+      Promise.reject(new window.StorageFullError('SQLITE_FULL'));
     return put;
   });
   await pressButton(page, 'Add point');

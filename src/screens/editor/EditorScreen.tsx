@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { StatusBar } from 'react-native';
 import type { RootScreenProps } from '../routes';
 import { ProjectLoader } from './ProjectLoader';
 
@@ -8,7 +6,6 @@ export function EditorScreen({
   navigation,
   route: { params },
 }: RootScreenProps<'Editor'>) {
-  const isFocused = useIsFocused();
   const isNew = 'newProject' in params;
   const projectId = isNew ? params.newProject.id : params.projectId;
 
@@ -25,13 +22,10 @@ export function EditorScreen({
   }, [navigation, isNew, projectId]);
 
   return (
-    <>
-      {isFocused && <StatusBar barStyle="light-content" />}
-      <ProjectLoader
-        key={projectId}
-        projectId={projectId}
-        newProject={isNew ? params.newProject : null}
-      />
-    </>
+    <ProjectLoader
+      key={projectId}
+      projectId={projectId}
+      newProject={isNew ? params.newProject : null}
+    />
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { updateMotion } from '../../edits/motion';
+import { finishActiveInput } from '../../hooks/activeInput';
 import { createThemedStyles } from '../../theme/theme';
 import { ExportSheet } from '../export/ExportSheet';
 import { useEditor, useEditorState } from './editorContext';
@@ -37,7 +38,10 @@ export function ExportButton({ isCompact }: { isCompact: boolean }) {
   const buttonProps = {
     label: 'Export',
     icon: 'share-outline',
-    onPress: () => setExportPhase(loopPhase.get()),
+    onPress: () => {
+      finishActiveInput();
+      setExportPhase(loopPhase.get());
+    },
   } as const;
 
   return (

@@ -50,6 +50,7 @@ export function TopBar({ width }: { width: number }) {
           label="Undo"
           color="onStage"
           disabled={!canUndo}
+          isRepeatable
           onPress={undo}
         />
         <IconButton
@@ -57,6 +58,7 @@ export function TopBar({ width }: { width: number }) {
           label="Redo"
           color="onStage"
           disabled={!canRedo}
+          isRepeatable
           onPress={redo}
         />
         <PlaybackButton />

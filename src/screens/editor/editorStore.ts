@@ -7,15 +7,21 @@ import {
   undoEdit,
   type History,
 } from '../../edits/history';
+import { finishActiveInput } from '../../hooks/activeInput';
 
 export type EditorTool = 'mesh' | 'colors' | 'effects' | 'motion' | 'canvas';
 
-const TOOLS_WITH_HANDLES: EditorTool[] = ['mesh', 'colors', 'motion'];
+export type MeshSection = 'points' | 'folds' | 'blend';
 
 export interface EditorState extends History {
   /** May name a point that an undo has removed; read it with `getSelectedPoint`. */
   selectedPointId: string | null;
+  /** May name a fold that an undo has removed; read it with `getSelectedFold`. */
+  selectedFoldId: string | null;
   activeTool: EditorTool;
+  meshSection: MeshSection;
+  /** True while a drag on the stage draws a new curve. */
+  isDrawingFold: boolean;
   isPlaying: boolean;
 }
 
@@ -24,8 +30,12 @@ export interface EditorActions {
   applyEdit(label: string, edit: ProjectEdit, mergeKey?: string): void;
   undo(): void;
   redo(): void;
+  /** A point and a fold are never selected together. */
   selectPoint(pointId: string | null): void;
+  selectFold(foldId: string | null): void;
   selectTool(tool: EditorTool): void;
+  selectMeshSection(section: MeshSection): void;
+  setDrawingFold(isDrawingFold: boolean): void;
   setPlaying(isPlaying: boolean): void;
 }
 
@@ -33,7 +43,10 @@ export function createEditorStore(project: Project): StoreApi<EditorState> {
   return createStore<EditorState>(() => ({
     ...createHistory(project),
     selectedPointId: null,
+    selectedFoldId: null,
     activeTool: 'mesh',
+    meshSection: 'points',
+    isDrawingFold: false,
     isPlaying: false,
   }));
 }
@@ -41,18 +54,33 @@ export function createEditorStore(project: Project): StoreApi<EditorState> {
 export function createEditorActions(
   store: StoreApi<EditorState>,
 ): EditorActions {
+  /** The active input commits first, so it edits the project and selection that it began with. */
+  const updateState = (
+    getChanges: (state: EditorState) => Partial<EditorState>,
+  ) => {
+    finishActiveInput();
+    store.setState(getChanges);
+  };
+
   return {
-    applyEdit(label, edit, mergeKey) {
-      const state = store.getState();
-      const project = edit(state.project);
-      if (project !== state.project) {
-        store.setState(recordEdit(state, project, label, mergeKey ?? null));
-      }
-    },
-    undo: () => store.setState(undoEdit),
-    redo: () => store.setState(redoEdit),
-    selectPoint: selectedPointId => store.setState({ selectedPointId }),
-    selectTool: activeTool => store.setState({ activeTool }),
+    applyEdit: (label, edit, mergeKey) =>
+      updateState(state => {
+        const project = edit(state.project);
+        return project === state.project
+          ? state
+          : recordEdit(state, project, label, mergeKey ?? null);
+      }),
+    undo: () => updateState(undoEdit),
+    redo: () => updateState(redoEdit),
+    selectPoint: selectedPointId =>
+      updateState(() => ({ selectedPointId, selectedFoldId: null })),
+    selectFold: selectedFoldId =>
+      updateState(() => ({ selectedFoldId, selectedPointId: null })),
+    selectTool: activeTool =>
+      updateState(() => ({ activeTool, isDrawingFold: false })),
+    selectMeshSection: meshSection =>
+      updateState(() => ({ meshSection, isDrawingFold: false })),
+    setDrawingFold: isDrawingFold => updateState(() => ({ isDrawingFold })),
     setPlaying: isPlaying => store.setState({ isPlaying }),
   };
 }
@@ -61,6 +89,12 @@ export function getSelectedPoint({ project, selectedPointId }: EditorState) {
   return project.points.find(point => point.id === selectedPointId);
 }
 
-export function areHandlesVisible({ activeTool }: EditorState): boolean {
-  return TOOLS_WITH_HANDLES.includes(activeTool);
+export function getSelectedFold({ project, selectedFoldId }: EditorState) {
+  return project.folds.find(fold => fold.id === selectedFoldId);
+}
+
+export function arePointsVisible(state: EditorState): boolean {
+  return state.activeTool === 'mesh'
+    ? state.meshSection === 'points'
+    : ['colors', 'motion'].includes(state.activeTool);
 }

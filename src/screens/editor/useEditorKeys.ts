@@ -3,22 +3,11 @@ import { useCallback } from 'react';
 import { movePoint } from '../../edits/meshPoints';
 import { useServices } from '../../providers/servicesContext';
 import type { KeyPress } from '../../services/desktopInput';
-import type { Position } from '../../utils/geometry';
 import { useEditor, type Editor } from './editorContext';
-import { areHandlesVisible, getSelectedPoint } from './editorStore';
+import { arePointsVisible, getSelectedPoint } from './editorStore';
 import { usePointActions } from './mesh/usePointActions';
 import { togglePlayback } from './motion/togglePlayback';
-
-/** Fractions of the canvas. */
-const NUDGE_STEP = 0.01;
-const SHIFT_NUDGE_STEP = 0.1;
-
-const NUDGE_DIRECTIONS: Record<string, Position> = {
-  ArrowLeft: { x: -1, y: 0 },
-  ArrowRight: { x: 1, y: 0 },
-  ArrowUp: { x: 0, y: -1 },
-  ArrowDown: { x: 0, y: 1 },
-};
+import { getArrowKeyOffset, nudgePosition } from './stage/nudge';
 
 type KeyAction = (() => void) | null;
 
@@ -40,7 +29,7 @@ function findPointAction(
 ): KeyAction {
   const state = editor.store.getState();
   const point = getSelectedPoint(state);
-  if (!point || !areHandlesVisible(state)) {
+  if (!point || !arePointsVisible(state)) {
     return null;
   }
   if (key === 'Delete' || key === 'Backspace') {
@@ -49,15 +38,11 @@ function findPointAction(
   if (key === 'Escape') {
     return () => editor.selectPoint(null);
   }
-  const direction = NUDGE_DIRECTIONS[key];
-  if (!direction) {
+  const offset = getArrowKeyOffset(key, hasShiftKey);
+  if (!offset) {
     return null;
   }
-  const step = hasShiftKey ? SHIFT_NUDGE_STEP : NUDGE_STEP;
-  const position = {
-    x: point.x + direction.x * step,
-    y: point.y + direction.y * step,
-  };
+  const position = nudgePosition(state.project, point, offset);
   return () =>
     editor.applyEdit(
       'Nudge point',

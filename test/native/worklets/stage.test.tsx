@@ -75,7 +75,9 @@ const encodeCanvas = () => readImageProp('image').encodeToBase64();
 /** Converts fractions of the artwork to a position on the stage. */
 function toTouch(x: number, y: number) {
   const rect = readImageProp('rect');
-  return { x: rect.x + x * rect.width, y: rect.y + y * rect.height };
+  const absoluteX = rect.x + x * rect.width;
+  const absoluteY = rect.y + y * rect.height;
+  return { x: absoluteX, y: absoluteY, absoluteX, absoluteY };
 }
 
 function sendGestureEvent(
@@ -203,7 +205,7 @@ describe('gestures', () => {
 
   test('releasing a drag commits the position on the JS thread', () => {
     dragCenterPoint(0.7, 0.3);
-    sendGestureEvent({ type: 'pan' }, 'onDeactivate');
+    sendGestureEvent({ type: 'pan' }, 'onFinalize');
     expect(
       editor.store.getState().project.points[CENTER_POINT_INDEX],
     ).toMatchObject({
@@ -243,7 +245,9 @@ describe('gestures', () => {
 
 describe('playback', () => {
   beforeEach(() => {
-    fireEvent.press(screen.getByRole('button', { name: 'Play' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Play' }), {
+      nativeEvent: {},
+    });
     advanceFrame(0);
   });
 

@@ -33,6 +33,7 @@ export const BlendControls = memo(function BlendControls() {
         <IconButton
           icon="dice-outline"
           label="Reroll flow"
+          isRepeatable
           onPress={() =>
             applyEdit('Reroll flow', project =>
               rerollFlow(project, createDifferentSeed(project.flowSeed)),

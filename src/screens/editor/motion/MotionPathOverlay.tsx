@@ -1,46 +1,41 @@
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import { animatePoint, hasMovement } from '../../../composition/animatePoints';
 import { createThemedStyles } from '../../../theme/theme';
-import type { Rect } from '../../../utils/geometry';
 import { useEditor, useEditorState } from '../editorContext';
-import { toStagePosition } from '../stage/viewport';
+import { useStage } from '../stage/stageContext';
+import { toStagePosition } from '../stage/stageMapping';
 import { PinMarker } from './PinMarker';
 
 const PATH_DOT_COUNT = 30;
 const PATH_DOT_SIZE = 4;
 const PLAYHEAD_DOT_SIZE = 10;
 
-interface MotionPathOverlayProps {
-  /** Where the artwork lies in the stage, in points. */
-  artworkRect: DerivedValue<Rect>;
-}
-
-interface PathDotProps extends MotionPathOverlayProps {
+interface PathDotProps {
   pointIndex: number;
   loopPhase: number | SharedValue<number>;
   size: number;
 }
 
-function PathDot({ artworkRect, pointIndex, loopPhase, size }: PathDotProps) {
+function PathDot({ pointIndex, loopPhase, size }: PathDotProps) {
   const styles = useStyles();
   const { liveProject } = useEditor();
+  const { mapping } = useStage();
   const positionStyle = useAnimatedStyle(() => {
     const { points, motion } = liveProject.get();
     const point = points[pointIndex];
     if (!point) {
       return {};
     }
-    const rect = artworkRect.get();
+    const rect = mapping.get().artworkRect;
     const phase = typeof loopPhase === 'number' ? loopPhase : loopPhase.get();
     const aspect = rect.width / rect.height;
     const { x, y } = toStagePosition(
       animatePoint(point, pointIndex, motion, phase, aspect),
-      rect,
+      mapping.get(),
     );
     return {
       transform: [{ translateX: x - size / 2 }, { translateY: y - size / 2 }],
@@ -54,7 +49,7 @@ function PathDot({ artworkRect, pointIndex, loopPhase, size }: PathDotProps) {
 }
 
 /** Dots at equal time steps, and a larger one at the playhead. */
-function SelectedPointPath({ artworkRect }: MotionPathOverlayProps) {
+function SelectedPointPath() {
   const styles = useStyles();
   const { loopPhase } = useEditor();
   const isAnimated = useEditorState(state => hasMovement(state.project.motion));
@@ -76,14 +71,12 @@ function SelectedPointPath({ artworkRect }: MotionPathOverlayProps) {
       {Array.from({ length: PATH_DOT_COUNT }, (_, index) => (
         <PathDot
           key={index}
-          artworkRect={artworkRect}
           pointIndex={pointIndex}
           loopPhase={index / PATH_DOT_COUNT}
           size={PATH_DOT_SIZE}
         />
       ))}
       <PathDot
-        artworkRect={artworkRect}
         pointIndex={pointIndex}
         loopPhase={loopPhase}
         size={PLAYHEAD_DOT_SIZE}
@@ -93,20 +86,14 @@ function SelectedPointPath({ artworkRect }: MotionPathOverlayProps) {
 }
 
 /** Fills the stage, draws the selected point's path and marks the pinned points. */
-export function MotionPathOverlay({ artworkRect }: MotionPathOverlayProps) {
+export function MotionPathOverlay() {
   const points = useEditorState(state => state.project.points);
   return (
     <>
-      <SelectedPointPath artworkRect={artworkRect} />
+      <SelectedPointPath />
       {points.map(
         (point, index) =>
-          point.pinned && (
-            <PinMarker
-              key={point.id}
-              artworkRect={artworkRect}
-              pointIndex={index}
-            />
-          ),
+          point.pinned && <PinMarker key={point.id} pointIndex={index} />,
       )}
     </>
   );

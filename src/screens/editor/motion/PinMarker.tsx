@@ -1,36 +1,31 @@
-import Animated, {
-  useAnimatedStyle,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../../components/Icon';
 import { createThemedStyles } from '../../../theme/theme';
-import type { Rect } from '../../../utils/geometry';
 import { useEditor } from '../editorContext';
-import { toStagePosition } from '../stage/viewport';
+import { useStage } from '../stage/stageContext';
+import { getHandlePosition } from '../stage/stageMapping';
+import { toArtworkPosition } from '../stage/viewport';
 
 const MARKER_SIZE = 20;
 /** Clears the point's handle on each axis. */
 const MARKER_OFFSET = 19;
 
-interface PinMarkerProps {
-  artworkRect: DerivedValue<Rect>;
-  pointIndex: number;
-}
-
 /** Marks a pinned point, on the side that faces the middle of the artwork. */
-export function PinMarker({ artworkRect, pointIndex }: PinMarkerProps) {
+export function PinMarker({ pointIndex }: { pointIndex: number }) {
   const styles = useStyles();
   const { liveProject } = useEditor();
+  const { mapping } = useStage();
   const positionStyle = useAnimatedStyle(() => {
     const point = liveProject.get().points[pointIndex];
     if (!point) {
       return {};
     }
-    const { x, y } = toStagePosition(point, artworkRect.get());
+    const { x, y } = getHandlePosition(point, mapping.get());
+    const fraction = toArtworkPosition({ x, y }, mapping.get().artworkRect);
     return {
       transform: [
-        { translateX: x + (point.x > 0.5 ? -MARKER_OFFSET : MARKER_OFFSET) },
-        { translateY: y + (point.y < 0.5 ? MARKER_OFFSET : -MARKER_OFFSET) },
+        { translateX: x + (fraction.x > 0.5 ? -MARKER_OFFSET : MARKER_OFFSET) },
+        { translateY: y + (fraction.y < 0.5 ? MARKER_OFFSET : -MARKER_OFFSET) },
       ],
     };
   });

@@ -13,6 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { getAdjustableProps } from '../../../components/adjustableProps';
+import { useDragSession } from '../../../hooks/useDragSession';
 import { createThemedStyles } from '../../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../theme/tokens';
 import { clamp } from '../../../utils/math';
@@ -65,25 +66,35 @@ export function Scrubber() {
     'worklet';
     return clamp(x / trackWidth.get(), 0, 1);
   };
-  const endScrub = (phase: number) => {
-    'worklet';
-    isScrubbing.set(false);
-    scheduleOnRN(seekToTime, getSnappedTimeSec(phase, durationSec));
-  };
+  const { startDrag, updateDrag, releaseDrag } = useDragSession({
+    onStart: () => {
+      isScrubbing.set(true);
+      beginScrub();
+    },
+    onCommit: (phase: number) => {
+      seekToTime(getSnappedTimeSec(phase, durationSec));
+      isScrubbing.set(false);
+    },
+  });
 
   const pan = usePanGesture({
     activeOffsetX: [-SCRUB_THRESHOLD, SCRUB_THRESHOLD],
     failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],
-    onActivate: () => {
-      isScrubbing.set(true);
-      scheduleOnRN(beginScrub);
+    onActivate: event => startDrag(getPhase(event.x)),
+    onUpdate: event => {
+      const phase = getPhase(event.x);
+      if (updateDrag(phase)) {
+        loopPhase.set(phase);
+      }
     },
-    onUpdate: event => loopPhase.set(getPhase(event.x)),
-    onDeactivate: event => endScrub(getPhase(event.x)),
+    onFinalize: releaseDrag,
   });
   const tap = useTapGesture({
     maxDistance: SCROLL_THRESHOLD,
-    onActivate: event => endScrub(getPhase(event.x)),
+    onActivate: event => {
+      startDrag(getPhase(event.x));
+      releaseDrag();
+    },
   });
   const gesture = useCompetingGestures(pan, tap);
 

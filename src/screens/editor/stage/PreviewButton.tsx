@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { Design } from '../../../document/types';
+import { finishActiveInput } from '../../../hooks/activeInput';
 import { PreviewInPlace } from '../../preview/PreviewInPlace';
 import { useEditor } from '../editorContext';
 import { usePausedPlayback } from '../usePausedPlayback';
@@ -15,11 +16,13 @@ export function PreviewButton() {
   const [preview, setPreview] = useState<Preview | null>(null);
   usePausedPlayback(preview !== null);
 
-  const openPreview = () =>
+  const openPreview = () => {
+    finishActiveInput();
     setPreview({
       design: store.getState().project,
       initialPhase: loopPhase.get(),
     });
+  };
 
   return (
     <>

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { usePanGesture, usePinchGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { finishActiveInput } from '../../../hooks/activeInput';
 import { useServices } from '../../../providers/servicesContext';
 import type { Position, Rect } from '../../../utils/geometry';
 import { measurePinch } from './pointerMath';
@@ -62,9 +63,10 @@ export function useViewportInput(
     if (!wheelRef.current) {
       return undefined;
     }
-    return desktopInput?.subscribeToWheel(wheelRef.current, input =>
-      viewport.set(applyWheelInput(viewport.get(), fitRect, input)),
-    );
+    return desktopInput?.subscribeToWheel(wheelRef.current, input => {
+      finishActiveInput();
+      viewport.set(applyWheelInput(viewport.get(), fitRect, input));
+    });
   }, [desktopInput, viewport, fitRect]);
 
   return { pinch, pan, wheelRef };

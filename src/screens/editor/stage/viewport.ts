@@ -48,6 +48,17 @@ export function getFitRect(aspect: number, stageSize: Size): Rect {
   return between.width > above.width ? between : above;
 }
 
+/** The part of the stage where a handle is whole and clear of the corner buttons. */
+export function getReachableRect({ width, height }: Size): Rect {
+  'worklet';
+  return {
+    x: HANDLE_MARGIN,
+    y: HANDLE_MARGIN,
+    width: Math.max(1, width - 2 * HANDLE_MARGIN),
+    height: Math.max(1, height - HANDLE_MARGIN - CONTROL_MARGIN),
+  };
+}
+
 export function getArtworkRect(viewport: Viewport, fitRect: Rect): Rect {
   'worklet';
   const width = fitRect.width * viewport.zoom;
@@ -72,7 +83,7 @@ export function toArtworkPosition(
   };
 }
 
-export function toStagePosition(
+function fromArtworkPosition(
   artworkPosition: Position,
   artworkRect: Rect,
 ): Position {
@@ -113,7 +124,10 @@ export function zoomViewport(
     ...viewport,
     zoom: clamp(viewport.zoom * factor, MIN_ZOOM, MAX_ZOOM),
   };
-  const movedAnchor = toStagePosition(anchor, getArtworkRect(zoomed, fitRect));
+  const movedAnchor = fromArtworkPosition(
+    anchor,
+    getArtworkRect(zoomed, fitRect),
+  );
   return panViewport(zoomed, fitRect, {
     x: focalPoint.x - movedAnchor.x,
     y: focalPoint.y - movedAnchor.y,

@@ -5,12 +5,12 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { createHueColor, type Hsv } from '../../../../color/hsv';
 import type { PickerValue } from '../../../../color/pickerValue';
 import { formatViewColor } from '../../../../color/viewColor';
 import { getAdjustableProps } from '../../../../components/adjustableProps';
 import { UNIT_RANGE } from '../../../../document/limits';
+import { useDragSession } from '../../../../hooks/useDragSession';
 import { useServices } from '../../../../providers/servicesContext';
 import { createThemedStyles, useTheme } from '../../../../theme/theme';
 import { RADIUS } from '../../../../theme/tokens';
@@ -44,34 +44,37 @@ export function ShadeArea({
   const { saturation, brightness } = hsv;
   const shade = useSharedValue({ saturation, brightness });
   const size = useSharedValue({ width: 0, height: 0 });
-  const isDragging = useSharedValue(false);
+  const { isUncommitted, startDrag, updateDrag, releaseDrag } = useDragSession({
+    onChange,
+    onCommit,
+  });
 
   useEffect(() => {
-    if (!isDragging.get()) {
+    if (!isUncommitted()) {
       shade.set({ saturation, brightness });
     }
-  }, [isDragging, shade, saturation, brightness]);
+  });
 
-  const moveThumb = ({ x, y }: Position) => {
+  const getShadeAt = ({ x, y }: Position) => {
     'worklet';
-    const nextShade = {
+    return {
       saturation: clamp(x / size.get().width, 0, 1),
       brightness: clamp(1 - y / size.get().height, 0, 1),
     };
-    isDragging.set(true);
-    shade.set(nextShade);
-    scheduleOnRN(onChange, nextShade);
   };
   const pan = usePanGesture({
     minDistance: 0,
-    onBegin: moveThumb,
-    onUpdate: moveThumb,
-    onFinalize: () => {
-      if (isDragging.get()) {
-        isDragging.set(false);
-        scheduleOnRN(onCommit, shade.get());
+    onBegin: event => {
+      shade.set(getShadeAt(event));
+      startDrag(shade.get());
+    },
+    onUpdate: event => {
+      const nextShade = getShadeAt(event);
+      if (updateDrag(nextShade)) {
+        shade.set(nextShade);
       }
     },
+    onFinalize: releaseDrag,
   });
 
   const thumbStyle = useAnimatedStyle(() => ({

@@ -1,0 +1,5 @@
+import { ZoomableSurface } from '../stage/ZoomableSurface';
+
+export function EffectsOverlay() {
+  return <ZoomableSurface />;
+}
