@@ -1,59 +1,57 @@
 import { getGridPositions } from '../document/meshGrid';
 import type { Project } from '../document/types';
 import { findMinBy } from '../utils/aggregate';
-import { getDistance, type Position } from '../utils/geometry';
+import { getDistance } from '../utils/geometry';
+import { assignPointsToCells } from './meshCells';
 import { samplePoints } from './meshPoints';
 
-/** Replaces the points with a grid that samples the current picture. */
+/** True when the number of points is not that of the project's grid. */
+export function isFreeForm({ points, meshCols, meshRows }: Project): boolean {
+  return points.length !== meshCols * meshRows;
+}
+
+/**
+ * Replaces the points with a grid that samples the current picture. Each pin
+ * passes to the nearest new point.
+ */
 export function resampleGrid(
   project: Project,
   meshCols: number,
   meshRows: number,
 ): Project {
-  const points = samplePoints(project, getGridPositions(meshCols, meshRows));
+  const isCurrentSize =
+    meshCols === project.meshCols && meshRows === project.meshRows;
+  if (isCurrentSize && !isFreeForm(project)) {
+    return project;
+  }
+  const samples = samplePoints(project, getGridPositions(meshCols, meshRows));
+  const pinnedSamples = project.points
+    .filter(point => point.pinned)
+    .map(point => findMinBy(samples, sample => getDistance(sample, point)));
+  const points = samples.map(sample =>
+    pinnedSamples.includes(sample) ? { ...sample, pinned: true } : sample,
+  );
   return { ...project, meshCols, meshRows, points };
 }
 
 /**
- * True when the point at each index belongs to the cell at that index. Presets
- * order their points freely, and a deletion shifts the indices after it.
- */
-function isInGridOrder(points: Position[], cells: Position[]): boolean {
-  const displacedPoints = points
-    .slice(0, cells.length)
-    .filter(
-      (point, index) =>
-        findMinBy(cells, cell => getDistance(cell, point)) !== cells[index],
-    );
-  const hasShiftedIndex = displacedPoints.some(point =>
-    cells.some(cell => getDistance(cell, point) === 0),
-  );
-  return (
-    points.length >= cells.length &&
-    displacedPoints.length <= cells.length / 2 &&
-    !hasShiftedIndex
-  );
-}
-
-/**
- * Returns the grid's points to their cells with their colours and an influence
- * of 1, and drops added points. Any other mesh is resampled.
+ * Puts one point in each cell of the grid, with its colour, its pin and an
+ * influence of 1. Surplus points are dropped, and an empty cell samples the picture.
  */
 export function resetMesh(project: Project): Project {
-  const { meshCols, meshRows } = project;
-  const positions = getGridPositions(meshCols, meshRows);
-  if (!isInGridOrder(project.points, positions)) {
-    return resampleGrid(project, meshCols, meshRows);
-  }
+  const cells = getGridPositions(project.meshCols, project.meshRows);
   const isReset = project.points.every(
     ({ x, y, influence }, index) =>
-      x === positions[index]?.x && y === positions[index].y && influence === 1,
+      x === cells[index]?.x && y === cells[index].y && influence === 1,
   );
-  if (isReset) {
+  if (isReset && !isFreeForm(project)) {
     return project;
   }
-  const points = project.points
-    .slice(0, positions.length)
-    .map((point, index) => ({ ...point, ...positions[index], influence: 1 }));
+  const keptPoints = assignPointsToCells(project, cells);
+  const points = samplePoints(project, cells).map((sample, index) => ({
+    ...(keptPoints[index] ?? sample),
+    ...cells[index],
+    influence: 1,
+  }));
   return { ...project, points };
 }

@@ -1,5 +1,4 @@
-import { areColorsEqual } from '../color/equality';
-import type { Color } from '../color/types';
+import { getCompositionAspect, mapToComposition } from '../composition/framing';
 import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
 import { INFLUENCE_RANGE, POINT_COUNT_RANGE } from '../document/limits';
 import { getGridPositions } from '../document/meshGrid';
@@ -10,10 +9,15 @@ import type { Position } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
 import { createId } from '../utils/id';
 import { clamp } from '../utils/math';
-import { findNearestSwatchIndex } from './swatches';
+import { matchSwatch } from './swatchMatch';
 
 /** Candidates along each axis when searching for the widest gap between points. */
 const GAP_SEARCH_SIZE = 13;
+
+export function clampToComposition({ x, y }: Position): Position {
+  'worklet';
+  return { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
+}
 
 /** Returns `project` itself when `pointId` is unknown or `update` returns its input. */
 function updatePoint(
@@ -31,7 +35,7 @@ function updatePoint(
   return isUnchanged ? project : { ...project, points };
 }
 
-/** Clamps to the canvas. An axis that `position` omits keeps its value. */
+/** Clamps to the composition. An axis that `position` omits keeps its value. */
 export function movePoint(
   project: Project,
   pointId: string,
@@ -39,8 +43,7 @@ export function movePoint(
 ): Project {
   'worklet';
   return updatePoint(project, pointId, point => {
-    const x = clamp(position.x ?? point.x, 0, 1);
-    const y = clamp(position.y ?? point.y, 0, 1);
+    const { x, y } = clampToComposition({ ...point, ...position });
     return x === point.x && y === point.y ? point : { ...point, x, y };
   });
 }
@@ -56,31 +59,19 @@ export function setPointInfluence(
   );
 }
 
-/** Gives one point its own colour. It then belongs to the nearest swatch. */
-export function setPointColor(
-  project: Project,
-  pointId: string,
-  color: Color,
-): Project {
-  const swatchIndex = findNearestSwatchIndex(project.palette, color);
-  return updatePoint(project, pointId, point =>
-    areColorsEqual(color, point.color)
-      ? point
-      : { ...point, color, swatchIndex },
-  );
-}
-
-/** Creates a point at each position, with the colour that `project` has there. */
+/** Creates a point at each position, with the swatch, tint or shade that `project` shows there. */
 export function samplePoints(
   project: Project,
   positions: Position[],
 ): MeshPoint[] {
   const colors = sampleMeshColors(project, positions);
-  return positions.map(({ x, y }, index) => {
-    const color = getItem(colors, index);
-    const swatchIndex = findNearestSwatchIndex(project.palette, color);
-    return { id: createId(), x, y, color, influence: 1, swatchIndex };
-  });
+  return positions.map(({ x, y }, index) => ({
+    id: createId(),
+    x,
+    y,
+    influence: 1,
+    ...matchSwatch(project.palette, getItem(colors, index)),
+  }));
 }
 
 export function canAddPoint(project: Project): boolean {
@@ -92,14 +83,14 @@ export function canDeletePoint(project: Project): boolean {
 }
 
 /** Appends a point with the colour that is already at `position`. */
-export function addPoint(project: Project, { x, y }: Position): Project {
+export function addPoint(project: Project, position: Position): Project {
   if (!canAddPoint(project)) {
     return project;
   }
-  const position = { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
+  const addedPoints = samplePoints(project, [clampToComposition(position)]);
   return {
     ...project,
-    points: [...project.points, ...samplePoints(project, [position])],
+    points: [...project.points, ...addedPoints],
   };
 }
 
@@ -115,14 +106,19 @@ export function deletePoint(project: Project, pointId: string): Project {
 }
 
 /** Returns the position on the canvas that is farthest from its nearest point. */
-export function findWidestGap({ points, aspectRatio }: Project): Position {
-  const aspect = ASPECT_RATIO_VALUES[aspectRatio];
-  const getClearance = ({ x, y }: Position) =>
+export function findWidestGap(project: Project): Position {
+  const aspect = getCompositionAspect(project);
+  const width = ASPECT_RATIO_VALUES[project.aspectRatio];
+  const candidates = getGridPositions(GAP_SEARCH_SIZE, GAP_SEARCH_SIZE)
+    .map(({ x, y }) =>
+      mapToComposition(project, { width, height: 1 }, { x: x * width, y }),
+    )
+    .map(clampToComposition);
+  return findMaxBy(candidates, ({ x, y }) =>
     Math.min(
-      ...points.map(point => Math.hypot((point.x - x) * aspect, point.y - y)),
-    );
-  return findMaxBy(
-    getGridPositions(GAP_SEARCH_SIZE, GAP_SEARCH_SIZE),
-    getClearance,
+      ...project.points.map(point =>
+        Math.hypot((point.x - x) * aspect, point.y - y),
+      ),
+    ),
   );
 }

@@ -13,6 +13,7 @@ import * as pointEdits from '../../src/edits/meshPoints';
 import { togglePointPin, updateMotion } from '../../src/edits/motion';
 import * as paletteEdits from '../../src/edits/palette';
 import { pastePalette } from '../../src/edits/pastePalette';
+import { setPointColor } from '../../src/edits/pointColor';
 import { createRemix } from '../../src/edits/remix';
 import { shufflePalette } from '../../src/edits/shuffle';
 import { assignPointSwatch } from '../../src/edits/swatches';
@@ -67,7 +68,7 @@ const DIRECT_EDITS = [
   [pointEdits.addPoint, position],
   [pointEdits.deletePoint, pointId],
   [pointEdits.movePoint, pointId, position],
-  [pointEdits.setPointColor, pointId, color],
+  [setPointColor, pointId, color],
   [pointEdits.setPointInfluence, pointId, unclamped],
   [assignPointSwatch, pointId, swatchIndex],
   [resampleGrid, gridSize, gridSize],

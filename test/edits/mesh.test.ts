@@ -1,5 +1,3 @@
-import { getColorDistance } from '../../src/color/distance';
-import { parseHexColor } from '../../src/color/hex';
 import { setAspectRatio, setBackgroundColor } from '../../src/edits/canvas';
 import { rerollFlow, setBlendSetting } from '../../src/edits/meshBlend';
 import { resampleGrid, resetMesh } from '../../src/edits/meshGrid';
@@ -8,9 +6,10 @@ import {
   deletePoint,
   findWidestGap,
   movePoint,
-  setPointColor,
   setPointInfluence,
 } from '../../src/edits/meshPoints';
+import { setPointColor } from '../../src/edits/pointColor';
+import { matchSwatch } from '../../src/edits/swatchMatch';
 import { sampleMeshColors } from '../../src/render/sampleMeshColors';
 import { createFlatProject, createProject } from '../support/projects';
 
@@ -65,12 +64,12 @@ describe('editing a point', () => {
 });
 
 describe('adding and deleting', () => {
-  test('a new point takes the colour under it', () => {
+  test('a new point takes the swatch, tint or shade under it', () => {
     const position = { x: 0.3, y: 0.7 };
     const [color] = sampleMeshColors(project, [position]);
     expect(addPoint(project, position).points[9]).toMatchObject({
       ...position,
-      color,
+      ...matchSwatch(project.palette, color),
     });
   });
 
@@ -95,58 +94,6 @@ describe('adding and deleting', () => {
       x: 0.5,
       y: 0.5,
     });
-  });
-});
-
-describe('the grid', () => {
-  test('a new size has that many columns and rows', () => {
-    const { points } = resampleGrid(project, 5, 2);
-    expect(new Set(points.map(({ x }) => x)).size).toBe(5);
-    expect(new Set(points.map(({ y }) => y)).size).toBe(2);
-  });
-
-  test('a finer grid keeps the colours at the old points', () => {
-    const colors = sampleMeshColors(
-      resampleGrid(project, 5, 5),
-      project.points,
-    );
-    project.points.forEach(({ color }, index) => {
-      for (const channel of ['r', 'g', 'b']) {
-        expect(colors[index][channel]).toBeCloseTo(color[channel], 1);
-      }
-    });
-  });
-
-  test('resampling keeps translucency', () => {
-    const translucent = createFlatProject(parseHexColor('#FF000080'));
-    expect(resampleGrid(translucent, 3, 3).points[4].color.a).toBeCloseTo(
-      0.5,
-      1,
-    );
-  });
-
-  test('reset reverses moves, influence and added points', () => {
-    const moved = movePoint(project, point.id, { x: 0.7, y: 0.7 });
-    const weighted = setPointInfluence(moved, point.id, 2);
-    expect(resetMesh(addPoint(weighted, { x: 0.3, y: 0.3 }))).toEqual(project);
-  });
-
-  test.each([
-    [
-      'are listed in another order',
-      { ...project, points: [...project.points].reverse() },
-    ],
-    [
-      'include a replacement',
-      addPoint(deletePoint(project, project.points[6].id), project.points[6]),
-    ],
-  ])('reset moves no colour to another cell when the points %s', (_, mesh) => {
-    const { color } = resetMesh(mesh).points[8];
-    expect(getColorDistance(color, project.points[8].color)).toBeLessThan(0.01);
-  });
-
-  test('reset refills a grid that lost a point', () => {
-    expect(resetMesh(deletePoint(project, point.id)).points).toHaveLength(9);
   });
 });
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { setPointColor } from '../../../edits/meshPoints';
+import { setPointColor } from '../../../edits/pointColor';
 import { ColorEditor } from '../colors/ColorEditor';
 import { useEditorState } from '../editorContext';
 import { getSelectedPoint } from '../editorStore';
