@@ -1,4 +1,4 @@
-import { lerp, type NumberRange } from '../utils/math';
+import { clamp, lerp } from '../utils/math';
 import type { RandomSource } from '../utils/random';
 import { sampleItem, sampleRange } from '../utils/sampling';
 import type { Oklch } from './oklch';
@@ -15,10 +15,12 @@ const HIGHLIGHTS = {
   rose: { hue: { min: 365, max: 420 }, direction: -1 },
   lime: { hue: { min: 110, max: 145 }, direction: 1 },
   aqua: { hue: { min: 170, max: 225 }, direction: 1 },
+  orchid: { hue: { min: 305, max: 355 }, direction: -1 },
 };
 
 /** Degrees from the highlight to the darkest hue, and to the second highlight. */
 const HUE_SCHEMES = {
+  monochrome: { darkSpan: 35, accentSpan: 25 },
   tonal: { darkSpan: 70, accentSpan: 55 },
   analogous: { darkSpan: 105, accentSpan: 80 },
   complementary: { darkSpan: 160, accentSpan: 70 },
@@ -26,25 +28,22 @@ const HUE_SCHEMES = {
   splitComplementary: { darkSpan: 150, accentSpan: 220 },
 };
 
-const MOODS = {
-  vivid: { lightness: { min: 0.4, max: 0.9 }, chroma: 0.24 },
-  bright: { lightness: { min: 0.56, max: 0.93 }, chroma: 0.21 },
-  rich: { lightness: { min: 0.28, max: 0.9 }, chroma: 0.2 },
-  deep: { lightness: { min: 0.17, max: 0.8 }, chroma: 0.2 },
-  dusk: { lightness: { min: 0.34, max: 0.93 }, chroma: 0.13 },
-  pastel: { lightness: { min: 0.7, max: 0.95 }, chroma: 0.14 },
-};
+/** Peak chromas, from vivid to dusky. */
+const CHROMAS = [0.25, 0.22, 0.2, 0.17, 0.13];
+/** Leaves black and white enough room for a hue. */
+const LIGHTNESS_RANGE = { min: 0.12, max: 0.97 };
 
 /** A smooth surface through OKLCH, so that neighbouring colours blend cleanly. */
 export interface Harmony {
   darkHue: number;
   highlightHue: number;
   accentHue: number;
-  lightness: NumberRange;
   chroma: number;
 }
 
 export interface HarmonyCoordinate {
+  /** The OKLab lightness of the colour. */
+  lightness: number;
   /** 0 for the darkest colour, 1 for the lightest. */
   tone: number;
   /** 0 on the highlight's side of the canvas, 1 on the accent's. */
@@ -56,36 +55,43 @@ export function createHarmony(random: RandomSource): Harmony {
   const scheme = sampleItem(Object.values(HUE_SCHEMES), random);
   const highlightHue = sampleRange(hue, random);
   return {
-    ...sampleItem(Object.values(MOODS), random),
+    chroma: sampleItem(CHROMAS, random),
     highlightHue,
     darkHue: highlightHue + direction * scheme.darkSpan,
     accentHue: highlightHue + direction * scheme.accentSpan,
   };
 }
 
-/** The lightness below which `hue` looks brown or olive. */
-function getMinLightness(hue: number): number {
-  const degreesFromYellow = Math.min(
-    hue - YELLOW_HUES.belowGreen,
-    YELLOW_HUES.aboveAmber - hue,
+/** Turns `hue` away from yellow until it looks neither brown nor olive at `lightness`. */
+function avoidMuddyHue(hue: number, lightness: number): number {
+  const margin = 95 * Math.max(0, 1 - lightness / 0.9) ** 0.4;
+  return clamp(
+    hue,
+    YELLOW_HUES.belowGreen + margin,
+    YELLOW_HUES.aboveAmber - margin,
   );
-  return 0.9 - 0.9 * Math.pow(degreesFromYellow / 100, 2.5);
 }
 
 /** The result may lie outside a display's gamut. */
 export function sampleHarmony(
   harmony: Harmony,
-  { tone, side }: HarmonyCoordinate,
+  coordinate: HarmonyCoordinate,
 ): Oklch {
+  const { tone, side } = coordinate;
+  const lightness = clamp(
+    coordinate.lightness,
+    LIGHTNESS_RANGE.min,
+    LIGHTNESS_RANGE.max,
+  );
   // The accent peaks in the upper midtones, so the lightest colour is the highlight.
   const accentWeight = side * Math.sin(Math.PI * tone * tone);
   const rampHue = lerp(harmony.darkHue, harmony.highlightHue, tone);
   const hue = lerp(rampHue, harmony.accentHue, accentWeight);
-  const lightness = Math.max(
-    lerp(harmony.lightness.min, harmony.lightness.max, tone),
-    getMinLightness(hue),
+  // Light greens and cyans have room for a chroma that would glare, and so have deep blues.
+  const chroma = Math.min(
+    harmony.chroma,
+    0.015 + (1 - lightness) * 0.65,
+    lightness * 0.45,
   );
-  // Light greens and cyans have room for a chroma that would glare.
-  const highlightChroma = 0.045 + (1 - lightness) * 0.6;
-  return { lightness, chroma: Math.min(harmony.chroma, highlightChroma), hue };
+  return { lightness, chroma, hue: avoidMuddyHue(hue, lightness) };
 }

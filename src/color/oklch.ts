@@ -26,6 +26,15 @@ export function getHueDifference(start: number, end: number): number {
   return end - start - 360 * Math.round((end - start) / 360);
 }
 
+/** Returns the OKLab distance between two colours, ignoring their lightness. */
+export function getChromaticDistance(first: Oklch, second: Oklch): number {
+  const angle = (second.hue - first.hue) * RADIANS_PER_DEGREE;
+  return Math.hypot(
+    second.chroma * Math.cos(angle) - first.chroma,
+    second.chroma * Math.sin(angle),
+  );
+}
+
 export function convertToOklch(color: Color): Oklch {
   const { l, a, b } = convertToOklab(color);
   const hue = (Math.atan2(b, a) / RADIANS_PER_DEGREE + 360) % 360;

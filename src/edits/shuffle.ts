@@ -13,12 +13,14 @@ import type { Position } from '../utils/geometry';
 import { findMinBy, sumBy } from '../utils/aggregate';
 import { getItem } from '../utils/getItem';
 import type { RandomSource } from '../utils/random';
-import { getSwatchIndex, recolorSwatches } from './swatches';
+import { recolorFill, recolorPoints } from './recolor/recolorDesign';
+import { getSwatchIndex } from './swatches';
 
 const HARMONY_CANDIDATE_COUNT = 10;
 /** The mean OKLab distance below which a shuffle looks like the last palette. */
-const MIN_MEAN_CHANGE = 0.15;
-const TONE_WEIGHTS = { lightness: 0.7, position: 1, noise: 0.35 };
+const MIN_MEAN_CHANGE = 0.1;
+/** A flatter palette is widened to this span of OKLab lightness. */
+const MIN_LIGHTNESS_SPAN = 0.16;
 
 interface LocatedSwatch extends HarmonyCoordinate {
   swatch: Swatch;
@@ -51,30 +53,26 @@ function normalizeByRank(values: number[]): number[] {
 }
 
 /**
- * Ranks swatches along a random direction, so that neighbouring points get
- * related colours. Current lightness keeps part of the composition, and noise
- * stops repeated shuffles from settling into a linear ramp.
+ * Each swatch keeps its lightness, which is the composition. Hues follow that
+ * order and a random direction, so that neighbouring points get related colours.
  */
 function locateSwatches(
   palette: Swatch[],
   centroids: Position[],
   random: RandomSource,
 ): LocatedSwatch[] {
-  const getOffsets = (angle: number) =>
-    centroids.map(({ x, y }) => x * Math.cos(angle) + y * Math.sin(angle));
-  const lightAngle = random() * 2 * Math.PI;
-  const lightOffsets = getOffsets(lightAngle);
-  const tones = normalizeByRank(
-    palette.map(
-      (swatch, index) =>
-        TONE_WEIGHTS.lightness * convertToOklab(swatch).l +
-        TONE_WEIGHTS.position * getItem(lightOffsets, index) +
-        TONE_WEIGHTS.noise * random(),
-    ),
+  const angle = random() * 2 * Math.PI;
+  const sides = normalizeByRank(
+    centroids.map(({ x, y }) => x * Math.cos(angle) + y * Math.sin(angle)),
   );
-  const sides = normalizeByRank(getOffsets(lightAngle + Math.PI / 2));
+  const lightnesses = palette.map(swatch => convertToOklab(swatch).l);
+  const tones = normalizeByRank(lightnesses);
+  const span = Math.max(...lightnesses) - Math.min(...lightnesses);
+  const missingSpan = Math.max(0, MIN_LIGHTNESS_SPAN - span);
   return palette.map((swatch, index) => ({
     swatch,
+    lightness:
+      getItem(lightnesses, index) + missingSpan * (getItem(tones, index) - 0.5),
     tone: getItem(tones, index),
     side: getItem(sides, index),
   }));
@@ -108,6 +106,9 @@ export function shufflePalette(
   project: Project,
   random: RandomSource,
 ): Project {
+  if (project.palette.every(swatch => swatch.locked)) {
+    return project;
+  }
   const centroids = getSwatchCentroids(project);
   const candidates = Array.from({ length: HARMONY_CANDIDATE_COUNT }, () => ({
     harmony: createHarmony(random),
@@ -116,7 +117,7 @@ export function shufflePalette(
   const { harmony, swatches } = findMinBy(candidates, candidate =>
     measurePenalty(candidate.harmony, candidate.swatches),
   );
-  const colors = swatches.map(({ swatch, ...coordinate }) => {
+  const palette = swatches.map(({ swatch, ...coordinate }) => {
     if (swatch.locked) {
       return swatch;
     }
@@ -124,5 +125,11 @@ export function shufflePalette(
     const color = convertFromOklch(oklch, swatch.space);
     return roundToHexPrecision({ ...color, a: swatch.a });
   });
-  return recolorSwatches(project, colors);
+  const points = recolorPoints(project, palette);
+  return {
+    ...project,
+    palette,
+    points,
+    backgroundColor: recolorFill(project, points),
+  };
 }

@@ -1,0 +1,21 @@
+import type { Position } from '../../utils/geometry';
+
+/** A sample at the queried position weighs as if it were this far away. */
+const SMOOTHING_DISTANCE = 0.15;
+
+/** Returns the mean of the samples' values, weighted toward those near `position`. */
+export function interpolateSamples(
+  position: Position,
+  samples: (Position & { value: number })[],
+): number {
+  let weightSum = 0;
+  let valueSum = 0;
+  for (const { x, y, value } of samples) {
+    const squaredDistance =
+      (x - position.x) ** 2 + (y - position.y) ** 2 + SMOOTHING_DISTANCE ** 2;
+    const weight = 1 / (squaredDistance * squaredDistance);
+    weightSum += weight;
+    valueSum += weight * value;
+  }
+  return valueSum / weightSum;
+}
