@@ -1,10 +1,13 @@
 import type { Fold, RingFold } from '../document/types';
 import { getDistance, type Position } from '../utils/geometry';
+import { lerp } from '../utils/math';
 import { mapToPlane } from './planeUnits';
 import { evaluateSpline, fitSpline, type Spline } from './spline';
 
 /** A segment between handles that is shorter than this has little effect on the axis. */
 const SHORT_SEGMENT_LENGTH = 0.15;
+/** Past this distance from a curve, its tangent is a poor estimate of it. */
+export const TANGENT_REACH = 0.12;
 
 /** The graph of `spline` over `axis`, a unit vector from the origin. */
 export interface CurveEdge {
@@ -58,7 +61,8 @@ export function createFoldEdge(fold: Fold, aspect: number): FoldEdge {
 
 /**
  * Returns the signed distance from `edge`, in plane units like `planePosition`.
- * For a curve it is the distance to a tangent, which is exact near the edge.
+ * For a curve it is the distance to a tangent, which is exact near the edge,
+ * and tends to the height above the spline far from it.
  */
 export function getEdgeDistance(
   edge: FoldEdge,
@@ -70,7 +74,10 @@ export function getEdgeDistance(
   }
   const { x, y } = projectOnAxis(edge.axis, planePosition);
   const sample = evaluateSpline(edge.spline, x);
-  return (y - sample.y) / Math.hypot(1, sample.slope);
+  const height = y - sample.y;
+  const distance = height / Math.sqrt(1 + sample.slope * sample.slope);
+  const remoteness = distance ** 2 / (distance ** 2 + TANGENT_REACH ** 2);
+  return lerp(distance, height, remoteness);
 }
 
 /**

@@ -23,6 +23,13 @@ export function mapToPlane({ x, y }: Position, aspect: number): Position {
   return { x: (x - 0.5) * width, y: (y - 0.5) * height };
 }
 
+/** The inverse of `mapToPlane`. */
+export function mapFromPlane({ x, y }: Position, aspect: number): Position {
+  'worklet';
+  const { width, height } = getPlaneSize(aspect);
+  return { x: x / width + 0.5, y: y / height + 0.5 };
+}
+
 /** Returns the map from plane units to the coordinates of a canvas. */
 export function getPlaneTransform(
   framing: Framing,

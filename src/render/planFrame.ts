@@ -1,7 +1,14 @@
 import { animatePoints } from '../composition/animatePoints';
+import type { Design } from '../document/types';
 import { getHalfExtent } from '../shader/artworkUnits';
 import type { Position } from '../utils/geometry';
+import {
+  createMeshCache,
+  getSolvedMesh,
+  type MeshCache,
+} from './mesh/meshCache';
 import { createMeshPass } from './mesh/meshPass';
+import { createMeshScene, type MeshScene } from './mesh/meshScene';
 import { planPasses, type PlannedPass } from './planPasses';
 import type { FrameRequest } from './types';
 
@@ -11,24 +18,52 @@ export interface FramePlan {
   isOpaque: boolean;
 }
 
-/** Computes everything about a frame that needs no GPU. */
-export function planFrame(request: FrameRequest): FramePlan {
+/** Returns whether every pixel of every frame of `design` is opaque. */
+export function isDesignOpaque({ backgroundColor, points }: Design): boolean {
   'worklet';
-  const { design, size, timeSec } = request;
+  return backgroundColor.a === 1 || points.every(({ color }) => color.a === 1);
+}
+
+function getMeshScene({
+  design,
+  size,
+  timeSec,
+  flattenAlpha,
+}: FrameRequest): MeshScene {
+  'worklet';
+  const scene = createMeshScene(design);
+  const motionAspect =
+    design.frame.fit === 'stretch' ? size.width / size.height : scene.aspect;
+  return {
+    ...scene,
+    points: animatePoints(design, timeSec, motionAspect),
+    backgroundColor: flattenAlpha
+      ? { ...design.backgroundColor, a: 1 }
+      : design.backgroundColor,
+  };
+}
+
+/** Computes everything about a frame that needs no GPU. */
+export function planFrame(
+  request: FrameRequest,
+  meshCache?: MeshCache,
+): FramePlan {
+  'worklet';
+  const { design, size } = request;
   const region = request.region ?? { x: 0, y: 0, ...size };
-  const points = animatePoints(design, timeSec, size.width / size.height);
-  const backgroundColor = request.flattenAlpha
-    ? { ...design.backgroundColor, a: 1 }
-    : design.backgroundColor;
-  const meshPass = createMeshPass(
-    { ...design, points, backgroundColor },
+  const mesh = getSolvedMesh(
+    meshCache ?? createMeshCache(),
+    getMeshScene(request),
     request.colorSpace,
-    size,
   );
   return {
-    passes: planPasses(meshPass, design.effects, size, region),
+    passes: planPasses(
+      createMeshPass(mesh, design, size),
+      design.effects,
+      size,
+      region,
+    ),
     halfExtent: getHalfExtent(size),
-    isOpaque:
-      backgroundColor.a === 1 || points.every(({ color }) => color.a === 1),
+    isOpaque: request.flattenAlpha || isDesignOpaque(design),
   };
 }

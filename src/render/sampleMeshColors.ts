@@ -10,14 +10,15 @@ import type { Color } from '../color/types';
 import type { Design } from '../document/types';
 import { compileShader } from '../shader/compileShader';
 import type { Position } from '../utils/geometry';
-import { solveMesh } from './mesh/meshPass';
+import { createMeshScene } from './mesh/meshScene';
 import { getBlendSpace } from './mesh/pointColors';
+import { solveMesh } from './mesh/solveMesh';
 
 const TRANSPARENT: Color = { r: 0, g: 0, b: 0, a: 0, space: 'srgb' };
 
 const MAIN_SOURCE = `
 half4 main(float2 fraction) {
-  return getMeshColor(fraction);
+  return getMeshColor((fraction - 0.5) * planeSize, float2(1e-5));
 }
 `;
 
@@ -54,7 +55,7 @@ function readShaderPixels(shader: SkShader, positions: Position[]) {
   return pixels;
 }
 
-/** Returns the resting mesh's colour at each position, before fill and effects. */
+/** Returns the resting mesh's colour at each position, before fill, shading and effects. */
 export function sampleMeshColors(
   design: Design,
   positions: Position[],
@@ -62,9 +63,13 @@ export function sampleMeshColors(
   if (positions.length === 0) {
     return [];
   }
-  const unfilledDesign = { ...design, backgroundColor: TRANSPARENT };
-  const space = getBlendSpace(unfilledDesign, 'p3');
-  const { source, uniforms } = solveMesh(unfilledDesign, space);
+  const scene = {
+    ...createMeshScene(design),
+    folds: design.folds.map(fold => ({ ...fold, shadow: 0, light: 0 })),
+    backgroundColor: TRANSPARENT,
+  };
+  const space = getBlendSpace(scene, 'p3');
+  const { source, uniforms } = solveMesh(scene, space);
   const program = compileShader(source + MAIN_SOURCE);
   const shader = program.makeShader(processUniforms(program, uniforms));
   const pixels = readShaderPixels(shader, positions);

@@ -3,6 +3,7 @@ export function unrollLoop(
   count: number,
   buildStatements: (index: number) => string,
 ): string {
+  'worklet';
   return Array.from({ length: count }, (_, index) =>
     buildStatements(index),
   ).join('\n');

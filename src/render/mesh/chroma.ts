@@ -1,5 +1,7 @@
 import type { Uniforms } from '@shopify/react-native-skia';
 import type { OklabColor } from '../../color/conversion';
+import { lerp } from '../../utils/math';
+import type { HueRange } from './hueRange';
 
 // A straight line between distant hues passes close to grey. The shader bends
 // it into an arc: it blends the second moments of (a, b) along with the colour,
@@ -25,6 +27,22 @@ float3 getArcShift(float2 mean, float4 moments) {
   float spread = (covariance.x + covariance.z) * scale;
   return float3(lift, shift) * smoothstep(-0.4, 0.1, spread);
 }
+
+// Overshoot subtracts one colour from another, which gives a hue that neither
+// has. This mixes in just enough of plainMix, the mean (a, b, a² + b²) under
+// positive weights, to make the variance zero. Any gain in chroma is kept.
+float2 retractHue(float2 mean, float4 moments, float3 plainMix) {
+  float2 offset = plainMix.xy - mean;
+  float deficit = max(dot(mean, mean) - moments.x - moments.z, 0);
+  float curvature = dot(offset, offset);
+  float slope = deficit + curvature + plainMix.z - dot(plainMix.xy, plainMix.xy) + 1e-6;
+  float share = 2 * deficit / (slope + sqrt(max(slope * slope - 4 * curvature * deficit, 0)));
+  // Easing in avoids a crease where the overshoot begins.
+  float2 shift = offset * (share * share * inversesqrt(share * share + 0.02));
+  float2 retracted = mean + shift;
+  float chromaGain = max(-dot(shift, retracted), 0) / (dot(retracted, retracted) + 0.002);
+  return retracted * (1 + chromaGain);
+}
 `;
 
 /** Returns a², ab, b² and the chroma. */
@@ -37,34 +55,41 @@ export function getChromaMoments({ a, b }: OklabColor): number[] {
  * Returns a bias vector toward the side of grey that pairs of opposite hues mostly pass
  * on. It depends on no position, so moving a point never flips an arc.
  */
-function getArcBias(colors: OklabColor[]): number[] {
+function getArcBias(colors: OklabColor[], hueRange: HueRange): number[] {
   'worklet';
   const sum = { a: 0, b: 0, closeness: 0, weight: 1e-9 };
-  colors.forEach((first, index) => {
-    colors.slice(index + 1).forEach(second => {
-      const opposition = -(first.a * second.a + first.b * second.b);
-      if (opposition <= 0) {
-        return;
+  colors.forEach(({ a, b }, firstIndex) => {
+    for (let index = 0; index < firstIndex; index++) {
+      const second = colors[index] as OklabColor;
+      const opposition = -(a * second.a + b * second.b);
+      if (opposition > 0) {
+        const cross = a * second.b - b * second.a;
+        const side = cross / Math.hypot(cross, SIDE_TOLERANCE * opposition);
+        sum.a += opposition * side * (second.b - b);
+        sum.b += opposition * side * (a - second.a);
+        // A pair that already passes wide of grey needs a smaller bias.
+        sum.closeness += opposition / (1 + (8 * Math.abs(cross)) / opposition);
+        sum.weight += opposition;
       }
-      const cross = first.a * second.b - first.b * second.a;
-      const side = cross / Math.hypot(cross, SIDE_TOLERANCE * opposition);
-      sum.a += opposition * side * (second.b - first.b);
-      sum.b += opposition * side * (first.a - second.a);
-      // A pair that already passes wide of grey needs a smaller bias.
-      sum.closeness += opposition / (1 + (8 * Math.abs(cross)) / opposition);
-      sum.weight += opposition;
-    });
+    }
   });
   const length = Math.hypot(sum.a, sum.b, 0.05 * sum.weight);
-  const scale = Math.sqrt(sum.closeness / sum.weight) / length;
-  return [sum.a * scale, sum.b * scale];
+  const scale = Math.sqrt(sum.closeness / sum.weight);
+  const { center, strength } = hueRange;
+  return [
+    scale * lerp(sum.a / length, Math.cos(center), strength),
+    scale * lerp(sum.b / length, Math.sin(center), strength),
+  ];
 }
 
-export function getChromaUniforms(colors: OklabColor[]): Uniforms {
+export function getChromaUniforms(
+  colors: OklabColor[],
+  hueRange: HueRange,
+): Uniforms {
   'worklet';
   const maxMoment = Math.max(...colors.map(({ a, b }) => a * a + b * b));
   return {
-    arcBias: getArcBias(colors),
+    arcBias: getArcBias(colors, hueRange),
     momentFloor: 0.3 * maxMoment + 1e-4,
   };
 }

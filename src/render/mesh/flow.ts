@@ -1,13 +1,18 @@
 import type { Uniforms } from '@shopify/react-native-skia';
 import { unrollLoop } from '../../shader/unrollLoop';
 import type { Position } from '../../utils/geometry';
-import { lerp } from '../../utils/math';
+import { clamp, lerp } from '../../utils/math';
 import { createHashSequence } from '../../utils/seededHash';
 
 const WAVE_COUNT = 3;
-const FOLD_COUNT = 2;
-/** How fast a fold widens with the squared distance from its sharpest position. */
-const FOLD_TAPER = 0.55;
+const CREASE_COUNT = 2;
+/** How fast a crease widens with the squared distance from its sharpest position. */
+const CREASE_TAPER = 0.55;
+/** The plane outside the composition is compressed into a margin of this fraction of it. */
+const MARGIN = 0.22;
+/** The colours of the margin meander sideways with distance, by this fraction of the composition. */
+const MEANDER_AMPLITUDE = 0.2;
+const MEANDER_FREQUENCY = 2.2;
 
 /** A sinusoidal shear: it slides the plane at right angles to `normal`. */
 interface Wave {
@@ -17,7 +22,7 @@ interface Wave {
 }
 
 /** A line at `offset` along `normal`, sharpest at `focus` along its length. */
-interface Fold {
+interface Crease {
   normal: Position;
   offset: number;
   focus: number;
@@ -27,15 +32,15 @@ interface Fold {
 export interface Flow {
   waves: Wave[];
   waveSlope: number;
-  folds: Fold[];
-  /** Half of the span of the plane that disappears into each fold. */
-  foldDepth: number;
-  foldWidth: number;
+  creases: Crease[];
+  /** Half of the span of the plane that disappears into each crease. */
+  creaseDepth: number;
+  creaseWidth: number;
 }
 
 export interface BentPosition extends Position {
-  /** How many times steeper the folds make a blend near this position. */
-  foldStretch: number;
+  /** How many times steeper the creases make a blend near this position. */
+  stretch: number;
 }
 
 export function createFlow(amount: number, seed: number): Flow {
@@ -53,22 +58,39 @@ export function createFlow(amount: number, seed: number): Flow {
       phase: getRandom() * 2 * Math.PI,
     })),
     waveSlope: 0.62 * amount * (2 - amount),
-    folds: Array.from({ length: FOLD_COUNT }, (_, index) => ({
+    creases: Array.from({ length: CREASE_COUNT }, (_, index) => ({
       normal: createNormal(index * Math.PI),
       offset: 0.08 + 0.14 * index + getRandom() * 0.14,
       focus: getRandom() * 0.35 - 0.05,
     })),
-    foldDepth: 0.15 * amount,
-    foldWidth: lerp(0.016, 0.3, (1 - amount) * (1 - amount)),
+    creaseDepth: 0.15 * amount,
+    creaseWidth: lerp(0.016, 0.3, (1 - amount) * (1 - amount)),
   };
+}
+
+function getExcess(coordinate: number): number {
+  'worklet';
+  return coordinate - clamp(coordinate, 0, 1);
+}
+
+/** Must match `compressExterior` in `FLOW_SHADER`. */
+function compressExterior(coordinate: number, otherCoordinate: number): number {
+  'worklet';
+  const otherExcess = getExcess(otherCoordinate);
+  const onset = otherExcess ** 2 / (otherExcess ** 2 + 4 * MARGIN * MARGIN);
+  const shifted =
+    coordinate +
+    MEANDER_AMPLITUDE * onset * Math.sin(MEANDER_FREQUENCY * otherExcess);
+  const excess = getExcess(shifted);
+  return shifted - excess + (MARGIN * excess) / Math.hypot(excess, MARGIN);
 }
 
 /** Must match `bendPosition` in `FLOW_SHADER`. The result is centred on (0, 0). */
 export function bendPosition(flow: Flow, position: Position): BentPosition {
   'worklet';
-  let x = position.x - 0.5;
-  let y = position.y - 0.5;
-  let foldStretch = 1;
+  let x = compressExterior(position.x, position.y) - 0.5;
+  let y = compressExterior(position.y, position.x) - 0.5;
+  let stretch = 1;
   flow.waves.forEach(({ normal, frequency, phase }) => {
     const across = x * normal.x + y * normal.y;
     const shift =
@@ -76,17 +98,17 @@ export function bendPosition(flow: Flow, position: Position): BentPosition {
     x -= normal.y * shift;
     y += normal.x * shift;
   });
-  flow.folds.forEach(({ normal, offset, focus }) => {
+  flow.creases.forEach(({ normal, offset, focus }) => {
     const across = x * normal.x + y * normal.y - offset;
     const along = y * normal.x - x * normal.y - focus;
-    const width = flow.foldWidth + FOLD_TAPER * along * along;
-    const shift = (flow.foldDepth * across) / Math.hypot(across, width);
+    const width = flow.creaseWidth + CREASE_TAPER * along * along;
+    const shift = (flow.creaseDepth * across) / Math.hypot(across, width);
     x += normal.x * shift;
     y += normal.y * shift;
-    foldStretch *=
-      1 + (flow.foldDepth * width) / (across * across + width * width);
+    stretch *=
+      1 + (flow.creaseDepth * width) / (across * across + width * width);
   });
-  return { x, y, foldStretch };
+  return { x, y, stretch };
 }
 
 export function getFlowUniforms(flow: Flow): Uniforms {
@@ -94,35 +116,48 @@ export function getFlowUniforms(flow: Flow): Uniforms {
   return {
     waves: flow.waves.map(wave => [wave.normal, wave.frequency, wave.phase]),
     waveSlope: flow.waveSlope,
-    folds: flow.folds.map(fold => [fold.normal, fold.offset, fold.focus]),
-    foldDepth: flow.foldDepth,
-    foldWidth: flow.foldWidth,
+    creases: flow.creases.map(crease => [
+      crease.normal,
+      crease.offset,
+      crease.focus,
+    ]),
+    creaseDepth: flow.creaseDepth,
+    creaseWidth: flow.creaseWidth,
   };
 }
 
 export const FLOW_SHADER = `
 uniform float4 waves[${WAVE_COUNT}];  // normal, frequency, phase
-uniform float4 folds[${FOLD_COUNT}];  // normal, offset, focus
+uniform float4 creases[${CREASE_COUNT}];  // normal, offset, focus
 uniform float waveSlope;
-uniform float foldDepth;
-uniform float foldWidth;
+uniform float creaseDepth;
+uniform float creaseWidth;
+
+// Far from every point the blend would tend to one dull mean colour.
+float2 compressExterior(float2 position) {
+  float2 excess = position - saturate(position);
+  float2 onset = excess * excess / (excess * excess + ${4 * MARGIN * MARGIN});
+  position += (${MEANDER_AMPLITUDE} * onset * sin(${MEANDER_FREQUENCY} * excess)).yx;
+  excess = position - saturate(position);
+  return saturate(position) + ${MARGIN} * excess * inversesqrt(excess * excess + ${MARGIN * MARGIN});
+}
 
 float2 applyWave(float2 bent, float4 wave) {
   float shift = sin(dot(bent, wave.xy) * wave.z + wave.w) * waveSlope / wave.z;
   return bent + float2(-wave.y, wave.x) * shift;
 }
 
-float2 applyFold(float2 bent, float4 fold) {
-  float across = dot(bent, fold.xy) - fold.z;
-  float along = dot(bent, float2(-fold.y, fold.x)) - fold.w;
-  float width = foldWidth + ${FOLD_TAPER} * along * along;
-  return bent + fold.xy * (foldDepth * across / length(float2(across, width)));
+float2 applyCrease(float2 bent, float4 crease) {
+  float across = dot(bent, crease.xy) - crease.z;
+  float along = dot(bent, float2(-crease.y, crease.x)) - crease.w;
+  float width = creaseWidth + ${CREASE_TAPER} * along * along;
+  return bent + crease.xy * (creaseDepth * across / length(float2(across, width)));
 }
 
 float2 bendPosition(float2 position) {
-  float2 bent = position - 0.5;
+  float2 bent = compressExterior(position) - 0.5;
   ${unrollLoop(WAVE_COUNT, index => `bent = applyWave(bent, waves[${index}]);`)}
-  ${unrollLoop(FOLD_COUNT, index => `bent = applyFold(bent, folds[${index}]);`)}
+  ${unrollLoop(CREASE_COUNT, index => `bent = applyCrease(bent, creases[${index}]);`)}
   return bent;
 }
 `;

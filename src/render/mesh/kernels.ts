@@ -5,42 +5,66 @@ import { bendPosition, type BentPosition, type Flow } from './flow';
 
 /** Keeps the radii of coincident points above zero. */
 const MIN_SPACING = 0.06;
+/** A neighbour that a fold hides counts as this much further away, in quadrature. */
+const HIDDEN_DISTANCE = 0.9;
 /** Kernel radius over neighbour spacing, at softness 0 and 1. */
 const MIN_RADIUS_RATIO = 0.66;
 const MAX_RADIUS_RATIO = 1.62;
 
-/** The weight function of one point, in the bent plane. */
+/** The weight function `(gain / (distance² + radiusSquared))³` of one point, in the bent plane. */
 export interface Kernel extends BentPosition {
-  distanceScale: number;
-  centerFalloff: number;
+  gain: number;
+  radiusSquared: number;
 }
 
-/** Must match `getKernelWeight` in the mesh shader. */
-export function getKernelWeight(kernel: Kernel, position: Position): number {
+/** Must match `getKernelWeights` in the mesh shader. */
+export function getKernelWeights(
+  kernels: Kernel[],
+  { x, y }: Position,
+): number[] {
   'worklet';
-  const deltaX = position.x - kernel.x;
-  const deltaY = position.y - kernel.y;
-  const falloff =
-    (deltaX * deltaX + deltaY * deltaY) * kernel.distanceScale +
-    kernel.centerFalloff;
-  return 1 / (falloff * falloff * falloff);
+  const weights: number[] = [];
+  for (let index = 0; index < kernels.length; index++) {
+    const kernel = kernels[index] as Kernel;
+    const deltaX = x - kernel.x;
+    const deltaY = y - kernel.y;
+    const root =
+      kernel.gain / (deltaX * deltaX + deltaY * deltaY + kernel.radiusSquared);
+    weights[index] = root * root * root;
+  }
+  return weights;
 }
 
 /** Returns a smooth minimum of the distances from `center` to the other kernels. */
-function getSpacing(kernels: Kernel[], center: Kernel): number {
+function getSpacing(
+  kernels: Kernel[],
+  center: Kernel,
+  visibilities: number[],
+): number {
   'worklet';
-  const weightSum = kernels.reduce(
-    (sum, kernel) =>
-      kernel === center ? sum : sum + getKernelWeight(kernel, center),
-    0,
-  );
+  const { x, y } = center;
+  let weightSum = 0;
+  for (let index = 0; index < kernels.length; index++) {
+    const kernel = kernels[index] as Kernel;
+    if (kernel !== center) {
+      const deltaX = x - kernel.x;
+      const deltaY = y - kernel.y;
+      const falloff = deltaX * deltaX + deltaY * deltaY + kernel.radiusSquared;
+      const visible = kernel.gain / falloff;
+      const hidden =
+        kernel.gain / (falloff + HIDDEN_DISTANCE * HIDDEN_DISTANCE);
+      const visibility = visibilities[index] as number;
+      weightSum +=
+        visibility * visible * visible * visible +
+        (1 - visibility) * hidden * hidden * hidden;
+    }
+  }
   return Math.pow(weightSum, -1 / 6);
 }
 
 /**
- * Returns one kernel per point, with weight (gain / (distance² + radius²))³.
- * The radius follows the spacing. The gain grows with it, which stops a cluster
- * of points from outweighing a lone point far away.
+ * Returns one kernel per point. The radius follows the spacing. The gain grows
+ * with it, which stops a cluster of points from outweighing a lone point far away.
  *
  * Influence below 1 narrows the kernel. Above 1 it raises the gain instead,
  * because solving for the point colours would cancel a wider kernel.
@@ -49,28 +73,37 @@ export function createKernels(
   points: MeshPoint[],
   flow: Flow,
   softness: number,
+  visibilities: number[][],
 ): Kernel[] {
   'worklet';
-  const narrowKernels = points.map(point => ({
-    ...bendPosition(flow, point),
-    distanceScale: 1 / Math.min(point.influence, 1),
-    centerFalloff: MIN_SPACING * MIN_SPACING,
-    boost: Math.max(point.influence, 1),
-  }));
+  const narrowKernels = points.map(point => {
+    const { x, y, stretch } = bendPosition(flow, point);
+    const gain = Math.min(point.influence, 1);
+    const boost = Math.max(point.influence, 1);
+    return {
+      x,
+      y,
+      stretch,
+      gain,
+      radiusSquared: gain * MIN_SPACING ** 2,
+      boost,
+    };
+  });
   const radiusRatio = lerp(
     MIN_RADIUS_RATIO,
     MAX_RADIUS_RATIO,
     softness * (0.4 + 0.6 * softness),
   );
-  return narrowKernels.map(kernel => {
-    const radius = radiusRatio * getSpacing(narrowKernels, kernel);
-    const gain = Math.pow(radius * kernel.boost, 0.7);
+  return narrowKernels.map((kernel, index) => {
+    const radius =
+      radiusRatio *
+      getSpacing(narrowKernels, kernel, visibilities[index] as number[]);
     return {
       x: kernel.x,
       y: kernel.y,
-      foldStretch: kernel.foldStretch,
-      distanceScale: kernel.distanceScale / gain,
-      centerFalloff: (radius * radius) / gain,
+      stretch: kernel.stretch,
+      gain: kernel.gain * Math.pow(radius * kernel.boost, 0.7),
+      radiusSquared: kernel.gain * radius * radius,
     };
   });
 }

@@ -1,21 +1,24 @@
 import {
   convertLinearToOklab,
+  convertToOklab,
   convertToSpace,
   decodeGamma,
   type OklabColor,
   type Vector3,
 } from '../../color/conversion';
 import type { Color, ColorSpace } from '../../color/types';
-import type { Design } from '../../document/types';
 import type { Position } from '../../utils/geometry';
 import { lerp } from '../../utils/math';
 import { expandGamut, getToeSteepness } from './gamut';
+import type { MeshScene } from './meshScene';
 
 /** Below this alpha a point's colour fades into that of its neighbours. */
 const FAINT_ALPHA = 0.2;
 
 export interface PointColor extends OklabColor, Position {
   toeSteepness: number;
+  /** The colour after gamut compression. */
+  displayed: OklabColor;
 }
 
 /**
@@ -23,7 +26,7 @@ export interface PointColor extends OklabColor, Position {
  * so that it is the same picture in either output space.
  */
 export function getBlendSpace(
-  { points, backgroundColor }: Design,
+  { points, backgroundColor }: MeshScene,
   outputSpace: ColorSpace,
 ): ColorSpace {
   'worklet';
@@ -74,12 +77,12 @@ function replaceFaintColor(color: PointColor, all: PointColor[]): PointColor {
 
 /** Returns the colour that the blend must reach at each point, before gamut compression. */
 export function getPointColors(
-  design: Design,
+  scene: MeshScene,
   blendSpace: ColorSpace,
 ): PointColor[] {
   'worklet';
-  const fill = convertToSpace(design.backgroundColor, blendSpace);
-  const colors = design.points.map(({ x, y, color }) => {
+  const fill = convertToSpace(scene.backgroundColor, blendSpace);
+  const colors = scene.points.map(({ x, y, color }) => {
     const filled = compositeColors(convertToSpace(color, blendSpace), fill);
     const linear: Vector3 = [
       decodeGamma(filled.r),
@@ -95,6 +98,7 @@ export function getPointColors(
       b,
       alpha: filled.a,
       toeSteepness: getToeSteepness(linear),
+      displayed: convertToOklab(filled),
     };
   });
   return colors.map(color => replaceFaintColor(color, colors));

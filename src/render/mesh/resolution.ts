@@ -7,9 +7,9 @@ import type { PointColor } from './pointColors';
 
 const MAX_HANDLE_RESOLUTION = 3000;
 
-function getInverseRadius({ distanceScale, centerFalloff }: Kernel): number {
+function getInverseRadius({ radiusSquared }: Kernel): number {
   'worklet';
-  return Math.sqrt(distanceScale / centerFalloff);
+  return 1 / Math.sqrt(radiusSquared);
 }
 
 /** Keeps all but the rarest values of the picture within one level. */
@@ -19,8 +19,8 @@ function getFieldResolution(kernels: Kernel[], flow: Flow): number {
     (sum, kernel) => sum + getInverseRadius(kernel) ** 2,
     0,
   );
-  const maxFoldStretch = 1 + flow.foldDepth / flow.foldWidth;
-  return 18 * Math.pow(sharpness, 0.3) * Math.sqrt(maxFoldStretch);
+  const maxStretch = 1 + flow.creaseDepth / flow.creaseWidth;
+  return 18 * Math.pow(sharpness, 0.3) * Math.sqrt(maxStretch);
 }
 
 /** Keeps the pixel under one handle within two levels of its colour. */
@@ -36,7 +36,7 @@ function getHandleResolution(
     5 *
     Math.pow(getInverseRadius(kernel), 0.8) *
     Math.pow(contrast, 0.75) *
-    Math.pow(kernel.foldStretch * (3 + color.toeSteepness), 0.9)
+    Math.pow(kernel.stretch * (3 + color.toeSteepness), 0.9)
   );
 }
 

@@ -1,47 +1,86 @@
 import type { Position } from '../../utils/geometry';
-import { getKernelWeight, type Kernel } from './kernels';
 import { solveLinearSystem } from '../../utils/solveLinearSystem';
+import { balanceSides, type FoldSides } from './foldSides';
+import { getKernelWeights, type Kernel } from './kernels';
 
-/** Points closer than this fraction of the canvas are approximated, not interpolated. */
+/** Points closer than this fraction of the composition are approximated, not interpolated. */
 const DAMPING_DISTANCE = 0.1;
 
+/** What determines the weight of each point at each other point. */
+interface MeshGeometry {
+  positions: Position[];
+  kernels: Kernel[];
+  foldSides: FoldSides[];
+  visibilities: number[][];
+}
+
 /** Returns 0 for an isolated position, rising smoothly to 1 per coincident one. */
-function getDamping(positions: Position[], center: Position): number {
+function getDamping(
+  positions: Position[],
+  centerIndex: number,
+  visibilities: number[],
+): number {
   'worklet';
-  const proximitySum = positions.reduce((sum, { x, y }) => {
-    const deltaX = x - center.x;
-    const deltaY = y - center.y;
+  const { x, y } = positions[centerIndex] as Position;
+  let damping = 0;
+  for (let index = 0; index < positions.length; index++) {
+    const position = positions[index] as Position;
+    const deltaX = position.x - x;
+    const deltaY = position.y - y;
     const distanceSquared = deltaX * deltaX + deltaY * deltaY;
-    if (distanceSquared >= DAMPING_DISTANCE * DAMPING_DISTANCE) {
-      return sum;
+    if (
+      distanceSquared < DAMPING_DISTANCE * DAMPING_DISTANCE &&
+      index !== centerIndex
+    ) {
+      const proximity = 1 - Math.sqrt(distanceSquared) / DAMPING_DISTANCE;
+      damping += proximity * proximity * (visibilities[index] as number);
     }
-    const proximity = 1 - Math.sqrt(distanceSquared) / DAMPING_DISTANCE;
-    return sum + proximity * proximity;
-  }, 0);
-  // `center` itself contributes 1.
-  return proximitySum - 1;
+  }
+  return damping;
+}
+
+/** Returns the weights of all kernels at kernel `rowIndex`, followed by the scaled `target`. */
+function createAugmentedRow(
+  geometry: MeshGeometry,
+  rowIndex: number,
+  target: number[],
+): number[] {
+  'worklet';
+  const { positions, kernels, foldSides } = geometry;
+  const count = kernels.length;
+  const visibilities = geometry.visibilities[rowIndex] as number[];
+  const row = getKernelWeights(kernels, kernels[rowIndex] as Kernel);
+  for (let index = 0; index < count; index++) {
+    (row[index] as number) *= visibilities[index] as number;
+  }
+  for (const { sides, coverages } of foldSides) {
+    balanceSides(row, sides, coverages[rowIndex] as number);
+  }
+  let weightSum = 0;
+  for (let index = 0; index < count; index++) {
+    weightSum += row[index] as number;
+  }
+  const damping = getDamping(positions, rowIndex, visibilities);
+  (row[rowIndex] as number) += damping * weightSum;
+  for (const value of target) {
+    row.push(value * (1 + damping) * weightSum);
+  }
+  return row;
 }
 
 /**
  * Returns the channel values to give each kernel so that their weighted mean
- * equals `targets[i]` at kernel i. Where `positions` are close, damping pulls
+ * equals `targets[i]` at kernel i. Where positions are close, damping pulls
  * the values toward the targets instead of letting them overshoot.
  */
 export function solveCoefficients(
-  kernels: Kernel[],
-  positions: Position[],
+  geometry: MeshGeometry,
   targets: number[][],
 ): number[][] {
   'worklet';
-  const dampings = positions.map(position => getDamping(positions, position));
-  const augmentedRows = kernels.map((center, rowIndex) => {
-    const damping = dampings[rowIndex] ?? 0;
-    const weights = kernels.map(kernel => getKernelWeight(kernel, center));
-    const weightSum = weights.reduce((sum, weight) => sum + weight);
-    weights[rowIndex] = (weights[rowIndex] ?? 0) + damping * weightSum;
-    const targetScale = (1 + damping) * weightSum;
-    const target = targets[rowIndex] ?? [];
-    return weights.concat(target.map(value => value * targetScale));
-  });
-  return solveLinearSystem(augmentedRows);
+  return solveLinearSystem(
+    targets.map((target, rowIndex) =>
+      createAugmentedRow(geometry, rowIndex, target),
+    ),
+  );
 }

@@ -1,0 +1,113 @@
+import {
+  TANGENT_REACH,
+  projectOnAxis,
+  type CurveEdge,
+} from '../../composition/foldEdge';
+import type { Fold } from '../../document/types';
+import { FOLD_PROFILE_SHADER, type FoldProfile } from './foldProfile';
+import { FOLD_SHADING_SHADER } from './foldShading';
+import { FOLD_SIDES_SHADER } from './foldSides';
+
+/** The half width, in pixels, at which coverage rises from 10% to 90% over one pixel. */
+const PIXEL_HALF_WIDTH = 0.95;
+
+// `sampleCurve` and `sampleRing` return the positive side's coverage, the shadow
+// and the light. Their distances must match `getEdgeDistance`.
+export const FOLD_SHADER = `
+${FOLD_PROFILE_SHADER}
+${FOLD_SIDES_SHADER}
+${FOLD_SHADING_SHADER}
+
+// style: least half width, shadow, light, sign of the lit side.
+float3 sampleEdge(float coverage, float2 depth, float facing, float scale, float4 style) {
+  float litCoverage = 0.5 + style.w * (coverage - 0.5);
+  return float3(coverage, style.yz * getShading(length(depth), litCoverage, facing, scale));
+}
+
+// line: axis, intercept, slope. extra: light direction along the axis and across it, last knot.
+float3 sampleCurve(float2 plane, float2 pixelSize, float4 style, float4 fade,
+                   float4 line, float4 extra, float4 knots, float4 weights) {
+  float2 across = float2(-line.y, line.x);
+  float x = dot(plane, line.xy);
+  float curvedX = min(x, extra.z);
+  float4 spans = max(curvedX - knots, 0);
+  float4 terms = weights * spans * spans;
+  float slope = line.w + dot(terms, float4(3));
+  float y = line.z + line.w * curvedX + dot(terms, spans) + slope * (x - curvedX);
+  float height = dot(plane, across) - y;
+  float cosine = inversesqrt(1 + slope * slope);
+  float distance = height * cosine;
+  float squared = distance * distance;
+  distance = mix(distance, height, squared / (squared + ${TANGENT_REACH ** 2}));
+
+  float2 normal = (across - slope * line.xy) * cosine;
+  float halfWidth = getHalfWidth(plane, fade, style.x);
+  float coverage = getCoverage(distance, max(halfWidth, ${PIXEL_HALF_WIDTH} * length(normal * pixelSize)));
+  float facing = style.w * cosine * (slope * extra.x - extra.y);
+  return sampleEdge(coverage, float2(distance, 0.5 * halfWidth), facing, 1, style);
+}
+
+// ring: centre, radius. extra: light direction, shading scale.
+float3 sampleRing(float2 plane, float2 pixelSize, float4 style, float4 fade,
+                  float4 ring, float4 extra) {
+  float2 offset = plane - ring.xy;
+  float centerDistance = length(offset);
+  float distance = ring.z - centerDistance;
+
+  // Inside, the normal and the depth are those of a dome, which has no tip at the centre.
+  float2 normal = offset * inversesqrt(0.5 * (dot(offset, offset) + ring.z * ring.z));
+  float depth = distance * (1 - max(distance, 0) / (2 * ring.z));
+  float halfWidth = getHalfWidth(plane, fade, style.x);
+  float pixelHalfWidth = ${PIXEL_HALF_WIDTH} * length(normal * pixelSize) + 1e-9;
+  float coverage = getCoverage(distance, max(halfWidth, pixelHalfWidth));
+  return sampleEdge(coverage, float2(depth, 0.5 * halfWidth), dot(normal, extra.xy), extra.z, style);
+}
+`;
+
+/** Declares the uniform `fold<index>`, and `sampleFold<index>(plane, pixelSize)`. */
+export function buildFoldSampler(shape: Fold['shape'], index: number): string {
+  'worklet';
+  const name = `fold${index}`;
+  const shared = `plane, pixelSize, ${name}[0], ${name}[1], ${name}[2], ${name}[3]`;
+  const isRing = shape === 'ring';
+  return `
+uniform float4 ${name}[${isRing ? 4 : 6}];
+float3 sampleFold${index}(float2 plane, float2 pixelSize) {
+  return ${isRing ? `sampleRing(${shared})` : `sampleCurve(${shared}, ${name}[4], ${name}[5])`};
+}`;
+}
+
+function getCurveVectors(
+  { axis, spline }: CurveEdge,
+  profile: FoldProfile,
+): number[][] {
+  'worklet';
+  const { intercept, slope, knots, weights } = spline;
+  const light = projectOnAxis(axis, profile.lightDirection);
+  // The term of a fifth knot is zero up to that knot, and the shader extrapolates from there.
+  const termIndexes = [0, 1, 2, 3];
+  return [
+    [axis.x, axis.y, intercept, slope],
+    [light.x, light.y, Math.max(...knots), 0],
+    termIndexes.map(index => knots[index] ?? 0),
+    termIndexes.map(index => weights[index] ?? 0),
+  ];
+}
+
+/** Returns the value of the uniform that `buildFoldSampler` declares. */
+export function getFoldUniform(profile: FoldProfile): number[] {
+  'worklet';
+  const { fold, edge, fadeGradient, lightDirection } = profile;
+  const shapeVectors =
+    edge.shape === 'ring'
+      ? [
+          [edge.center.x, edge.center.y, edge.radius, 0],
+          [lightDirection.x, lightDirection.y, profile.shadingScale, 0],
+        ]
+      : getCurveVectors(edge, profile);
+  return [
+    [profile.minHalfWidth, fold.shadow, fold.light, fold.flipped ? -1 : 1],
+    [fadeGradient.x, fadeGradient.y, profile.fadeOffset, profile.fadeHalfWidth],
+    ...shapeVectors,
+  ].flat();
+}
