@@ -21,7 +21,7 @@ function wrapSurface(
   { width, height }: Size,
 ): SkSurface {
   if (!surface) {
-    throw new Error(`Surface allocation failed for ${width}x${height}`);
+    throw new RangeError(`Surface allocation failed for ${width}x${height}`);
   }
   return new JsiSkSurface(CanvasKit, surface) as unknown as SkSurface;
 }
@@ -54,6 +54,8 @@ export function createWebGlTarget(
         canvas.height !== size.height
       ) {
         canvasSurface?.dispose();
+        // The allocation below throws on a lost context, and a second `dispose` would too.
+        canvasSurface = null;
         canvas.width = size.width;
         canvas.height = size.height;
         canvasSurface = wrapSurface(

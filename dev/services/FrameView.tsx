@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import {
   createPainter,
@@ -12,9 +12,13 @@ import type {
 import { createWebGlTarget } from '../webGlTarget';
 
 /** Creates a canvas element in `container`, and the functions that draw on and remove it. */
-function createCanvasPresenter(container: HTMLElement) {
+function createCanvasPresenter(
+  container: HTMLElement,
+  onContextLost: () => void,
+) {
   const canvas = container.appendChild(document.createElement('canvas'));
   canvas.style.cssText = 'position: absolute; border-radius: inherit';
+  canvas.addEventListener('webglcontextlost', onContextLost);
   const target = createWebGlTarget(canvas);
   const painter = createPainter(target.createSurface);
   const colorSpace = matchMedia('(color-gamut: p3)').matches ? 'p3' : 'srgb';
@@ -24,7 +28,7 @@ function createCanvasPresenter(container: HTMLElement) {
   return {
     presentFrame(frame: ViewFrame | null) {
       canvas.hidden = frame === null;
-      if (!frame) {
+      if (!frame || webGl.isContextLost()) {
         return;
       }
       const { x, y, width, height } = frame.destination;
@@ -43,6 +47,7 @@ function createCanvasPresenter(container: HTMLElement) {
     },
 
     dispose() {
+      canvas.removeEventListener('webglcontextlost', onContextLost);
       disposePainter(painter);
       target.dispose();
       canvas.remove();
@@ -53,21 +58,26 @@ function createCanvasPresenter(container: HTMLElement) {
 export function FrameView({ frame, cornerRadius }: FrameViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const presenterRef = useRef<ReturnType<typeof createCanvasPresenter>>(null);
+  // Skia's objects do not survive a lost context, so each loss replaces the presenter.
+  const [contextLossCount, setContextLossCount] = useState(0);
 
   useLayoutEffect(() => {
     const presenter =
-      containerRef.current && createCanvasPresenter(containerRef.current);
+      containerRef.current &&
+      createCanvasPresenter(containerRef.current, () =>
+        setContextLossCount(contextLossCount + 1),
+      );
     presenterRef.current = presenter;
     return () => {
       presenterRef.current = null;
       presenter?.dispose();
     };
-  }, []);
+  }, [contextLossCount]);
 
   useAnimatedReaction(
     () => frame.get(),
     viewFrame => presenterRef.current?.presentFrame(viewFrame),
-    [frame],
+    [frame, contextLossCount],
   );
 
   return (
