@@ -5,6 +5,7 @@ import type { StorageDirectory } from '../services/fileStore';
 
 const PARENT_DIRECTORIES: Record<string, string> = {
   thumbnails: DocumentDirectoryPath,
+  reserve: DocumentDirectoryPath,
   presetThumbnails: CachesDirectoryPath,
   // react-native-share's Android file provider serves only the cache directory.
   exports: CachesDirectoryPath,

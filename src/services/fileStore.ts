@@ -1,7 +1,8 @@
 import { ClassifiedError, type ErrorOptions } from '../utils/errors';
 
 /** The operating system may empty `presetThumbnails` and `exports` at any time. */
-export type StorageDirectory = 'thumbnails' | 'presetThumbnails' | 'exports';
+export type StorageDirectory =
+  'thumbnails' | 'presetThumbnails' | 'exports' | 'reserve';
 
 /** Raised by any service's write when the device has no storage left. */
 export class StorageFullError extends ClassifiedError {

@@ -16,8 +16,8 @@ export interface ProjectSummary {
 
 /** Raised by `get` when the stored JSON is not a valid project. */
 export class UnreadableProjectError extends ClassifiedError {
-  constructor(message: string) {
-    super(message, 'Its saved data is damaged.');
+  constructor(message: string, detail = 'Its saved data is damaged.') {
+    super(message, detail);
   }
 }
 

@@ -8,9 +8,11 @@ import { deleteDraft, writeDraft, type ProjectStorage } from './projectDrafts';
 
 const AUTOSAVE_DELAY_MS = 800;
 const RETRY_DELAY_MS = 5000;
+const LEAVE_TIMEOUT_MS = 200;
+const SLOW_SAVE_MESSAGE = 'Saving is taking longer than usual.';
 
 interface AutosaveStatus {
-  /** The cause of the latest write's failure; null after a successful write. */
+  /** Why the latest edit is not saved; null after a successful write. */
   errorMessage: string | null;
 }
 
@@ -20,6 +22,11 @@ export interface Autosave {
   scheduleSave(project: Project): void;
   /** Issues the pending write before returning. Resolves to false when it fails. */
   flush(): Promise<boolean>;
+  /**
+   * Flushes, and resolves within `LEAVE_TIMEOUT_MS` to whether leaving loses
+   * nothing. A write still in progress is safe to leave if its draft is stored.
+   */
+  flushBeforeLeaving(): Promise<boolean>;
   /** Flushes with no retry. After a failure the project's draft remains. */
   close(): Promise<boolean>;
   discardChanges(): void;
@@ -28,6 +35,7 @@ export interface Autosave {
 
 interface PendingSave {
   project: Project;
+  hasDraft: boolean;
   activeWrite: Promise<boolean> | null;
 }
 
@@ -99,12 +107,31 @@ export function createAutosave({
     return save.activeWrite;
   }
 
+  async function flushBeforeLeaving(): Promise<boolean> {
+    const outcome = await Promise.race([
+      flush(),
+      new Promise<'timeout'>(resolve =>
+        setTimeout(() => resolve('timeout'), LEAVE_TIMEOUT_MS),
+      ),
+    ]);
+    if (outcome !== 'timeout') {
+      return outcome;
+    }
+    if (pendingSave && !pendingSave.hasDraft) {
+      status.setState(({ errorMessage }) => ({
+        errorMessage: errorMessage ?? SLOW_SAVE_MESSAGE,
+      }));
+    }
+    return status.getState().errorMessage === null;
+  }
+
   return {
     status,
     flush,
+    flushBeforeLeaving,
     scheduleSave(project) {
-      pendingSave = { project, activeWrite: null };
-      writeDraft(keyValueStore, setUpdatedAt(project));
+      const hasDraft = writeDraft(keyValueStore, setUpdatedAt(project));
+      pendingSave = { project, hasDraft, activeWrite: null };
       restartTimer(AUTOSAVE_DELAY_MS);
     },
     close: () => flush().finally(() => clearTimeout(timer)),

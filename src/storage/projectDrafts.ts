@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { projectSchema } from '../document/schema';
 import type { Project } from '../document/types';
+import { hasNewerSchemaVersion } from '../document/upgradeProject';
 import type { KeyValueStore } from '../services/keyValueStore';
 import type { Services } from '../services/services';
 
@@ -25,25 +26,34 @@ function readDrafts(storage: KeyValueStore): Record<string, unknown> {
   return v.parse(draftsSchema, storage.getItem(DRAFTS_KEY));
 }
 
-function setDraft(storage: KeyValueStore, id: string, draft?: Project): void {
+function setDraft(
+  storage: KeyValueStore,
+  id: string,
+  draft?: Project,
+): boolean {
   try {
     const drafts = { ...readDrafts(storage), [id]: draft };
     storage.setItem(DRAFTS_KEY, JSON.stringify(drafts));
+    return true;
   } catch {
     // The draft is a second copy. A full disk is reported by the database write.
+    return false;
   }
 }
 
-export function writeDraft(storage: KeyValueStore, project: Project): void {
-  setDraft(storage, project.id, project);
+/** Returns false when the draft could not be stored. */
+export function writeDraft(storage: KeyValueStore, project: Project): boolean {
+  return setDraft(storage, project.id, project);
 }
 
 export function deleteDraft(storage: KeyValueStore, projectId: string): void {
   setDraft(storage, projectId);
 }
 
+/** Leaves out drafts of a newer schema version, which must stay untouched. */
 export function listDraftIds(storage: KeyValueStore): string[] {
-  return Object.keys(readDrafts(storage));
+  const drafts = readDrafts(storage);
+  return Object.keys(drafts).filter(id => !hasNewerSchemaVersion(drafts[id]));
 }
 
 /** Returns the newer of a project's draft and its database row, or null when it has neither. */

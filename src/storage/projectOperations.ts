@@ -1,6 +1,7 @@
 import { createProjectIdentity } from '../document/projectIdentity';
 import { createCopyName } from '../document/projectName';
 import type { Project } from '../document/types';
+import { writeDocumentFile } from '../export/documentFiles';
 import type { ProjectSummary } from '../services/projectRepository';
 import type { Services } from '../services/services';
 import { ClassifiedError } from '../utils/errors';
@@ -9,6 +10,7 @@ import {
   loadLatestProject,
   type ProjectStorage,
 } from './projectDrafts';
+import { runWithStorageReserve } from './storageReserve';
 import { getThumbnailPath } from './thumbnailCache';
 
 export async function loadProject(
@@ -55,11 +57,21 @@ export async function duplicateStoredProject(
   });
 }
 
+/** Writes `project` as a document, also on a full device. Returns its `FileStore` path. */
+export function exportProjectDocument(
+  services: Pick<Services, 'files' | 'renderer' | 'keyValueStore'>,
+  project: Project,
+): Promise<string> {
+  return runWithStorageReserve(services.files, () =>
+    writeDocumentFile(services, project),
+  );
+}
+
 export async function deleteStoredProject(
   { projects, keyValueStore, files }: ProjectStorage & Pick<Services, 'files'>,
   summary: ProjectSummary,
 ): Promise<void> {
-  await projects.delete(summary.id);
+  await runWithStorageReserve(files, () => projects.delete(summary.id));
   deleteDraft(keyValueStore, summary.id);
   // A thumbnail may have been rendered since `summary` was listed. A file that
   // cannot be deleted now is an orphan, which the next launch removes.

@@ -2,6 +2,10 @@ import * as v from 'valibot';
 import { projectSchema } from '../document/schema';
 import type { Project } from '../document/types';
 import {
+  hasNewerSchemaVersion,
+  SCHEMA_VERSION,
+} from '../document/upgradeProject';
+import {
   UnreadableProjectError,
   type ProjectRepository,
   type ProjectSummary,
@@ -32,7 +36,7 @@ const UPDATE_THUMBNAIL = `
   UPDATE projects SET thumbnail_path = ?
   WHERE id = ? AND revision = ? RETURNING id`;
 
-const storedProjectSchema = v.pipe(v.string(), v.parseJson(), projectSchema);
+const jsonSchema = v.fallback(v.pipe(v.string(), v.parseJson()), null);
 
 const readOptionalText = (value?: SqlValue) =>
   typeof value === 'string' ? value : null;
@@ -52,7 +56,14 @@ function readSummary(row: SqlRow): ProjectSummary {
 }
 
 function readProject(row: SqlRow): Project {
-  const result = v.safeParse(storedProjectSchema, row.project_json);
+  const fields = v.parse(jsonSchema, row.project_json);
+  if (hasNewerSchemaVersion(fields)) {
+    throw new UnreadableProjectError(
+      `schemaVersion is above ${SCHEMA_VERSION}`,
+      'It was saved by a later release of Huefold. Update the app to open it.',
+    );
+  }
+  const result = v.safeParse(projectSchema, fields);
   if (!result.success) {
     throw new UnreadableProjectError(v.summarize(result.issues));
   }

@@ -104,6 +104,20 @@ test('a reload during a drag keeps an edit that had not reached the database', a
   await expectHandleAt(page, 5, dropPosition);
 });
 
+test('Back leaves while a save hangs, and the edit survives a relaunch', async ({
+  page,
+}) => {
+  await openBlankEditor(page);
+  await setWriteBehavior(page, 'hang');
+  await getButton(page, 'Add point').tap();
+
+  await getButton(page, 'Back').tap();
+  await expect(getStage(page)).toBeHidden();
+  await openApp(page);
+
+  expect(await readStoredPointCounts(page)).toEqual([10]);
+});
+
 test('an edit is saved when the screen crashes', async ({
   page,
   consoleProblems,

@@ -141,6 +141,41 @@ describe('after a failed write', () => {
   });
 });
 
+describe('leaving while a write hangs', () => {
+  async function leaveWithHangingWrite({ autosave, put }) {
+    put.mockReturnValue(new Promise(() => {}));
+    autosave.scheduleSave(editedProject);
+    const canLeave = autosave.flushBeforeLeaving();
+    await jest.advanceTimersByTimeAsync(200);
+    return canLeave;
+  }
+
+  test('is allowed after 200 ms when the draft holds the edit', async () => {
+    expect(await leaveWithHangingWrite(createFixture())).toBe(true);
+  });
+
+  test('is refused, with a cause, when the draft could not be stored', async () => {
+    const fixture = createFixture();
+    fixture.storage.keyValueStore.setItem = () => {
+      throw diskFullError;
+    };
+
+    expect(await leaveWithHangingWrite(fixture)).toBe(false);
+    expect(fixture.autosave.status.getState().errorMessage).toContain(
+      'longer than usual',
+    );
+  });
+
+  test('is refused when the previous write failed', async () => {
+    const fixture = createFixture();
+    fixture.put.mockRejectedValueOnce(diskFullError);
+    fixture.autosave.scheduleSave(project);
+    await fixture.autosave.flush();
+
+    expect(await leaveWithHangingWrite(fixture)).toBe(false);
+  });
+});
+
 describe('drafts', () => {
   test('an edit inside the autosave delay is recovered at launch', async () => {
     const { autosave, storage, readStoredFlow } = createFixture();
@@ -185,6 +220,14 @@ describe('drafts', () => {
       expect(put).not.toHaveBeenCalled();
     },
   );
+
+  test('a draft of a newer schema version is left untouched', async () => {
+    const { storage } = createFixture();
+    const json = JSON.stringify({ id: { ...project, schemaVersion: 99 } });
+    storage.keyValueStore.setItem('projectDrafts', json);
+    await recoverDrafts(storage);
+    expect(storage.keyValueStore.getItem('projectDrafts')).toBe(json);
+  });
 
   test('a failing key-value store does not stop autosave', async () => {
     const { autosave, storage, readStoredFlow } = createFixture();

@@ -139,6 +139,14 @@ describe('the SQL repository', () => {
     },
   );
 
+  test('a row of a newer schema version is not called damaged', async () => {
+    await projects.put({ ...project, schemaVersion: 99 });
+
+    await expect(projects.get(project.id)).rejects.toMatchObject({
+      detail: expect.stringContaining('later release'),
+    });
+  });
+
   test('a put on a full disk rejects and keeps the previous save', async () => {
     await database.execute('PRAGMA max_page_count = 1');
 

@@ -8,15 +8,12 @@ import { Notice } from '../../components/Notice';
 import { getPixelSize } from '../../document/aspectRatio';
 import { DOCUMENT_MIME_TYPE } from '../../document/documentType';
 import type { Project } from '../../document/types';
-import {
-  getDocumentFileName,
-  writeDocumentFile,
-} from '../../export/documentFiles';
+import { getDocumentFileName } from '../../export/documentFiles';
 import { useServices } from '../../providers/servicesContext';
-import { StorageFullError } from '../../services/fileStore';
+import { exportProjectDocument } from '../../storage/projectOperations';
 import { useTheme } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
-import { getErrorMessage } from '../../utils/errors';
+import { describeError } from '../../utils/errors';
 import { ResultActions } from '../export/ResultActions';
 
 const PICTURE_LONG_EDGE = 96;
@@ -33,7 +30,7 @@ export function ExportDocumentPanel({ project }: { project: Project }) {
     refetch,
   } = useQuery({
     queryKey: ['documentFile', project],
-    queryFn: () => writeDocumentFile(services, project),
+    queryFn: () => exportProjectDocument(services, project),
     // Another design of the same name would overwrite the file.
     gcTime: 0,
   });
@@ -66,11 +63,7 @@ export function ExportDocumentPanel({ project }: { project: Project }) {
         <Notice
           tone="error"
           message="Can't export this design"
-          detail={
-            writeError instanceof StorageFullError
-              ? 'This device is full. Free some space first.'
-              : getErrorMessage(writeError)
-          }
+          detail={describeError(writeError)}
           action={<Button label="Try again" onPress={() => void refetch()} />}
         />
       )}

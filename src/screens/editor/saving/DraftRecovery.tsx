@@ -1,8 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../../../providers/servicesContext';
 import { listDraftIds, recoverDrafts } from '../../../storage/projectDrafts';
+import { createStorageReserve } from '../../../storage/storageReserve';
 
-/** At launch, saves edits that the previous run left unsaved before any screen reads projects. */
+/**
+ * At launch, saves edits that the previous run left unsaved before any screen
+ * reads projects. The storage reserve takes its space only after them.
+ */
 export function DraftRecovery({ children }: { children: ReactNode }) {
   const services = useServices();
   const [isRecovering, setIsRecovering] = useState(
@@ -12,6 +16,8 @@ export function DraftRecovery({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (isRecovering) {
       void recoverDrafts(services).then(() => setIsRecovering(false));
+    } else {
+      void createStorageReserve(services.files);
     }
   }, [isRecovering, services]);
 

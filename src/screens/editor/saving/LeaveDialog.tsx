@@ -1,12 +1,9 @@
-import { useState } from 'react';
 import { MessageDialog } from '../../../components/MessageDialog';
-import { ExportDocumentSheet } from '../../document/ExportDocumentSheet';
-import { useEditorState } from '../editorContext';
-import { usePausedPlayback } from '../usePausedPlayback';
 
 interface LeaveDialogProps {
   errorMessage: string;
   onRetry: () => void;
+  onExport: () => void;
   onDiscard: () => void;
   onDismiss: () => void;
 }
@@ -14,21 +11,10 @@ interface LeaveDialogProps {
 export function LeaveDialog({
   errorMessage,
   onRetry,
+  onExport,
   onDiscard,
   onDismiss,
 }: LeaveDialogProps) {
-  const project = useEditorState(state => state.project);
-  const [isExporting, setIsExporting] = useState(false);
-  usePausedPlayback(true);
-
-  if (isExporting) {
-    return (
-      <ExportDocumentSheet
-        project={project}
-        onClose={() => setIsExporting(false)}
-      />
-    );
-  }
   return (
     <MessageDialog
       icon="warning"
@@ -36,7 +22,7 @@ export function LeaveDialog({
       message={`${errorMessage} You can also export the document to keep your changes.`}
       actions={[
         { label: 'Try again', variant: 'primary', onPress: onRetry },
-        { label: 'Export document', onPress: () => setIsExporting(true) },
+        { label: 'Export document', onPress: onExport },
         { label: 'Keep editing', onPress: onDismiss },
         { label: 'Discard changes', variant: 'danger', onPress: onDiscard },
       ]}

@@ -1,4 +1,9 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
+import type { Project } from '../../../document/types';
+import { ExportDocumentSheet } from '../../document/ExportDocumentSheet';
+import { useEditor } from '../editorContext';
+import { usePausedPlayback } from '../usePausedPlayback';
 import { LeaveDialog } from './LeaveDialog';
 import { UnsavedBanner } from './UnsavedBanner';
 import { useAutosave } from './useAutosave';
@@ -6,27 +11,35 @@ import { useLeaveGuard } from './useLeaveGuard';
 
 /** Runs autosave, and shows nothing unless a write fails. */
 export function SaveGuard({ isInitiallySaved }: { isInitiallySaved: boolean }) {
+  const { store } = useEditor();
   const autosave = useAutosave(isInitiallySaved);
   const { blockedAction, saveAndLeave, discardAndLeave, cancelLeaving } =
     useLeaveGuard(autosave);
   const errorMessage = useStore(autosave.status, status => status.errorMessage);
+  // Exporting frees storage, so a retry can succeed while the sheet is open.
+  const [exportedProject, setExportedProject] = useState<Project | null>(null);
+  usePausedPlayback(blockedAction !== null || exportedProject !== null);
 
-  if (errorMessage === null) {
-    if (blockedAction) {
-      // An automatic retry succeeded while the dialog was open.
-      cancelLeaving();
-    }
-    return null;
+  if (errorMessage === null && blockedAction) {
+    // An automatic retry succeeded while the dialog was open.
+    cancelLeaving();
   }
   return (
     <>
-      <UnsavedBanner onRetry={autosave.flush} />
-      {blockedAction && (
+      {errorMessage !== null && <UnsavedBanner onRetry={autosave.flush} />}
+      {errorMessage !== null && blockedAction && !exportedProject && (
         <LeaveDialog
           errorMessage={errorMessage}
           onRetry={() => saveAndLeave(blockedAction)}
+          onExport={() => setExportedProject(store.getState().project)}
           onDiscard={() => discardAndLeave(blockedAction)}
           onDismiss={cancelLeaving}
+        />
+      )}
+      {exportedProject && (
+        <ExportDocumentSheet
+          project={exportedProject}
+          onClose={() => setExportedProject(null)}
         />
       )}
     </>

@@ -7,7 +7,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Autosave } from '../../../storage/autosave';
 
-/** Holds back leaving until the project is saved. `blockedAction` is set when saving failed. */
+/** Saves on leaving. `blockedAction` is set when leaving could lose an edit. */
 export function useLeaveGuard(autosave: Autosave) {
   const navigation = useNavigation();
   const hasFailed = useStore(
@@ -25,10 +25,10 @@ export function useLeaveGuard(autosave: Autosave) {
         return;
       }
       isSaving.current = true;
-      const isSaved = await autosave.flush();
+      const canLeave = await autosave.flushBeforeLeaving();
       isSaving.current = false;
-      setBlockedAction(isSaved ? null : action);
-      if (isSaved) {
+      setBlockedAction(canLeave ? null : action);
+      if (canLeave) {
         navigation.dispatch(action);
       }
     },
