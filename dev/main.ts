@@ -1,8 +1,5 @@
 import { loadSkia } from './loadSkia';
 
 await loadSkia();
-const [{ createBrowserServices }, { mountApp }] = await Promise.all([
-  import('./services/browserServices'),
-  import('./mountApp'),
-]);
-mountApp(createBrowserServices());
+const { mountApp } = await import('./mountApp');
+await mountApp();

@@ -13,12 +13,10 @@ declare global {
 }
 
 await loadSkia();
-const [{ createBrowserServices }, { mountApp }] = await Promise.all([
-  import('../services/browserServices'),
-  import('../mountApp'),
-]);
+const { mountApp } = await import('../mountApp');
 
 window.StorageFullError = StorageFullError;
-window.services = createBrowserServices();
-await window.prepareServices?.(window.services);
-mountApp(window.services);
+await mountApp(services => {
+  window.services = services;
+  return window.prepareServices?.(services);
+});

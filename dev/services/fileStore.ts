@@ -1,14 +1,13 @@
+import { DOCUMENT_EXTENSION } from '../../src/document/documentType';
 import { StorageFullError, type FileStore } from '../../src/services/fileStore';
+import { isDomException } from './domException';
 import {
   getDirectoryHandle,
   getFileHandle,
   getStoredFile,
+  memoryFilesByPath,
   resolvePath,
 } from './opfsPaths';
-
-function isDomException(error: unknown, name: string): boolean {
-  return error instanceof DOMException && error.name === name;
-}
 
 function ignoreNotFound(error: unknown): null {
   if (isDomException(error, 'NotFoundError')) {
@@ -49,6 +48,7 @@ export function createBrowserFileStore(): FileStore {
 
   async function deleteFile(path: string) {
     revokeObjectUrl(path);
+    memoryFilesByPath.delete(path);
     const { directory, fileName } = await resolvePath(path);
     await directory.removeEntry(fileName).catch(ignoreNotFound);
   }
@@ -56,6 +56,12 @@ export function createBrowserFileStore(): FileStore {
   return {
     async writeFile(path, bytes) {
       revokeObjectUrl(path);
+      // A document is the way to keep work when no quota is left, so it uses none.
+      if (path.endsWith(`.${DOCUMENT_EXTENSION}`)) {
+        const fileName = path.slice(path.indexOf('/') + 1);
+        memoryFilesByPath.set(path, new File([bytes as BlobPart], fileName));
+        return;
+      }
       try {
         await writeBytes(path, bytes, false);
       } catch (error) {
@@ -71,7 +77,13 @@ export function createBrowserFileStore(): FileStore {
     async listFiles(directoryName) {
       const directory = await getDirectoryHandle(directoryName);
       const fileNames = await Array.fromAsync(directory.keys());
-      return fileNames.map(fileName => `${directoryName}/${fileName}`);
+      const prefix = `${directoryName}/`;
+      return [
+        ...fileNames.map(fileName => prefix + fileName),
+        ...[...memoryFilesByPath.keys()].filter(path =>
+          path.startsWith(prefix),
+        ),
+      ];
     },
     async getFileSize(path) {
       return (await getStoredFile(path)).size;

@@ -1,3 +1,6 @@
+/** Files that exist only until the page closes. */
+export const memoryFilesByPath = new Map<string, File>();
+
 export async function getDirectoryHandle(
   directoryName: string,
 ): Promise<FileSystemDirectoryHandle> {
@@ -23,5 +26,5 @@ export async function getFileHandle(
 }
 
 export async function getStoredFile(path: string): Promise<File> {
-  return (await getFileHandle(path)).getFile();
+  return memoryFilesByPath.get(path) ?? (await getFileHandle(path)).getFile();
 }

@@ -25,7 +25,6 @@ test('acceptance 12: creating, editing and exporting work offline', async ({
   const requestUrls = [];
   context.on('request', request => requestUrls.push(request.url()));
   await openApp(page);
-  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
 
   await getButton(page, 'Blank').tap();
