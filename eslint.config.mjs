@@ -54,6 +54,11 @@ const nativeLibraryImports = {
   ],
   message: 'Phone-only libraries are imported in src/native/ alone.',
 };
+const wrappedComponentImports = {
+  name: 'react-native',
+  importNames: ['Modal', 'Pressable', 'StatusBar', 'TouchableOpacity'],
+  message: "Use AppModal, GuardedPressable or the stack's status bar options.",
+};
 
 const restrictImports = (...patterns) => ({
   'no-restricted-imports': ['error', { patterns }],
@@ -115,6 +120,16 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*\\))$/i]',
           message: 'Colour literals belong in src/theme/.',
         },
+      ],
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: ['src/components/doubleTap/GuardedPressable.tsx'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        wrappedComponentImports,
       ],
     },
   },
