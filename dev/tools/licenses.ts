@@ -1,6 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import {
+  NATIVE_LIBRARIES,
+  type NativeLibrary,
+} from './licenses/nativeLibraries';
 
 const PROJECT_ROOT = path.join(__dirname, '../..');
 const BUNDLE_DIRECTORY = path.join(PROJECT_ROOT, 'build/licenses');
@@ -8,6 +12,7 @@ const FONT_LICENSE_DIRECTORY = path.join(
   PROJECT_ROOT,
   'src/assets/fontLicenses',
 );
+const STANDARD_TEXT_DIRECTORY = path.join(__dirname, 'licenses/texts');
 const OUTPUT_PATH = path.join(PROJECT_ROOT, 'src/assets/licenses.json');
 
 const PACKAGE_DIRECTORY = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
@@ -61,9 +66,10 @@ function listBundledPackages(platform: string): string[] {
   );
 }
 
-/** Joins hard-wrapped lines, so that paragraphs reflow on a phone. */
+/** Drops comment markers and joins hard-wrapped lines, so that paragraphs reflow on a phone. */
 function readUnwrappedText(filePath: string): string {
   return readFileSync(filePath, 'utf8')
+    .replace(/^\/\/ ?/gm, '')
     .replace(/^[-=]{4,}\s*$/gm, '')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
@@ -100,6 +106,21 @@ function readFontLicense(fileName: string): License {
   };
 }
 
+function readNativeLicense({
+  name,
+  identifiers,
+  notice = '',
+}: NativeLibrary): License {
+  const texts = identifiers.map(identifier =>
+    readUnwrappedText(path.join(STANDARD_TEXT_DIRECTORY, `${identifier}.txt`)),
+  );
+  return {
+    name,
+    identifier: identifiers.join(' AND '),
+    text: [notice, ...texts].join('\n\n').trim(),
+  };
+}
+
 function collectLicenses(): License[] {
   const directories = new Set([
     ...['ios', 'android'].flatMap(listBundledPackages),
@@ -115,9 +136,10 @@ function collectLicenses(): License[] {
   return [
     ...readdirSync(FONT_LICENSE_DIRECTORY).map(readFontLicense),
     { ...skiaLicense, name: 'Skia' },
-    ...[...licensesByName.values()].sort((first, second) =>
-      first.name.localeCompare(second.name, 'en'),
-    ),
+    ...[
+      ...licensesByName.values(),
+      ...NATIVE_LIBRARIES.map(readNativeLicense),
+    ].sort((first, second) => first.name.localeCompare(second.name, 'en')),
   ];
 }
 
