@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { CANNOT_OPEN_HEADLINE } from '../../document/errors';
 import { readDocumentFile } from '../../export/documentFiles';
+import { isImageFile } from '../../photo/isImageFile';
 import { useServices } from '../../providers/servicesContext';
 import type { ExternalFile } from '../../services/fileExchange';
 import { toUserFacingError, type UserFacingError } from '../../utils/errors';
@@ -9,8 +10,6 @@ import { createTaskQueue } from '../../utils/taskQueue';
 import { useRefreshProjectList } from '../gallery/useProjectList';
 import { createOpenDocumentAction } from '../routeActions';
 import { OpenFailureDialog } from './OpenFailureDialog';
-
-const IMAGE_FILE_NAME = /\.(avif|bmp|gif|hei[cf]|jfif|jpe?g|png|tiff?|webp)$/i;
 
 /** Mounted once inside the navigator: opens files that the system hands to the app. */
 export function IncomingFileHandler() {
@@ -24,7 +23,7 @@ export function IncomingFileHandler() {
     let latestFile: ExternalFile | null = null;
 
     async function openFile(file: ExternalFile) {
-      if (IMAGE_FILE_NAME.test(file.name)) {
+      if (await isImageFile(fileExchange, file)) {
         navigation.navigate('ImageImport', { file });
         return;
       }
