@@ -1,4 +1,5 @@
 import vm from 'node:vm';
+import { collectCanvases } from './gpuObjects';
 
 /** Maps a value that is shared by reference to the form that a worklet runtime sees. */
 const runtimeViews = new WeakMap();
@@ -62,7 +63,12 @@ function createRemoteFunction(original) {
  */
 export function createIsolatedRuntime(globals = {}) {
   // CanvasKit checks typed arrays with instanceof, so their constructors are shared.
-  const context = vm.createContext({ Float32Array, Uint8Array, ...globals });
+  const context = vm.createContext({
+    Float32Array,
+    Uint8Array,
+    gc: collectCanvases,
+    ...globals,
+  });
   const unpackedWorklets = new WeakMap();
 
   const captureValue = value => copyValue(value, unpackFunction, Object.freeze);
