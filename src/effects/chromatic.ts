@@ -1,6 +1,5 @@
 import type { ShaderPass } from '../shader/shaderPass';
-import type { EffectDefinition, PassContext, Resampling } from './definition';
-import { describeDisplacement } from './noiseGain';
+import type { EffectDefinition, PassContext } from './definition';
 import {
   createAngleParameter,
   createChoiceParameter,
@@ -48,11 +47,6 @@ function getShift(amount: number): number {
   return MAX_SHIFT * amount * (0.2 + 0.8 * amount);
 }
 
-function getResampling({ amount }: Record<Key, number>): Resampling {
-  'worklet';
-  return describeDisplacement(getShift(amount), 1, 1);
-}
-
 function createPasses(
   { style, amount, angle }: Record<Key, number>,
   { inputDensity }: PassContext,
@@ -70,6 +64,7 @@ function createPasses(
         radialShift,
       },
       sampleRadius: shift,
+      sampleCount: 5,
       density: inputDensity,
     },
   ];
@@ -80,5 +75,4 @@ export const chromatic: EffectDefinition<Key> = {
   icon: 'color-filter',
   parameters,
   createPasses,
-  getResampling,
 };

@@ -1,6 +1,8 @@
+import type { Color } from '../color/types';
 import type { ShaderPass } from '../shader/shaderPass';
 import type { IconName } from '../theme/iconName';
 import type { Position } from '../utils/geometry';
+import type { LayerArea } from './layerArea';
 
 /** A continuous value, shown as a slider. */
 export interface RangeParameter {
@@ -34,38 +36,38 @@ export type EffectParameter = (
 ) & {
   /** The parameter applies only while the choice `key` has one of `values`. */
   appliesWhen?: { key: string; values: number[] };
+  /** The parameter does not apply to a layer with an area. */
+  isReplacedByArea?: boolean;
 };
 
-/** What an effect does to fine detail along one direction, on average. */
-export interface AxisResampling {
-  /** The length of input that one unit of output shows. */
-  minification: number;
-  /** Standard deviation of the blur that the effect intends, in artwork units. */
-  blurSigma: number;
-  /** How many passes sample between texels, which blurs by a fraction of a texel. */
-  interpolationCount: number;
-}
-
-export interface Resampling {
-  /** The direction of `primary`, in degrees, if it has one. `secondary` is at right angles to it. */
-  angle?: number;
-  primary: AxisResampling;
-  secondary: AxisResampling;
-}
-
-export interface LayerResampling extends Resampling {
-  opacity: number;
+/** Where an animated layer is in the design's loop. */
+export interface LayerLoop {
+  /** 0–1. Phase 0 must draw the layer at rest, and phase 1 the same as phase 0. */
+  phase: number;
+  durationSec: number;
+  /** 0–1. */
+  intensity: number;
 }
 
 export interface PassContext {
   /** Texels per artwork unit of the picture below the layer. */
   inputDensity: number;
-  /** Texels per artwork unit of a pass that asks for full resolution. */
-  maxDensity: number;
-  /** One entry for each layer above that resamples the picture. */
-  resamplingAbove: LayerResampling[];
   /** Half of the artwork's width and height, in artwork units. */
   halfExtent: Position;
+  /** The painter confines the layer to it. Absent means the whole canvas. */
+  area?: LayerArea;
+  /** Present only while the layer is `animated` and the design moves. */
+  loop?: LayerLoop;
+  /** Returns the design's swatches in the colour space of the output. */
+  getPalette(): Color[];
+}
+
+export interface EffectPass extends ShaderPass {
+  /**
+   * The output is the whole effect at this fraction of its strength. A feathered
+   * area blends through such outputs, which must be in ascending order.
+   */
+  partialStrength?: number;
 }
 
 /** The functions are worklets, and receive a value in range for every parameter. */
@@ -75,9 +77,7 @@ export interface EffectDefinition<Key extends string = string> {
   /** Keyed by the name used in `EffectLayer.params`, in display order. */
   parameters: Record<Key, EffectParameter>;
   /** Each pass samples the output of the one before it. */
-  createPasses(params: Record<Key, number>, context: PassContext): ShaderPass[];
+  createPasses(params: Record<Key, number>, context: PassContext): EffectPass[];
   /** For an effect that removes detail: lets the layers below it be drawn smaller. */
   getMaxInputDensity?(params: Record<Key, number>): number;
-  /** For an effect that calls `sampleInput`: keeps grain below it equally strong at any `density`. */
-  getResampling?(params: Record<Key, number>, density: number): Resampling;
 }

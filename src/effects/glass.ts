@@ -1,6 +1,5 @@
 import type { ShaderPass } from '../shader/shaderPass';
-import type { EffectDefinition, PassContext, Resampling } from './definition';
-import { describeDisplacement, getNoiseGain } from './noiseGain';
+import type { EffectDefinition } from './definition';
 import { NOISE_SHADER } from './noiseShader';
 import {
   createAngleParameter,
@@ -12,7 +11,6 @@ import {
 
 const FLUTED_STYLE = 0;
 const RIPPLED_STYLE = 1;
-const FROSTED_STYLE = 2;
 const FACETS_PER_RIB = 18;
 
 const parameters = {
@@ -34,9 +32,9 @@ uniform float refraction;  // The greatest displacement.
 uniform float light;
 
 // The deflection's components are across and along the ribs; its length is at most 1.
-float4 sampleRefracted(float2 position, float2 deflection) {
+float2 refractPosition(float2 position, float2 deflection) {
   float2 shift = deflection.x * across + deflection.y * float2(-across.y, across.x);
-  return sampleInput(compressOverscan(position + refraction * shift));
+  return compressOverscan(position + refraction * shift);
 }
 
 // Glass passes on the light behind it, so highlights and shadows keep its hue.
@@ -52,32 +50,44 @@ float4 applyLight(float4 color, float highlight, float shadow) {
 const FLUTED_SOURCE = `
 ${COMMON_SOURCE}
 
-float4 getColor(float2 position, float4 inputColor) {
+struct Rib {
+  float phase;   // 0..1 across the rib.
+  float offset;  // -1..1 across the rib.
+  float groove;  // 0 between two ribs, and 1 outside the groove there.
+  float ribsPerTexel;
+};
+
+Rib getRib(float2 position) {
   float phase = fract(dot(position, across) * frequency);
-  float ribsPerTexel = frequency / density;
+  float ribsPerTexel = frequency * getTexelWidth(across);
+  // The groove is at least a texel wide, which antialiases it.
+  float groove = saturate(min(phase, 1 - phase) / max(0.008, 0.7 * ribsPerTexel));
+  return Rib(phase, 2 * phase - 1, groove, ribsPerTexel);
+}
 
-  // The slope returns through zero in the groove between two ribs. The groove is
-  // at least a texel wide, which antialiases it.
-  float grooveDistance = min(phase, 1 - phase);
-  float groove = saturate(grooveDistance / max(0.008, 0.7 * ribsPerTexel));
-  float offset = 2 * phase - 1;
-  float curve = offset * offset;
-  float slope = offset * (0.6 + 0.4 * curve) * groove;
-  float4 color = sampleRefracted(position, float2(0.9 * slope, 0.2 * slope + 0.3 * curve - 0.1));
+float2 getSamplePosition(float2 position) {
+  Rib rib = getRib(position);
+  float curve = rib.offset * rib.offset;
+  float slope = rib.offset * (0.6 + 0.4 * curve) * rib.groove;
+  return refractPosition(position, float2(0.9 * slope, 0.2 * slope + 0.3 * curve - 0.1));
+}
 
+float4 getColor(float2 position, float4 inputColor) {
+  Rib rib = getRib(position);
+  float curve = rib.offset * rib.offset;
   // The edge line dims as much as the texel size widens it.
-  float lineWidth = length(float2(0.03, 1.2 * ribsPerTexel));
-  float lineDistance = abs(fract(phase + 0.475) - 0.5);
+  float lineWidth = length(float2(0.03, 1.2 * rib.ribsPerTexel));
+  float lineDistance = abs(fract(rib.phase + 0.475) - 0.5);
   float line = saturate(1 - lineDistance / lineWidth) * 0.03 / lineWidth;
-  float litSide = 0.5 - 0.5 * sign(offset) * groove;
-  return applyLight(color, 0.9 * line + 0.4 * curve * litSide, 0.6 * curve * (1 - litSide));
+  float litSide = 0.5 - 0.5 * sign(rib.offset) * rib.groove;
+  return applyLight(inputColor, 0.9 * line + 0.4 * curve * litSide, 0.6 * curve * (1 - litSide));
 }
 `;
 
 const RIPPLED_SOURCE = `
 ${COMMON_SOURCE}
 
-float4 getColor(float2 position, float4 inputColor) {
+float2 getSlope(float2 position) {
   float2 local = frequency * float2(dot(position, across), dot(position, float2(-across.y, across.x)));
 
   // Three slow waves bend the crests, so that no two ripples are alike.
@@ -91,14 +101,19 @@ float4 getColor(float2 position, float4 inputColor) {
 
   // Sharp troughs between round crests.
   float height = cos(phase);
-  float2 slope = gradient * (sin(phase) * 0.6 * inversesqrt(1 + 0.93 * height));
-  float4 color = sampleRefracted(position, slope);
+  return gradient * (sin(phase) * 0.6 * inversesqrt(1 + 0.93 * height));
+}
 
-  float facing = dot(slope, float2(-1.5, -0.8));
+float2 getSamplePosition(float2 position) {
+  return refractPosition(position, getSlope(position));
+}
+
+float4 getColor(float2 position, float4 inputColor) {
+  float facing = dot(getSlope(position), float2(-1.5, -0.8));
   float lit = max(facing, 0);
   float unlit = min(facing, 0);
   float gloss = lit * lit;
-  return applyLight(color, 0.4 * gloss + 0.7 * gloss * gloss * gloss, 0.55 * unlit * unlit);
+  return applyLight(inputColor, 0.4 * gloss + 0.7 * gloss * gloss * gloss, 0.55 * unlit * unlit);
 }
 `;
 
@@ -106,69 +121,38 @@ const FROSTED_SOURCE = `
 ${COMMON_SOURCE}
 ${NOISE_SHADER}
 
-uniform float facetGain;
+float3 getFacet(float2 position) {
+  return getFilteredNoise(position, ${FACETS_PER_RIB} * frequency);
+}
+
+float2 getSamplePosition(float2 position) {
+  return refractPosition(position, 0.7 * getFacet(position).yz);
+}
 
 float4 getColor(float2 position, float4 inputColor) {
-  float3 noise = getNoise(position * (${FACETS_PER_RIB} * frequency)) * facetGain;
-  float4 color = sampleRefracted(position, 0.7 * noise.yz);
+  float3 noise = getFacet(position);
   float lit = max(noise.x, 0);
-  return applyLight(color, 0.2 + 0.35 * noise.x + 0.5 * lit * lit, 0.1 - 0.25 * noise.x);
+  return applyLight(inputColor, 0.2 + 0.35 * noise.x + 0.5 * lit * lit, 0.1 - 0.25 * noise.x);
 }
 `;
 
 const STYLE_SOURCES = [FLUTED_SOURCE, RIPPLED_SOURCE, FROSTED_SOURCE];
 
-/** By style: the typical change of the deflection over the width of one rib. */
-const STYLE_CURVATURES = [1.6, 1.1, 9];
-
-function getOptics({ size, strength }: Record<Key, number>, density: number) {
+function createPasses(params: Record<Key, number>): ShaderPass[] {
   'worklet';
-  const ribWidth = lerpExponential(0.02, 0.28, size);
-  return {
-    frequency: 1 / ribWidth,
-    refraction: strength * (0.3 + 0.7 * ribWidth),
-    facetGain: getNoiseGain(FACETS_PER_RIB / ribWidth, density, []),
-  };
-}
-
-function getResampling(
-  params: Record<Key, number>,
-  density: number,
-): Resampling {
-  'worklet';
-  const { frequency, refraction, facetGain } = getOptics(params, density);
-  const gradient =
-    refraction * frequency * (STYLE_CURVATURES[params.style] ?? 0);
-  if (params.style === FROSTED_STYLE) {
-    const minification = Math.hypot(1, gradient * facetGain);
-    return describeDisplacement(refraction, minification, minification);
-  }
-  // A line of texels along an oblique or bent rib also steps across it.
-  const { x, y } = getDirection(params.angle);
-  const obliqueness =
-    params.style === RIPPLED_STYLE ? 0.15 : 0.5 * Math.abs(x * y);
-  const alongMinification = Math.hypot(1, gradient * obliqueness);
-  return {
-    angle: params.angle,
-    ...describeDisplacement(refraction, 1 + gradient, alongMinification),
-  };
-}
-
-function createPasses(
-  params: Record<Key, number>,
-  { maxDensity }: PassContext,
-): ShaderPass[] {
-  'worklet';
-  const optics = getOptics(params, maxDensity);
+  const ribWidth = lerpExponential(0.02, 0.28, params.size);
+  const refraction = params.strength * (0.3 + 0.7 * ribWidth);
   return [
     {
       source: STYLE_SOURCES[params.style] ?? FLUTED_SOURCE,
       uniforms: {
         across: getDirection(params.angle),
-        ...optics,
+        frequency: 1 / ribWidth,
+        refraction,
         light: params.light,
       },
-      sampleRadius: optics.refraction,
+      sampleRadius: refraction,
+      isDisplacing: true,
       density: Infinity,
     },
   ];
@@ -179,5 +163,4 @@ export const glass: EffectDefinition<Key> = {
   icon: 'prism',
   parameters,
   createPasses,
-  getResampling,
 };

@@ -1,6 +1,5 @@
 import type { ShaderPass } from '../shader/shaderPass';
-import type { EffectDefinition, PassContext } from './definition';
-import { getNoiseGain } from './noiseGain';
+import type { EffectDefinition } from './definition';
 import { NOISE_SHADER } from './noiseShader';
 import { createPercentParameter, lerpExponential } from './parameters';
 
@@ -19,7 +18,7 @@ uniform float lumaAmplitude;
 uniform float chromaAmplitude;
 
 float4 getColor(float2 position, float4 inputColor) {
-  float3 noise = getNoise(position * frequency);
+  float3 noise = getFilteredNoise(position, frequency);
   float2 chroma = chromaAmplitude * noise.yz;
   float3 grain = lumaAmplitude * noise.x
     + float3(chroma.x, -0.4 * chroma.x - 0.3 * chroma.y, chroma.y);
@@ -32,20 +31,24 @@ float4 getColor(float2 position, float4 inputColor) {
 }
 `;
 
-function createPasses(
-  params: Record<Key, number>,
-  { maxDensity, resamplingAbove }: PassContext,
-): ShaderPass[] {
+function createPasses(params: Record<Key, number>): ShaderPass[] {
   'worklet';
   const frequency = lerpExponential(1000, 170, params.size);
-  const amplitude =
-    0.42 * params.amount * getNoiseGain(frequency, maxDensity, resamplingAbove);
+  const amplitude = 0.42 * params.amount;
   const uniforms = {
     frequency,
     lumaAmplitude: amplitude * (1 - 0.35 * params.color),
     chromaAmplitude: amplitude * 1.2 * params.color,
   };
-  return [{ source: SOURCE, uniforms, sampleRadius: 0, density: Infinity }];
+  return [
+    {
+      source: SOURCE,
+      uniforms,
+      sampleRadius: 0,
+      hasFinePattern: true,
+      density: Infinity,
+    },
+  ];
 }
 
 export const grain: EffectDefinition<Key> = {

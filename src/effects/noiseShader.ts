@@ -1,4 +1,4 @@
-/** Defines `getNoise`, for use in a `ShaderPass.source`. */
+/** Defines `getNoise` and `getFilteredNoise`, for use in a `ShaderPass.source`. */
 export const NOISE_SHADER = `
 // Three values in -0.5..0.5. The first step is exact in 32-bit floats, because
 // the later ones would amplify any rounding that differs between GPUs.
@@ -30,5 +30,18 @@ float3 getNoise(float2 position) {
     + getVertexNoise(
       cell + float2(1 - isUpper, isUpper),
       offset - float2(1 - 1.5 * isUpper, 0.866025 * isUpper));
+}
+
+// Noise of \`frequency\` cells per unit, as strong as its mean over the texel's
+// footprint. A mean over a length of n cells keeps 1 / sqrt(1 + 1.5 n²) of the
+// variance, where 1 / sqrt(1.5) cells is the noise's correlation length. The
+// determinant is the product of those divisors on the footprint's two axes.
+float3 getFilteredNoise(float2 position, float frequency) {
+  float scale = 1.5 * frequency * frequency;
+  float2 squaredLengths = float2(dot(footprint[0], footprint[0]), dot(footprint[1], footprint[1]));
+  float2 diagonal = 1 + scale * squaredLengths;
+  float shear = scale * dot(footprint[0], footprint[1]);
+  float determinant = diagonal.x * diagonal.y - shear * shear;
+  return getNoise(position * frequency) * inversesqrt(sqrt(max(determinant, 1)));
 }
 `;

@@ -5,12 +5,17 @@ import { createChoiceParameter, createPercentParameter } from './parameters';
 
 /** Texels across the falloff that keep bilinear interpolation within one level. */
 const FALLOFF_TEXEL_COUNT = 36;
+/** A falloff that is complete at the centre, so that the layer's area alone shapes the shade. */
+const EVEN_SHADE_RADII = [-2, -1];
 
 const parameters = {
   tone: createChoiceParameter('Tone', ['Dark', 'Light']),
   amount: createPercentParameter('Amount', 0.55),
-  size: createPercentParameter('Size', 0.6),
-  softness: createPercentParameter('Softness', 0.7),
+  size: { ...createPercentParameter('Size', 0.6), isReplacedByArea: true },
+  softness: {
+    ...createPercentParameter('Softness', 0.7),
+    isReplacedByArea: true,
+  },
 };
 type Key = keyof typeof parameters;
 
@@ -33,7 +38,7 @@ float4 getColor(float2 position, float4 inputColor) {
 
 function createPasses(
   params: Record<Key, number>,
-  { inputDensity, halfExtent }: PassContext,
+  { inputDensity, halfExtent, area }: PassContext,
 ): ShaderPass[] {
   'worklet';
   const radius = lerp(0.45, 1.3, params.size);
@@ -45,7 +50,9 @@ function createPasses(
       uniforms: {
         isLight: params.tone,
         amount: params.amount,
-        radii: [radius - halfWidth, radius + halfWidth],
+        radii: area
+          ? EVEN_SHADE_RADII
+          : [radius - halfWidth, radius + halfWidth],
       },
       sampleRadius: 0,
       density: Math.max(inputDensity, FALLOFF_TEXEL_COUNT / falloffLength),

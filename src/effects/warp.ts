@@ -2,8 +2,7 @@ import type { ShaderPass } from '../shader/shaderPass';
 import { unrollLoop } from '../shader/unrollLoop';
 import { lerp } from '../utils/math';
 import { createHashSequence } from '../utils/seededHash';
-import type { EffectDefinition, PassContext, Resampling } from './definition';
-import { describeDisplacement } from './noiseGain';
+import type { EffectDefinition, PassContext } from './definition';
 import { createPercentParameter, lerpExponential } from './parameters';
 
 const WAVE_COUNT = 8;
@@ -27,10 +26,14 @@ float2 applyWave(float2 position, float4 wave) {
   return position + float2(-wave.y, wave.x) * (wave.w * sin(dot(position, wave.xy) + wave.z));
 }
 
-float4 getColor(float2 position, float4 inputColor) {
+float2 getSamplePosition(float2 position) {
   float2 warped = position;
   ${unrollLoop(WAVE_COUNT, index => `warped = applyWave(warped, waves[${index}]);`)}
-  return sampleInput(compressOverscan(warped));
+  return compressOverscan(warped);
+}
+
+float4 getColor(float2 position, float4 inputColor) {
+  return inputColor;
 }
 `;
 
@@ -59,13 +62,6 @@ function createWaves({ amount, scale, detail, seed }: Record<Key, number>) {
   return { waves, sampleRadius, stretch };
 }
 
-function getResampling(params: Record<Key, number>): Resampling {
-  'worklet';
-  const { sampleRadius, stretch } = createWaves(params);
-  // Fitted averages: a shear compresses one direction and stretches the other.
-  return describeDisplacement(sampleRadius, stretch ** 0.5, stretch ** -0.3);
-}
-
 function createPasses(
   params: Record<Key, number>,
   { inputDensity }: PassContext,
@@ -77,6 +73,7 @@ function createPasses(
       source: SOURCE,
       uniforms: { waves },
       sampleRadius,
+      isDisplacing: true,
       density: inputDensity * stretch,
     },
   ];
@@ -87,5 +84,4 @@ export const warp: EffectDefinition<Key> = {
   icon: 'finger-print',
   parameters,
   createPasses,
-  getResampling,
 };

@@ -1,8 +1,10 @@
-import type { SkCanvas, SkRuntimeEffect } from '@shopify/react-native-skia';
-import { compileShader } from '../shader/compileShader';
-import { drawPass, type PassOutput } from './drawPass';
-import { buildPassShader } from './passShader';
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { isSameData } from '../utils/isSameData';
+import { createMeshCache, type MeshCache } from './mesh/meshCache';
+import type { Draw } from './planDraws';
 import { planFrame, type FramePlan } from './planFrame';
+import { disposePrograms, type ProgramCache } from './programCache';
+import { runDraw, type DrawOutput } from './runDraw';
 import {
   acquireSurface,
   disposeSurfaces,
@@ -12,52 +14,80 @@ import type { FrameRequest, SurfaceFactory } from './types';
 
 export interface Painter {
   pool: SurfacePool;
-  /** Keyed by SkSL source. */
-  programs: Map<string, SkRuntimeEffect>;
+  programs: ProgramCache;
+  meshCache: MeshCache;
+  /** The last plan painted, and those of its outputs that are still on a surface. */
+  lastFrame: { plan: FramePlan; outputs: DrawOutput[] } | null;
 }
 
 /** Creates the cache of compiled shaders and working surfaces for one GPU context. */
 export function createPainter(createSurface: SurfaceFactory): Painter {
   'worklet';
-  return { pool: { createSurface, surfaces: [] }, programs: new Map() };
+  return {
+    pool: { createSurface, surfaces: [] },
+    programs: new Map(),
+    meshCache: createMeshCache(),
+    lastFrame: null,
+  };
 }
 
-function getProgram(painter: Painter, source: string): SkRuntimeEffect {
+/** Returns how many of the first draws of `plan` store the same texels as those of `lastPlan`. */
+function countUnchangedDraws(plan: FramePlan, lastPlan?: FramePlan): number {
   'worklet';
-  let program = painter.programs.get(source);
-  if (!program) {
-    program = compileShader(source);
-    painter.programs.set(source, program);
-  }
-  return program;
+  const hasSameUniforms =
+    plan.isOpaque === lastPlan?.isOpaque &&
+    isSameData(plan.halfExtent, lastPlan.halfExtent);
+  return hasSameUniforms
+    ? plan.draws.findIndex(
+        (draw, index) =>
+          draw.isFinal || !isSameData(draw, lastPlan.draws[index]),
+      )
+    : 0;
 }
 
+function isReadBy({ outputIndex }: Draw, readers: Draw[]): boolean {
+  'worklet';
+  return readers.some(({ inputIndexes }) => inputIndexes.includes(outputIndex));
+}
+
+/** Skips the draws below the first change, if the outputs that the others read are still stored. */
 export function paintPlan(
   painter: Painter,
   canvas: SkCanvas,
   plan: FramePlan,
 ): void {
   'worklet';
-  let input: PassOutput | null = null;
-  let layerInput: PassOutput | null = null;
-  plan.passes.forEach(pass => {
-    const program = getProgram(painter, buildPassShader(pass));
-    const inputs = [input, pass.opacity < 1 ? layerInput : null];
-    if (pass.isFinal) {
-      drawPass(canvas, program, plan, pass, inputs);
+  const { pool, programs, lastFrame } = painter;
+  // A draw that throws leaves the surfaces with unknown contents.
+  painter.lastFrame = null;
+  const unchangedCount = countUnchangedDraws(plan, lastFrame?.plan);
+  const changedDraws = plan.draws.slice(unchangedCount);
+  const reusableIndexes = plan.draws
+    .slice(0, unchangedCount)
+    .filter(draw => isReadBy(draw, changedDraws))
+    .map(draw => draw.outputIndex);
+  const isReusable = ({ draw }: DrawOutput) =>
+    reusableIndexes.includes(draw.outputIndex);
+
+  const storedOutputs = lastFrame?.outputs.filter(isReusable) ?? [];
+  const canSkip = storedOutputs.length === reusableIndexes.length;
+  const draws = canSkip ? changedDraws : plan.draws;
+  let outputs = canSkip ? storedOutputs : [];
+  draws.forEach((draw, index) => {
+    const inputs = outputs.filter(output => isReadBy(output.draw, [draw]));
+    if (draw.isFinal) {
+      runDraw(canvas, draw, { programs, plan, inputs });
       return;
     }
-
-    const busySurfaces = [input, layerInput].flatMap(
-      output => output?.pooled ?? [],
+    outputs = outputs.filter(
+      output => isReusable(output) || isReadBy(output.draw, draws.slice(index)),
     );
-    const pooled = acquireSurface(painter.pool, pass.bounds, busySurfaces);
-    drawPass(pooled.canvas, program, plan, pass, inputs);
-    input = { pass, pooled };
-    if (pass.isLastInLayer) {
-      layerInput = input;
-    }
+    const busySurfaces = outputs.map(output => output.pooled);
+    const pooled = acquireSurface(pool, draw.bounds, busySurfaces);
+    runDraw(pooled.canvas, draw, { programs, plan, inputs });
+    outputs.push({ draw, pooled });
   });
+  painter.lastFrame = { plan, outputs };
 }
 
 /** Replaces the pixels of `canvas` from (0, 0) with the requested region. */
@@ -67,12 +97,12 @@ export function paintFrame(
   request: FrameRequest,
 ): void {
   'worklet';
-  paintPlan(painter, canvas, planFrame(request));
+  paintPlan(painter, canvas, planFrame(request, painter.meshCache));
 }
 
 export function disposePainter(painter: Painter): void {
   'worklet';
+  painter.lastFrame = null;
   disposeSurfaces(painter.pool);
-  painter.programs.forEach(program => program.dispose());
-  painter.programs.clear();
+  disposePrograms(painter.programs);
 }

@@ -2,6 +2,7 @@ import { animatePoints } from '../composition/animatePoints';
 import type { Design } from '../document/types';
 import { getHalfExtent } from '../shader/artworkUnits';
 import type { Position } from '../utils/geometry';
+import { listFramePasses } from './framePasses';
 import {
   createMeshCache,
   getSolvedMesh,
@@ -9,11 +10,11 @@ import {
 } from './mesh/meshCache';
 import { createMeshPass } from './mesh/meshPass';
 import { createMeshScene, type MeshScene } from './mesh/meshScene';
-import { planPasses, type PlannedPass } from './planPasses';
+import { planDraws, type Draw } from './planDraws';
 import type { FrameRequest } from './types';
 
 export interface FramePlan {
-  passes: PlannedPass[];
+  draws: Draw[];
   halfExtent: Position;
   isOpaque: boolean;
 }
@@ -22,6 +23,11 @@ export interface FramePlan {
 export function isDesignOpaque({ backgroundColor, points }: Design): boolean {
   'worklet';
   return backgroundColor.a === 1 || points.every(({ color }) => color.a === 1);
+}
+
+export function isFrameOpaque({ design, flattenAlpha }: FrameRequest): boolean {
+  'worklet';
+  return flattenAlpha || isDesignOpaque(design);
 }
 
 function getMeshScene({
@@ -56,14 +62,10 @@ export function planFrame(
     getMeshScene(request),
     request.colorSpace,
   );
+  const passes = listFramePasses(createMeshPass(mesh, design, size), request);
   return {
-    passes: planPasses(
-      createMeshPass(mesh, design, size),
-      design.effects,
-      size,
-      region,
-    ),
+    draws: planDraws(passes, size, region),
     halfExtent: getHalfExtent(size),
-    isOpaque: request.flattenAlpha || isDesignOpaque(design),
+    isOpaque: isFrameOpaque(request),
   };
 }

@@ -18,6 +18,11 @@ export interface FrameRequest {
   colorSpace: ColorSpace;
   /** Treats the background fill as opaque, for outputs without alpha. */
   flattenAlpha?: boolean;
+  /**
+   * The only layer that changes from frame to frame. The picture below it is
+   * kept on a surface, which softens fine detail that the layer displaces.
+   */
+  editedLayerId?: string;
 }
 
 /**

@@ -1,18 +1,51 @@
 import type { Uniforms } from '@shopify/react-native-skia';
 import type { Position } from '../utils/geometry';
 
-/** One shader draw. Lengths are in the units of `artworkUnits.ts`. */
+/** Thin parts of a pass that need more texels than the rest of it. */
+export interface PassDetail {
+  density: number;
+  /** Returns triangle strips that cover what texels of `texelSize` cannot resolve. */
+  getStrips(texelSize: number): Position[][];
+}
+
+/** One step of a frame. Lengths are in the units of `artworkUnits.ts`. */
 export interface ShaderPass {
   /**
    * SkSL that defines `float4 getColor(float2 position, float4 inputColor)`.
-   * Colours are premultiplied. It may use the declarations in `render/passShader.ts`.
+   * Colours are premultiplied. It may use the declarations in
+   * `render/passShader.ts`. Top-level declarations must start in column 0.
    */
   source: string;
   uniforms: Uniforms;
   /** The greatest distance from `position`, on either axis, at which the input is sampled. */
   sampleRadius: number;
+  /** `source` also defines `float2 getSamplePosition(float2 position)`, where `inputColor` is read. */
+  isDisplacing?: boolean;
+  /** The input samples per texel, for a `source` that calls `sampleInput`. */
+  sampleCount?: number;
+  /** The output has a pattern as fine as a pixel, which interpolation would weaken. */
+  hasFinePattern?: boolean;
   /** Texels per unit that the output needs. `Infinity` means full resolution. */
   density: number;
   /** Caps `density` per axis, for output that is smoother along one of them. */
   maxAxisDensity?: Position;
+  /**
+   * A unit vector that replaces the x axis of the pass's texel grid. Such a pass
+   * samples along that axis only, and its output extends past the overscan.
+   */
+  axis?: Position;
+  /** Only for a pass that ignores its input. */
+  detail?: PassDetail;
 }
+
+/** Returns its input. */
+export const COPY_PASS: ShaderPass = {
+  source: `
+float4 getColor(float2 position, float4 inputColor) {
+  return inputColor;
+}
+`,
+  uniforms: {},
+  sampleRadius: 0,
+  density: Infinity,
+};

@@ -153,7 +153,7 @@ describe('painter resources', () => {
         const design = withLayers(createVividGrid(3), layers);
         const edges = planFrame(
           createRequest(design, { size, region }),
-        ).passes.flatMap(({ bounds }) => [bounds.width, bounds.height]);
+        ).draws.flatMap(({ bounds }) => [bounds.width, bounds.height]);
         expect(Math.max(...edges)).toBeLessThanOrEqual(4096);
       },
     );

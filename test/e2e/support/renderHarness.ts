@@ -2,22 +2,26 @@ import { fromByteArray } from 'base64-js';
 import { createWebGlTarget } from '../../../dev/webGlTarget';
 import { createPainter, paintPlan } from '../../../src/render/painter';
 import { planFrame } from '../../../src/render/planFrame';
-import { planPasses } from '../../../src/render/planPasses';
 import { readSurface } from '../../render/support/cpuRenderer';
 
 const target = createWebGlTarget(document.createElement('canvas'));
 const painter = createPainter(target.createSurface);
 
-/** Replans a frame with the mesh evaluated at every pixel. */
+/**
+ * Replans a frame as one draw that evaluates every pass at every sample, with
+ * no working surface and so no density cap. It cannot draw a blur.
+ */
 function planDirectFrame(request) {
   const plan = planFrame(request);
-  const passes = planPasses(
-    { ...plan.passes[0], density: Infinity, maxAxisDensity: undefined },
-    request.design.effects,
-    request.size,
-    plan.passes.at(-1).bounds,
-  );
-  return { ...plan, passes };
+  const passes = plan.draws
+    .flatMap(draw => draw.passes)
+    .map(pass => [pass.index, { ...pass, detail: undefined }]);
+  const draw = {
+    ...plan.draws.at(-1),
+    passes: Object.values(Object.fromEntries(passes)),
+    inputIndexes: [],
+  };
+  return { ...plan, draws: [draw] };
 }
 
 /** Renders `request` on WebGL and returns its RGBA bytes as base64. */
