@@ -1,5 +1,6 @@
 import type { Project } from '../document/types';
 import type { RandomSource } from '../utils/random';
+import { selectLayouts } from './layouts/selectLayouts';
 import { createRemix } from './remix';
 import { shufflePalette } from './shuffle';
 import { createVariation } from './variation';
@@ -13,7 +14,7 @@ const GENERATORS = {
   palette: shufflePalette,
 };
 
-export type CandidateKind = keyof typeof GENERATORS;
+export type CandidateKind = keyof typeof GENERATORS | 'layout';
 
 function serializeMesh({ points }: Project): string {
   return JSON.stringify(points.map(({ x, y, color }) => [x, y, color]));
@@ -25,6 +26,9 @@ export function createCandidates(
   kind: CandidateKind,
   random: RandomSource,
 ): Project[] {
+  if (kind === 'layout') {
+    return selectLayouts(project, CANDIDATE_COUNT, random);
+  }
   const candidates: Project[] = [];
   const seenMeshes = new Set([serializeMesh(project)]);
   for (

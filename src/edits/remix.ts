@@ -4,7 +4,7 @@ import type { MeshPoint, Project } from '../document/types';
 import { getItem } from '../utils/getItem';
 import type { RandomSource } from '../utils/random';
 import { shuffleItems } from '../utils/sampling';
-import { getSwatchIndex, isPointLocked } from './swatches';
+import { getSwatchIndex, isPointLocked, linkPoint } from './swatches';
 
 /** A remix changes at least this fraction of what its strongest rotation would. */
 const MIN_CHANGE_FRACTION = 0.5;
@@ -27,13 +27,18 @@ function measureChange(
 }
 
 /**
- * Permutes the colours of the unlocked points. A random order can leave the
+ * Permutes the colours of `movablePoints`. A random order can leave the
  * picture as it was, so its first rotation with a clear change is used.
  */
-export function createRemix(project: Project, random: RandomSource): Project {
-  const targets = project.points
-    .filter(point => !isPointLocked(project.palette, point))
-    .map(point => ({ point, oklab: convertToOklab(point.color) }));
+function permuteColors(
+  project: Project,
+  movablePoints: MeshPoint[],
+  random: RandomSource,
+): Project {
+  const targets = movablePoints.map(point => ({
+    point,
+    oklab: convertToOklab(point.color),
+  }));
   const shuffled = shuffleItems(targets, random);
   const rotations = shuffled.map((_, offset) => {
     const sources = [...shuffled.slice(offset), ...shuffled.slice(0, offset)];
@@ -55,13 +60,29 @@ export function createRemix(project: Project, random: RandomSource): Project {
   );
   const points = project.points.map(point => {
     const source = sourceByTarget.get(point);
-    return source
-      ? {
-          ...point,
-          color: source.color,
-          swatchIndex: getSwatchIndex(project.palette, source),
-        }
-      : point;
+    if (!source) {
+      return point;
+    }
+    const linked = linkPoint(
+      point,
+      getSwatchIndex(project.palette, source),
+      source.color,
+    );
+    return source.custom ? { ...linked, custom: true } : linked;
   });
   return { ...project, points };
+}
+
+/**
+ * Permutes the colours of the unlocked points. Where locks leave nothing to
+ * permute, every point takes part, since no swatch changes either way.
+ */
+export function createRemix(project: Project, random: RandomSource): Project {
+  const unlockedPoints = project.points.filter(
+    point => !isPointLocked(project.palette, point),
+  );
+  const remix = permuteColors(project, unlockedPoints, random);
+  return remix === project
+    ? permuteColors(project, project.points, random)
+    : remix;
 }

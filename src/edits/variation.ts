@@ -3,9 +3,10 @@ import { convertToOklch, getHueDifference } from '../color/oklch';
 import type { Color } from '../color/types';
 import type { Project } from '../document/types';
 import { getItem } from '../utils/getItem';
-import { clamp, type NumberRange } from '../utils/math';
+import type { NumberRange } from '../utils/math';
 import type { RandomSource } from '../utils/random';
 import { sampleRange } from '../utils/sampling';
+import { displacePoints } from './displacement';
 import { getSwatchIndex } from './swatches';
 
 const COORDINATE_SHIFT_RANGE: NumberRange = { min: -0.08, max: 0.08 };
@@ -36,7 +37,7 @@ function limitHueShift(colors: Color[], degrees: number): number {
   return HUE_SHIFT_SCALES.map(scale => scale * degrees).find(isInRange) ?? 0;
 }
 
-/** Jitters every position, and shifts each unlocked swatch's hue with its points. */
+/** Jitters every point, with the folds among them, and shifts each unlocked swatch's hue with its points. */
 export function createVariation(
   project: Project,
   random: RandomSource,
@@ -55,19 +56,20 @@ export function createVariation(
     const degrees = sampleRange(HUE_SHIFT_RANGE, random);
     return limitHueShift([swatch, ...pointColors], degrees);
   });
-  const shiftCoordinate = (coordinate: number) =>
-    clamp(coordinate + sampleRange(COORDINATE_SHIFT_RANGE, random), 0, 1);
+  const shifts = points.map(() => ({
+    x: sampleRange(COORDINATE_SHIFT_RANGE, random),
+    y: sampleRange(COORDINATE_SHIFT_RANGE, random),
+  }));
 
-  return {
+  const recolored = {
     ...project,
     palette: project.palette.map((swatch, swatchIndex) =>
       rotateHue(swatch, getItem(hueShifts, swatchIndex)),
     ),
     points: points.map(point => ({
       ...point,
-      x: shiftCoordinate(point.x),
-      y: shiftCoordinate(point.y),
       color: rotateHue(point.color, getItem(hueShifts, point.swatchIndex)),
     })),
   };
+  return displacePoints(recolored, shifts);
 }

@@ -5,7 +5,7 @@ import { getDistance } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
 import { clamp } from '../../utils/math';
 import type { ColorGroup, Tone } from './colorGroups';
-import { interpolateSamples } from './interpolateSamples';
+import { interpolateSamples } from '../interpolateSamples';
 import { evaluateCurve, type CurveKnot } from './lightnessCurve';
 import { getLightnessTargets, type GroupTarget } from './lightnessTargets';
 import {

@@ -1,3 +1,4 @@
+import type { MeshPoint } from '../../document/types';
 import { findMaxBy, sumBy } from '../../utils/aggregate';
 import { getItem } from '../../utils/getItem';
 import { lerp, type NumberRange } from '../../utils/math';
@@ -44,6 +45,13 @@ function findLightGround(groups: ColorGroup[]): ColorGroup[] {
     largest.area >= LIGHT_GROUND.minArea
     ? groups.slice(groups.indexOf(largest))
     : [];
+}
+
+/** Returns the points of the dark or light ground of `groups`, which are sorted from dark to light. */
+export function findGroundPoints(groups: ColorGroup[]): MeshPoint[] {
+  return [...findDarkGround(groups), ...findLightGround(groups)].flatMap(
+    group => group.tones.flatMap(tone => tone.points),
+  );
 }
 
 /**

@@ -101,7 +101,11 @@ export function recolorDesign(project: Project, colors: Color[]): Project {
   if (palette.every(swatch => swatch.locked)) {
     return project;
   }
-  const points = addSwatchPoints(recolorPoints(project, palette), palette);
+  const points = addSwatchPoints(
+    project,
+    recolorPoints(project, palette),
+    palette,
+  );
   return {
     ...project,
     palette,

@@ -1,4 +1,4 @@
-import type { Position } from '../../utils/geometry';
+import type { Position } from '../utils/geometry';
 
 /** A sample at the queried position weighs as if it were this far away. */
 const SMOOTHING_DISTANCE = 0.15;

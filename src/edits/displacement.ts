@@ -1,0 +1,100 @@
+import { createFoldEdge, getEdgeDistance } from '../composition/foldEdge';
+import { getCompositionAspect } from '../composition/framing';
+import { mapToPlane } from '../composition/planeUnits';
+import { PLANE_COORDINATE_RANGE, UNIT_RANGE } from '../document/limits';
+import type { Fold, Project } from '../document/types';
+import type { Position } from '../utils/geometry';
+import { getItem } from '../utils/getItem';
+import { clamp, type NumberRange } from '../utils/math';
+import { interpolateSamples } from './interpolateSamples';
+
+/** A point nearer to a fold than this, in short edges, colours both of its sides. */
+const FOLD_CLEARANCE = 0.05;
+/** A point that starts within the clearance keeps this fraction of its distance. */
+const MIN_DISTANCE_FRACTION = 0.5;
+const SHIFT_SCALES = [1, 0.7, 0.45, 0.25, 0.1];
+
+function addShift(
+  position: Position,
+  shift: Position,
+  { min, max }: NumberRange,
+): Position {
+  return {
+    x: clamp(position.x + shift.x, min, max),
+    y: clamp(position.y + shift.y, min, max),
+  };
+}
+
+function moveFold(
+  fold: Fold,
+  getShift: (position: Position) => Position,
+): Fold {
+  const movePosition = (position: Position) =>
+    addShift(position, getShift(position), PLANE_COORDINATE_RANGE);
+  return fold.shape === 'ring'
+    ? { ...fold, center: movePosition(fold.center) }
+    : { ...fold, handles: fold.handles.map(movePosition) };
+}
+
+/** Returns a function that gives a position's signed distance from each of `folds`. */
+export function createDistanceReader(folds: Fold[], aspect: number) {
+  const edges = folds.map(fold => createFoldEdge(fold, aspect));
+  return (position: Position) =>
+    edges.map(edge => getEdgeDistance(edge, mapToPlane(position, aspect)));
+}
+
+/** `keepsSides` is false when a point has to cross a fold, or crowd it. */
+function applyShifts(project: Project, shifts: Position[]) {
+  const [xSamples = [], ySamples = []] = (['x', 'y'] as const).map(axis =>
+    project.points.map(({ x, y }, index) => ({
+      x,
+      y,
+      value: getItem(shifts, index)[axis],
+    })),
+  );
+  const getSharedShift = (position: Position) => ({
+    x: interpolateSamples(position, xSamples),
+    y: interpolateSamples(position, ySamples),
+  });
+  const folds = project.folds.map(fold => moveFold(fold, getSharedShift));
+  const aspect = getCompositionAspect(project);
+  const getOldDistances = createDistanceReader(project.folds, aspect);
+  const getNewDistances = createDistanceReader(folds, aspect);
+  const isOnSameSides = (start: Position, end: Position) => {
+    const newDistances = getNewDistances(end);
+    return getOldDistances(start).every(
+      (distance, index) =>
+        getItem(newDistances, index) * Math.sign(distance) >=
+        Math.min(FOLD_CLEARANCE, Math.abs(distance) * MIN_DISTANCE_FRACTION),
+    );
+  };
+
+  const points = project.points.map((point, index) => {
+    const position = addShift(point, getItem(shifts, index), UNIT_RANGE);
+    return isOnSameSides(point, position)
+      ? { ...point, ...position }
+      : { ...point, ...addShift(point, getSharedShift(point), UNIT_RANGE) };
+  });
+  const keepsSides = points.every((point, index) =>
+    isOnSameSides(getItem(project.points, index), point),
+  );
+  return { points, folds, keepsSides };
+}
+
+/**
+ * Moves each point by the shift at its index, and each fold with the points
+ * around it. Shifts are reduced as needed to keep every point on its side of every fold.
+ */
+export function displacePoints(project: Project, shifts: Position[]): Project {
+  for (const scale of SHIFT_SCALES) {
+    const scaledShifts = shifts.map(({ x, y }) => ({
+      x: x * scale,
+      y: y * scale,
+    }));
+    const { points, folds, keepsSides } = applyShifts(project, scaledShifts);
+    if (keepsSides) {
+      return { ...project, points, folds };
+    }
+  }
+  return project;
+}
