@@ -1,6 +1,12 @@
 import {
+  converter,
   convertHslToRgb,
+  convertHwbToRgb,
   modeHsl,
+  modeHwb,
+  modeLab,
+  modeLch,
+  modeOklab,
   modeOklch,
   modeP3,
   modeRgb,
@@ -15,6 +21,10 @@ import type { Color, ColorSpace } from './types';
 
 registerMode(modeRgb);
 registerMode(modeHsl);
+registerMode(modeHwb);
+registerMode(modeLab);
+registerMode(modeLch);
+registerMode(modeOklab);
 registerMode(modeOklch);
 registerMode(modeP3);
 
@@ -45,10 +55,15 @@ function convertCssColor(cssColor: CssColor): Color | null {
       return createColor(cssColor, 'srgb');
     case 'hsl':
       return createColor(convertHslToRgb(cssColor), 'srgb');
+    case 'hwb':
+      return createColor(convertHwbToRgb(cssColor), 'srgb');
     case 'p3':
       return createColor(cssColor, 'p3');
+    case 'lab':
+    case 'lch':
+    case 'oklab':
     case 'oklch': {
-      const { l = 0, c = 0, h = 0, alpha } = cssColor;
+      const { l = 0, c = 0, h = 0, alpha } = converter('oklch')(cssColor);
       const oklch = { lightness: l, chroma: c, hue: h };
       const space = isInGamut(oklch, 'srgb') ? 'srgb' : 'p3';
       return createColor({ ...convertFromOklch(oklch, space), alpha }, space);
@@ -58,7 +73,7 @@ function convertCssColor(cssColor: CssColor): Color | null {
   }
 }
 
-function parseCssColor(text: string): Color | null {
+function parseCssColor(text: string, defaultAlpha: number): Color | null {
   let cssColor: CssColor | undefined;
   try {
     cssColor = parse(text);
@@ -66,7 +81,9 @@ function parseCssColor(text: string): Color | null {
     // culori throws a TypeError on an unknown unit, as in `rgb(1px 2 3)`.
     return null;
   }
-  const color = cssColor ? convertCssColor(cssColor) : null;
+  const color = cssColor
+    ? convertCssColor({ ...cssColor, alpha: cssColor.alpha ?? defaultAlpha })
+    : null;
   // An overflowing hue such as `1e999` converts to NaN.
   return color && Number.isFinite(color.r + color.g + color.b) ? color : null;
 }
@@ -79,21 +96,22 @@ export function normalizeColorText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')
-    .replace(/#[^\S\n]+/g, '#')
+    .replace(/#[^\S\n]+(?=[\da-f]{6}(?:[\da-f]{2})?\b|[\da-f]{3}\s*$)/gi, '#')
     .replace(/\b(rgba?|hsla?|oklch|color)\s+\(/gi, '$1(')
     .trim();
 }
 
 /**
  * Reads one CSS colour, a hex code without its `#`, or the `P3 #RRGGBB` form of
- * `formatColorText`. Returns null for anything else.
+ * `formatColorText`. Returns null for anything else. Text that states no opacity
+ * gets `defaultAlpha`.
  */
-export function parseColorText(text: string): Color | null {
+export function parseColorText(text: string, defaultAlpha = 1): Color | null {
   const cssText = normalizeColorText(text)
     .replace(SURROUNDING_PUNCTUATION, ' ')
     .trim()
     .toLowerCase();
-  const color = parseCssColor(cssText.replace(P3_HEX_PREFIX, ''));
+  const color = parseCssColor(cssText.replace(P3_HEX_PREFIX, ''), defaultAlpha);
   return color && P3_HEX_PREFIX.test(cssText)
     ? { ...color, space: 'p3' }
     : color;

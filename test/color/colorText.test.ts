@@ -60,3 +60,15 @@ test('formatted text reads back as the same colour', () => {
     { seed: 1 },
   );
 });
+
+test.each([
+  ['#635BFF', 0.4],
+  ['rgb(99 91 255)', 0.4],
+  ['#635BFFFF', 1],
+  ['rgb(99 91 255 / 0.2)', 0.2],
+])(
+  'with a default opacity of 0.4, %s has an opacity of %d',
+  (text, expected) => {
+    expect(parseColorText(text, 0.4).a).toBe(expected);
+  },
+);

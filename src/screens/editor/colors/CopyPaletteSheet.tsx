@@ -9,7 +9,7 @@ import { PaletteBar } from '../../../components/PaletteBar';
 import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/Toast';
 import { useServices } from '../../../providers/servicesContext';
-import { getErrorMessage } from '../../../utils/errors';
+import { describeError } from '../../../utils/errors';
 import { useEditorState } from '../editorContext';
 
 export function CopyPaletteSheet({ onClose }: { onClose: () => void }) {
@@ -23,7 +23,7 @@ export function CopyPaletteSheet({ onClose }: { onClose: () => void }) {
       onClose();
       showToast('Palette copied');
     } catch (error) {
-      setErrorDetail(getErrorMessage(error));
+      setErrorDetail(describeError(error, 'The clipboard is not available.'));
     }
   };
 

@@ -49,6 +49,7 @@ export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
             key={edit.label}
             label={edit.label}
             icon={isNarrow && !isTall ? undefined : edit.icon}
+            isRepeatable
             onPress={() => applyRandomEdit(edit)}
             style={[styles.button, isTall && index === 0 && styles.wholeRow]}
           />

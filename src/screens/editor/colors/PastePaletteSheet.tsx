@@ -1,12 +1,13 @@
 import { useMemo, useState } from 'react';
-import { parseColorList } from '../../../color/colorList';
+import { parseColorList } from '../../../color/list/colorList';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { PaletteBar } from '../../../components/PaletteBar';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { SWATCH_COUNT_RANGE } from '../../../document/limits';
-import { findPasteError, pastePalette } from '../../../edits/pastePalette';
+import { findPasteError } from '../../../edits/pasteError';
+import { pastePalette } from '../../../edits/pastePalette';
 import { useEditor, useEditorState } from '../editorContext';
 
 /** Several times the CSS of a full palette. */

@@ -49,6 +49,7 @@ export function ExploreSheet({ onClose }: { onClose: () => void }) {
           variant="primary"
           icon="refresh"
           label="More"
+          isRepeatable
           disabled={candidates.length === 0}
           onPress={() => setPage(createPage(kind))}
         />

@@ -39,7 +39,7 @@ export function usePickerState(
 
   const changeText = (text: string) => {
     const fallback = draft?.fallback ?? value;
-    const color = parseColorText(text);
+    const color = parseColorText(text, fallback.color.a);
     commitValue(color ? createPickerValue(color) : fallback);
     setDraft({ text, fallback });
   };
