@@ -19,8 +19,8 @@ export function OtherTabScreen() {
           <ScrollView contentContainerStyle={styles.content}>
             <EmptyState
               icon="browsers"
-              title="Huefold is open in another tab"
-              message="It runs in one tab at a time, so your edits never overwrite each other. Carry on there, or close that tab and Huefold will open here."
+              title="Huefold is already open"
+              message="It runs in one tab at a time, so your edits never overwrite each other. Carry on in the other tab, or close it and Huefold will open here."
             />
           </ScrollView>
         </View>

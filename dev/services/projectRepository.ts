@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE } from '../../src/document/limits';
 import { StorageFullError } from '../../src/services/fileStore';
 import type { ProjectRepository } from '../../src/services/projectRepository';
 import {
@@ -5,16 +6,32 @@ import {
   type SqlDatabase,
 } from '../../src/services/sqlDatabase';
 import { createSqlProjectRepository } from '../../src/storage/sqlProjectRepository';
+import { createBrowserFileStore } from './fileStore';
 import { connectWorker } from './workerConnection';
 
-/** The worker names each error after its SQLite result code. */
-function rethrowSqliteError(error: Error): never {
+const PROBE_PATH = 'exports/quota-probe';
+const PROBE_BYTE_COUNT = 2 * BYTES_PER_MEGABYTE;
+
+/** Rejects with `StorageFullError` when less than `PROBE_BYTE_COUNT` is left. */
+async function assertFreeQuota(): Promise<void> {
+  const files = createBrowserFileStore();
+  await files.writeFile(PROBE_PATH, new Uint8Array(PROBE_BYTE_COUNT));
+  await files.deleteFile(PROBE_PATH);
+}
+
+/** The worker names each SQLite error after its result code. */
+async function rethrowSqliteError(error: Error): Promise<never> {
   switch (error.name) {
     case 'SQLITE_FULL':
+    case 'QuotaExceededError':
       throw new StorageFullError(error.message);
     case 'SQLITE_CORRUPT':
     case 'SQLITE_NOTADB':
       throw new CorruptDatabaseError(error.message);
+    case 'SQLITE_IOERR':
+      // The pool returns this code for every failed write.
+      await assertFreeQuota();
+      throw error;
     default:
       throw error;
   }

@@ -56,7 +56,7 @@ test('a second tab says that the app is open, and starts it when the first close
 
   await secondPage.goto(page.url());
   await expect(secondPage.getByRole('heading')).toHaveText(
-    'Huefold is open in another tab',
+    'Huefold is already open',
   );
   expect(await secondPage.evaluate(() => 'services' in window)).toBe(false);
   await page.close();

@@ -1,9 +1,14 @@
 import { getFSInfo } from 'react-native-fs';
+import { createMMKV } from 'react-native-mmkv';
 import { NitroModules } from 'react-native-nitro-modules';
 import { createKeyValueStore } from '../../../src/native/keyValueStore';
+import { StorageFullError } from '../../../src/services/fileStore';
 
 jest.mock('react-native-fs', () => require('../support/fileSystemMock'));
 // Both libraries' own JavaScript runs. Under Jest, MMKV keeps its values in memory.
+jest.mock('react-native-mmkv', () => ({
+  createMMKV: jest.fn(jest.requireActual('react-native-mmkv').createMMKV),
+}));
 jest.mock('react-native-nitro-modules', () => {
   const sqlite = { open: jest.fn(), executeAsync: jest.fn() };
   return { NitroModules: { createHybridObject: () => sqlite } };
@@ -18,6 +23,17 @@ describe('the key-value store', () => {
 
   test('returns null for an absent key', () => {
     expect(createKeyValueStore().getItem('absent')).toBeNull();
+  });
+
+  test('reports a failed write as full storage', () => {
+    createMMKV.mockReturnValueOnce({
+      set() {
+        throw new Error('Failed to set value for key "settings"!');
+      },
+    });
+    expect(() => createKeyValueStore().setItem('settings', '{}')).toThrow(
+      StorageFullError,
+    );
   });
 
   test('removes a value', () => {
