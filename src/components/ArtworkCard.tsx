@@ -10,6 +10,7 @@ import {
 import { formatSeconds } from '../utils/format';
 import { AppText } from './AppText';
 import { ArtworkBadge } from './ArtworkBadge';
+import { NameText } from './NameText';
 import { PressableScale } from './PressableScale';
 import { GRID_GUTTER } from './useCardGrid';
 
@@ -63,13 +64,11 @@ export function ArtworkCard({
         </View>
 
         <View style={styles.footer}>
-          <AppText
+          <NameText
+            name={title}
             variant="strong"
-            numberOfLines={1}
-            style={[styles.title, caption === undefined && styles.lastLine]}
-          >
-            {title}
-          </AppText>
+            style={caption === undefined && styles.lastLine}
+          />
           {caption !== undefined && (
             <AppText
               variant="caption"
@@ -104,8 +103,6 @@ const useStyles = createThemedStyles(({ colors, surfaces }) => ({
     paddingHorizontal: 12,
     paddingVertical: 9,
   },
-  // A right-to-left name lines up with the caption below it.
-  title: { textAlign: 'left' },
   lastLine: { marginRight: SPACING.xl },
   caption: { marginBottom: SPACING.xs },
   // The accessory is a sibling of the card, since screen readers cannot reach nested buttons.

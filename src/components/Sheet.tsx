@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppModal } from './AppModal';
-import { AppText } from './AppText';
 import { HintedScrollView } from './HintedScrollView';
 import { IconButton } from './IconButton';
+import { NameText } from './NameText';
 import { ModalPanel } from './overlay/ModalPanel';
 
 interface SheetProps {
@@ -49,14 +49,12 @@ export function Sheet({
         ]}
       >
         <View style={styles.header}>
-          <AppText
+          <NameText
+            name={title}
             role="heading"
             variant="title"
-            numberOfLines={1}
             style={styles.title}
-          >
-            {title}
-          </AppText>
+          />
           <IconButton
             icon="close"
             label="Close"

@@ -1,7 +1,9 @@
 import {
+  abbreviateName,
   createCopyName,
   filterByName,
   getDisplayName,
+  isBlankName,
 } from '../../src/document/projectName';
 
 test.each([
@@ -9,9 +11,37 @@ test.each([
   ['\u202EDusk', 'Dusk'],
   ['Dusk\u0000', 'Dusk'],
   [' \n ', 'Untitled'],
+  ['\u200B', 'Untitled'],
   [' one\r\ntwo ', 'one two'],
 ])('the name %j is displayed as %j', (name, expected) => {
   expect(getDisplayName(name)).toBe(expected);
+});
+
+test.each([
+  ['a zero-width space', '\u200B'],
+  ['joiners and a byte-order mark', '\u200D\u2060\uFEFF'],
+  ['a soft hyphen', '\u00AD'],
+  ['a Hangul filler', '\u3164'],
+  ['a blank Braille pattern', '\u2800'],
+  ['a variation selector between spaces', ' \uFE0F\u00A0'],
+  ['a tag character', '\u{E0041}'],
+])('a name of %s is blank', (_description, name) => {
+  expect(isBlankName(name)).toBe(true);
+});
+
+test.each(['.', '0', '👩‍👩‍👧', '❤️', '夕', 'غروب', 'कि'])(
+  'the name %j is displayed unchanged',
+  name => {
+    expect(getDisplayName(name)).toBe(name);
+  },
+);
+
+test.each([
+  ['Dusk copy', 'Dusk copy'],
+  ['Quarterly review title slide', 'Quarterly review title…'],
+  ['Quarterly review title slide copy 2', 'Quarterly review title… copy 2'],
+])('%j is abbreviated to %j', (name, expected) => {
+  expect(abbreviateName(name)).toBe(expected);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { MessageDialog } from '../../components/MessageDialog';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/Toast';
-import { getDisplayName } from '../../document/projectName';
+import { abbreviateName, getDisplayName } from '../../document/projectName';
 import type { Project } from '../../document/types';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../providers/servicesContext';
@@ -85,7 +85,7 @@ export function ProjectMenu({ summary, onClose }: ProjectMenuProps) {
     return (
       <MessageDialog
         icon="trash"
-        title={failure?.message ?? `Delete “${displayName}”?`}
+        title={failure?.message ?? `Delete “${abbreviateName(displayName)}”?`}
         message={
           failure?.detail ??
           "It will be removed from this device. This can't be undone."

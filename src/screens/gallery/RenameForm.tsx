@@ -1,6 +1,7 @@
 import { Button } from '../../components/Button';
 import { ButtonPair } from '../../components/ButtonPair';
 import { TextField } from '../../components/TextField';
+import { isBlankName } from '../../document/projectName';
 
 interface RenameFormProps {
   name: string;
@@ -17,7 +18,7 @@ export function RenameForm({
   onSave,
   onCancel,
 }: RenameFormProps) {
-  const isBlank = name.trim() === '';
+  const isBlank = isBlankName(name);
   const saveName = () => {
     if (!isBlank) {
       onSave(name.trim());

@@ -1,0 +1,34 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { splitCopySuffix } from '../document/projectName';
+import { AppText } from './AppText';
+
+interface NameTextProps extends Pick<
+  ComponentProps<typeof AppText>,
+  'role' | 'variant' | 'color' | 'maxFontSizeMultiplier'
+> {
+  name: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A name on one line. It is truncated before its "copy" suffix, which tells it from the original. */
+export function NameText({ name, role, style, ...textProps }: NameTextProps) {
+  const { baseName, suffix } = splitCopySuffix(name);
+  return (
+    <View
+      accessible={role !== undefined}
+      role={role}
+      style={[styles.row, style]}
+    >
+      <AppText {...textProps} numberOfLines={1} style={styles.baseName}>
+        {baseName}
+      </AppText>
+      {suffix !== '' && <AppText {...textProps}>{suffix}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  baseName: { flexShrink: 1 },
+});
