@@ -68,7 +68,7 @@ export function ToastHost() {
       wrapperStyle={[
         styles.wrapper,
         toast.edge === 'top'
-          ? { top: insets.top + TOP_OFFSET }
+          ? { top: insets.top + TOP_OFFSET, bottom: 'auto' }
           : { bottom: BOTTOM_OFFSET },
       ]}
       contentStyle={styles.content}
@@ -87,10 +87,17 @@ export function ToastHost() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: { pointerEvents: 'none' },
-  wrapper: { maxWidth: 480, alignSelf: 'center' },
+  // A negative `flex` fits the toast to its text, up to the wrapper's width.
+  content: { flex: -1, pointerEvents: 'none' },
+  wrapper: {
+    maxWidth: 480,
+    alignSelf: 'center',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
+  },
   toast: {
-    marginHorizontal: SPACING.md,
+    maxWidth: '100%',
+    marginHorizontal: 0,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.barBorder,

@@ -1,5 +1,5 @@
 import { getPresetCards } from '../../dev/automation/presetLibrary';
-import { startTouch } from '../../dev/automation/touch';
+import { getBounds, getCenter, startTouch } from '../../dev/automation/touch';
 import {
   getButton,
   openApp,
@@ -28,6 +28,7 @@ import { expect, test } from './support/fixtures';
 import {
   chooseMenuItem,
   createNamedProjects,
+  getCard,
   openGallery,
 } from './support/gallery';
 
@@ -47,6 +48,18 @@ async function expectOneAction(control, waitForResult) {
   expect(await readSnapshot()).toBe(expectedSnapshot);
 }
 
+/** Scrolls the Gallery until the middle of its third row is at `y`. */
+async function scrollCardTo(page, y) {
+  await getCard(page, 'E').evaluate((card, targetY) => {
+    let list = card;
+    while (getComputedStyle(list).overflowY !== 'auto') {
+      list = list.parentElement;
+    }
+    const { top, height } = card.getBoundingClientRect();
+    list.scrollTop += top + height / 2 - targetY;
+  }, y);
+}
+
 const waitForDetach = locator => () => locator.waitFor({ state: 'detached' });
 
 test.describe('a double tap that opens the Editor', () => {
@@ -55,15 +68,17 @@ test.describe('a double tap that opens the Editor', () => {
   }) => {
     await openGallery(page, createNamedProjects(DESIGN_NAMES));
     await openDesign(page, 'A');
+    const slider = await getBounds(page.getByRole('slider', { name: 'Flow' }));
     const positions = [
       await getTapPosition(getButton(page, 'Reroll flow')),
-      await getTapPosition(page.getByRole('slider', { name: 'Flow' })),
-      await getTapPosition(getHandle(page, 7)),
+      { x: slider.x + 16, y: slider.y + slider.height / 2 },
+      await getCenter(getHandle(page, 7)),
     ];
     await leaveEditor(page);
     const expectedProjects = await readStoredProjects(page);
 
     for (const position of positions) {
+      await scrollCardTo(page, position.y);
       await tapTwice(page, position, () => waitForEditor(page));
 
       await expect(getButton(page, 'Undo')).toBeDisabled();

@@ -5,6 +5,7 @@ import {
   searchLibrary,
 } from '../../dev/automation/presetLibrary';
 import { getPresets } from '../../src/presets/catalog';
+import { MIN_TOUCH_SIZE } from '../../src/theme/tokens';
 import {
   getButton,
   openApp,
@@ -116,6 +117,28 @@ test.describe('with reduced motion', () => {
       sourcePresetId: PRESET.id,
       aspectRatio: '3:4',
     });
+  });
+
+  test("the preview's ratios are full touch targets in small windows", async ({
+    page,
+  }) => {
+    const ratio = (await openPreview(page)).getByRole('radio', {
+      name: '1:1',
+      exact: true,
+    });
+
+    // 498 pt is the height that system bars can leave of 568.
+    for (const [width, height] of [
+      [320, 568],
+      [320, 498],
+      [568, 320],
+    ]) {
+      await page.setViewportSize({ width, height });
+      await ratio.tap();
+      expect(
+        await ratio.evaluate(element => element.offsetWidth),
+      ).toBeGreaterThanOrEqual(MIN_TOUCH_SIZE);
+    }
   });
 
   test('Surprise me previews one preset after another from the chosen category', async ({

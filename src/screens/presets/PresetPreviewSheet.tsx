@@ -20,6 +20,9 @@ import { PreviewStage } from './PreviewStage';
 
 const PANEL_WIDTH = 720;
 const MAX_SIDE_BY_SIDE_HEIGHT = 500;
+const MIN_SIDE_BY_SIDE_WIDTH = 500;
+/** Six ratios of the minimum touch size, with their gaps. */
+const MIN_DETAILS_WIDTH = 290;
 /** The sheet's margins, title and footer, and the stage's padding. */
 const SHEET_FRAME_HEIGHT = 178;
 /** The palette, summary and ratio picker. */
@@ -50,8 +53,11 @@ export function PresetPreviewSheet({
 }: PresetPreviewSheetProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const availableHeight = useWindowDimensions().height - top - bottom;
-  const isSideBySide = availableHeight < MAX_SIDE_BY_SIDE_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const availableHeight = height - top - bottom;
+  const isSideBySide =
+    availableHeight < MAX_SIDE_BY_SIDE_HEIGHT &&
+    width >= MIN_SIDE_BY_SIDE_WIDTH;
   const maxArtworkHeight = clamp(
     availableHeight - SHEET_FRAME_HEIGHT - (isSideBySide ? 0 : DETAILS_HEIGHT),
     ARTWORK_HEIGHT_RANGE.min,
@@ -131,7 +137,7 @@ const useStyles = createThemedStyles(({ surfaces }) => ({
   fill: { flex: 1 },
   content: { gap: SPACING.md },
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
-  details: { gap: 10 },
+  details: { gap: 10, minWidth: MIN_DETAILS_WIDTH },
   palette: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
   summary: { textAlign: 'center' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
