@@ -5,10 +5,12 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../services/services';
 import { createSettingsStore } from '../storage/settingsStore';
+import { createThumbnailCache } from '../storage/thumbnails/thumbnailCache';
 import { createPaperTheme } from '../theme/libraryThemes';
 import { ThemeContext, useSystemTheme } from '../theme/theme';
 import { ServicesContext } from './servicesContext';
 import { SettingsContext } from './settingsContext';
+import { ThumbnailCacheContext } from './thumbnailCacheContext';
 
 function createQueryClient(): QueryClient {
   // Every query is local; the default network mode would pause them offline.
@@ -30,6 +32,7 @@ export function AppProviders({ services, children }: AppProvidersProps) {
   const [settingsStore] = useState(() =>
     createSettingsStore(services.keyValueStore),
   );
+  const [thumbnailCache] = useState(() => createThumbnailCache(services));
   const theme = useSystemTheme();
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
@@ -39,9 +42,11 @@ export function AppProviders({ services, children }: AppProvidersProps) {
         <ServicesContext value={services}>
           <SettingsContext value={settingsStore}>
             <QueryClientProvider client={queryClient}>
-              <ThemeContext value={theme}>
-                <PaperProvider theme={paperTheme}>{children}</PaperProvider>
-              </ThemeContext>
+              <ThumbnailCacheContext value={thumbnailCache}>
+                <ThemeContext value={theme}>
+                  <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+                </ThemeContext>
+              </ThumbnailCacheContext>
             </QueryClientProvider>
           </SettingsContext>
         </ServicesContext>

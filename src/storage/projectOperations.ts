@@ -11,7 +11,7 @@ import {
   type ProjectStorage,
 } from './projectDrafts';
 import { runWithStorageReserve } from './storageReserve';
-import { getThumbnailPath } from './thumbnailCache';
+import { getThumbnailPath } from './thumbnails/projectThumbnail';
 
 export async function loadProject(
   storage: ProjectStorage,

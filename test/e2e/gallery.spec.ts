@@ -141,6 +141,39 @@ test('search narrows a large Gallery as the user types', async ({ page }) => {
   await expect.poll(() => readCardNames(page)).toEqual(['Crème']);
 });
 
+test('a new design clears a search that would hide it', async ({ page }) => {
+  await openGallery(page, createNamedProjects([...'12345678', 'Dusk']));
+  await page.getByRole('textbox', { name: 'Search designs' }).fill('dusk');
+
+  await getButton(page, 'New').tap();
+  await getButton(page, 'Blank').tap();
+  await waitForEditor(page);
+  await leaveEditor(page);
+
+  await expect(getCard(page, 'Untitled')).toBeInViewport();
+});
+
+test("the card of a long name's copy shows its suffix", async ({ page }) => {
+  const name = 'Quarterly review title slide, second draft';
+  await openGallery(page, createNamedProjects([name]));
+
+  await chooseMenuItem(page, name, 'Duplicate');
+
+  await expect(
+    getCard(page, `${name} copy`).getByText('copy', { exact: true }),
+  ).toBeInViewport({ ratio: 1 });
+});
+
+test('Rename refuses a name of invisible characters', async ({ page }) => {
+  await openGallery(page, createNamedProjects(['Dusk']));
+
+  await chooseMenuItem(page, 'Dusk', 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('\u200B');
+
+  await expect(page.getByRole('alert')).toHaveText('Enter a name.');
+  await expect(getButton(page, 'Save')).toBeDisabled();
+});
+
 test('no name changes the size of its card', async ({ page }) => {
   const names = Object.values(EDGE_CASE_NAMES);
   await page.setViewportSize({ width: 320, height: 1200 });

@@ -33,7 +33,7 @@ async function readCardColor(page, name) {
   return red > blue ? 'red' : 'blue';
 }
 
-test('an outdated thumbnail stays until its replacement is rendered', async ({
+test('an outdated thumbnail is marked as updating until its replacement is rendered', async ({
   page,
 }) => {
   const identity = { id: 'flat', name: 'Flat' };
@@ -55,9 +55,11 @@ test('an outdated thumbnail stays until its replacement is rendered', async ({
   await refocusGallery(page);
   await page.waitForFunction(() => window.resumeRender !== undefined);
   await expect.poll(() => readCardColor(page, 'Flat')).toBe('red');
+  await expect(page.getByLabel('Updating the picture')).toBeVisible();
   await page.evaluate(() => window.resumeRender());
 
   await expect.poll(() => readCardColor(page, 'Flat')).toBe('blue');
+  await expect(page.getByLabel('Updating the picture')).toBeHidden();
   expect(await listThumbnailFiles(page)).toHaveLength(1);
 });
 

@@ -109,6 +109,30 @@ test('a second visit after a reload renders nothing', async ({ page }) => {
   expect(await readRenderCount(page)).toBe(0);
 });
 
+test('after a long scroll, the next render is of a visible card', async ({
+  page,
+}) => {
+  await openApp(page, ({ renderer }) => {
+    const { renderImage } = renderer;
+    window.renderedNames = [];
+    renderer.renderImage = async (request, ...parameters) => {
+      window.renderedNames.push(request.design.name);
+      await new Promise(resolve => (window.resumeRender = resolve));
+      return renderImage(request, ...parameters);
+    };
+  });
+  await selectTab(page, 'Presets');
+  await page.waitForFunction(() => window.renderedNames.length === 1);
+
+  await getPresetCards(page).first().hover();
+  await page.mouse.wheel(0, 4000);
+  await expect(getPresetCard(page, getPresets()[0].name)).toBeHidden();
+  await page.evaluate(() => window.resumeRender());
+
+  const name = await page.waitForFunction(() => window.renderedNames[1]);
+  await expect(getPresetCard(page, await name.jsonValue())).toBeInViewport();
+});
+
 test('a card keeps its gradient when its thumbnail cannot be rendered', async ({
   page,
 }) => {

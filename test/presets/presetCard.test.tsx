@@ -15,6 +15,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The query cache's collection timer would keep Jest running.
+jest.useFakeTimers();
 
 // Browsers have no accessibility actions, so Chromium cannot test this.
 test('a screen reader opens the preview through a named action', () => {
@@ -22,6 +24,7 @@ test('a screen reader opens the preview through a named action', () => {
   const onPreview = jest.fn();
   const services = {
     keyValueStore: { getItem: () => null, setItem: jest.fn() },
+    files: { getImageUri: () => new Promise(() => {}) },
     views: { LinearGradient: View },
   };
   render(
@@ -29,7 +32,7 @@ test('a screen reader opens the preview through a named action', () => {
       <PresetCard
         preset={preset}
         pictureAspect={1}
-        cache={{ getUri: () => new Promise(() => {}) }}
+        isItemVisible={() => true}
         onOpen={jest.fn()}
         onPreview={onPreview}
       />

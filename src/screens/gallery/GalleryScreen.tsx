@@ -1,15 +1,15 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PageBackground } from '../../components/PageBackground';
 import { useCardGrid } from '../../components/useCardGrid';
-import { filterByName } from '../../document/projectName';
+import { useVisibleItems } from '../../hooks/useVisibleItems';
 import { useServices } from '../../providers/servicesContext';
 import type { ProjectSummary } from '../../services/projectRepository';
-import { createThumbnailCache } from '../../storage/thumbnailCache';
+import { deleteOrphanThumbnails } from '../../storage/thumbnails/projectThumbnail';
 import { toUserFacingError } from '../../utils/errors';
 import { formatModifiedDate } from '../../utils/formatModifiedDate';
 import { EmptyGallery } from './EmptyGallery';
@@ -18,33 +18,29 @@ import { NewDesignSheet } from './NewDesignSheet';
 import { ProjectCard } from './ProjectCard';
 import { ProjectMenu } from './ProjectMenu';
 import { useProjectList } from './useProjectList';
+import { useProjectSearch } from './useProjectSearch';
 
-function useThumbnailCache(isListLoaded: boolean) {
+function useThumbnailCleanup(isListLoaded: boolean): void {
   const services = useServices();
-  const [thumbnails] = useState(() => createThumbnailCache(services));
   useQuery({
     queryKey: ['thumbnailCleanup'],
-    queryFn: () => thumbnails.deleteOrphans().then(() => null),
+    queryFn: () => deleteOrphanThumbnails(services).then(() => null),
     enabled: isListLoaded,
   });
-  return thumbnails;
 }
 
 export function GalleryScreen() {
   const navigation = useNavigation();
   const { columnCount, contentPadding } = useCardGrid();
   const { data: summaries, dataUpdatedAt, error, refetch } = useProjectList();
-  const thumbnails = useThumbnailCache(summaries !== undefined);
-  const [searchQuery, setSearchQuery] = useState('');
+  useThumbnailCleanup(summaries !== undefined);
+  const { isItemVisible, viewabilityProps } = useVisibleItems();
+  const search = useProjectSearch(summaries);
   const [isNewSheetOpen, setIsNewSheetOpen] = useState(false);
   const [menuSummary, setMenuSummary] = useState<ProjectSummary | null>(null);
   const listRef = useRef<FlashListRef<ProjectSummary>>(null);
   useScrollToTop(listRef);
 
-  const matchingSummaries = useMemo(
-    () => (error ? [] : filterByName(summaries ?? [], searchQuery)),
-    [error, summaries, searchQuery],
-  );
   const openProject = useCallback(
     ({ id }: ProjectSummary) => {
       if (navigation.isFocused()) {
@@ -90,7 +86,8 @@ export function GalleryScreen() {
     <PageBackground>
       <FlashList
         ref={listRef}
-        data={matchingSummaries}
+        data={error ? [] : search.matches}
+        {...viewabilityProps}
         numColumns={columnCount}
         keyExtractor={summary => summary.id}
         renderItem={({ item }) => (
@@ -100,7 +97,7 @@ export function GalleryScreen() {
               item.updatedAt,
               new Date(dataUpdatedAt),
             )}
-            thumbnails={thumbnails}
+            isItemVisible={isItemVisible}
             onOpen={openProject}
             onShowMenu={setMenuSummary}
           />
@@ -108,8 +105,8 @@ export function GalleryScreen() {
         ListHeaderComponent={
           <GalleryHeader
             projectCount={summaries?.length ?? 0}
-            searchQuery={searchQuery}
-            onSearch={setSearchQuery}
+            searchQuery={search.query}
+            onSearch={search.setQuery}
             onNew={() => setIsNewSheetOpen(true)}
           />
         }

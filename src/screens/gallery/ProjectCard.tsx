@@ -3,13 +3,12 @@ import { ArtworkCard } from '../../components/ArtworkCard';
 import { IconButton } from '../../components/IconButton';
 import { getDisplayName } from '../../document/projectName';
 import type { ProjectSummary } from '../../services/projectRepository';
-import type { ThumbnailCache } from '../../storage/thumbnailCache';
 import { ProjectThumbnail } from './ProjectThumbnail';
 
 interface ProjectCardProps {
   summary: ProjectSummary;
   caption: string;
-  thumbnails: ThumbnailCache;
+  isItemVisible: (projectId: string) => boolean;
   onOpen: (summary: ProjectSummary) => void;
   onShowMenu: (summary: ProjectSummary) => void;
 }
@@ -17,7 +16,7 @@ interface ProjectCardProps {
 export const ProjectCard = memo(function ProjectCard({
   summary,
   caption,
-  thumbnails,
+  isItemVisible,
   onOpen,
   onShowMenu,
 }: ProjectCardProps) {
@@ -26,7 +25,12 @@ export const ProjectCard = memo(function ProjectCard({
     <ArtworkCard
       title={name}
       caption={caption}
-      picture={<ProjectThumbnail summary={summary} thumbnails={thumbnails} />}
+      picture={
+        <ProjectThumbnail
+          summary={summary}
+          isVisible={() => isItemVisible(summary.id)}
+        />
+      }
       loopDurationSec={summary.loopDurationSec}
       accessory={
         <IconButton

@@ -1,52 +1,80 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { Image, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useThumbnail } from '../../hooks/useThumbnail';
 import { useServices } from '../../providers/servicesContext';
 import {
   UnreadableProjectError,
   type ProjectSummary,
 } from '../../services/projectRepository';
-import {
-  getThumbnailPath,
-  type ThumbnailCache,
-} from '../../storage/thumbnailCache';
+import { createProjectThumbnail } from '../../storage/thumbnails/projectThumbnail';
+import { createThemedStyles, useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { useRefreshProjectList } from './useProjectList';
 
 interface ProjectThumbnailProps {
   summary: ProjectSummary;
-  thumbnails: ThumbnailCache;
+  isVisible: () => boolean;
 }
 
-/** Fills its parent. An outdated picture stays beneath until the new one covers it. */
+/** The project's previous picture, dimmed behind a spinner. */
+function OutdatedPicture({ path }: { path: string | null }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { files } = useServices();
+  const { data: uri } = useQuery({
+    queryKey: ['outdatedThumbnail', path],
+    queryFn: path ? () => files.getImageUri(path) : skipToken,
+    gcTime: 0,
+  });
+  if (!uri) {
+    return null;
+  }
+
+  return (
+    <>
+      <Image
+        aria-hidden
+        source={{ uri }}
+        fadeDuration={0}
+        style={styles.image}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+        <ActivityIndicator
+          aria-label="Updating the picture"
+          color={colors.onStage}
+        />
+      </View>
+    </>
+  );
+}
+
+/** Fills its parent. */
 export function ProjectThumbnail({
   summary,
-  thumbnails,
+  isVisible,
 }: ProjectThumbnailProps) {
-  const { files } = useServices();
+  const styles = useStyles();
   const refreshList = useRefreshProjectList();
-  const currentPath = getThumbnailPath(summary);
-  const outdatedPath =
-    summary.thumbnailPath === currentPath ? null : summary.thumbnailPath;
-  const { data: outdatedUri } = useQuery({
-    queryKey: ['projectThumbnail', outdatedPath],
-    queryFn: outdatedPath ? () => files.getImageUri(outdatedPath) : skipToken,
-  });
-  const { data: currentUri, error } = useQuery({
-    queryKey: ['projectThumbnail', currentPath],
-    queryFn: async ({ signal }) => {
-      const uri = await thumbnails.loadUri(summary, signal);
-      if (uri === null) {
-        // The project changed after it was listed.
-        void refreshList();
-      }
-      return uri;
-    },
-  });
-  const isUnreadable = error instanceof UnreadableProjectError;
+  const thumbnail = createProjectThumbnail(useServices(), summary);
+  const { data: uri, error } = useThumbnail(thumbnail, isVisible);
+  const [loadedPath, setLoadedPath] = useState<string | null>(null);
+  const handleLoad = useCallback(
+    () => setLoadedPath(thumbnail.path),
+    [thumbnail.path],
+  );
 
-  if (isUnreadable || (error && !outdatedUri)) {
+  const isSummaryOutdated = uri === null;
+  useEffect(() => {
+    if (isSummaryOutdated) {
+      void refreshList();
+    }
+  }, [isSummaryOutdated, refreshList]);
+
+  if (error) {
+    const isUnreadable = error instanceof UnreadableProjectError;
     return (
       <View style={styles.placeholder}>
         <Icon
@@ -59,20 +87,37 @@ export function ProjectThumbnail({
       </View>
     );
   }
-  return [outdatedUri, currentUri].map(
-    uri =>
-      uri && (
-        <Image key={uri} aria-hidden source={{ uri }} style={styles.image} />
-      ),
+  // The outdated picture stays beneath until the new one has decoded and covers it.
+  const hasOutdatedPicture =
+    summary.thumbnailPath !== thumbnail.path && loadedPath !== thumbnail.path;
+  return (
+    <>
+      {hasOutdatedPicture && <OutdatedPicture path={summary.thumbnailPath} />}
+      {uri && (
+        <Image
+          key={uri}
+          aria-hidden
+          source={{ uri }}
+          fadeDuration={0}
+          onLoad={handleLoad}
+          style={styles.image}
+        />
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   image: { position: 'absolute', width: '100%', height: '100%' },
+  scrim: {
+    alignItems: 'flex-end',
+    padding: SPACING.sm,
+    backgroundColor: colors.artworkScrim,
+  },
   placeholder: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
   },
-});
+}));

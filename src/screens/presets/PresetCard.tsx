@@ -1,14 +1,13 @@
 import { memo } from 'react';
 import { ArtworkCard } from '../../components/ArtworkCard';
 import type { Preset } from '../../presets/preset';
-import type { ThumbnailCache } from '../../presets/thumbnailCache';
 import { FavoriteButton } from './FavoriteButton';
 import { PresetThumbnail } from './PresetThumbnail';
 
 interface PresetCardProps {
   preset: Preset;
   pictureAspect: number;
-  cache: ThumbnailCache;
+  isItemVisible: (presetId: string) => boolean;
   onOpen: (preset: Preset) => void;
   onPreview: (preset: Preset) => void;
 }
@@ -16,7 +15,7 @@ interface PresetCardProps {
 export const PresetCard = memo(function PresetCard({
   preset,
   pictureAspect,
-  cache,
+  isItemVisible,
   onOpen,
   onPreview,
 }: PresetCardProps) {
@@ -24,7 +23,12 @@ export const PresetCard = memo(function PresetCard({
   return (
     <ArtworkCard
       title={preset.name}
-      picture={<PresetThumbnail preset={preset} cache={cache} />}
+      picture={
+        <PresetThumbnail
+          preset={preset}
+          isVisible={() => isItemVisible(preset.id)}
+        />
+      }
       pictureAspect={pictureAspect}
       loopDurationSec={motion.enabled ? motion.durationSec : null}
       accessory={<FavoriteButton preset={preset} />}

@@ -3,25 +3,19 @@ import {
   FlashList,
   type FlashListRef,
   type ListRenderItem,
-  type ViewToken,
 } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SectionHeader } from '../../components/SectionHeader';
 import { GRID_GUTTER, useCardGrid } from '../../components/useCardGrid';
+import { useVisibleItems } from '../../hooks/useVisibleItems';
 import { createGridItems, type GridItem } from '../../presets/gridItems';
 import type { Preset } from '../../presets/preset';
 import type { PresetSection } from '../../presets/sections';
 import { SPACING } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 import { PresetCard } from './PresetCard';
-import { useThumbnailCache } from './useThumbnailCache';
-
-const VIEWABILITY_CONFIG = {
-  itemVisiblePercentThreshold: 1,
-  minimumViewTime: 0,
-};
 
 // Anchoring on a card would scroll the search field away when the results change.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -61,19 +55,13 @@ export function PresetGrid({
     right -
     2 * contentPadding.paddingHorizontal;
   const columnWidth = gridWidth / columnCount;
-  const cache = useThumbnailCache();
+  const { isItemVisible, viewabilityProps } = useVisibleItems();
   const items = useMemo(
     () => createGridItems(sections, columnCount),
     [sections, columnCount],
   );
   const listRef = useRef<FlashListRef<GridItem>>(null);
   useScrollToTop(listRef);
-
-  const prioritizeVisibleCards = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<GridItem>[] }) =>
-      cache.setVisibleIds(viewableItems.map(({ key }) => key)),
-    [cache],
-  );
 
   const renderItem: ListRenderItem<GridItem> = ({ item }) =>
     item.kind === 'header' ? (
@@ -90,7 +78,7 @@ export function PresetGrid({
           (item.columnSpan * columnWidth - GRID_GUTTER) /
           (columnWidth - GRID_GUTTER)
         }
-        cache={cache}
+        isItemVisible={isItemVisible}
         onOpen={onOpen}
         onPreview={onPreview}
       />
@@ -109,8 +97,7 @@ export function PresetGrid({
       ListEmptyComponent={emptyState}
       contentContainerStyle={contentPadding}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={prioritizeVisibleCards}
+      {...viewabilityProps}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,13 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import Animated, {
   type CSSTransitionProperties,
 } from 'react-native-reanimated';
+import { useThumbnail } from '../../hooks/useThumbnail';
 import { createPlaceholderGradient } from '../../presets/placeholderGradient';
 import type { Preset } from '../../presets/preset';
-import type { ThumbnailCache } from '../../presets/thumbnailCache';
+import { createPresetThumbnail } from '../../presets/presetThumbnail';
 import { useServices } from '../../providers/servicesContext';
+import type { Thumbnail } from '../../storage/thumbnails/thumbnailCache';
 import { DURATION_MS } from '../../theme/tokens';
 
 const FADE_TRANSITION: CSSTransitionProperties = {
@@ -17,49 +18,53 @@ const FADE_TRANSITION: CSSTransitionProperties = {
 
 interface PresetThumbnailProps {
   preset: Preset;
-  cache: ThumbnailCache;
+  isVisible: () => boolean;
 }
 
 /** A gradient of the preset's colours, with its cached render fading in over it. */
-export function PresetThumbnail({ preset, cache }: PresetThumbnailProps) {
+export function PresetThumbnail({ preset, isVisible }: PresetThumbnailProps) {
   const { LinearGradient } = useServices().views;
   const gradient = useMemo(
     () => createPlaceholderGradient(preset.projectTemplate),
     [preset],
   );
+  const thumbnail = useMemo(() => createPresetThumbnail(preset), [preset]);
 
   return (
     <>
       <LinearGradient {...gradient} style={StyleSheet.absoluteFill} />
-      {/* The key stops a recycled cell from showing the previous preset's image. */}
-      <CachedImage key={preset.id} preset={preset} cache={cache} />
+      {/* The key stops a recycled cell from showing the previous design's image. */}
+      <CachedImage
+        key={thumbnail.path}
+        thumbnail={thumbnail}
+        isVisible={isVisible}
+      />
     </>
   );
 }
 
-function CachedImage({ preset, cache }: PresetThumbnailProps) {
-  const { data: uri, dataUpdatedAt } = useQuery({
-    queryKey: ['presetThumbnail', preset.id],
-    queryFn: ({ signal }) => cache.getUri(preset, signal),
-    // The system may delete the file at any time, so each mount checks it.
-    refetchOnMount: 'always',
-    gcTime: Infinity,
-  });
-  const [isVisible, setIsVisible] = useState(uri !== undefined);
+interface CachedImageProps {
+  thumbnail: Thumbnail;
+  isVisible: () => boolean;
+}
+
+function CachedImage({ thumbnail, isVisible }: CachedImageProps) {
+  const { data: uri, dataUpdatedAt } = useThumbnail(thumbnail, isVisible);
+  const [isOpaque, setIsOpaque] = useState(Boolean(uri));
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
 
   return (
     <Animated.View
       aria-hidden
-      style={[styles.fill, FADE_TRANSITION, { opacity: isVisible ? 1 : 0 }]}
+      style={[styles.fill, FADE_TRANSITION, { opacity: isOpaque ? 1 : 0 }]}
     >
-      {uri !== undefined && (
+      {uri && (
         <Image
           // A deleted file is rendered again at the same URI, which only a new key reloads.
           key={hasLoadFailed ? dataUpdatedAt : 0}
           source={{ uri }}
           fadeDuration={0}
-          onLoad={() => setIsVisible(true)}
+          onLoad={() => setIsOpaque(true)}
           onError={() => setHasLoadFailed(true)}
           style={styles.fill}
         />

@@ -1,12 +1,6 @@
-import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
-import type { Design } from '../document/types';
-import type { FrameRequest } from '../render/types';
-import type { ImageEncoding } from '../services/backgroundRenderer';
-
-export const THUMBNAIL_ENCODING: ImageEncoding = {
-  format: 'jpeg',
-  quality: 92,
-};
+import { ASPECT_RATIO_VALUES } from '../../document/aspectRatio';
+import type { Design } from '../../document/types';
+import type { FrameRequest } from '../../render/types';
 
 /** Requests the opaque first frame of `design`. `shortEdge` is in pixels. */
 export function createThumbnailRequest(
