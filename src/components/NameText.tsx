@@ -23,7 +23,11 @@ export function NameText({ name, role, style, ...textProps }: NameTextProps) {
       <AppText {...textProps} numberOfLines={1} style={styles.baseName}>
         {baseName}
       </AppText>
-      {suffix !== '' && <AppText {...textProps}>{suffix}</AppText>}
+      {suffix !== '' && (
+        <AppText {...textProps} style={styles.suffix}>
+          {suffix}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -31,4 +35,5 @@ export function NameText({ name, role, style, ...textProps }: NameTextProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   baseName: { flexShrink: 1 },
+  suffix: { flexShrink: 0 },
 });

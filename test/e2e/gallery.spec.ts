@@ -175,8 +175,8 @@ test('Rename refuses a name of invisible characters', async ({ page }) => {
 });
 
 test('no name changes the size of its card', async ({ page }) => {
-  const names = Object.values(EDGE_CASE_NAMES);
-  await page.setViewportSize({ width: 320, height: 1200 });
+  const names = [...Object.values(EDGE_CASE_NAMES), `${'W'.repeat(40)} copy 2`];
+  await page.setViewportSize({ width: 320, height: 1400 });
   await openGallery(page, createNamedProjects(names));
   await expect(getMenuButtons(page)).toHaveCount(names.length);
 
