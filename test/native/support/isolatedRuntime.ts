@@ -1,5 +1,6 @@
 import vm from 'node:vm';
 import { collectCanvases } from './gpuObjects';
+import { ABSENT_BUILT_INS, shareLoopBindings } from './hermesLimits';
 
 /** Maps a value that is shared by reference to the form that a worklet runtime sees. */
 const runtimeViews = new WeakMap();
@@ -69,6 +70,7 @@ export function createIsolatedRuntime(globals = {}) {
     gc: collectCanvases,
     ...globals,
   });
+  ABSENT_BUILT_INS.forEach(name => vm.runInContext(`delete ${name}`, context));
   const unpackedWorklets = new WeakMap();
 
   const captureValue = value => copyValue(value, unpackFunction, Object.freeze);
@@ -81,7 +83,7 @@ export function createIsolatedRuntime(globals = {}) {
       const { code, location } = original.__initData;
       // Strict mode makes a write to a frozen value throw.
       const worklet = vm.runInContext(
-        `'use strict';${code}`,
+        `'use strict';${shareLoopBindings(code)}`,
         context,
         `worklet:${location}`,
       );

@@ -50,3 +50,23 @@ test("the JS thread's globals are absent", () => {
   };
   expect(runWorklet(worklet)).toBe('undefined');
 });
+
+test('a built-in that Hermes lacks is absent', () => {
+  const worklet = () => {
+    'worklet';
+    return [2, 1].toSorted();
+  };
+  expect(() => runWorklet(worklet)).toThrow('toSorted is not a function');
+});
+
+test("closures share a loop's variable, as on Hermes", () => {
+  const worklet = () => {
+    'worklet';
+    const getters = [];
+    for (const value of [1, 2]) {
+      getters.push(() => value);
+    }
+    return getters.map(getValue => getValue());
+  };
+  expect(runWorklet(worklet)).toEqual([2, 2]);
+});
