@@ -143,7 +143,12 @@ export function createDirectionalBlurPasses(
     axis.y * offset,
   ]);
   const passes: EffectPass[] = [
-    { ...COPY_PASS, source: EXTEND_SOURCE, density: inputDensity },
+    {
+      ...COPY_PASS,
+      source: EXTEND_SOURCE,
+      sampleCount: 1,
+      density: inputDensity,
+    },
     { ...COPY_PASS, ...getGrid(firstDensity) },
   ];
   listLevels(sigmas, firstDensity).forEach(level => {

@@ -22,14 +22,19 @@ type Key = keyof typeof parameters;
 const SOURCE = `
 uniform float4 waves[${WAVE_COUNT}];  // wave vector, phase, amplitude / frequency
 
-float2 applyWave(float2 position, float4 wave) {
-  return position + float2(-wave.y, wave.x) * (wave.w * sin(dot(position, wave.xy) + wave.z));
+void applyWave(inout float2 position, inout float2x2 edges, float4 wave) {
+  float phase = dot(position, wave.xy) + wave.z;
+  float2 shear = float2(-wave.y, wave.x) * wave.w;
+  float2 slopes = (wave.xy * edges) * cos(phase);
+  position += shear * sin(phase);
+  edges += float2x2(shear * slopes.x, shear * slopes.y);
 }
 
-float2 getSamplePosition(float2 position) {
-  float2 warped = position;
-  ${unrollLoop(WAVE_COUNT, index => `warped = applyWave(warped, waves[${index}]);`)}
-  return compressOverscan(warped);
+void displaceTexel(inout float2 position, inout float2x2 edges) {
+  ${unrollLoop(WAVE_COUNT, index => `applyWave(position, edges, waves[${index}]);`)}
+  float2 slopes = getOverscanSlopes(position);
+  edges = float2x2(edges[0] * slopes, edges[1] * slopes);
+  position = compressOverscan(position);
 }
 
 float4 getColor(float2 position, float4 inputColor) {

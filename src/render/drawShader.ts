@@ -12,47 +12,73 @@ import { getGridTransform } from './texelGrid';
 /** Shifts the dither pattern between draws, so that their rounding errors cancel. */
 const DITHER_PHASE_STEP = 24;
 
-const FINAL_MAIN_SOURCE = `
+/**
+ * Returns whether every input is read only at the pixel being drawn. Skia then
+ * maps the coordinates per vertex instead of per pixel, provided that `main`
+ * passes its own parameter to `eval`. Such inputs are evaluated in pixels, and
+ * all others in artwork units.
+ */
+export function hasDirectInputs({ isFinal, passes }: Draw): boolean {
+  'worklet';
+  return isFinal && !passes.some(pass => pass.isDisplacing || pass.sampleCount);
+}
+
+function buildInputSource(index: number, isDirect: boolean): string {
+  'worklet';
+  return `
+uniform shader image${index};
+float4 directTexel${index};
+
+float4 getOutput${index}(float2 position, float2x2 footprint) {
+  return decodeResidual(${isDirect ? `directTexel${index}` : `image${index}.eval(position)`});
+}
+`;
+}
+
+function buildFinalMain(draw: Draw): string {
+  'worklet';
+  const directReads = hasDirectInputs(draw)
+    ? draw.inputIndexes.map(
+        index => `directTexel${index} = image${index}.eval(texel);`,
+      )
+    : [];
+  return `
+uniform float pixelSize;
+
 half4 main(float2 texel) {
-  float4 color = getDrawColor(texelAxes * texel - halfExtent);
+  ${directReads.join(' ')}
+  float4 color = getOutput${draw.outputIndex}(texel * pixelSize - halfExtent, float2x2(pixelSize));
   return ditherToLevels(color, texel, 0) * (1.0 / 255);
 }
 `;
+}
 
-const STORING_MAIN_SOURCE = `
+function buildStoringMain({ passes, outputIndex }: Draw): string {
+  'worklet';
+  // The outermost texels of an unrotated grid lie just past the overscan, where its inputs end.
+  const isRotated = passes[passes.length - 1]?.axis !== undefined;
+  return `
+uniform float2x2 texelAxes;
 uniform float ditherPhase;
 
 half4 main(float2 texel) {
-  float4 color = getDrawColor(texelAxes * texel - halfExtent);
+  float2 position = texelAxes * texel - halfExtent;
+  float4 color = getOutput${outputIndex}(${isRotated ? 'position' : 'clampToOverscan(position)'}, texelAxes);
   return encodeResidual(ditherToLevels(color, texel, ditherPhase), color) * (1.0 / 255);
-}
-`;
-
-function buildInputSource(index: number): string {
-  'worklet';
-  return `
-uniform shader image${index};  // Evaluated in artwork units.
-
-float4 getOutput${index}(float2 position, float2x2 footprint) {
-  return decodeResidual(image${index}.eval(position));
 }
 `;
 }
 
 export function buildDrawShader(draw: Draw): string {
   'worklet';
-  const { passes, inputIndexes, outputIndex, isFinal } = draw;
-  // The outermost texels of a surface lie just past the overscan, where its inputs end.
-  const isClamped = !isFinal && !passes[passes.length - 1]?.axis;
-  return `${SHARED_DECLARATIONS}${LEVELS_SHADER}
-${inputIndexes.map(buildInputSource).join('')}
-${passes.map(buildPassSource).join('')}
-uniform float2x2 texelAxes;
-
-float4 getDrawColor(float2 position) {
-  return getOutput${outputIndex}(${isClamped ? 'clampToOverscan(position)' : 'position'}, texelAxes);
-}
-${isFinal ? FINAL_MAIN_SOURCE : STORING_MAIN_SOURCE}`;
+  const isDirect = hasDirectInputs(draw);
+  return [
+    SHARED_DECLARATIONS,
+    LEVELS_SHADER,
+    ...draw.inputIndexes.map(index => buildInputSource(index, isDirect)),
+    ...draw.passes.map(buildPassSource),
+    draw.isFinal ? buildFinalMain(draw) : buildStoringMain(draw),
+  ].join('');
 }
 
 /** Returns a string that is equal for two draws only if their shaders are, and is quicker to build. */
@@ -74,6 +100,7 @@ export function getDrawUniforms(
   const drawUniforms: Uniforms = {
     halfExtent,
     density: Math.max(grid.density.x, grid.density.y),
+    pixelSize: xAxis.x,
     texelAxes: [xAxis, yAxis],
     ditherPhase: (outputIndex + 1) * DITHER_PHASE_STEP,
     isOpaque: Number(isOpaque),

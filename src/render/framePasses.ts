@@ -53,7 +53,12 @@ function splitDetail(
     return [pass];
   }
   const density = Math.min(detail.density, densityLimit);
-  const detailPass = { ...pass, density, maxAxisDensity: undefined };
+  const detailPass = {
+    ...pass,
+    source: detail.source ?? pass.source,
+    density,
+    maxAxisDensity: undefined,
+  };
   return isWorthStoring(getAxisDensity(pass), getAxisDensity(detailPass))
     ? [pass, { ...detailPass, detail }]
     : [detailPass];

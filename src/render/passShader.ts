@@ -24,6 +24,13 @@ float2 compressOverscan(float2 position) {
   float2 excess = position - inside;
   return inside + excess * inversesqrt(1 + excess * excess / (OVERSCAN * OVERSCAN));
 }
+
+// The derivative of \`compressOverscan\` on each axis.
+float2 getOverscanSlopes(float2 position) {
+  float2 excess = position - clamp(position, -halfExtent, halfExtent);
+  float2 scale = inversesqrt(1 + excess * excess / (OVERSCAN * OVERSCAN));
+  return scale * scale * scale;
+}
 `;
 
 const FOOTPRINT_DECLARATIONS = `
@@ -43,13 +50,14 @@ function buildDisplacementSource(inputIndex: number): string {
   'worklet';
   return `
 float4 sampleDisplaced(float2 position, float strength) {
-  float2 center = getSamplePosition(position);
-  float2x2 edges = float2x2(
-    getSamplePosition(position + footprint[0]) - center,
-    getSamplePosition(position + footprint[1]) - center);
-  return getOutput${inputIndex}(
-    mix(position, center, strength),
-    footprint + (edges - footprint) * strength);
+  float2 center = position;
+  float2x2 edges = footprint;
+  displaceTexel(center, edges);
+  if (strength < 1) {
+    center = mix(position, center, strength);
+    edges = footprint + (edges - footprint) * strength;
+  }
+  return getOutput${inputIndex}(center, edges);
 }
 `;
 }

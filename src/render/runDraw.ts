@@ -18,7 +18,7 @@ import {
   type AffineTransform,
 } from '../utils/affineTransform';
 import type { Position } from '../utils/geometry';
-import { getDrawUniforms } from './drawShader';
+import { getDrawUniforms, hasDirectInputs } from './drawShader';
 import type { Draw } from './planDraws';
 import type { FramePlan } from './planFrame';
 import { getProgram, type ProgramCache } from './programCache';
@@ -44,22 +44,25 @@ function createMatrix({ xAxis, yAxis, origin }: AffineTransform): SkMatrix {
   return Skia.Matrix([...firstRow, ...secondRow, 0, 0, 1]);
 }
 
-/** Returns a shader that samples `output` in artwork units. */
+/** Returns a shader that samples `output` in the coordinates that `reader` evaluates it in. */
 function createInputShader(
   { draw, pooled }: DrawOutput,
+  reader: Draw,
   halfExtent: Position,
 ): SkShader {
   'worklet';
+  const matrix = hasDirectInputs(reader)
+    ? createMatrix(invertTransform(getGridTransform(reader.grid, halfExtent)))
+    : Skia.Matrix();
+  matrix.concat(createMatrix(getGridTransform(draw.grid, halfExtent)));
+  matrix.translate(draw.bounds.x, draw.bounds.y);
   const image = pooled.surface.makeImageSnapshot();
   const shader = image.makeShaderOptions(
     TileMode.Clamp,
     TileMode.Clamp,
     FilterMode.Linear,
     MipmapMode.None,
-    createMatrix(getGridTransform(draw.grid, halfExtent)).translate(
-      draw.bounds.x,
-      draw.bounds.y,
-    ),
+    matrix,
   );
   image.dispose();
   return shader;
@@ -79,7 +82,7 @@ function createPaint(
   const program = getProgram(programs, draw);
   const uniformValues = processUniforms(program, getDrawUniforms(draw, plan));
   const children = inputs.map(input =>
-    createInputShader(input, plan.halfExtent),
+    createInputShader(input, draw, plan.halfExtent),
   );
   const shader = program.makeShaderWithChildren(
     uniformValues,

@@ -3,6 +3,8 @@ import type { Position } from '../utils/geometry';
 
 /** Thin parts of a pass that need more texels than the rest of it. */
 export interface PassDetail {
+  /** Replaces the pass's own source, if that leaves the detail out. */
+  source?: string;
   density: number;
   /** Returns triangle strips that cover what texels of `texelSize` cannot resolve. */
   getStrips(texelSize: number): Position[][];
@@ -19,7 +21,10 @@ export interface ShaderPass {
   uniforms: Uniforms;
   /** The greatest distance from `position`, on either axis, at which the input is sampled. */
   sampleRadius: number;
-  /** `source` also defines `float2 getSamplePosition(float2 position)`, where `inputColor` is read. */
+  /**
+   * `source` also defines `void displaceTexel(inout float2 position, inout float2x2 edges)`,
+   * which moves a texel and its two edges to where `inputColor` is read.
+   */
   isDisplacing?: boolean;
   /** The input samples per texel, for a `source` that calls `sampleInput`. */
   sampleCount?: number;
