@@ -9,7 +9,7 @@ export function getStage(page: Page): Locator {
 
 /** The visible part of the artwork, which is all of it until the stage is zoomed. */
 export function getCanvas(page: Page): Locator {
-  return getStage(page).locator('canvas');
+  return getStage(page).locator('canvas').first();
 }
 
 export function getHandles(page: Page): Locator {

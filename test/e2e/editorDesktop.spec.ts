@@ -1,4 +1,4 @@
-import { getButton } from './support/app';
+import { getButton, selectTab } from './support/app';
 import {
   expectHandleAt,
   getCanvasPosition,
@@ -67,6 +67,7 @@ test('shortcuts do nothing behind a sheet', async ({ page }) => {
 });
 
 test('Undo goes back 100 steps and no further', async ({ page }) => {
+  await selectTab(page, 'Blend');
   const rerollButton = getButton(page, 'Reroll flow');
   await rerollButton.click();
   const { flowSeed } = await readSavedProject(page);

@@ -99,7 +99,7 @@ test.describe('on a blank design', () => {
     page,
   }) => {
     await getButton(page, 'Add point').tap();
-    await getButton(page, 'Grid size, 3×3').tap();
+    await getButton(page, 'Grid size, Free-form').tap();
     await page.setViewportSize({ width: 844, height: 390 });
     await expect(async () => {
       const stage = await getBounds(getStage(page));

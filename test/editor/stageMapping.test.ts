@@ -8,6 +8,7 @@ import {
   toCompositionPosition,
   toStagePosition,
 } from '../../src/screens/editor/stage/stageMapping';
+import { closeToPosition } from '../support/positions';
 
 const STAGE_SIZE = { width: 400, height: 400 };
 const ARTWORK_RECT = { x: 100, y: 83, width: 200, height: 200 };
@@ -18,7 +19,6 @@ const createFraming = frame => ({
 });
 const createMapping = (frame = {}, artworkRect = ARTWORK_RECT) =>
   createStageMapping(createFraming(frame), artworkRect, STAGE_SIZE);
-const closeTo = (x, y) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
 
 const handles = [
   { x: 0, y: 0 },
@@ -39,7 +39,7 @@ test.each([
 test("a handle follows the design's frame", () => {
   const mapping = createMapping({ rotation: 90, scale: 0.5 });
   expect(getHandlePosition({ x: 1, y: 0.5 }, mapping)).toEqual(
-    closeTo(200, 233),
+    closeToPosition(200, 233),
   );
 });
 
@@ -47,7 +47,7 @@ test('toCompositionPosition inverts toStagePosition', () => {
   const mapping = createMapping({ rotation: 30, offsetX: 0.2, mirrored: true });
   const stagePosition = toStagePosition({ x: 0.2, y: 0.7 }, mapping);
   expect(toCompositionPosition(stagePosition, mapping)).toEqual(
-    closeTo(0.2, 0.7),
+    closeToPosition(0.2, 0.7),
   );
 });
 
@@ -56,12 +56,16 @@ describe('a handle that the frame puts off the canvas', () => {
 
   test('keeps its position while that is on the stage', () => {
     const mapping = createMapping({ offsetX: 0.75 });
-    expect(getHandlePosition(center, mapping)).toEqual(closeTo(350, 183));
+    expect(getHandlePosition(center, mapping)).toEqual(
+      closeToPosition(350, 183),
+    );
   });
 
   test("is docked at the stage's edge beyond that", () => {
     const mapping = createMapping({ offsetX: 2 });
-    expect(getHandlePosition(center, mapping)).toEqual(closeTo(378, 183));
+    expect(getHandlePosition(center, mapping)).toEqual(
+      closeToPosition(378, 183),
+    );
   });
 
   test('is found where it is docked', () => {
@@ -79,6 +83,6 @@ test('a handle that only the zoom hides is not docked', () => {
 test('a nudge to the right moves right on a mirrored canvas', () => {
   const framing = createFraming({ mirrored: true });
   expect(nudgePosition(framing, { x: 0.5, y: 0.5 }, { x: 0.1, y: 0 })).toEqual(
-    closeTo(0.4, 0.5),
+    closeToPosition(0.4, 0.5),
   );
 });

@@ -6,7 +6,16 @@ import {
   INTENSITY_RANGE,
 } from '../../src/document/limits';
 import { setAspectRatio, setBackgroundColor } from '../../src/edits/canvas';
+import { createCounterpart } from '../../src/edits/counterpart/createCounterpart';
 import * as layerEdits from '../../src/edits/effectLayers';
+import { duplicateFold } from '../../src/edits/foldCopy';
+import * as curveEdits from '../../src/edits/foldCurve';
+import { addCurve } from '../../src/edits/foldPlacement/addCurve';
+import { addHorizon } from '../../src/edits/foldPlacement/addHorizon';
+import { addRing } from '../../src/edits/foldPlacement/addRing';
+import * as ringEdits from '../../src/edits/foldRing';
+import * as foldEdits from '../../src/edits/folds';
+import { addDrawnFold } from '../../src/edits/foldStroke';
 import { rerollFlow, setBlendSetting } from '../../src/edits/meshBlend';
 import { resampleGrid, resetMesh } from '../../src/edits/meshGrid';
 import * as pointEdits from '../../src/edits/meshPoints';
@@ -32,6 +41,7 @@ const createItemArbitrary = getItems =>
   });
 
 const pointId = createItemArbitrary(({ points }) => points.map(({ id }) => id));
+const foldId = createItemArbitrary(({ folds }) => folds.map(({ id }) => id));
 const layerId = createItemArbitrary(({ effects }) =>
   effects.map(({ id }) => id),
 );
@@ -73,6 +83,21 @@ const DIRECT_EDITS = [
   [assignPointSwatch, pointId, swatchIndex],
   [resampleGrid, gridSize, gridSize],
   [resetMesh],
+  [addCurve, newId],
+  [addRing, newId],
+  [addHorizon, newId],
+  [addDrawnFold, newId, fc.array(position, { minLength: 2 })],
+  [duplicateFold, foldId, newId],
+  [foldEdits.deleteFold, foldId],
+  [foldEdits.flipFold, foldId],
+  [foldEdits.setFoldAmount, foldId, fc.constantFrom('fade', 'light'), unit],
+  [curveEdits.moveCurve, foldId, position],
+  [curveEdits.moveCurveHandle, foldId, fc.nat(4), position],
+  [curveEdits.addCurveHandle, foldId, position],
+  [curveEdits.deleteCurveHandle, foldId, fc.nat(4)],
+  [ringEdits.moveRing, foldId, position],
+  [ringEdits.resizeRing, foldId, position],
+  [ringEdits.bendRing, foldId, position, position],
   [setBlendSetting, fc.constantFrom('flow', 'softness'), unit],
   [rerollFlow, fc.nat()],
   [setAspectRatio, fc.constantFrom(...ASPECT_RATIOS)],
@@ -82,6 +107,7 @@ const DIRECT_EDITS = [
   [paletteEdits.setSwatchColor, swatchIndex, color],
   [paletteEdits.toggleSwatchLock, swatchIndex],
   [pastePalette, fc.array(color, { minLength: 1, maxLength: 40, size: 'max' })],
+  [createCounterpart],
   [shufflePalette, random],
   [createVariation, random],
   [createRemix, random],

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Color } from '../../color/types';
 import { SwatchButton } from '../../components/SwatchButton';
 import type { Swatch } from '../../document/types';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -16,7 +17,10 @@ interface SwatchChoicesProps {
   /** Names the group for screen readers. */
   label: string;
   choices: SwatchChoice[];
+  /** -1 selects none of `choices`. */
   selectedIndex: number;
+  /** The current colour, when it is none of `choices`. */
+  customColor?: Color;
   onSelect: (swatch: Swatch, index: number) => void;
   onPickCustom: () => void;
 }
@@ -26,6 +30,7 @@ export function SwatchChoices({
   label,
   choices,
   selectedIndex,
+  customColor,
   onSelect,
   onPickCustom,
 }: SwatchChoicesProps) {
@@ -50,7 +55,11 @@ export function SwatchChoices({
     />
   ));
   const customButton = (
-    <CustomColorButton label="Custom colour" onPress={onPickCustom} />
+    <CustomColorButton
+      label="Custom colour"
+      color={customColor}
+      onPress={onPickCustom}
+    />
   );
 
   if (isTall) {

@@ -16,6 +16,8 @@ export interface Editor extends EditorActions {
   liveProject: SharedValue<Project>;
   /** The playhead as a fraction of the loop, 0–1. */
   loopPhase: SharedValue<number>;
+  /** True from a call of `previewEdit` until the next of `applyEdit`. */
+  isPreviewing: SharedValue<boolean>;
   /** Shows `edit` on the canvas without committing it or rendering React. */
   previewEdit(edit: ProjectEdit): void;
 }
@@ -33,6 +35,7 @@ export function useCreateEditor(initialProject: Project): Editor {
   const [store] = useState(() => createEditorStore(initialProject));
   const liveProject = useSharedValue(initialProject);
   const loopPhase = useSharedValue(0);
+  const isPreviewing = useSharedValue(false);
 
   useEffect(
     () =>
@@ -51,15 +54,20 @@ export function useCreateEditor(initialProject: Project): Editor {
       store,
       liveProject,
       loopPhase,
-      previewEdit: edit => liveProject.set(edit(store.getState().project)),
+      isPreviewing,
+      previewEdit(edit) {
+        isPreviewing.set(true);
+        liveProject.set(edit(store.getState().project));
+      },
       applyEdit(label, edit, mergeKey) {
         const previousProject = store.getState().project;
         actions.applyEdit(label, edit, mergeKey);
+        isPreviewing.set(false);
         if (store.getState().project === previousProject) {
           // The gesture ended where it began, so its preview is discarded.
           liveProject.set(previousProject);
         }
       },
     };
-  }, [store, liveProject, loopPhase]);
+  }, [store, liveProject, loopPhase, isPreviewing]);
 }

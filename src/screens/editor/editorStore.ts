@@ -75,12 +75,17 @@ export function createEditorActions(
     selectPoint: selectedPointId =>
       updateState(() => ({ selectedPointId, selectedFoldId: null })),
     selectFold: selectedFoldId =>
-      updateState(() => ({ selectedFoldId, selectedPointId: null })),
+      updateState(() => ({
+        selectedFoldId,
+        selectedPointId: null,
+        isDrawingFold: false,
+      })),
     selectTool: activeTool =>
       updateState(() => ({ activeTool, isDrawingFold: false })),
     selectMeshSection: meshSection =>
       updateState(() => ({ meshSection, isDrawingFold: false })),
-    setDrawingFold: isDrawingFold => updateState(() => ({ isDrawingFold })),
+    setDrawingFold: isDrawingFold =>
+      updateState(() => ({ isDrawingFold, selectedFoldId: null })),
     setPlaying: isPlaying => store.setState({ isPlaying }),
   };
 }

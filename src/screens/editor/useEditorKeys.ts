@@ -5,9 +5,12 @@ import { useServices } from '../../providers/servicesContext';
 import type { KeyPress } from '../../services/desktopInput';
 import { useEditor, type Editor } from './editorContext';
 import { arePointsVisible, getSelectedPoint } from './editorStore';
-import { usePointActions } from './mesh/usePointActions';
+import { useFoldActions } from './mesh/folds/useFoldActions';
+import { usePointActions } from './mesh/points/usePointActions';
 import { togglePlayback } from './motion/togglePlayback';
 import { getArrowKeyOffset, nudgePosition } from './stage/nudge';
+
+const DELETE_KEYS = ['Delete', 'Backspace'];
 
 type KeyAction = (() => void) | null;
 
@@ -32,7 +35,7 @@ function findPointAction(
   if (!point || !arePointsVisible(state)) {
     return null;
   }
-  if (key === 'Delete' || key === 'Backspace') {
+  if (DELETE_KEYS.includes(key)) {
     return deleteSelectedPoint;
   }
   if (key === 'Escape') {
@@ -51,11 +54,28 @@ function findPointAction(
     );
 }
 
+/** The arrow keys are left to the focused handle, since a fold has several. */
+function findFoldAction(
+  editor: Editor,
+  { key }: KeyPress,
+  deleteSelectedFold: () => void,
+): KeyAction {
+  const { activeTool, meshSection } = editor.store.getState();
+  if (activeTool !== 'mesh' || meshSection !== 'folds') {
+    return null;
+  }
+  if (DELETE_KEYS.includes(key)) {
+    return deleteSelectedFold;
+  }
+  return key === 'Escape' ? () => editor.selectFold(null) : null;
+}
+
 /** Handles the Editor's shortcuts while it has focus, where the platform has a keyboard. */
 export function useEditorKeys(): void {
   const { desktopInput } = useServices();
   const editor = useEditor();
   const { deleteSelectedPoint } = usePointActions();
+  const { deleteSelectedFold } = useFoldActions();
 
   useFocusEffect(
     useCallback(() => {
@@ -65,13 +85,14 @@ export function useEditorKeys(): void {
         }
         return press.key === ' '
           ? () => togglePlayback(editor)
-          : findPointAction(editor, press, deleteSelectedPoint);
+          : (findPointAction(editor, press, deleteSelectedPoint) ??
+              findFoldAction(editor, press, deleteSelectedFold));
       };
       return desktopInput?.subscribeToKeys(press => {
         const action = findAction(press);
         action?.();
         return action !== null;
       });
-    }, [desktopInput, editor, deleteSelectedPoint]),
+    }, [desktopInput, editor, deleteSelectedPoint, deleteSelectedFold]),
   );
 }

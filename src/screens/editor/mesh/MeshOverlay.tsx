@@ -1,7 +1,25 @@
+import { useEditorState } from '../editorContext';
+import { BlendOverlay } from './BlendOverlay';
+import { FoldDrawingOverlay } from './folds/FoldDrawingOverlay';
+import { FoldOverlay } from './folds/FoldOverlay';
 import { PointOverlay } from './points/PointOverlay';
-import { usePointActions } from './usePointActions';
+import { usePointActions } from './points/usePointActions';
 
+/** Shows the handles of the open section. A double tap adds a point in each. */
 export function MeshOverlay() {
   const { addPointAt } = usePointActions();
-  return <PointOverlay onAddPoint={addPointAt} />;
+  const section = useEditorState(state => state.meshSection);
+  const isDrawingFold = useEditorState(state => state.isDrawingFold);
+
+  if (isDrawingFold) {
+    return <FoldDrawingOverlay />;
+  }
+  switch (section) {
+    case 'points':
+      return <PointOverlay onAddPoint={addPointAt} />;
+    case 'folds':
+      return <FoldOverlay onAddPoint={addPointAt} />;
+    case 'blend':
+      return <BlendOverlay onAddPoint={addPointAt} />;
+  }
 }

@@ -4,6 +4,7 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { Checkerboard } from '../../../components/Checkerboard';
+import { isDesignOpaque } from '../../../render/planFrame';
 import { getVisibleRegion } from '../../../render/visibleRegion';
 import type { Rect, Size } from '../../../utils/geometry';
 import { useEditor } from '../editorContext';
@@ -18,7 +19,7 @@ interface ArtworkBackdropProps {
   cornerRadius: number;
 }
 
-/** Lies behind the artwork while its background fill is translucent. */
+/** Lies behind the artwork while it is translucent. */
 export function ArtworkBackdrop({
   artworkRect,
   stageSize,
@@ -26,10 +27,9 @@ export function ArtworkBackdrop({
 }: ArtworkBackdropProps) {
   const { liveProject } = useEditor();
   const frameStyle = useAnimatedStyle(() => {
-    const visible =
-      liveProject.get().backgroundColor.a < 1
-        ? getVisibleRegion(artworkRect.get(), stageSize, 1)
-        : null;
+    const visible = isDesignOpaque(liveProject.get())
+      ? null
+      : getVisibleRegion(artworkRect.get(), stageSize, 1);
     const { x, y, width, height } = visible?.destination ?? EMPTY_RECT;
     return {
       left: x + EDGE_INSET,

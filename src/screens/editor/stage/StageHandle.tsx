@@ -16,10 +16,7 @@ import {
   isHandleDocked,
   type StageMapping,
 } from './stageMapping';
-import {
-  useHandleAccessibility,
-  type HandleAction,
-} from './useHandleAccessibility';
+import { useHandleAccessibility } from './useHandleAccessibility';
 import type { Handles } from './useHandles';
 
 const DISC_SIZE = 24;
@@ -42,7 +39,8 @@ interface StageHandleProps<Target extends HandleTarget> {
   icon?: IconName;
   /** When given, the handle is a radio button and its parent a `radiogroup`. */
   isSelected?: boolean;
-  extraAction?: HandleAction;
+  /** Offers the effect of a double tap as a screen-reader action of this name. */
+  doubleTapLabel?: string;
 }
 
 /** The overlay's gestures take the touches. The handle serves screen readers and keyboards. */
@@ -53,7 +51,7 @@ export function StageHandle<Target extends HandleTarget>({
   getFill,
   icon,
   isSelected,
-  extraAction,
+  doubleTapLabel,
 }: StageHandleProps<Target>) {
   const styles = useStyles();
   const { store, liveProject } = useEditor();
@@ -61,7 +59,7 @@ export function StageHandle<Target extends HandleTarget>({
   const accessibilityProps = useHandleAccessibility(
     behavior,
     () => getTarget(store.getState().project, mapping.get()),
-    extraAction,
+    doubleTapLabel,
   );
 
   // A target that keeps its identity, as an unmoved point does, causes no restyling.
@@ -98,6 +96,7 @@ export function StageHandle<Target extends HandleTarget>({
     const target = liveTarget.get();
     return target && getFill ? { backgroundColor: getFill(target) } : {};
   });
+  const isMuted = icon !== undefined && isSelected === false;
 
   return (
     <Animated.View
@@ -112,11 +111,18 @@ export function StageHandle<Target extends HandleTarget>({
         style={[
           styles.disc,
           !getFill && !icon && styles.knob,
+          isMuted && styles.mutedDisc,
           scaleStyle,
           fillStyle,
         ]}
       >
-        {icon && <Icon name={icon} size={15} color="artworkDark" />}
+        {icon && (
+          <Icon
+            name={icon}
+            size={15}
+            color={isMuted ? 'artworkLight' : 'artworkDark'}
+          />
+        )}
       </Animated.View>
     </Animated.View>
   );
@@ -155,5 +161,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.artworkLight,
     boxShadow: `0px 0px 0px 1px ${colors.artworkOutline}, ${shadows.thumb}`,
   },
+  mutedDisc: { borderWidth: 1, backgroundColor: colors.artworkScrim },
   knob: { width: KNOB_SIZE, height: KNOB_SIZE },
 }));

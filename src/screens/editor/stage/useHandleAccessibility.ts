@@ -9,21 +9,15 @@ import {
   nudgePosition,
 } from './nudge';
 
-/** A further screen-reader action, for what a pointer does with a double tap. */
-export interface HandleAction {
-  label: string;
-  onPress: () => void;
-}
-
 interface KeyEvent {
   nativeEvent: { key: string; shiftKey: boolean };
 }
 
 /** Returns the view props that select and move a handle from a screen reader or a keyboard. */
 export function useHandleAccessibility<Target extends HandleTarget>(
-  { label, moveTarget, onSelect }: HandleBehavior<Target>,
+  { label, moveTarget, onSelect, onDoubleTap }: HandleBehavior<Target>,
   getTarget: () => Target | undefined,
-  extraAction?: HandleAction,
+  doubleTapLabel?: string,
 ) {
   const { applyEdit } = useEditor();
 
@@ -46,15 +40,16 @@ export function useHandleAccessibility<Target extends HandleTarget>(
     accessibilityActions: [
       { name: 'activate' },
       ...NUDGE_ACTIONS,
-      ...(extraAction ? [{ name: 'extra', label: extraAction.label }] : []),
+      ...(doubleTapLabel ? [{ name: 'doubleTap', label: doubleTapLabel }] : []),
     ],
     onAccessibilityAction: ({
       nativeEvent: { actionName },
     }: AccessibilityActionEvent) => {
+      const target = getTarget();
       if (actionName === 'activate') {
         selectTarget();
-      } else if (actionName === 'extra') {
-        extraAction?.onPress();
+      } else if (actionName === 'doubleTap' && target) {
+        onDoubleTap?.(target, target);
       } else {
         nudgeTarget(getActionOffset(actionName));
       }

@@ -14,7 +14,7 @@ export function useHandleTap<Target extends HandleTarget>({
   findTarget,
   onSelect,
   onDoubleTap,
-}: HandleBehavior<Target>) {
+}: Omit<HandleBehavior<Target>, 'label' | 'moveTarget'>) {
   const { liveProject } = useEditor();
   const { mapping } = useStage();
   const previousTap = useSharedValue<Tap | null>(null);

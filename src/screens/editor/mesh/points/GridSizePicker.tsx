@@ -1,13 +1,13 @@
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { AppText } from '../../../components/AppText';
-import { Chip } from '../../../components/Chip';
-import { GRID_SIZE_RANGE } from '../../../document/limits';
-import type { Project } from '../../../document/types';
-import { resampleGrid } from '../../../edits/meshGrid';
-import { SPACING } from '../../../theme/tokens';
-import { useEditor, useEditorState } from '../editorContext';
+import { AppText } from '../../../../components/AppText';
+import { Chip } from '../../../../components/Chip';
+import { GRID_SIZE_RANGE } from '../../../../document/limits';
+import type { Project } from '../../../../document/types';
+import { isFreeForm, resampleGrid } from '../../../../edits/meshGrid';
+import { SPACING } from '../../../../theme/tokens';
+import { useEditor, useEditorState } from '../../editorContext';
 import { GridPicture } from './GridPicture';
 
 type GridSize = Pick<Project, 'meshCols' | 'meshRows'>;
@@ -30,6 +30,7 @@ export const GridSizePicker = memo(function GridSizePicker() {
       meshRows: project.meshRows,
     })),
   );
+  const isGrid = useEditorState(({ project }) => !isFreeForm(project));
   const lastResample = useRef<{ source: Project; result: Project }>(null);
 
   const selectSize = ({ meshCols, meshRows }: GridSize) => {
@@ -39,11 +40,7 @@ export const GridSizePicker = memo(function GridSizePicker() {
       lastResample.current?.result === project
         ? lastResample.current.source
         : project;
-    const isSourceSize =
-      meshCols === source.meshCols && meshRows === source.meshRows;
-    const result = isSourceSize
-      ? source
-      : resampleGrid(source, meshCols, meshRows);
+    const result = resampleGrid(source, meshCols, meshRows);
     lastResample.current = { source, result };
     applyEdit('Grid size', () => result);
   };
@@ -58,7 +55,7 @@ export const GridSizePicker = memo(function GridSizePicker() {
           <View role="radiogroup" aria-label={label} style={styles.options}>
             {COUNTS.map(count => {
               const size = { ...gridSize, [key]: count };
-              const isSelected = count === gridSize[key];
+              const isSelected = isGrid && count === gridSize[key];
               return (
                 <Chip
                   key={count}

@@ -1,20 +1,20 @@
 import { useMemo } from 'react';
-import { showToast } from '../../../components/Toast';
-import { POINT_COUNT_RANGE } from '../../../document/limits';
+import { showToast } from '../../../../components/Toast';
+import { POINT_COUNT_RANGE } from '../../../../document/limits';
 import {
   addPoint,
   canAddPoint,
   canDeletePoint,
   deletePoint,
-} from '../../../edits/meshPoints';
-import { useHaptics } from '../../../hooks/useHaptics';
-import type { Position } from '../../../utils/geometry';
-import { useEditor } from '../editorContext';
-import { getSelectedPoint } from '../editorStore';
+} from '../../../../edits/meshPoints';
+import { useHaptics } from '../../../../hooks/useHaptics';
+import type { Position } from '../../../../utils/geometry';
+import { useEditor } from '../../editorContext';
+import { getSelectedPoint } from '../../editorStore';
 
 /** Adds and deletes points for the panel, the stage and the keyboard, and explains a refusal. */
 export function usePointActions() {
-  const { store, applyEdit, selectPoint } = useEditor();
+  const { store, applyEdit, selectPoint, selectMeshSection } = useEditor();
   const playHaptic = useHaptics();
 
   return useMemo(
@@ -28,6 +28,7 @@ export function usePointActions() {
         }
         applyEdit('Add point', project => addPoint(project, position));
         selectPoint(store.getState().project.points.at(-1)?.id ?? null);
+        selectMeshSection('points');
         playHaptic('add');
       },
 
@@ -43,6 +44,6 @@ export function usePointActions() {
         applyEdit('Delete point', project => deletePoint(project, point.id));
       },
     }),
-    [store, applyEdit, selectPoint, playHaptic],
+    [store, applyEdit, selectPoint, selectMeshSection, playHaptic],
   );
 }

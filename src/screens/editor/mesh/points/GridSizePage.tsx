@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { SectionHeader } from '../../../components/SectionHeader';
-import { useAndroidBack } from '../../../hooks/useAndroidBack';
-import { SPACING } from '../../../theme/tokens';
-import { useEditorState } from '../editorContext';
-import { PanelScrollView } from '../PanelScrollView';
+import { Button } from '../../../../components/Button';
+import { SectionHeader } from '../../../../components/SectionHeader';
+import { useAndroidBack } from '../../../../hooks/useAndroidBack';
+import { SPACING } from '../../../../theme/tokens';
+import { useEditorState } from '../../editorContext';
+import { PanelScrollView } from '../../PanelScrollView';
 import { GridSizePicker } from './GridSizePicker';
+import { useGridLabel } from './useGridLabel';
 
 export function GridSizePage({ onClose }: { onClose: () => void }) {
   const pointCount = useEditorState(state => state.project.points.length);
+  const gridLabel = useGridLabel();
   useAndroidBack(onClose);
   return (
     <PanelScrollView>
@@ -16,7 +18,7 @@ export function GridSizePage({ onClose }: { onClose: () => void }) {
         <SectionHeader
           icon="grid"
           title="Grid size"
-          caption={`${pointCount} points`}
+          caption={`${gridLabel.full} · ${pointCount} points`}
           style={styles.title}
         />
         <Button label="Done" variant="primary" onPress={onClose} />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { getGridPositions } from '../../../document/meshGrid';
-import type { ColorRole } from '../../../theme/colors';
-import { useTheme } from '../../../theme/theme';
+import { getGridPositions } from '../../../../document/meshGrid';
+import type { ColorRole } from '../../../../theme/colors';
+import { useTheme } from '../../../../theme/theme';
 
 const PICTURE_SIZE = 25;
 const DOT_SIZE = 3;

@@ -1,0 +1,96 @@
+import { mapToCanvas } from '../../composition/framing';
+import type { CurveFold, Project } from '../../document/types';
+import { getItem } from '../../utils/getItem';
+import { clamp } from '../../utils/math';
+import { addVector, getAngle, getUnitVector } from '../../utils/vector';
+import { createCurve } from '../foldDefaults';
+import { addFold } from '../folds';
+import { lightBrighterSide } from '../foldSides';
+import { getCanvasSize, mapFromCanvasUnits } from './canvasUnits';
+import { chooseFold, type FoldCandidate } from './chooseFold';
+
+/** In degrees. None is level or upright, which would look mechanical. */
+const FIRST_CURVE_ANGLES = [-72, -42, -14, 14, 42, 72];
+/** In degrees from the previous curve. */
+const NEXT_CURVE_TURNS = [-9, 9];
+/** Fractions of the canvas's extent across the curve. */
+const OFFSETS = [-0.32, -0.24, -0.16, -0.08, 0, 0.08, 0.16, 0.24, 0.32];
+const OFFSET_COST = 1.6;
+/** An S, in fractions of the visible length. */
+const HANDLE_LAYOUT = [
+  { along: -0.46, across: 0.25 },
+  { along: -0.19, across: -0.8 },
+  { along: 0.19, across: 0.8 },
+  { along: 0.46, across: -0.25 },
+];
+const BEND_DEPTHS = [-0.07, 0.07];
+/** The least distance from a handle to the canvas's edge, in canvas units. */
+const HANDLE_MARGIN = 0.02;
+
+interface CurveLayout {
+  /** In radians. */
+  angle: number;
+  offset: number;
+  bendDepth: number;
+}
+
+/** Returns the handles in canvas units, spread over the part of the line that is on the canvas. */
+function layOutHandles(
+  project: Project,
+  { angle, offset, bendDepth }: CurveLayout,
+) {
+  const { width, height } = getCanvasSize(project);
+  const axis = getUnitVector(angle);
+  const normal = getUnitVector(angle + Math.PI / 2);
+  const extent = Math.hypot(normal.x * width, normal.y * height);
+  const origin = addVector({ x: 0, y: 0 }, normal, offset * extent);
+  const getReach = (direction: number) =>
+    Math.min(
+      width / 2 / Math.abs(axis.x) - (direction * origin.x) / (axis.x || 1),
+      height / 2 / Math.abs(axis.y) - (direction * origin.y) / (axis.y || 1),
+    );
+  const length = getReach(1) + getReach(-1);
+  const middle = addVector(origin, axis, getReach(1) - length / 2);
+  const maxX = width / 2 - HANDLE_MARGIN;
+  const maxY = height / 2 - HANDLE_MARGIN;
+  return HANDLE_LAYOUT.map(({ along, across }) => {
+    const onLine = addVector(middle, axis, along * length);
+    const { x, y } = addVector(onLine, normal, across * bendDepth * length);
+    return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
+  });
+}
+
+function getCanvasAngle(project: Project, { handles }: CurveFold): number {
+  const getPosition = (index: number) =>
+    mapToCanvas(project, getCanvasSize(project), getItem(handles, index));
+  return getAngle(getPosition(0), getPosition(handles.length - 1));
+}
+
+/** Adds an S-shaped curve between contrasting colours. A further curve runs beside the previous one. */
+export function addCurve(project: Project, foldId: string): Project {
+  const previous = project.folds.filter(fold => fold.shape === 'curve').at(-1);
+  const baseAngle = previous ? getCanvasAngle(project, previous) : 0;
+  const createCandidate = (layout: CurveLayout): FoldCandidate<CurveFold> => {
+    const handles = layOutHandles(project, layout).map(handle =>
+      mapFromCanvasUnits(project, handle),
+    );
+    return {
+      fold: createCurve(foldId, handles),
+      edgePositions: handles,
+      layoutCost: OFFSET_COST * layout.offset ** 2,
+    };
+  };
+  const candidates = (previous ? NEXT_CURVE_TURNS : FIRST_CURVE_ANGLES)
+    .map(degrees => baseAngle + (degrees * Math.PI) / 180)
+    .flatMap(angle =>
+      OFFSETS.flatMap(offset =>
+        BEND_DEPTHS.map(bendDepth => ({ angle, offset, bendDepth })),
+      ),
+    )
+    .map(createCandidate);
+
+  const curve = chooseFold(project, candidates);
+  return previous
+    ? addFold(project, { ...curve, flipped: previous.flipped })
+    : lightBrighterSide(addFold(project, curve), foldId);
+}

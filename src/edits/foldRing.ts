@@ -1,0 +1,170 @@
+import { getCompositionAspect } from '../composition/framing';
+import { mapFromPlane, mapToPlane } from '../composition/planeUnits';
+import { RING_RADIUS_RANGE } from '../document/limits';
+import type { Project } from '../document/types';
+import { getDistance, type Position } from '../utils/geometry';
+import { clamp } from '../utils/math';
+import {
+  addVector,
+  getAngle,
+  getUnitVector,
+  getVector,
+  lerpPosition,
+} from '../utils/vector';
+import { clampFoldPosition, findFold, replaceFold } from './folds';
+import { clampToComposition } from './meshPoints';
+
+// Lengths are in plane units.
+/** A smaller ring would be hidden by its own handles. */
+const MIN_DRAGGED_RADIUS = 0.04;
+/** How far from the edge a point is put when the edge would pass over it. */
+const EDGE_CLEARANCE = 0.06;
+/** Turns about a ring's centre, in radians, that are tried in order. */
+const SEARCH_ANGLES = Array.from(
+  { length: 49 },
+  (_, index) => Math.PI * (Math.ceil(index / 2) / 24) ** 2 * (-1) ** index,
+);
+
+interface Circle {
+  center: Position;
+  radius: number;
+}
+
+interface RingChange extends Circle {
+  /** Maps a position inside the old ring to its new one. */
+  carryPosition: (position: Position) => Position;
+}
+
+/**
+ * Returns `position` if it is in the composition and on the given side of
+ * `circle`, or else a position beside the edge that is, where one exists.
+ */
+function confinePosition(
+  position: Position,
+  { center, radius }: Circle,
+  isInside: boolean,
+  aspect: number,
+): Position {
+  'worklet';
+  const clampPosition = (unclamped: Position) =>
+    clampToComposition(mapFromPlane(unclamped, aspect));
+  const isOnSide = (candidate: Position) =>
+    getDistance(mapToPlane(candidate, aspect), center) < radius === isInside;
+  const clamped = clampPosition(position);
+  if (isOnSide(clamped)) {
+    return clamped;
+  }
+  const angle = getAngle(center, mapToPlane(clamped, aspect));
+  const distance = radius + (isInside ? -EDGE_CLEARANCE : EDGE_CLEARANCE);
+  const candidates = SEARCH_ANGLES.map(turn =>
+    clampPosition(addVector(center, getUnitVector(angle + turn), distance)),
+  );
+  return candidates.find(isOnSide) ?? clamped;
+}
+
+/**
+ * Gives a ring a new circle. It carries the points inside it and pushes the
+ * others aside, so it keeps its colours. An empty ring takes what it covers.
+ */
+function changeRing(
+  project: Project,
+  foldId: string,
+  getChange: (circle: Circle, aspect: number) => RingChange,
+): Project {
+  'worklet';
+  const ring = findFold(project, foldId);
+  if (ring?.shape !== 'ring') {
+    return project;
+  }
+  const aspect = getCompositionAspect(project);
+  const center = mapToPlane(ring.center, aspect);
+  const change = getChange({ center, radius: ring.radius }, aspect);
+  const isInsideOldRing = (point: Position) =>
+    getDistance(mapToPlane(point, aspect), center) < ring.radius;
+  const isEmpty = !project.points.some(isInsideOldRing);
+
+  const points = project.points.map(point => {
+    const position = mapToPlane(point, aspect);
+    if (isInsideOldRing(point)) {
+      const carried = change.carryPosition(position);
+      return { ...point, ...confinePosition(carried, change, true, aspect) };
+    }
+    return isEmpty || getDistance(position, change.center) >= change.radius
+      ? point
+      : { ...point, ...confinePosition(position, change, false, aspect) };
+  });
+  return replaceFold(
+    { ...project, points },
+    {
+      ...ring,
+      center: clampFoldPosition(mapFromPlane(change.center, aspect)),
+      radius: change.radius,
+    },
+  );
+}
+
+function clampRadius(radius: number): number {
+  'worklet';
+  return clamp(radius, MIN_DRAGGED_RADIUS, RING_RADIUS_RANGE.max);
+}
+
+export function moveRing(
+  project: Project,
+  foldId: string,
+  offset: Position,
+): Project {
+  'worklet';
+  return changeRing(project, foldId, ({ center, radius }, aspect) => {
+    const carryPosition = (position: Position) =>
+      mapToPlane(addVector(mapFromPlane(position, aspect), offset), aspect);
+    return { center: carryPosition(center), radius, carryPosition };
+  });
+}
+
+/** Scales a ring about its centre until its edge passes through `position`. */
+export function resizeRing(
+  project: Project,
+  foldId: string,
+  position: Position,
+): Project {
+  'worklet';
+  return changeRing(project, foldId, (circle, aspect) => {
+    const { center } = circle;
+    const radius = clampRadius(
+      getDistance(center, mapToPlane(position, aspect)),
+    );
+    return {
+      center,
+      radius,
+      carryPosition: inner =>
+        lerpPosition(center, inner, radius / circle.radius),
+    };
+  });
+}
+
+/**
+ * Changes a ring's curvature until its edge passes through `position`. The edge
+ * stays at `apex`, so a horizon flattens or rounds without rising.
+ */
+export function bendRing(
+  project: Project,
+  foldId: string,
+  apex: Position,
+  position: Position,
+): Project {
+  'worklet';
+  return changeRing(project, foldId, (circle, aspect) => {
+    const anchor = mapToPlane(apex, aspect);
+    const inward = getUnitVector(getAngle(anchor, circle.center));
+    const chord = getVector(anchor, mapToPlane(position, aspect));
+    const depth = chord.x * inward.x + chord.y * inward.y;
+    const radius = clampRadius(
+      depth > 0 ? (chord.x ** 2 + chord.y ** 2) / (2 * depth) : Infinity,
+    );
+    return {
+      center: addVector(anchor, inward, radius),
+      radius,
+      carryPosition: inner => inner,
+    };
+  });
+}

@@ -1,0 +1,66 @@
+import { leaveStretch } from '../composition/framing';
+import { MAX_FOLD_COUNT, PLANE_COORDINATE_RANGE } from '../document/limits';
+import type { Fold, Project } from '../document/types';
+import type { Position } from '../utils/geometry';
+import { clamp } from '../utils/math';
+
+export type FoldAmount = 'sharpness' | 'fade' | 'shadow' | 'light';
+
+/** Limits a handle or a centre to what a document can hold. */
+export function clampFoldPosition({ x, y }: Position): Position {
+  'worklet';
+  const { min, max } = PLANE_COORDINATE_RANGE;
+  return { x: clamp(x, min, max), y: clamp(y, min, max) };
+}
+
+export function findFold(project: Project, foldId: string): Fold | undefined {
+  'worklet';
+  return project.folds.find(fold => fold.id === foldId);
+}
+
+/** Replaces the fold that has the id of `newFold`. */
+export function replaceFold(project: Project, newFold: Fold): Project {
+  'worklet';
+  const folds = project.folds.map(fold =>
+    fold.id === newFold.id ? newFold : fold,
+  );
+  return { ...project, folds };
+}
+
+export function canAddFold(project: Project): boolean {
+  return project.folds.length < MAX_FOLD_COUNT;
+}
+
+/** A ring moves the design off Stretch, which would make it an ellipse in another ratio. */
+export function addFold(project: Project, fold: Fold): Project {
+  if (!canAddFold(project)) {
+    return project;
+  }
+  const framedProject = fold.shape === 'ring' ? leaveStretch(project) : project;
+  return { ...framedProject, folds: [...project.folds, fold] };
+}
+
+export function deleteFold(project: Project, foldId: string): Project {
+  return findFold(project, foldId)
+    ? { ...project, folds: project.folds.filter(({ id }) => id !== foldId) }
+    : project;
+}
+
+export function setFoldAmount(
+  project: Project,
+  foldId: string,
+  amount: FoldAmount,
+  value: number,
+): Project {
+  const fold = findFold(project, foldId);
+  return fold && fold[amount] !== value
+    ? replaceFold(project, { ...fold, [amount]: value })
+    : project;
+}
+
+export function flipFold(project: Project, foldId: string): Project {
+  const fold = findFold(project, foldId);
+  return fold
+    ? replaceFold(project, { ...fold, flipped: !fold.flipped })
+    : project;
+}

@@ -1,0 +1,82 @@
+import {
+  Canvas,
+  DashPathEffect,
+  Group,
+  Path,
+  Skia,
+} from '@shopify/react-native-skia';
+import { StyleSheet, View } from 'react-native';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import type { ThemeColors } from '../../../theme/colors';
+import { useTheme } from '../../../theme/theme';
+import type { Position, Rect } from '../../../utils/geometry';
+
+const OUTLINE_WIDTH = 0.75;
+const LINE_STYLES = {
+  solid: { width: 3, opacity: 1, intervals: null },
+  dashed: { width: 1.5, opacity: 1, intervals: [4, 7] },
+  dotted: { width: 1.5, opacity: 0.7, intervals: [0.5, 7] },
+};
+
+interface GuideLayer {
+  /** In stage points. */
+  polylines: DerivedValue<Position[][]>;
+  lineStyle: keyof typeof LINE_STYLES;
+  /** Absent means the whole stage. */
+  clip?: DerivedValue<Rect>;
+}
+
+/** A light line on a dark one reads on any colour. */
+function LayerPaths({
+  polylines,
+  lineStyle,
+  clip,
+  colors,
+}: GuideLayer & { colors: ThemeColors }) {
+  const { width, opacity, intervals } = LINE_STYLES[lineStyle];
+  const path = useDerivedValue(() => {
+    const builder = Skia.PathBuilder.Make();
+    polylines.get().forEach(polyline => builder.addPoly(polyline, false));
+    const builtPath = builder.build();
+    builder.dispose();
+    return builtPath;
+  });
+
+  return (
+    <Group
+      style="stroke"
+      strokeCap="round"
+      strokeJoin="round"
+      opacity={opacity}
+      clip={clip}
+    >
+      {intervals && <DashPathEffect intervals={intervals} />}
+      <Path
+        path={path}
+        color={colors.artworkOutline}
+        strokeWidth={width + 2 * OUTLINE_WIDTH}
+      />
+      <Path path={path} color={colors.artworkLight} strokeWidth={width} />
+    </Group>
+  );
+}
+
+/** Fills the stage and draws lines over the artwork, with no React render when they move. */
+export function GuideLines({ layers }: { layers: GuideLayer[] }) {
+  // React contexts do not reach the children of a Skia canvas.
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.overlay}>
+      <Canvas style={styles.canvas}>
+        {layers.map((layer, index) => (
+          <LayerPaths key={index} {...layer} colors={colors} />
+        ))}
+      </Canvas>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  canvas: { flex: 1 },
+});
