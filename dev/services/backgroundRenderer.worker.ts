@@ -1,10 +1,35 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
-import { expose, transfer } from 'comlink';
+import { expose, transfer, wrap } from 'comlink';
+import type { PixelBuffer } from '../../src/render/types';
 import type {
   TaskInput,
   TaskName,
   TaskOutput,
 } from '../../src/renderThread/renderTasks';
+import { getFileHandle } from './opfsPaths';
+import type { FrameReceiver } from './videoEncoder.worker';
+
+let frameReceiver: FrameReceiver | undefined;
+
+async function setFramePort(port: MessagePort): Promise<void> {
+  frameReceiver = wrap<FrameReceiver>(port);
+}
+
+async function appendVideoFrame(frame: PixelBuffer): Promise<void> {
+  if (!frameReceiver) {
+    throw new Error('appendVideoFrame was called before setFramePort');
+  }
+  await frameReceiver.appendFrame(transfer(frame, [frame.pixels.buffer]));
+}
+
+async function writeFile(path: string, parts: Uint8Array[]): Promise<void> {
+  const handle = await getFileHandle(path, { create: true });
+  const stream = await handle.createWritable();
+  for (const part of parts) {
+    await stream.write(part as BufferSource);
+  }
+  await stream.close();
+}
 
 async function loadRenderer(wasmUrl: string) {
   await LoadSkiaWeb({ locateFile: () => wasmUrl });
@@ -15,7 +40,13 @@ async function loadRenderer(wasmUrl: string) {
       import('../webGlTarget'),
     ]);
   const canvas = new OffscreenCanvas(1, 1);
-  const context = createRenderContext(createWebGlTarget(canvas).createSurface);
+  const context = createRenderContext({
+    createSurface: createWebGlTarget(canvas).createSurface,
+    // Skia's browser binding takes no buffer to reuse.
+    readPixels: (source, info) => source.readPixels(0, 0, info) as Uint8Array,
+    appendVideoFrame,
+    writeFile,
+  });
   return { context, runRenderTask, webGl: canvas.getContext('webgl2') };
 }
 
@@ -35,7 +66,7 @@ async function runTask<Name extends TaskName>(
 ): Promise<TaskOutput<Name>> {
   loadedRenderer ??= loadRenderer(wasmUrl);
   const { context, runRenderTask, webGl } = await loadedRenderer;
-  const output = runRenderTask(context, name, input);
+  const output = await runRenderTask(context, name, input);
   // A lost context reads back as transparent black, with no error.
   if (webGl?.isContextLost()) {
     throw new Error('The WebGL context was lost');
@@ -46,6 +77,7 @@ async function runTask<Name extends TaskName>(
 
 export interface RenderWorkerApi {
   runTask: typeof runTask;
+  setFramePort: typeof setFramePort;
 }
 
-expose({ runTask });
+expose({ runTask, setFramePort });

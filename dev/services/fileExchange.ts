@@ -3,32 +3,46 @@ import type {
   DialogOutcome,
   ExternalFile,
   FileExchange,
+  OutputFile,
 } from '../../src/services/fileExchange';
 import { createExternalFile, pickBrowserFile } from './fileInput';
 import { getStoredFile } from './opfsPaths';
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+/** Chromium drops the downloads after the tenth in one second. */
+const DOWNLOAD_INTERVAL_MS = 150;
 
 /** Copies the bytes, because the app may delete the original during a download. */
-async function copyStoredFile(path: string, mimeType: string): Promise<File> {
+async function copyStoredFile({ path, mimeType }: OutputFile): Promise<File> {
   const file = await getStoredFile(path);
   return new File([await file.arrayBuffer()], file.name, { type: mimeType });
 }
 
-function downloadFile(file: File): DialogOutcome {
+function downloadFile(file: File): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(file);
   link.download = file.name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
+}
+
+export async function downloadFiles(files: OutputFile[]): Promise<'completed'> {
+  for (const [index, file] of files.entries()) {
+    if (index > 0) {
+      await new Promise(resolve => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
+    }
+    downloadFile(await copyStoredFile(file));
+  }
   return 'completed';
 }
 
 /** Browsers share few file types, and some have no share sheet; the rest download. */
-async function shareOrDownloadFile(file: File): Promise<DialogOutcome> {
-  const shareData = { files: [file] };
+async function shareOrDownloadFiles(
+  files: OutputFile[],
+): Promise<DialogOutcome> {
+  const shareData = { files: await Promise.all(files.map(copyStoredFile)) };
   if (!navigator.canShare?.(shareData)) {
-    return downloadFile(file);
+    return downloadFiles(files);
   }
   try {
     await navigator.share(shareData);
@@ -36,7 +50,7 @@ async function shareOrDownloadFile(file: File): Promise<DialogOutcome> {
   } catch (error) {
     const isCancelled =
       error instanceof DOMException && error.name === 'AbortError';
-    return isCancelled ? 'cancelled' : downloadFile(file);
+    return isCancelled ? 'cancelled' : downloadFiles(files);
   }
 }
 
@@ -68,10 +82,8 @@ export function createBrowserFileExchange(): FileExchange {
       const blob = await (await fetch(file.uri)).blob();
       return new Uint8Array(await blob.slice(0, maxByteCount).arrayBuffer());
     },
-    saveFile: async (path, mimeType) =>
-      downloadFile(await copyStoredFile(path, mimeType)),
-    shareFile: async (path, mimeType) =>
-      shareOrDownloadFile(await copyStoredFile(path, mimeType)),
+    saveFiles: downloadFiles,
+    shareFiles: shareOrDownloadFiles,
     subscribeToIncomingFiles: subscribeToDroppedFiles,
   };
 }

@@ -8,12 +8,18 @@ const CODEC_STRING = 'avc1.640034';
 const MAX_QUEUED_FRAME_COUNT = 2;
 const MICROSECONDS_PER_SECOND = 1e6;
 
-/** OpenH264 quantises key frames coarsely at any bitrate, which shows as a pulse. */
-const KEY_FRAME_INTERVAL_SEC = 30;
+/**
+ * OpenH264 codes a key frame at QP 22 or coarser at any bit rate, and refines by 3
+ * a frame, down to 12. A file therefore has one key frame. Under a `maxQuantizer`
+ * it starts this many frames before time 0, and the MP4's edit list hides them.
+ */
+export const PREROLL_FRAME_COUNT = 5;
+/** OpenH264 skips a block that equals the previous frame's, however coarsely that was coded. */
+const PREROLL_LUMA_OFFSET = 6;
 
-const BT709_LIMITED_RANGE: VideoColorSpaceInit = {
+const COLOR_SPACE: VideoColorSpaceInit = {
   primaries: 'bt709',
-  transfer: 'bt709',
+  transfer: 'iec61966-2-1',
   matrix: 'bt709',
   fullRange: false,
 };
@@ -43,6 +49,10 @@ export function createH264Encoder(
   track: EncodedVideoPacketSource,
 ): H264Encoder {
   const { size, fps } = options;
+  const keyFrameIndex =
+    options.maxQuantizer === undefined ? 0 : -PREROLL_FRAME_COUNT;
+  const getTimestamp = (frameIndex: number) =>
+    Math.round((frameIndex * MICROSECONDS_PER_SECOND) / fps);
   let frameCount = 0;
   let decoderConfig: VideoDecoderConfig | undefined;
   let pendingWrites = Promise.resolve();
@@ -54,7 +64,7 @@ export function createH264Encoder(
   const encoder = new VideoEncoder({
     output(chunk, metadata) {
       decoderConfig = metadata?.decoderConfig ?? decoderConfig;
-      if (chunk.timestamp >= 0) {
+      if (chunk.timestamp >= getTimestamp(keyFrameIndex)) {
         pendingWrites = pendingWrites
           .then(() =>
             track.add(EncodedPacket.fromEncodedChunk(chunk), { decoderConfig }),
@@ -73,21 +83,28 @@ export function createH264Encoder(
     }
   }
 
-  function submitPlanes(
-    planes: Uint8Array,
-    frameIndex: number,
-    keyFrame: boolean,
-  ): void {
+  function submitPlanes(planes: Uint8Array, frameIndex: number): void {
     const frame = new VideoFrame(planes, {
       format: 'I420',
       codedWidth: size.width,
       codedHeight: size.height,
-      colorSpace: BT709_LIMITED_RANGE,
-      timestamp: Math.round((frameIndex * MICROSECONDS_PER_SECOND) / fps),
-      duration: Math.round(MICROSECONDS_PER_SECOND / fps),
+      colorSpace: COLOR_SPACE,
+      timestamp: getTimestamp(frameIndex),
+      duration: getTimestamp(1),
     });
-    encoder.encode(frame, { keyFrame });
+    encoder.encode(frame, { keyFrame: frameIndex <= keyFrameIndex });
     frame.close();
+  }
+
+  function submitLeadingFrames(firstPlanes: Uint8Array): void {
+    const lumaByteCount = size.width * size.height;
+    const planes = firstPlanes.map((value, index) =>
+      index < lumaByteCount ? value + PREROLL_LUMA_OFFSET : value,
+    );
+    // Rate control starts from a coarse guess, so a discarded key frame calibrates it.
+    for (let index = keyFrameIndex - 1; index < 0; index++) {
+      submitPlanes(planes, index);
+    }
   }
 
   return {
@@ -95,14 +112,9 @@ export function createH264Encoder(
       await waitForWrites();
       const planes = convertToBt709(frame);
       if (frameCount === 0) {
-        // Rate control starts from a coarse guess, so a discarded frame calibrates it.
-        submitPlanes(planes, -1, true);
+        submitLeadingFrames(planes);
       }
-      submitPlanes(
-        planes,
-        frameCount,
-        frameCount % (KEY_FRAME_INTERVAL_SEC * fps) === 0,
-      );
+      submitPlanes(planes, frameCount);
       frameCount++;
       if (encoder.encodeQueueSize > MAX_QUEUED_FRAME_COUNT) {
         await new Promise(resolve =>

@@ -1,39 +1,33 @@
 import { transfer } from 'comlink';
-import { StorageFullError } from '../../src/services/fileStore';
 import type { VideoEncoder } from '../../src/services/videoEncoder';
+import type { EncoderWorkerApi } from './videoEncoder.worker';
 import workerSource from './videoEncoder.worker?bundle';
 import {
   connectWorker,
   createScriptUrl,
   type CallWorker,
 } from './workerConnection';
+import { rethrowWorkerError } from './workerErrors';
+
+let callWorker: CallWorker<EncoderWorkerApi> | undefined;
+
+const callEncoder: CallWorker<EncoderWorkerApi> = call => {
+  callWorker ??= connectWorker(
+    new Worker(createScriptUrl(workerSource), { type: 'module' }),
+  );
+  return callWorker(call).catch(rethrowWorkerError);
+};
+
+/** Returns a port through which a render worker sends frames straight to the encoder. */
+export async function openFramePort(): Promise<MessagePort> {
+  const { port1, port2 } = new MessageChannel();
+  await callEncoder(encoder => encoder.receiveFrames(transfer(port1, [port1])));
+  return port2;
+}
 
 /** Encodes real H.264 in a worker, into the browser file store. */
-export function createWebCodecsEncoder(): VideoEncoder {
-  let callWorker: CallWorker<VideoEncoder> | null = null;
-
-  const callEncoder: CallWorker<VideoEncoder> = async call => {
-    callWorker ??= connectWorker(
-      new Worker(createScriptUrl(workerSource), { type: 'module' }),
-    );
-    try {
-      return await callWorker(call);
-    } catch (cause) {
-      throw cause instanceof Error && cause.name === 'QuotaExceededError'
-        ? new StorageFullError('No storage quota is left for the video', {
-            cause,
-          })
-        : cause;
-    }
-  };
-
-  return {
-    start: options => callEncoder(encoder => encoder.start(options)),
-    append: frame =>
-      callEncoder(encoder =>
-        encoder.append(transfer(frame, [frame.pixels.buffer])),
-      ),
-    finish: () => callEncoder(encoder => encoder.finish()),
-    cancel: () => callEncoder(encoder => encoder.cancel()),
-  };
-}
+export const webCodecsEncoder: VideoEncoder = {
+  start: options => callEncoder(encoder => encoder.start(options)),
+  finish: () => callEncoder(encoder => encoder.finish()),
+  cancel: () => callEncoder(encoder => encoder.cancel()),
+};

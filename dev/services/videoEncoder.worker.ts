@@ -6,6 +6,7 @@ import {
   StreamTarget,
   type StreamTargetChunk,
 } from 'mediabunny';
+import type { PixelBuffer } from '../../src/render/types';
 import type {
   VideoEncoder as VideoEncoderService,
   VideoOptions,
@@ -14,6 +15,7 @@ import { createTaskQueue } from '../../src/utils/taskQueue';
 import {
   createH264Config,
   createH264Encoder,
+  PREROLL_FRAME_COUNT,
   type H264Encoder,
 } from './h264Encoder';
 import { getFileHandle, resolvePath } from './opfsPaths';
@@ -25,6 +27,8 @@ interface Recording {
   file: FileSystemWritableFileStream;
   output: Output;
   encoder: H264Encoder;
+  /** Settles when the encoder has taken the last frame received. */
+  pendingFrame: Promise<void>;
 }
 
 let activeRecording: Recording | null = null;
@@ -50,22 +54,32 @@ async function startRecording(options: VideoOptions) {
     write: chunk => file.write(chunk),
   });
   const output = new Output({
-    format: new Mp4OutputFormat(),
+    format: new Mp4OutputFormat({ fastStart: 'reserve' }),
     target: new StreamTarget(stream, {
       chunked: true,
       chunkSize: WRITE_CHUNK_BYTE_COUNT,
     }),
   });
   const track = new EncodedVideoPacketSource('avc');
-  output.addVideoTrack(track, { frameRate: options.fps });
+  output.addVideoTrack(track, {
+    frameRate: options.fps,
+    maximumPacketCount: options.frameCount + PREROLL_FRAME_COUNT,
+  });
   const encoder = createH264Encoder(options, track);
-  activeRecording = { path: options.path, file, output, encoder };
+  activeRecording = {
+    path: options.path,
+    file,
+    output,
+    encoder,
+    pendingFrame: Promise.resolve(),
+  };
   await output.start();
   return 'started';
 }
 
 async function finishRecording(): Promise<void> {
-  const { encoder, output, file } = getRecording();
+  const { encoder, output, file, pendingFrame } = getRecording();
+  await pendingFrame;
   await encoder.flush();
   encoder.close();
   await output.finalize();
@@ -91,10 +105,30 @@ async function cancelRecording(): Promise<void> {
 
 const enqueueCall = createTaskQueue();
 
+/** Resolves before `frame` is converted, so that the sender paints the next one meanwhile. */
+async function appendFrame(frame: PixelBuffer): Promise<void> {
+  const recording = getRecording();
+  await recording.pendingFrame;
+  recording.pendingFrame = enqueueCall(async () => {
+    await new Promise(resolve => setTimeout(resolve));
+    await recording.encoder.encodeFrame(frame);
+  });
+  // The next append, or the finish, reports a failure.
+  recording.pendingFrame.catch(() => undefined);
+}
+
+export interface FrameReceiver {
+  appendFrame: typeof appendFrame;
+}
+
+export interface EncoderWorkerApi extends VideoEncoderService {
+  /** Serves a `FrameReceiver` on `port`. */
+  receiveFrames(port: MessagePort): Promise<void>;
+}
+
 expose({
   start: options => enqueueCall(() => startRecording(options)),
-  append: frame =>
-    enqueueCall(async () => getRecording().encoder.encodeFrame(frame)),
   finish: () => enqueueCall(finishRecording),
   cancel: () => enqueueCall(cancelRecording),
-} satisfies VideoEncoderService);
+  receiveFrames: async port => expose({ appendFrame }, port),
+} satisfies EncoderWorkerApi);

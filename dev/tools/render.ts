@@ -1,4 +1,6 @@
+import type { Page } from '@playwright/test';
 import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
 import { assertDocumentSize, readDocument } from '../../src/document/archive';
 import { getPixelSize } from '../../src/document/aspectRatio';
 import {
@@ -8,7 +10,6 @@ import {
 import type { Project } from '../../src/document/types';
 import { EXPORT_FAILED_MESSAGE } from '../../src/export/exportErrors';
 import { planExport, type ExportPlan } from '../../src/export/exportPlan';
-import { EXPORT_MIME_TYPES } from '../../src/export/formats';
 import {
   describeStepDown,
   formatByteCount,
@@ -16,9 +17,12 @@ import {
   MOTION_OFF_MESSAGE,
 } from '../../src/export/labels';
 import type { ExportOutput } from '../../src/export/runExport';
+import { createVideoSnippet } from '../../src/export/videoSnippet';
+import type { OutputFile } from '../../src/services/fileExchange';
 import { toUserFacingError, UserFacingError } from '../../src/utils/errors';
 import { runWithBrowser } from './browserHost';
 import { parseRenderArguments } from './renderArguments';
+import { getToolErrorText } from './renderErrors';
 
 async function readProject(documentPath: string): Promise<Project> {
   try {
@@ -36,6 +40,18 @@ async function readProject(documentPath: string): Promise<Project> {
   }
 }
 
+async function downloadFile(page: Page, file: OutputFile, outputPath: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.evaluate(files => window.downloadFiles(files), [file]),
+  ]);
+  await download.saveAs(outputPath);
+}
+
+function getPosterPath(videoPath: string): string {
+  return videoPath.replace(/\.mp4$/i, '-poster.webp');
+}
+
 function exportInBrowser(
   plan: ExportPlan,
   outputPath: string,
@@ -51,14 +67,10 @@ function exportInBrowser(
     if ('message' in result) {
       throw new UserFacingError(result.message, result.detail);
     }
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      page.evaluate(
-        ({ path, mimeType }) => window.saveExportedFile(path, mimeType),
-        { path: result.path, mimeType: EXPORT_MIME_TYPES[plan.format] },
-      ),
-    ]);
-    await download.saveAs(outputPath);
+    await downloadFile(page, result, outputPath);
+    if (result.poster) {
+      await downloadFile(page, result.poster, getPosterPath(outputPath));
+    }
     return result;
   });
 }
@@ -75,17 +87,29 @@ async function renderDocument(args: string[]): Promise<void> {
     planExport(project, { ...options, size }, timeSec),
     outputPath,
   );
-  const stepDown = describeStepDown(size, output.size);
+  const stepDown = describeStepDown('Exported', size, output.size);
   if (stepDown) {
     console.log(`${stepDown.message}\n${stepDown.detail}`);
   }
   console.log(
     `${outputPath}: ${formatSize(output.size)}, ${formatByteCount(output.byteCount)}`,
   );
+  if (output.poster) {
+    const posterPath = getPosterPath(outputPath);
+    const snippet = createVideoSnippet({
+      name: project.name,
+      size: output.size,
+      videoPath: path.basename(outputPath),
+      posterPath: path.basename(posterPath),
+    });
+    console.log(`${posterPath}: poster\n\n${snippet}`);
+  }
 }
 
 renderDocument(process.argv.slice(2)).catch((error: unknown) => {
-  const { message, detail } = toUserFacingError(error, EXPORT_FAILED_MESSAGE);
+  const { message, detail } = getToolErrorText(
+    toUserFacingError(error, EXPORT_FAILED_MESSAGE),
+  );
   console.error(`${message}\n${detail}`);
   process.exitCode = 1;
 });

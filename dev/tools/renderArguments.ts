@@ -14,7 +14,7 @@ import { getErrorMessage, UserFacingError } from '../../src/utils/errors';
 import type { Size } from '../../src/utils/geometry';
 
 const USAGE =
-  'Usage: npm run render -- DESIGN.huefold --out FILE [--long-edge N | --size WIDTHxHEIGHT] [--time SECONDS] [--quality N] [--fps N] [--loops N]';
+  'Usage: npm run render -- DESIGN.huefold --out FILE [--long-edge N | --size WIDTHxHEIGHT] [--time SECONDS] [--quality N] [--fps N] [--loops N] [--color-space srgb|p3] [--web]';
 
 const DEFAULT_LONG_EDGE = '2160';
 
@@ -27,6 +27,8 @@ const OPTIONS = {
   quality: { type: 'string', default: String(quality) },
   fps: { type: 'string', default: String(fps) },
   loops: { type: 'string', default: String(loopCount) },
+  'color-space': { type: 'string' },
+  web: { type: 'boolean', default: false },
 } as const;
 
 const createNumberSchema = (
@@ -84,6 +86,17 @@ function parseSizeOption(text: string, format: ExportFormat): Size {
   };
 }
 
+function parseColorSpace(text: string | undefined, format: ExportFormat) {
+  const colorSpace = v.parse(
+    v.optional(v.picklist(['srgb', 'p3'], '--color-space must be srgb or p3')),
+    text?.toLowerCase(),
+  );
+  if (colorSpace === 'p3' && format !== 'png') {
+    throw new Error('--color-space p3 needs a .png file');
+  }
+  return colorSpace ?? DEFAULT_ENCODING_OPTIONS.colorSpace;
+}
+
 function validateArguments(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
@@ -101,6 +114,9 @@ function validateArguments(args: string[]) {
   if (values.size !== undefined && values['long-edge'] !== undefined) {
     throw new Error('Use either --size or --long-edge');
   }
+  if (values.web && format !== 'mp4') {
+    throw new Error('--web needs an .mp4 file');
+  }
   const longEdgeText = values['long-edge'] ?? DEFAULT_LONG_EDGE;
   const { time, loops, ...encodingOptions } = v.parse(
     numericOptionsSchema,
@@ -113,7 +129,13 @@ function validateArguments(args: string[]) {
     exactSize:
       values.size === undefined ? null : parseSizeOption(values.size, format),
     timeSec: time,
-    options: { ...encodingOptions, format, loopCount: loops },
+    options: {
+      ...encodingOptions,
+      format,
+      loopCount: loops,
+      colorSpace: parseColorSpace(values['color-space'], format),
+      isForWeb: values.web,
+    },
   };
 }
 

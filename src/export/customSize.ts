@@ -1,34 +1,13 @@
 import type { Size } from '../utils/geometry';
 import { MAX_LONG_EDGE, type ExportFormat } from './formats';
-import { getLongEdge, scaleToLongEdge } from './sizes';
 
 const MIN_EDGE = 16;
 
-interface NamedSize {
-  name: string;
-  size: Size;
-}
+export type SizeText = Record<keyof Size, string>;
 
 type ParsedEdge =
   | { pixelCount: number; errorMessage?: undefined }
   | { pixelCount?: undefined; errorMessage: string };
-
-const COMMON_SIZES: NamedSize[] = [
-  { name: 'Story', size: { width: 1080, height: 1920 } },
-  { name: 'Slide', size: { width: 1920, height: 1080 } },
-  { name: 'Desktop', size: { width: 2560, height: 1440 } },
-];
-
-/** Returns the one-tap sizes. `screenSize` is in pixels, and is adjusted to suit `format`. */
-export function listNamedSizes(
-  screenSize: Size,
-  format: ExportFormat,
-): NamedSize[] {
-  const longEdge = Math.min(getLongEdge(screenSize), MAX_LONG_EDGE[format]);
-  const isUsable = format !== 'mp4' && longEdge === getLongEdge(screenSize);
-  const size = isUsable ? screenSize : scaleToLongEdge(screenSize, longEdge);
-  return [{ name: 'This screen', size }, ...COMMON_SIZES];
-}
 
 // Arabic, Persian and full-width keypads. Each block's low four bits are the digit.
 const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
@@ -56,4 +35,13 @@ export function parseEdge(text: string, format: ExportFormat): ParsedEdge {
     };
   }
   return { pixelCount };
+}
+
+export function parseCustomSize(
+  text: SizeText,
+  format: ExportFormat,
+): Size | null {
+  const width = parseEdge(text.width, format).pixelCount;
+  const height = parseEdge(text.height, format).pixelCount;
+  return width === undefined || height === undefined ? null : { width, height };
 }

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
-import type { DialogOutcome } from '../services/fileExchange';
+import type { DialogOutcome, OutputFile } from '../services/fileExchange';
 import type { KeyValueStore } from '../services/keyValueStore';
 import type { Services } from '../services/services';
 import { createSafeFileName } from './fileName';
+import { ignoreWriteFailure } from './ignoreWriteFailure';
 
 const SHARED_FILES_KEY = 'sharedExports';
 
@@ -24,21 +25,29 @@ function readRetainedFiles(storage: KeyValueStore) {
     .filter(file => Date.now() - file.sharedAtMs < SHARED_FILE_RETENTION_MS);
 }
 
-/** Shares a file in `exports`, and keeps it from clean-up while the target reads it. */
-export async function shareExportFile(
+/** Keeps `files` from clean-up while another app may be reading them. */
+export function retainExportFiles(
+  storage: KeyValueStore,
+  files: OutputFile[],
+): void {
+  const sharedFiles = [
+    ...readRetainedFiles(storage),
+    ...files.map(({ path }) => ({ path, sharedAtMs: Date.now() })),
+  ];
+  ignoreWriteFailure(() =>
+    storage.setItem(SHARED_FILES_KEY, JSON.stringify(sharedFiles)),
+  );
+}
+
+export async function shareExportFiles(
   {
     keyValueStore,
     fileExchange,
   }: Pick<Services, 'keyValueStore' | 'fileExchange'>,
-  path: string,
-  mimeType: string,
+  files: OutputFile[],
 ): Promise<DialogOutcome> {
-  const sharedFiles = [
-    ...readRetainedFiles(keyValueStore),
-    { path, sharedAtMs: Date.now() },
-  ];
-  keyValueStore.setItem(SHARED_FILES_KEY, JSON.stringify(sharedFiles));
-  return fileExchange.shareFile(path, mimeType);
+  retainExportFiles(keyValueStore, files);
+  return fileExchange.shareFiles(files);
 }
 
 /** iOS lists names in decomposed form, and some volumes ignore case. */
@@ -46,35 +55,42 @@ function normalizePath(path: string): string {
   return path.normalize('NFC').toLowerCase();
 }
 
-function listRetainedPaths(storage: KeyValueStore): string[] {
-  return readRetainedFiles(storage).map(file => normalizePath(file.path));
+function listUsedPaths(storage: KeyValueStore, otherPaths: string[]): string[] {
+  const retainedPaths = readRetainedFiles(storage).map(file => file.path);
+  return [...retainedPaths, ...otherPaths].map(normalizePath);
 }
 
 /** A file that cannot be deleted now is left for the next call. */
-export async function deleteLeftoverExports({
-  files,
-  keyValueStore,
-}: Pick<Services, 'files' | 'keyValueStore'>): Promise<void> {
+export async function deleteLeftoverExports(
+  { files, keyValueStore }: Pick<Services, 'files' | 'keyValueStore'>,
+  keptPaths: string[] = [],
+): Promise<void> {
   const paths = await files.listFiles('exports');
-  const retainedPaths = listRetainedPaths(keyValueStore);
+  const usedPaths = listUsedPaths(keyValueStore, keptPaths);
   await Promise.allSettled(
     paths
-      .filter(path => !retainedPaths.includes(normalizePath(path)))
+      .filter(path => !usedPaths.includes(normalizePath(path)))
       .map(path => files.deleteFile(path)),
   );
 }
 
-/** Returns a path in `exports`, numbered if a recently shared file has the name. */
+interface PathOptions {
+  /** Follows the name. */
+  suffix?: string;
+  usedPaths?: string[];
+}
+
+/** Returns a path in `exports`, numbered if it is in `usedPaths` or was recently shared. */
 export function findUnusedExportPath(
   storage: KeyValueStore,
   name: string,
   extension: string,
+  { suffix = '', usedPaths = [] }: PathOptions = {},
 ): string {
-  const usedPaths = listRetainedPaths(storage);
-  const plainPath = `exports/${createSafeFileName(name, extension)}`;
-  let path = plainPath;
-  for (let suffix = 2; usedPaths.includes(normalizePath(path)); suffix++) {
-    path = plainPath.replace(/\.[^.]+$/, ` ${suffix}.${extension}`);
+  const allUsedPaths = listUsedPaths(storage, usedPaths);
+  let path = `exports/${createSafeFileName(name, extension, suffix)}`;
+  for (let number = 2; allUsedPaths.includes(normalizePath(path)); number++) {
+    path = `exports/${createSafeFileName(name, extension, `${suffix} ${number}`)}`;
   }
   return path;
 }

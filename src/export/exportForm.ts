@@ -1,31 +1,23 @@
-import { getPixelSize, type AspectRatio } from '../document/aspectRatio';
 import type { Size } from '../utils/geometry';
-import { parseEdge } from './customSize';
+import { parseCustomSize, type SizeText } from './customSize';
 import { DEFAULT_ENCODING_OPTIONS, type EncodingOptions } from './exportPlan';
-import { MAX_LONG_EDGE, type ExportFormat } from './formats';
-import { exceedsSafeMemory, selectSafeLongEdge } from './memoryEstimate';
+import type { ExportFormat } from './formats';
+import type { NamedSizeId } from './namedSizes';
 
-export type SizeOption = number | 'custom';
-export type SizeText = Record<keyof Size, string>;
+export type SizeId = NamedSizeId | 'custom';
 
 /** The user's choices in the Export sheet, before any limit is applied. */
 export interface ExportForm extends EncodingOptions {
   format: ExportFormat;
+  /** Applies while `sizeIds` is empty. */
   longEdge: number;
   /** The user kept `longEdge` after the memory warning. */
   isMemoryRiskAccepted: boolean;
-  isCustomSize: boolean;
-  /** Null until Custom is first chosen. */
+  sizeIds: SizeId[];
+  /** Null until Custom is first ticked. */
   customSize: { text: SizeText; lastValidSize: Size } | null;
-}
-
-export interface SizeSelection {
-  /** While the typed size is invalid, the last valid one. */
-  size: Size;
-  isValid: boolean;
-  selectedOption: SizeOption;
-  /** The requested size, when it needs the memory warning. */
-  riskySize: Size | null;
+  /** Adds the light or dark counterpart at each size. */
+  hasCounterpart: boolean;
 }
 
 export function createExportForm(
@@ -37,69 +29,36 @@ export function createExportForm(
     format,
     longEdge,
     isMemoryRiskAccepted: false,
-    isCustomSize: false,
+    sizeIds: [],
     customSize: null,
+    hasCounterpart: false,
   };
 }
 
-export function toSizeText({ width, height }: Size): SizeText {
-  return { width: String(width), height: String(height) };
+/** Choosing a long edge a second time overrides the memory warning. */
+export function chooseLongEdge(form: ExportForm, longEdge: number): ExportForm {
+  const isRepeated = form.sizeIds.length === 0 && longEdge === form.longEdge;
+  return { ...form, longEdge, sizeIds: [], isMemoryRiskAccepted: isRepeated };
 }
 
-function parseCustomSize(text: SizeText, format: ExportFormat): Size | null {
-  const width = parseEdge(text.width, format).pixelCount;
-  const height = parseEdge(text.height, format).pixelCount;
-  return width === undefined || height === undefined ? null : { width, height };
+export function toggleSize(form: ExportForm, sizeId: SizeId): ExportForm {
+  const sizeIds = form.sizeIds.includes(sizeId)
+    ? form.sizeIds.filter(id => id !== sizeId)
+    : [...form.sizeIds, sizeId];
+  return { ...form, sizeIds };
 }
 
-export function resolveSize(
+/** `initialSize` fills the fields the first time. */
+export function toggleCustomSize(
   form: ExportForm,
-  aspectRatio: AspectRatio,
-  availableByteCount: number | null,
-): SizeSelection {
-  const getSizeIfRisky = (size: Size) =>
-    exceedsSafeMemory(size, availableByteCount) ? size : null;
-
-  if (form.isCustomSize && form.customSize) {
-    const typedSize = parseCustomSize(form.customSize.text, form.format);
-    return {
-      size: typedSize ?? form.customSize.lastValidSize,
-      isValid: typedSize !== null,
-      selectedOption: 'custom',
-      riskySize: typedSize && getSizeIfRisky(typedSize),
-    };
-  }
-  const requestedLongEdge = Math.min(form.longEdge, MAX_LONG_EDGE[form.format]);
-  const longEdge = form.isMemoryRiskAccepted
-    ? requestedLongEdge
-    : selectSafeLongEdge(aspectRatio, requestedLongEdge, availableByteCount);
-  return {
-    size: getPixelSize(aspectRatio, longEdge),
-    isValid: true,
-    selectedOption: longEdge,
-    riskySize: getSizeIfRisky(getPixelSize(aspectRatio, requestedLongEdge)),
-  };
-}
-
-/** Choosing a size a second time overrides the memory warning. */
-export function chooseSizeOption(
-  form: ExportForm,
-  option: SizeOption,
-  currentSize: Size,
+  initialSize: Size,
 ): ExportForm {
-  if (option === 'custom') {
-    const customSize = form.customSize ?? {
-      text: toSizeText(currentSize),
-      lastValidSize: currentSize,
-    };
-    return { ...form, isCustomSize: true, customSize };
-  }
-  return {
-    ...form,
-    isCustomSize: false,
-    longEdge: option,
-    isMemoryRiskAccepted: !form.isCustomSize && option === form.longEdge,
+  const { width, height } = initialSize;
+  const customSize = form.customSize ?? {
+    text: { width: String(width), height: String(height) },
+    lastValidSize: initialSize,
   };
+  return { ...toggleSize(form, 'custom'), customSize };
 }
 
 export function setCustomSizeText(

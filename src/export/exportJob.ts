@@ -1,19 +1,18 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { UserFacingError } from '../utils/errors';
+import { getItem } from '../utils/getItem';
 import { createTaskQueue } from '../utils/taskQueue';
-import { describeExportError } from './exportErrors';
 import type { ExportPlan } from './exportPlan';
-import type { ExportProgress, ExportServices } from './exportRun';
-import { runExport, type ExportOutput } from './runExport';
+import type { ExportServices } from './exportRun';
+import { runExportSet, type SetProgress, type SetResult } from './runExportSet';
 
-export interface RunningStatus extends ExportProgress {
-  plan: ExportPlan;
+export interface RunningStatus extends SetProgress {
+  plans: ExportPlan[];
 }
 
-export interface DoneStatus {
+/** At least one file is ready. */
+export interface DoneStatus extends SetResult {
   state: 'done';
-  plan: ExportPlan;
-  output: ExportOutput;
 }
 
 export type SettledStatus =
@@ -26,8 +25,10 @@ type ExportStatus = RunningStatus | SettledStatus;
 export interface ExportJob {
   store: StoreApi<ExportStatus>;
   /** Does nothing while running. Resolves after clean-up, and never rejects. */
-  start(plan: ExportPlan): Promise<void>;
-  /** Changes the state at once; the partial file is deleted afterwards. */
+  start(plans: ExportPlan[]): Promise<void>;
+  /** Runs the failed plans of a finished set again, keeping its files. */
+  retryFailures(): Promise<void>;
+  /** Changes the state at once; the run's files are deleted afterwards. */
   cancel(): void;
   /** Returns a finished job to `idle`. */
   reset(): void;
@@ -36,16 +37,25 @@ export interface ExportJob {
 /** Jobs share one encoder and directory, so each waits for the previous clean-up. */
 const enqueueExport = createTaskQueue();
 
-/** Each export deletes the previous one's file, which its job must stop offering. */
+/** Each export deletes the previous one's files, which its job must stop offering. */
 let resetPreviousJob: (() => void) | undefined;
 
 export function isRunning(status: ExportStatus): status is RunningStatus {
   return status.state === 'rendering' || status.state === 'encoding';
 }
 
+function toSettledStatus(result: SetResult): SettledStatus {
+  const [failure] = result.failures;
+  return failure && result.outputs.length === 0
+    ? { state: 'failed', error: failure.error }
+    : { state: 'done', ...result };
+}
+
 export function createExportJob(services: ExportServices): ExportJob {
   const store = createStore<ExportStatus>(() => ({ state: 'idle' }));
   let controller = new AbortController();
+  /** The finished set that the current run adds to. */
+  let retriedStatus: DoneStatus | undefined;
 
   function resetJob(): void {
     if (!isRunning(store.getState())) {
@@ -53,44 +63,56 @@ export function createExportJob(services: ExportServices): ExportJob {
     }
   }
 
+  function runPlans(plans: ExportPlan[]): Promise<void> {
+    controller = new AbortController();
+    const { signal } = controller;
+    const keptOutputs = retriedStatus?.outputs ?? [];
+    const publishStatus = (status: ExportStatus) => {
+      if (!signal.aborted) {
+        store.setState(status, true);
+      }
+    };
+    const reportProgress = (progress: SetProgress) =>
+      publishStatus({ ...progress, plans });
+
+    reportProgress({
+      state: 'rendering',
+      planIndex: 0,
+      progress: 0,
+      fileProgress: 0,
+      size: getItem(plans, 0).request.size,
+      remainingSec: null,
+    });
+    return enqueueExport(async () => {
+      resetPreviousJob?.();
+      resetPreviousJob = resetJob;
+      const run = { services, signal, keptOutputs, reportProgress };
+      publishStatus(toSettledStatus(await runExportSet(plans, run)));
+    });
+  }
+
   return {
     store,
 
-    async start(plan) {
-      if (isRunning(store.getState())) {
-        return;
+    async start(plans) {
+      if (!isRunning(store.getState())) {
+        retriedStatus = undefined;
+        await runPlans(plans);
       }
-      controller = new AbortController();
-      const { signal } = controller;
-      const publishStatus = (status: ExportStatus) => {
-        if (!signal.aborted) {
-          store.setState(status, true);
-        }
-      };
-      const reportProgress = (progress: ExportProgress) =>
-        publishStatus({ ...progress, plan });
+    },
 
-      reportProgress({ state: 'rendering', progress: 0, remainingSec: null });
-      try {
-        await enqueueExport(async () => {
-          resetPreviousJob?.();
-          resetPreviousJob = resetJob;
-          const run = { services, signal, reportProgress };
-          const output = await runExport(plan, run);
-          publishStatus({ state: 'done', plan, output });
-        });
-      } catch (error) {
-        publishStatus({
-          state: 'failed',
-          error: describeExportError(error, plan.request.size),
-        });
+    async retryFailures() {
+      const status = store.getState();
+      if (status.state === 'done' && status.failures.length > 0) {
+        retriedStatus = status;
+        await runPlans(status.failures.map(failure => failure.plan));
       }
     },
 
     cancel() {
       if (isRunning(store.getState())) {
         controller.abort();
-        store.setState({ state: 'cancelled' }, true);
+        store.setState(retriedStatus ?? { state: 'cancelled' }, true);
       }
     },
 

@@ -1,19 +1,19 @@
 import type { KeyValueStore } from '../services/keyValueStore';
 import { UserFacingError } from '../utils/errors';
 import type { Size } from '../utils/geometry';
-import { OUT_OF_MEMORY_MESSAGE } from './exportErrors';
+import { ignoreWriteFailure } from './ignoreWriteFailure';
 import { formatSize } from './labels';
 
-// Running out of memory usually kills the process. A marker that is still set
-// at launch is the only way to detect that.
+// A marker that is still set at launch shows that the process ended mid-export.
+// It cannot show whether the user closed the app or the system reclaimed its memory.
 const MARKER_KEY = 'runningExportSize';
 
 export function setExportMarker(storage: KeyValueStore, size: Size): void {
-  storage.setItem(MARKER_KEY, formatSize(size));
+  ignoreWriteFailure(() => storage.setItem(MARKER_KEY, formatSize(size)));
 }
 
 export function clearExportMarker(storage: KeyValueStore): void {
-  storage.removeItem(MARKER_KEY);
+  ignoreWriteFailure(() => storage.removeItem(MARKER_KEY));
 }
 
 export function readInterruptedExport(
@@ -23,7 +23,7 @@ export function readInterruptedExport(
   return sizeLabel === null
     ? null
     : new UserFacingError(
-        OUT_OF_MEMORY_MESSAGE,
-        `Huefold closed before your ${sizeLabel} export finished. Your design is safe.`,
+        'Export interrupted',
+        `Huefold closed before your ${sizeLabel} export finished. Your design is safe. If it closed by itself, try a lower resolution.`,
       );
 }

@@ -1,16 +1,20 @@
 import type { Services } from '../services/services';
+import type { Size } from '../utils/geometry';
+import type { ExportPlan } from './exportPlan';
 
 export const PROGRESS_INTERVAL_MS = 250;
 
 export type ExportServices = Pick<
   Services,
-  'renderer' | 'videoEncoder' | 'files' | 'keyValueStore'
+  'renderer' | 'videoEncoder' | 'files' | 'keyValueStore' | 'wakeLock'
 >;
 
-export interface ExportProgress {
+export interface FileProgress {
   state: 'rendering' | 'encoding';
-  /** Of the whole export, 0–1. */
-  progress: number;
+  /** Of one file, 0–1. */
+  fileProgress: number;
+  /** Lower than planned when the video encoder refused that size. */
+  size: Size;
   /** Null while there is no measurement to base it on. */
   remainingSec: number | null;
 }
@@ -18,7 +22,8 @@ export interface ExportProgress {
 /** What the still and video exporters need from the job that runs them. */
 export interface ExportRun {
   services: ExportServices;
-  outputPath: string;
   signal: AbortSignal;
-  reportProgress(progress: ExportProgress): void;
+  /** Returns an unused path for `plan` at `size`. The file is deleted if the export fails. */
+  reservePath(plan: ExportPlan, size: Size): string;
+  reportProgress(progress: FileProgress): void;
 }

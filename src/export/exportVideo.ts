@@ -1,31 +1,22 @@
-import type { PixelBuffer } from '../render/types';
 import {
   waitForForeground,
   watchForBackground,
 } from '../renderThread/foreground';
 import { StorageFullError } from '../services/fileStore';
 import { runUntilAborted } from '../utils/abort';
-import { isAppInForeground } from '../utils/appState';
 import { UserFacingError } from '../utils/errors';
 import type { Size } from '../utils/geometry';
 import { EXPORT_FAILED_MESSAGE } from './exportErrors';
-import { getFrameTimeSec, type VideoPlan } from './exportPlan';
+import { listFrameRequests, type VideoPlan } from './exportPlan';
 import { PROGRESS_INTERVAL_MS, type ExportRun } from './exportRun';
 import { formatSize } from './labels';
 import { listFallbackSizes } from './sizes';
-import { createTimeEstimator } from './timeEstimator';
-import { getBitsPerSecond } from './videoBitrate';
+import { getEncoderOptions } from './videoEncoding';
 
-function renderFrame(
-  plan: VideoPlan,
-  size: Size,
-  frameIndex: number,
-  { services, signal }: ExportRun,
-): Promise<PixelBuffer> {
-  return services.renderer.renderPixels(
-    { ...plan.request, size, timeSec: getFrameTimeSec(plan, frameIndex) },
-    { signal, isUrgent: true },
-  );
+interface VideoFile {
+  path: string;
+  /** The size that the encoder accepted. */
+  size: Size;
 }
 
 async function callEncoder<Result>(
@@ -36,51 +27,20 @@ async function callEncoder<Result>(
   return runUntilAborted(call, signal);
 }
 
-/** Starts the encoder and appends frame 0. Returns false when it refuses `size`. */
-async function tryStartVideo(
-  plan: VideoPlan,
-  size: Size,
-  run: ExportRun,
-): Promise<boolean> {
-  const { videoEncoder } = run.services;
-  const options = {
-    path: run.outputPath,
-    size,
-    fps: plan.fps,
-    bitsPerSecond: getBitsPerSecond(plan.request.design, size, plan.fps),
-  };
-  const outcome = await callEncoder(
-    () => videoEncoder.start(options),
-    run.signal,
-  );
-  if (outcome === 'refused') {
-    return false;
-  }
-  const frame = await renderFrame(plan, size, 0, run);
-  try {
-    await callEncoder(() => videoEncoder.append(frame), run.signal);
-    return true;
-  } catch (error) {
-    const hasOtherCause =
-      run.signal.aborted ||
-      error instanceof StorageFullError ||
-      !isAppInForeground();
-    if (hasOtherCause) {
-      throw error;
-    }
-    await videoEncoder.cancel();
-    return false;
-  }
-}
-
 async function startAtLargestAcceptedSize(
   plan: VideoPlan,
-  run: ExportRun,
-): Promise<Size> {
+  { services, signal, reservePath }: ExportRun,
+): Promise<VideoFile> {
   const { aspectRatio } = plan.request.design;
   for (const size of listFallbackSizes(plan.request.size, aspectRatio)) {
-    if (await tryStartVideo(plan, size, run)) {
-      return size;
+    const path = reservePath(plan, size);
+    const options = { ...getEncoderOptions(plan, size), path };
+    const outcome = await callEncoder(
+      () => services.videoEncoder.start(options),
+      signal,
+    );
+    if (outcome === 'started') {
+      return { path, size };
     }
   }
   throw new UserFacingError(
@@ -89,52 +49,50 @@ async function startAtLargestAcceptedSize(
   );
 }
 
-/** Renders each frame while the previous one encodes, so at most two are held. */
-async function appendRemainingFrames(
+async function appendFrames(
   plan: VideoPlan,
   size: Size,
-  run: ExportRun,
+  { services, signal, reportProgress }: ExportRun,
 ): Promise<void> {
-  const { videoEncoder } = run.services;
-  const timeEstimator = createTimeEstimator();
-  let pendingAppend = Promise.resolve();
   let lastReportTimeMs = 0;
-  try {
-    for (let frameIndex = 1; frameIndex < plan.frameCount; frameIndex++) {
-      const [frame] = await Promise.all([
-        renderFrame(plan, size, frameIndex, run),
-        pendingAppend,
-      ]);
-      pendingAppend = callEncoder(() => videoEncoder.append(frame), run.signal);
+  const reportFrameCount = (frameCount: number) =>
+    reportProgress({
+      state: 'rendering',
+      fileProgress: frameCount / plan.frameCount,
+      size,
+      remainingSec: null,
+    });
+
+  reportFrameCount(0);
+  await services.renderer.renderVideo(listFrameRequests(plan, size), {
+    signal,
+    onFrameAppended(frameCount) {
       if (Date.now() - lastReportTimeMs >= PROGRESS_INTERVAL_MS) {
         lastReportTimeMs = Date.now();
-        const progress = frameIndex / plan.frameCount;
-        run.reportProgress({
-          state: 'rendering',
-          progress,
-          remainingSec: timeEstimator.estimateRemainingSec(progress),
-        });
+        reportFrameCount(frameCount);
       }
-    }
-    await pendingAppend;
-  } finally {
-    timeEstimator.dispose();
-  }
+    },
+  });
 }
 
-/** Returns the size that the encoder accepted. A failure leaves the encoder idle. */
+/** A failure leaves the encoder idle. */
 export async function exportVideo(
   plan: VideoPlan,
   run: ExportRun,
-): Promise<Size> {
+): Promise<VideoFile> {
   const { videoEncoder } = run.services;
   const watcher = watchForBackground();
   try {
-    const size = await startAtLargestAcceptedSize(plan, run);
-    await appendRemainingFrames(plan, size, run);
-    run.reportProgress({ state: 'encoding', progress: 1, remainingSec: null });
+    const { path, size } = await startAtLargestAcceptedSize(plan, run);
+    await appendFrames(plan, size, run);
+    run.reportProgress({
+      state: 'encoding',
+      fileProgress: 1,
+      size,
+      remainingSec: null,
+    });
     await callEncoder(() => videoEncoder.finish(), run.signal);
-    return size;
+    return { path, size };
   } catch (error) {
     await Promise.allSettled([videoEncoder.cancel()]);
     if (watcher.wasInBackground() && !(error instanceof StorageFullError)) {

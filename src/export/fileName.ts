@@ -1,3 +1,5 @@
+import { isBlankName } from '../document/projectName';
+
 const FALLBACK_STEM = 'Untitled';
 
 /** File systems allow 255 bytes, and pickers append a counter to a duplicate. */
@@ -30,8 +32,19 @@ function truncateToByteCount(text: string, maxByteCount: number): string {
   return truncated;
 }
 
-/** Returns a file name that every platform accepts. `extension` has no dot. */
-export function createSafeFileName(name: string, extension: string): string {
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/**
+ * Returns a file name that every platform accepts. `extension` has no dot.
+ * `suffix` follows `name`, and is neither sanitised nor truncated.
+ */
+export function createSafeFileName(
+  name: string,
+  extension: string,
+  suffix = '',
+): string {
   const sanitized = [...name]
     .filter(character => !UNPAIRED_SURROGATE.test(character))
     .join('')
@@ -45,5 +58,5 @@ export function createSafeFileName(name: string, extension: string): string {
     TRAILING_DOTS_AND_SPACES,
     '',
   );
-  return `${stem || FALLBACK_STEM}.${extension}`;
+  return `${isBlankName(stem) ? FALLBACK_STEM : stem}${suffix}.${extension}`;
 }

@@ -28,13 +28,14 @@ export function formatTimeLeft(remainingSec: number): string {
 
 /** Returns null when the export has the requested size. */
 export function describeStepDown(
+  verb: 'Rendering' | 'Exported',
   requestedSize: Size,
   outputSize: Size,
 ): { message: string; detail: string } | null {
   return isSameSize(requestedSize, outputSize)
     ? null
     : {
-        message: `Exported at ${formatSize(outputSize)}`,
-        detail: `This device’s video encoder can’t make ${formatSize(requestedSize)}, so a lower size was used.`,
+        message: `${verb} at ${formatSize(outputSize)}`,
+        detail: `This device’s video encoder can’t make ${formatSize(requestedSize)}.`,
       };
 }

@@ -1,6 +1,8 @@
 import { getPixelSize, type AspectRatio } from '../document/aspectRatio';
 import type { Size } from '../utils/geometry';
-import { LONG_EDGES } from './formats';
+
+/** Common encoder limits are 1920×1080 and 1280×720. */
+const FALLBACK_LONG_EDGES = [2160, 1920, 1280, 1080, 720];
 
 /** Covers the rounding of a short edge to an even number. */
 const ASPECT_TOLERANCE = 0.01;
@@ -24,11 +26,10 @@ export function listFallbackSizes(
   const longEdge = getLongEdge(size);
   // Scaling a size of the design's own ratio would round its short edge twice.
   const isCustom = !isSameSize(size, getPixelSize(aspectRatio, longEdge));
-  const lowerSizes = LONG_EDGES.filter(edge => edge < longEdge)
-    .reverse()
-    .map(edge =>
+  const lowerSizes = FALLBACK_LONG_EDGES.filter(edge => edge < longEdge).map(
+    edge =>
       isCustom ? scaleToLongEdge(size, edge) : getPixelSize(aspectRatio, edge),
-    );
+  );
   return [size, ...lowerSizes];
 }
 

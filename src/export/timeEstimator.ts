@@ -15,7 +15,10 @@ export function createTimeEstimator(): TimeEstimator {
     estimateRemainingSec(progress) {
       baseline ??= { timeMs: Date.now(), progress };
       const elapsedMs = Date.now() - baseline.timeMs;
-      if (elapsedMs < MIN_SAMPLE_DURATION_MS) {
+      if (
+        elapsedMs < MIN_SAMPLE_DURATION_MS ||
+        progress === baseline.progress
+      ) {
         return null;
       }
       const progressPerSec =

@@ -36,10 +36,13 @@ function runTaskOnRuntime<Name extends TaskName>(
   'worklet';
   return captureResult(() => {
     const globals = globalThis as RuntimeGlobals;
-    globals.renderContext ??= createRenderContext(
-      createRenderPlatform().createSurface,
-    );
-    return runRenderTask(globals.renderContext, name, input);
+    globals.renderContext ??= createRenderContext(createRenderPlatform());
+    // This platform is synchronous, so no task returns a promise.
+    return runRenderTask(
+      globals.renderContext,
+      name,
+      input,
+    ) as TaskOutput<Name>;
   });
 }
 

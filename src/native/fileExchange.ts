@@ -115,9 +115,8 @@ export function createFileExchange(): FileExchange {
       pickFile(Platform.OS === 'ios' ? IOS_DOCUMENT_TYPE : '*/*'),
     pickImageFile: () => pickFile(types.images),
     readFile,
-    ...{ saveFiles, shareFiles },
-    saveFile: (path, mimeType) => saveFiles([{ path, mimeType }]),
-    shareFile: (path, mimeType) => shareFiles([{ path, mimeType }]),
+    saveFiles,
+    shareFiles,
     subscribeToIncomingFiles: createIncomingFileSource(),
   };
 }

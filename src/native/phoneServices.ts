@@ -7,7 +7,9 @@ import {
   createSystemColorPicker,
   deviceMemory,
   haptics,
+  wakeLock,
 } from './device';
+import { createPhotoLibrary, createWallpaper } from './exportDestinations';
 import { createFileExchange } from './fileExchange';
 import { fileStore } from './fileStore';
 import { createFrameView } from './frameView';
@@ -26,6 +28,9 @@ const processServices: Omit<Services, 'fileExchange'> = {
   keyValueStore: createKeyValueStore(),
   files: fileStore,
   photos: photoService,
+  photoLibrary: createPhotoLibrary(),
+  wallpaper: createWallpaper(),
+  wakeLock,
   renderer: createWorkletRenderer(),
   videoEncoder: createVideoEncoder(),
   memory: deviceMemory,

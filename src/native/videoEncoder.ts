@@ -11,28 +11,15 @@ export function createVideoEncoder(): VideoEncoder {
   return {
     async start({ path, size, ...options }) {
       currentPath = path;
-      const settings = {
-        isBitRateLimit: false,
-        keyFrameIntervalSec: 2,
+      const status = await nativeVideoEncoder.start(toAbsolutePath(path), {
         ...size,
         ...options,
-      };
-      const status = await nativeVideoEncoder.start(
-        toAbsolutePath(path),
-        settings,
-      );
+      });
       if (status === 'unsupported') {
         return 'refused';
       }
       assertCompleted(status, 'VideoEncoder.start');
       return 'started';
-    },
-
-    async append(frame) {
-      const status = nativeVideoEncoder.appendFrame(
-        frame.pixels.buffer as ArrayBuffer,
-      );
-      assertCompleted(status, 'VideoEncoder.appendFrame');
     },
 
     async finish() {

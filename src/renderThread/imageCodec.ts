@@ -15,6 +15,11 @@ const SKIA_FORMATS = {
   webp: ImageFormat.WEBP,
 };
 
+export function isLossless({ format, quality }: ImageEncoding): boolean {
+  'worklet';
+  return format === 'png' || (format === 'webp' && quality === 100);
+}
+
 /** Copies the pixels into Skia. An opaque image encodes with no alpha channel. */
 export function createRasterImage(
   { width, height, pixels }: PixelBuffer,
@@ -34,7 +39,7 @@ export function createRasterImage(
   );
   data.dispose();
   if (!image) {
-    throw new Error(`Image allocation failed for ${width}x${height}`);
+    throw new RangeError(`Image allocation failed for ${width}x${height}`);
   }
   return image;
 }
@@ -51,7 +56,7 @@ export function encodeAndDisposeImage(
       quality,
     );
     if (!bytes) {
-      throw new Error(`Encoder allocation failed for format ${format}`);
+      throw new RangeError(`Encoder allocation failed for format ${format}`);
     }
     return bytes;
   } finally {

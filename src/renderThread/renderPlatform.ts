@@ -7,8 +7,12 @@ import type { PixelBuffer, SurfaceFactory } from '../render/types';
  */
 export interface RenderPlatform {
   createSurface: SurfaceFactory;
-  /** Reads from (0, 0). The result is valid until the next call, which may reuse it. */
-  readPixels(canvas: SkCanvas, info: ImageInfo): Uint8Array | null;
+  /** Reads from (0, 0), into `buffer` where the platform can reuse one. */
+  readPixels(
+    canvas: SkCanvas,
+    info: ImageInfo,
+    buffer: Uint8Array | undefined,
+  ): Uint8Array | null;
   /** Hands an opaque sRGB frame to the started `VideoEncoder`, and waits until it can take another. */
   appendVideoFrame(frame: PixelBuffer): void | Promise<void>;
   /** Creates or replaces the `FileStore` file at `path`. */

@@ -1,46 +1,9 @@
-import type { FrameRequest } from '../render/types';
-import type {
-  BackgroundRenderer,
-  ImageEncoding,
-  StillOptions,
-} from '../services/backgroundRenderer';
-import { runUntilAborted } from '../utils/abort';
+import type { BackgroundRenderer } from '../services/backgroundRenderer';
 import { createTaskQueue, type TaskOptions } from '../utils/taskQueue';
+import { renderStillOnThread, renderVideoOnThread } from './exportSequences';
 import { runInForeground } from './foreground';
 import type { TaskInput, TaskName, TaskOutput } from './renderTasks';
-import { planTiles } from './tiles';
-
-/** A thread that calls `runRenderTask` with a `RenderContext` of its own. */
-export interface RenderThread {
-  runTask<Name extends TaskName>(
-    name: Name,
-    input: TaskInput<Name>,
-  ): Promise<TaskOutput<Name>>;
-  /** Frees the thread's memory. A running task may never settle. */
-  dispose(): void;
-}
-
-async function renderStillOnThread(
-  thread: RenderThread,
-  request: FrameRequest,
-  encoding: ImageEncoding,
-  { signal, onPaintProgress, onEncodeStart }: StillOptions,
-): Promise<Uint8Array> {
-  const runTask: RenderThread['runTask'] = (name, input) =>
-    runUntilAborted(() => thread.runTask(name, input), signal);
-
-  const tiles = planTiles(request.size);
-  for (const [index, region] of tiles.entries()) {
-    await runInForeground(
-      () => runTask('paintStillTile', { ...request, region }),
-      signal,
-    );
-    onPaintProgress((index + 1) / tiles.length);
-  }
-  const input = { request, encoding };
-  onEncodeStart(await runTask('estimateEncodeDurationMs', input));
-  return runTask('encodeStill', input);
-}
+import type { RenderThread } from './renderThread';
 
 export function createThreadedRenderer(
   startThread: () => RenderThread,
@@ -78,6 +41,25 @@ export function createThreadedRenderer(
     );
   }
 
+  /**
+   * An export takes the idle thread out of the queue, and later tasks start
+   * another instead of waiting for it. Its large buffers end with the thread.
+   */
+  async function runOnOwnThread(
+    runSequence: (thread: RenderThread) => Promise<void>,
+    signal: AbortSignal,
+  ): Promise<void> {
+    let thread: RenderThread | undefined;
+    try {
+      const takeThread = async () => (thread = acquireThread());
+      await runSequence(
+        await enqueueTask(takeThread, { signal, isUrgent: true }),
+      );
+    } finally {
+      thread?.dispose();
+    }
+  }
+
   return {
     renderPixels: (request, options) =>
       enqueueGpuTask('paintPixels', request, options),
@@ -85,20 +67,16 @@ export function createThreadedRenderer(
     renderImage: (request, encoding, options) =>
       enqueueGpuTask('paintImage', { request, encoding }, options),
 
-    // Skia's encoder cannot be interrupted, so a still takes the idle thread out
-    // of the queue, and later tasks start another instead of waiting for it.
-    renderStill(request, encoding, options) {
-      const renderOnOwnThread = async () => {
-        const thread = await enqueueTask(async () => acquireThread(), {
-          isUrgent: true,
-        });
-        try {
-          return await renderStillOnThread(thread, request, encoding, options);
-        } finally {
-          thread.dispose();
-        }
-      };
-      return runUntilAborted(renderOnOwnThread, options.signal);
-    },
+    renderStill: (request, encoding, options) =>
+      runOnOwnThread(
+        thread => renderStillOnThread(thread, request, encoding, options),
+        options.signal,
+      ),
+
+    renderVideo: (requests, options) =>
+      runOnOwnThread(
+        thread => renderVideoOnThread(thread, requests, options),
+        options.signal,
+      ),
   };
 }

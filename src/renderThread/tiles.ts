@@ -1,8 +1,6 @@
+import { MAX_TILE_EDGE } from '../render/planDraws';
 import type { PixelBuffer } from '../render/types';
 import type { Position, Rect, Size } from '../utils/geometry';
-
-/** Half the smallest texture limit on phones, which leaves room for effect margins. */
-const MAX_TILE_EDGE = 2048;
 
 export const BYTES_PER_PIXEL = 4;
 

@@ -8,31 +8,43 @@ export interface ImageEncoding {
 }
 
 export interface StillOptions {
+  /** `FileStore` path of the file to write. */
+  path: string;
   signal: AbortSignal;
   /** Reports the fraction of tiles painted, 0–1. */
   onPaintProgress(fraction: number): void;
   onEncodeStart(estimatedDurationMs: number): void;
 }
 
+export interface VideoRenderOptions {
+  signal: AbortSignal;
+  onFrameAppended(frameCount: number): void;
+}
+
 /**
  * Paints and encodes off the JS and UI threads. Painting waits while the app is
- * in the background. Encoded files carry no wide-gamut profile.
+ * in the background.
  */
 export interface BackgroundRenderer {
   renderPixels(
     request: FrameRequest,
     options?: TaskOptions,
   ): Promise<PixelBuffer>;
-  /** Returns an encoded file of a frame that fits in one texture. */
+  /** Returns an encoded file, with no colour profile, of a frame that fits in one texture. */
   renderImage(
     request: FrameRequest,
     encoding: ImageEncoding,
     options?: TaskOptions,
   ): Promise<Uint8Array>;
-  /** Returns an encoded file of any size, painted in tiles. Other calls do not wait for it. */
+  /** Writes a file of any size, painted in tiles. Other calls do not wait for it. */
   renderStill(
     request: FrameRequest,
     encoding: ImageEncoding,
     options: StillOptions,
-  ): Promise<Uint8Array>;
+  ): Promise<void>;
+  /** Appends a frame for each request to the started `VideoEncoder`. Other calls do not wait for it. */
+  renderVideo(
+    requests: FrameRequest[],
+    options: VideoRenderOptions,
+  ): Promise<void>;
 }

@@ -20,9 +20,9 @@ export interface FileExchange {
   pickImageFile(): Promise<ExternalFile | null>;
   /** Reads the file's first `maxByteCount` bytes, or all of a shorter file. */
   readFile(file: ExternalFile, maxByteCount: number): Promise<Uint8Array>;
-  /** Copies the `FileStore` file at `path` to a location that the user picks. */
-  saveFile(path: string, mimeType: string): Promise<DialogOutcome>;
-  shareFile(path: string, mimeType: string): Promise<DialogOutcome>;
+  /** Copies all of `files` to one location that the user picks. */
+  saveFiles(files: OutputFile[]): Promise<DialogOutcome>;
+  shareFiles(files: OutputFile[]): Promise<DialogOutcome>;
   /**
    * Reports files that the system hands to the app, including the one that
    * launched it. Returns the unsubscribe function.

@@ -4,7 +4,10 @@ import type {
   Clipboard,
   DeviceMemory,
   Haptics,
+  PhotoLibrary,
+  ScreenWakeLock,
   SystemColorPicker,
+  Wallpaper,
 } from './device';
 import type { FileExchange } from './fileExchange';
 import type { FileStore } from './fileStore';
@@ -21,6 +24,11 @@ export interface Services {
   files: FileStore;
   fileExchange: FileExchange;
   photos: PhotoService;
+  /** Null where adding a photo needs a permission that also grants reading. */
+  photoLibrary: PhotoLibrary | null;
+  /** Null where apps cannot open the system's wallpaper screen. */
+  wallpaper: Wallpaper | null;
+  wakeLock: ScreenWakeLock;
   renderer: BackgroundRenderer;
   videoEncoder: VideoEncoder;
   memory: DeviceMemory;

@@ -1,4 +1,3 @@
-import type { PixelBuffer } from '../render/types';
 import type { Size } from '../utils/geometry';
 
 export interface VideoOptions {
@@ -6,21 +5,25 @@ export interface VideoOptions {
   path: string;
   size: Size;
   fps: number;
+  frameCount: number;
   bitsPerSecond: number;
+  /** The encoder must not exceed `bitsPerSecond` for the sake of quality. */
+  isBitRateLimit: boolean;
+  /** An encoder whose key frames are visibly coarse may write fewer. */
+  keyFrameIntervalSec: number;
+  /** The coarsest H.264 QP of any presented frame, where the encoder can apply it. */
+  maxQuantizer?: number;
 }
 
 /**
- * Writes one H.264 MP4 at a time, in BT.709 limited range. A call rejects with
+ * Writes one H.264 MP4 at a time, with `moov` first, from the frames of
+ * `BackgroundRenderer.renderVideo`. It is tagged with the sRGB transfer function,
+ * BT.709 primaries and matrix, and limited range. A call rejects with
  * `StorageFullError` when the device has no storage left.
  */
 export interface VideoEncoder {
-  /** Resolves to `refused`, leaving no file, when the size or rate is unsupported. */
+  /** Resolves to `refused`, leaving no file, when neither the size nor its rotation is supported. */
   start(options: VideoOptions): Promise<'started' | 'refused'>;
-  /**
-   * Takes ownership of an opaque sRGB frame, and resolves when the encoder can
-   * take another. iOS may refuse a size only here, by rejecting the first frame.
-   */
-  append(frame: PixelBuffer): Promise<void>;
   finish(): Promise<void>;
   /** Stops encoding and deletes the partial file. Valid in any state. */
   cancel(): Promise<void>;

@@ -24,7 +24,7 @@ test('acceptance 9: the largest MP4 size is 3840', async ({ page }) => {
 
   await expect(
     sheet.getByRole('radiogroup', { name: 'Size' }).getByRole('radio'),
-  ).toHaveText(['1080', '2160', '3840', 'Custom']);
+  ).toHaveText(['1080', '2160', '3840']);
 });
 
 test('the sheet opens with the default format and size, and their figures', async ({
@@ -144,9 +144,12 @@ test('an odd MP4 size is explained and cannot be rendered', async ({
 test('the file takes a safe form of the design name', async ({ page }) => {
   await openEditor(page, createProject({ name: '../Dawn: "take 2"' }));
 
-  const { fileName } = await exportFile(page, { format: 'webp', size: 1080 });
+  const { fileName } = await exportFile(page, {
+    format: 'webp',
+    size: 'Square',
+  });
 
-  expect(fileName).toBe('Dawn take 2.webp');
+  expect(fileName).toBe('Dawn take 2-1080x1080.webp');
 });
 
 test('a failed share says why and keeps the file for saving', async ({
@@ -154,8 +157,8 @@ test('a failed share says why and keeps the file for saving', async ({
 }) => {
   await openEditor(page, createProject());
   await page.evaluate(() => {
-    window.services.fileExchange.shareFile = () =>
-      Promise.reject(new Error('No target is installed'));
+    window.services.fileExchange.shareFiles = () =>
+      Promise.reject(new window.StorageFullError('ENOSPC'));
   });
   const sheet = await openExportSheet(page, { size: 1080 });
   await getButton(sheet, 'Render').tap();
@@ -163,7 +166,7 @@ test('a failed share says why and keeps the file for saving', async ({
 
   await getButton(sheet, 'Share').tap();
 
-  await expect(sheet.getByText('No target is installed')).toBeVisible();
+  await expect(sheet.getByText('out of storage')).toBeVisible();
   const { path } = await saveExportResult(page);
   expect((await sharp(path).metadata()).height).toBe(1080);
 });

@@ -48,7 +48,7 @@ test('three 2 s loops at 30 fps are 180 frames that repeat without a seam', asyn
   expect(getMeanDifference(frames[150], frames[120])).toBeGreaterThan(5);
 });
 
-test('pure red is tagged BT.709 limited range, with Y = 63', async ({
+test('pure red is tagged BT.709 limited range with the sRGB transfer function, with Y = 63', async ({
   page,
 }) => {
   await openEditor(page, createFlatProject('#FF0000', { motion: MOTION }));
@@ -60,7 +60,7 @@ test('pure red is tagged BT.709 limited range, with Y = 63', async ({
     color_range: 'tv',
     color_space: 'bt709',
     color_primaries: 'bt709',
-    color_transfer: 'bt709',
+    color_transfer: 'iec61966-2-1',
   });
   const luma = decodeLumaPlane(path);
   const meanLuma =
@@ -99,6 +99,8 @@ test('a 1:1 design at 3840 falls back to 2160 and says so', async ({
 
 test('memory stays flat over 1,800 frames', async ({ page, browser }) => {
   const warmUpFrameCount = 400;
+  // The render thread ends with the last frame, which would hide a leak.
+  const lastSampledFrameCount = 1700;
   const samples = [];
   await page.exposeFunction('sampleMemory', async () =>
     samples.push(await getResidentByteCount(browser)),
@@ -107,17 +109,19 @@ test('memory stays flat over 1,800 frames', async ({ page, browser }) => {
     page,
     createProject({ motion: { ...MOTION, durationSec: 30 } }),
   );
-  await page.evaluate(firstSampleIndex => {
-    const { videoEncoder } = window.services;
-    const { append } = videoEncoder;
-    let frameCount = 0;
-    videoEncoder.append = async frame => {
-      await append(frame);
-      if ([firstSampleIndex, 1800].includes(++frameCount)) {
-        await window.sampleMemory();
-      }
-    };
-  }, warmUpFrameCount);
+  await page.evaluate(
+    sampledCounts => {
+      const { renderer } = window.services;
+      const { renderVideo } = renderer;
+      renderer.renderVideo = (requests, { signal }) =>
+        renderVideo(requests, {
+          signal,
+          onFrameAppended: frameCount =>
+            sampledCounts.includes(frameCount) && window.sampleMemory(),
+        });
+    },
+    [warmUpFrameCount, lastSampledFrameCount],
+  );
 
   await openExportSheet(page, { format: 'mp4', size: SMALL_SIZE, fps: 60 });
   await getButton(page, 'Render').tap();
@@ -125,6 +129,9 @@ test('memory stays flat over 1,800 frames', async ({ page, browser }) => {
 
   expect(probeVideo(path).nb_frames).toBe('1800');
   const allFramesByteCount =
-    (1800 - warmUpFrameCount) * SMALL_SIZE.width * SMALL_SIZE.height * 4;
+    (lastSampledFrameCount - warmUpFrameCount) *
+    SMALL_SIZE.width *
+    SMALL_SIZE.height *
+    4;
   expect(samples[1] - samples[0]).toBeLessThan(allFramesByteCount / 3);
 });

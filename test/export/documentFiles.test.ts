@@ -2,7 +2,7 @@ import {
   readDocumentFile,
   writeDocumentFile,
 } from '../../src/export/documentFiles';
-import { shareExportFile } from '../../src/export/exportFiles';
+import { shareExportFiles } from '../../src/export/exportFiles';
 import { expectImportOf } from '../document/expectations';
 import project from '../document/fixtures/project-v2.json';
 import { EDGE_CASE_NAMES } from '../support/edgeCaseNames';
@@ -16,7 +16,7 @@ function createServices() {
     files: createMemoryFileStore(),
     keyValueStore: createMemoryKeyValueStore(),
     renderer: { renderImage: async () => Uint8Array.of(1) },
-    fileExchange: { shareFile: async () => 'completed' },
+    fileExchange: { shareFiles: async () => 'completed' },
   };
 }
 
@@ -62,7 +62,9 @@ test('a document is written even when its thumbnail fails to render', async () =
 test('a shared document is not overwritten by another of the same name', async () => {
   const services = createServices();
   const sharedPath = await writeDocumentFile(services, project);
-  await shareExportFile(services, sharedPath, 'application/octet-stream');
+  await shareExportFiles(services, [
+    { path: sharedPath, mimeType: 'application/octet-stream' },
+  ]);
 
   await writeDocumentFile(services, { ...project, effects: [] });
 

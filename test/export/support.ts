@@ -44,42 +44,71 @@ export function createDeferred() {
 }
 
 /** Runs the real render tasks on Skia's CPU rasteriser. */
-export function startCpuThread() {
-  const context = createRenderContext((width, height) =>
-    Skia.Surface.Make(width, height),
-  );
+export function startCpuThread(platformOverrides = {}) {
+  const context = createRenderContext({
+    createSurface: (width, height) => Skia.Surface.Make(width, height),
+    readPixels: (canvas, info) => canvas.readPixels(0, 0, info),
+    ...platformOverrides,
+  });
   return {
     runTask: async (name, input) => runRenderTask(context, name, input),
     dispose: () => releaseGpuResources(context),
   };
 }
 
-/** Returns a thread factory whose task `taskName` is replaced by `runTask`. */
+/** Returns a thread factory whose task `taskName` is replaced by `runTask(input, runRealTask)`. */
 export function replaceTask(taskName, runTask) {
-  return () => {
-    const thread = startCpuThread();
+  return platformOverrides => {
+    const thread = startCpuThread(platformOverrides);
+    const runRealTask = input => thread.runTask(taskName, input);
     return {
       ...thread,
       runTask: (name, input) =>
-        name === taskName ? runTask(input) : thread.runTask(name, input),
+        name === taskName
+          ? runTask(input, runRealTask)
+          : thread.runTask(name, input),
     };
   };
+}
+
+function createCountingWakeLock() {
+  const wakeLock = {
+    holderCount: 0,
+    acquire() {
+      wakeLock.holderCount++;
+      return () => wakeLock.holderCount--;
+    },
+  };
+  return wakeLock;
 }
 
 export function createExportFixture({
   startThread = startCpuThread,
   capacityByteCount,
+  acceptsSize,
 } = {}) {
   const files = createMemoryFileStore({ capacityByteCount });
+  const videoEncoder = createStubVideoEncoder(files, acceptsSize);
+  const platformOverrides = {
+    appendVideoFrame: frame => videoEncoder.append(frame),
+    async writeFile(path, parts) {
+      for (const part of parts) {
+        await files.appendFile(path, part);
+      }
+    },
+  };
   const services = {
     files,
-    renderer: createThreadedRenderer(startThread),
-    videoEncoder: createStubVideoEncoder(files),
-    fileExchange: { shareFile: async () => 'completed' },
+    renderer: createThreadedRenderer(() => startThread(platformOverrides)),
+    videoEncoder,
+    fileExchange: { shareFiles: async () => 'completed' },
     keyValueStore: createMemoryKeyValueStore(),
+    wakeLock: createCountingWakeLock(),
   };
   const job = createExportJob(services);
-  return { ...services, services, job, getStatus: job.store.getState };
+  const getStatus = job.store.getState;
+  const getOutput = () => getStatus().outputs[0];
+  return { ...services, services, job, getStatus, getOutput };
 }
 
 export function createLoopProject(durationSec = 2) {

@@ -18,6 +18,7 @@ export function createStubVideoEncoder(files, acceptsSize = fitsLevel52) {
       await files.writeFile(path, new Uint8Array());
       return 'started';
     },
+    /** Stands in for `RenderPlatform.appendVideoFrame`. */
     append: frame => files.appendFile(path, frame.pixels.subarray(0, 4)),
     async finish() {
       path = null;

@@ -1,12 +1,17 @@
 import type { Page } from '@playwright/test';
 import { getButton, selectOption, selectTab } from '../app';
 import { leaveEditor, openDesign } from '../editor';
-import { openExportSheet, waitForExportResult } from '../exportSheet';
+import {
+  holdNextVideo,
+  openExportSheet,
+  tickTile,
+  waitForExportResult,
+} from '../exportSheet';
 import { EDITED_DESIGN_NAME } from './samples';
 import { closeModal, pressButton, type VisitStop } from './stop';
 
 const LOW_MEMORY_BYTE_COUNT = 2 ** 30;
-const BLOCKED_FRAME_NUMBER = 20;
+const HELD_FRAME_COUNT = 20;
 
 async function tourStillExport(page: Page, visitStop: VisitStop) {
   await page.evaluate(byteCount => {
@@ -17,7 +22,7 @@ async function tourStillExport(page: Page, visitStop: VisitStop) {
   await selectOption(sheet, '7680');
   await visitStop('export-memory-warning');
   await selectOption(sheet, '1080');
-  await selectOption(sheet, 'Custom');
+  await tickTile(sheet, 'Custom');
   await visitStop('export-custom');
   await selectOption(sheet, 'WebP');
   await selectOption(sheet, '1080');
@@ -25,7 +30,23 @@ async function tourStillExport(page: Page, visitStop: VisitStop) {
   await pressButton(sheet, 'Render');
   await waitForExportResult(page);
   await visitStop('export-done');
+  await page.evaluate(() => {
+    const { photoLibrary } = window.services;
+    if (photoLibrary) {
+      photoLibrary.saveFiles = async () => 'denied';
+    }
+  });
+  await pressButton(sheet, 'Save to Photos');
+  await visitStop('export-photos-denied');
   await pressButton(sheet, 'Export another');
+  await tickTile(sheet, 'Story');
+  await tickTile(sheet, 'Square');
+  await visitStop('export-set');
+  await pressButton(sheet, 'Render');
+  await waitForExportResult(page);
+  await visitStop('export-set-done');
+  await pressButton(sheet, 'Export another');
+  await selectOption(sheet, '1080');
   await selectOption(sheet, 'MP4 loop');
   await visitStop('export-motion-off');
   await pressButton(sheet, 'Turn on motion');
@@ -34,20 +55,13 @@ async function tourStillExport(page: Page, visitStop: VisitStop) {
 }
 
 async function tourVideoExport(page: Page, visitStop: VisitStop) {
-  // An encoder that stops answering holds the job in its running state.
-  await page.evaluate(blockedFrameNumber => {
-    const { videoEncoder } = window.services;
-    const { append } = videoEncoder;
-    let frameCount = 0;
-    videoEncoder.append = frame =>
-      ++frameCount < blockedFrameNumber ? append(frame) : new Promise(() => {});
-  }, BLOCKED_FRAME_NUMBER);
+  await holdNextVideo(page, HELD_FRAME_COUNT);
   const sheet = await openExportSheet(page, {
     format: 'mp4',
     size: { width: 256, height: 320 },
   });
   await pressButton(sheet, 'Render');
-  await getButton(sheet, 'Cancel').click({ trial: true });
+  await page.waitForFunction(() => window.resumeVideo);
   await visitStop('export-progress');
   await pressButton(sheet, 'Close');
   await visitStop('export-close-requested');
@@ -56,9 +70,14 @@ async function tourVideoExport(page: Page, visitStop: VisitStop) {
   await getButton(sheet, 'Render').click({ trial: true });
   await visitStop('export-cancelled');
 
+  await selectOption(sheet, 'Small for web');
+  await pressButton(sheet, 'Render');
+  await waitForExportResult(page);
+  await visitStop('export-web-done');
+  await pressButton(sheet, 'Export another');
+
   await page.evaluate(() => {
-    window.services.videoEncoder.start = () =>
-      Promise.reject(new RangeError('Array buffer allocation failed'));
+    window.services.videoEncoder.start = async () => 'refused';
   });
   await pressButton(sheet, 'Render');
   await getButton(sheet, 'Retry').click({ trial: true });

@@ -1,15 +1,17 @@
 import type { ExportPlan } from '../../../src/export/exportPlan';
-import type { FileExchange } from '../../../src/services/fileExchange';
 import { createExportJob } from '../../../src/export/exportJob';
+import { getItem } from '../../../src/utils/getItem';
 import { createWorkerRenderer } from '../../services/backgroundRenderer';
-import { createBrowserFileExchange } from '../../services/fileExchange';
+import { downloadFiles } from '../../services/fileExchange';
 import { createBrowserFileStore } from '../../services/fileStore';
-import { createWebCodecsEncoder } from '../../services/videoEncoder';
+import { webCodecsEncoder } from '../../services/videoEncoder';
+import { browserWakeLock } from '../../services/wakeLock';
+import { getToolErrorText } from '../renderErrors';
 
 declare global {
   interface Window {
     runExportJob: typeof runExportJob;
-    saveExportedFile: FileExchange['saveFile'];
+    downloadFiles: typeof downloadFiles;
   }
 }
 
@@ -17,21 +19,22 @@ declare global {
 async function runExportJob(plan: ExportPlan) {
   const job = createExportJob({
     renderer: createWorkerRenderer(),
-    videoEncoder: createWebCodecsEncoder(),
+    videoEncoder: webCodecsEncoder,
+    wakeLock: browserWakeLock,
     files: createBrowserFileStore(),
     keyValueStore: localStorage,
   });
-  await job.start(plan);
+  await job.start([plan]);
   const status = job.store.getState();
   switch (status.state) {
     case 'done':
-      return status.output;
+      return getItem(status.outputs, 0);
     case 'failed':
-      return { message: status.error.message, detail: status.error.detail };
+      return getToolErrorText(status.error);
     default:
       throw new Error(`The export job ended in state ${status.state}`);
   }
 }
 
 window.runExportJob = runExportJob;
-window.saveExportedFile = createBrowserFileExchange().saveFile;
+window.downloadFiles = downloadFiles;

@@ -75,7 +75,7 @@ export function ExportDocumentPanel({ project }: { project: Project }) {
         />
       )}
       {path !== undefined && (
-        <ResultActions path={path} mimeType={DOCUMENT_MIME_TYPE} />
+        <ResultActions files={[{ path, mimeType: DOCUMENT_MIME_TYPE }]} />
       )}
     </>
   );

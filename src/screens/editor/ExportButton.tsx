@@ -2,22 +2,30 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { updateMotion } from '../../edits/motion';
+import type { ExportSession } from '../../export/exportSession';
 import { finishActiveInput } from '../../hooks/activeInput';
 import { createThemedStyles } from '../../theme/theme';
 import { ExportSheet } from '../export/ExportSheet';
+import { useExportSession } from '../export/useExportSession';
 import { useEditor, useEditorState } from './editorContext';
 import { usePausedPlayback } from './usePausedPlayback';
 
 interface EditorExportSheetProps {
+  session: ExportSession;
   loopPhase: number;
   onClose: () => void;
 }
 
-function EditorExportSheet({ loopPhase, onClose }: EditorExportSheetProps) {
+function EditorExportSheet({
+  session,
+  loopPhase,
+  onClose,
+}: EditorExportSheetProps) {
   const { applyEdit } = useEditor();
   const project = useEditorState(state => state.project);
   return (
     <ExportSheet
+      session={session}
       project={project}
       timeSec={loopPhase * project.motion.durationSec}
       onEnableMotion={() =>
@@ -30,18 +38,22 @@ function EditorExportSheet({ loopPhase, onClose }: EditorExportSheetProps) {
 
 export function ExportButton({ isCompact }: { isCompact: boolean }) {
   const styles = useStyles();
-  const { loopPhase } = useEditor();
+  const { loopPhase, store } = useEditor();
+  const session = useExportSession();
   // The playhead when the sheet opened; null while it is closed.
   const [exportPhase, setExportPhase] = useState<number | null>(null);
   usePausedPlayback(exportPhase !== null);
 
+  function openSheet() {
+    finishActiveInput();
+    session.discardStaleResult(store.getState().project);
+    setExportPhase(loopPhase.get());
+  }
+
   const buttonProps = {
     label: 'Export',
     icon: 'share-outline',
-    onPress: () => {
-      finishActiveInput();
-      setExportPhase(loopPhase.get());
-    },
+    onPress: openSheet,
   } as const;
 
   return (
@@ -53,6 +65,7 @@ export function ExportButton({ isCompact }: { isCompact: boolean }) {
       )}
       {exportPhase !== null && (
         <EditorExportSheet
+          session={session}
           loopPhase={exportPhase}
           onClose={() => setExportPhase(null)}
         />

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TextField } from '../../components/TextField';
-import { parseEdge } from '../../export/customSize';
-import type { SizeText } from '../../export/exportForm';
+import { parseEdge, type SizeText } from '../../export/customSize';
 import type { ExportFormat } from '../../export/formats';
 
 const EDGES = [

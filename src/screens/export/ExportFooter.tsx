@@ -1,33 +1,33 @@
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import type { SettledStatus } from '../../export/exportJob';
-import { EXPORT_MIME_TYPES } from '../../export/formats';
+import { listOutputFiles } from '../../export/runExport';
 import { ResultActions } from './ResultActions';
 
 interface ExportFooterProps {
   /** Null while the job is running. */
   status: SettledStatus | null;
-  disabled: boolean;
+  canRender: boolean;
   onRender: () => void;
   onCancel: () => void;
 }
 
 export function ExportFooter({
   status,
-  disabled,
+  canRender,
   onRender,
   onCancel,
 }: ExportFooterProps) {
   if (status?.state === 'done') {
     return (
       <ResultActions
-        path={status.output.path}
-        mimeType={EXPORT_MIME_TYPES[status.plan.format]}
+        files={listOutputFiles(status.outputs)}
+        photoFiles={status.outputs}
       />
     );
   }
   if (status === null) {
-    return <Button label="Cancel" disabled={disabled} onPress={onCancel} />;
+    return <Button label="Cancel" onPress={onCancel} />;
   }
   const hasFailed = status.state === 'failed';
   return (
@@ -46,7 +46,7 @@ export function ExportFooter({
         label={hasFailed ? 'Retry' : 'Render'}
         icon={hasFailed ? 'refresh-outline' : 'sparkles-outline'}
         variant="primary"
-        disabled={disabled}
+        disabled={!canRender}
         onPress={onRender}
       />
     </>

@@ -1,78 +1,52 @@
-import { memo } from 'react';
-import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { Checkerboard } from '../../components/Checkerboard';
-import { DesignImage } from '../../components/DesignImage';
-import { DesignPlayer } from '../../components/liveCanvas/DesignPlayer';
-import type { Design } from '../../document/types';
-import { formatSize } from '../../export/labels';
-import { scaleToLongEdge } from '../../export/sizes';
+import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { createThemedStyles } from '../../theme/theme';
-import { RADIUS, SPACING } from '../../theme/tokens';
-import { fitAspectInside, type Size } from '../../utils/geometry';
+import type { FrameRequest } from '../../render/types';
+import { SPACING } from '../../theme/tokens';
+import { arrangeInRows } from './pictureRows';
+import { PreviewPicture } from './PreviewPicture';
 
-const PREVIEW_LONG_EDGE = 900;
+const PICTURE_GAP = 6;
+/** In pixels. */
+const RENDER_LONG_EDGE = { single: 900, inSet: 480 };
 
-/** `width` and `height` are those of the output, in pixels. */
-interface ExportPreviewProps extends Size {
-  design: Design;
-  timeSec: number;
-  hasAlpha: boolean;
+interface ExportPreviewProps {
+  /** One for each file. */
+  requests: FrameRequest[];
   isPlaying: boolean;
 }
 
-/** The output's picture, in its own shape, centred in the parent. */
-export const ExportPreview = memo(function ExportPreview({
-  design,
-  width,
-  height,
-  timeSec,
-  hasAlpha,
-  isPlaying,
-}: ExportPreviewProps) {
-  const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
+/** The picture of each file, in its own shape, centred in the parent. */
+export function ExportPreview({ requests, isPlaying }: ExportPreviewProps) {
   const [bounds, handleLayout] = useLayoutSize();
-  const artworkSize = bounds && fitAspectInside(width / height, bounds);
+  const layout = bounds && arrangeInRows(requests, bounds, PICTURE_GAP);
+  const isSingle = requests.length === 1;
 
   return (
     <View onLayout={handleLayout} style={styles.bounds}>
-      {artworkSize && (
-        <View
-          accessible
-          role="img"
-          aria-label={`Preview at ${formatSize({ width, height })}`}
-          style={[styles.artwork, artworkSize]}
-        >
-          {hasAlpha && <Checkerboard />}
-          <DesignImage
-            design={design}
-            pixelSize={scaleToLongEdge({ width, height }, PREVIEW_LONG_EDGE)}
-            timeSec={timeSec}
-            hasAlpha={hasAlpha}
-            style={styles.image}
-          />
-          {isPlaying && !isMotionReduced && (
-            <DesignPlayer design={design} size={artworkSize} isPlaying />
-          )}
+      {layout?.rows.map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map((request, columnIndex) => (
+            <PreviewPicture
+              key={columnIndex}
+              request={request}
+              height={layout.rowHeight}
+              renderLongEdge={RENDER_LONG_EDGE[isSingle ? 'single' : 'inSet']}
+              isPlaying={isPlaying && isSingle}
+            />
+          ))}
         </View>
-      )}
+      ))}
     </View>
   );
-});
+}
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   bounds: {
     position: 'absolute',
     inset: SPACING.md,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: PICTURE_GAP,
   },
-  artwork: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.badge,
-    backgroundColor: colors.barBorder,
-  },
-  image: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
-}));
+  row: { flexDirection: 'row', gap: PICTURE_GAP },
+});

@@ -27,7 +27,7 @@ export function ExportRecovery() {
   return (
     interruption && (
       <MessageDialog
-        icon="hardware-chip"
+        icon="alert-circle"
         title={interruption.message}
         message={interruption.detail}
         actions={[{ label: 'OK', variant: 'primary', onPress: dismissDialog }]}

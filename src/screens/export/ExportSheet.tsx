@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Dimensions, Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Sheet } from '../../components/Sheet';
 import type { Project } from '../../document/types';
-import {
-  createExportForm,
-  resolveSize,
-  type ExportForm,
-} from '../../export/exportForm';
-import { planExport } from '../../export/exportPlan';
+import type { ExportForm } from '../../export/exportForm';
+import { isRunning } from '../../export/exportJob';
+import type { ExportSession } from '../../export/exportSession';
+import { planExportSet } from '../../export/planExportSet';
+import { resolveSizes } from '../../export/sizeSelection';
+import { useHaptics } from '../../hooks/useHaptics';
 import { useServices } from '../../providers/servicesContext';
-import { useSettingsStore } from '../../providers/settingsContext';
 import { SPACING } from '../../theme/tokens';
 import { CloseConfirmation } from './CloseConfirmation';
 import { ExportFooter } from './ExportFooter';
@@ -17,11 +17,10 @@ import { ExportOptionsForm } from './ExportOptionsForm';
 import { ExportStage } from './ExportStage';
 import { ProgressCard } from './ProgressCard';
 import { ResultCard } from './ResultCard';
-import { useExportJob } from './useExportJob';
 import { useExportLayout } from './useExportLayout';
-import { useIsWithinDoubleTap } from './useIsWithinDoubleTap';
 
 interface ExportSheetProps {
+  session: ExportSession;
   project: Project;
   /** The playhead, at which a still is taken. */
   timeSec: number;
@@ -30,83 +29,89 @@ interface ExportSheetProps {
 }
 
 export function ExportSheet({
+  session,
   project,
   timeSec,
   onEnableMotion,
   onClose,
 }: ExportSheetProps) {
+  const { job, formStore } = session;
   const { memory } = useServices();
-  const { defaultFormat, defaultLongEdge } = useSettingsStore().getState();
+  const playFeedback = useHaptics();
   const [availableByteCount] = useState(() => memory.getAvailableByteCount());
-  const [form, setForm] = useState(() =>
-    createExportForm(defaultFormat, defaultLongEdge),
-  );
-  const [job, status] = useExportJob();
   const [isCloseRequested, setIsCloseRequested] = useState(false);
-  const [isWithinDoubleTap, recordTap] = useIsWithinDoubleTap();
+  const form = useStore(formStore);
+  // Null while running, so that progress does not render the whole sheet again.
+  const status = useStore(job.store, current =>
+    isRunning(current) ? null : current,
+  );
+  const { isSideBySide, panelWidth, minHeight, handleFooterLayout } =
+    useExportLayout();
 
-  const selection = resolveSize(form, project.aspectRatio, availableByteCount);
-  const plan = planExport(project, { ...form, size: selection.size }, timeSec);
-  const isRunning = status === null;
-  const isFormShown = !isRunning && status?.state !== 'done';
-  const isConfirmingClose = isRunning && isCloseRequested;
-  const hasFooterNotice =
-    isConfirmingClose ||
-    status?.state === 'failed' ||
-    status?.state === 'cancelled';
-  const { isSideBySide, panelWidth, minHeight } =
-    useExportLayout(hasFooterNotice);
+  const selection = resolveSizes(form, {
+    aspectRatio: project.aspectRatio,
+    screen: Dimensions.get('screen'),
+    availableByteCount,
+  });
+  const plans = planExportSet(project, form, selection.sizes, timeSec);
   const columnStyle = isSideBySide && [styles.column, { minHeight }];
 
   function handleFormChange(nextForm: ExportForm) {
     job.reset();
-    setForm(nextForm);
+    formStore.setState(nextForm);
   }
 
-  function handleRender() {
-    recordTap();
+  async function handleRender() {
     Keyboard.dismiss();
     setIsCloseRequested(false);
-    void job.start(plan);
+    await session.startExport(project, plans);
+    setIsCloseRequested(false);
+    if (job.store.getState().state === 'done') {
+      playFeedback('success');
+    }
   }
 
-  function handleCancel() {
-    recordTap();
+  function handleStopAndClose() {
     job.cancel();
+    onClose();
   }
-
-  // A stray tap on the backdrop must not discard minutes of rendering.
-  const handleClose = isRunning ? () => setIsCloseRequested(true) : onClose;
 
   return (
     <Sheet
       title="Export"
       panelWidth={panelWidth}
-      onClose={handleClose}
+      // A stray tap on the backdrop must not discard minutes of rendering.
+      onClose={status ? onClose : () => setIsCloseRequested(true)}
       footer={
-        isConfirmingClose ? (
-          <CloseConfirmation
-            onContinue={() => setIsCloseRequested(false)}
-            onClose={onClose}
-          />
-        ) : (
-          <ExportFooter
-            status={status}
-            disabled={isWithinDoubleTap || !selection.isValid}
-            onRender={handleRender}
-            onCancel={handleCancel}
-          />
-        )
+        <View onLayout={handleFooterLayout} style={styles.footer}>
+          {!status && isCloseRequested ? (
+            <CloseConfirmation
+              onContinue={() => setIsCloseRequested(false)}
+              onClose={handleStopAndClose}
+            />
+          ) : (
+            <ExportFooter
+              status={status}
+              canRender={selection.isValid}
+              onRender={() => void handleRender()}
+              onCancel={job.cancel}
+            />
+          )}
+        </View>
       }
     >
       <View style={[styles.group, isSideBySide && styles.row, { minHeight }]}>
-        <ExportStage
-          plan={plan}
-          output={status?.state === 'done' ? status.output : null}
-          style={columnStyle}
-        />
+        <ExportStage job={job} plans={plans} style={columnStyle} />
         <View style={[styles.group, columnStyle]}>
-          {isFormShown && (
+          {!status && <ProgressCard job={job} />}
+          {status?.state === 'done' && (
+            <ResultCard
+              status={status}
+              onRetry={() => void job.retryFailures()}
+              onChangeOptions={job.reset}
+            />
+          )}
+          {status && status.state !== 'done' && (
             <ExportOptionsForm
               design={project}
               form={form}
@@ -114,10 +119,6 @@ export function ExportSheet({
               onChange={handleFormChange}
               onEnableMotion={onEnableMotion}
             />
-          )}
-          {isRunning && <ProgressCard job={job} />}
-          {status?.state === 'done' && (
-            <ResultCard status={status} onChangeOptions={job.reset} />
           )}
         </View>
       </View>
@@ -129,4 +130,5 @@ const styles = StyleSheet.create({
   group: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   column: { flex: 1 },
+  footer: { gap: SPACING.sm },
 });

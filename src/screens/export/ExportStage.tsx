@@ -1,40 +1,65 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { hasMovement } from '../../composition/animatePoints';
-import type { ExportPlan } from '../../export/exportPlan';
-import type { ExportOutput } from '../../export/runExport';
-import { isFrameOpaque } from '../../renderThread/renderContext';
+import { isRunning, type ExportJob } from '../../export/exportJob';
+import { resizePlan, type ExportPlan } from '../../export/exportPlan';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
-import { listExportFacts } from './exportFacts';
+import { listOutputFacts, listPlanFacts } from './exportFacts';
 import { ExportPreview } from './ExportPreview';
 
+/** Returns the plans at the sizes that `job` has really given them, and their figures. */
+function useStageContent(job: ExportJob, formPlans: ExportPlan[]) {
+  const outputs = useStore(job.store, status =>
+    status.state === 'done' ? status.outputs : null,
+  );
+  const runningSize = useStore(job.store, status =>
+    isRunning(status) && formPlans.length === 1 ? status.size : null,
+  );
+  if (outputs) {
+    return {
+      plans: outputs.map(({ plan, size }) => resizePlan(plan, size)),
+      facts: listOutputFacts(outputs),
+      isFinished: true,
+    };
+  }
+  const plans = formPlans.map(plan =>
+    resizePlan(plan, runningSize ?? plan.request.size),
+  );
+  return { plans, facts: listPlanFacts(plans), isFinished: false };
+}
+
+function isMovingLoop({ format, request }: ExportPlan): boolean {
+  return format === 'mp4' && hasMovement(request.design.motion);
+}
+
 interface ExportStageProps {
-  plan: ExportPlan;
-  /** Null until the export has finished. */
-  output: ExportOutput | null;
+  job: ExportJob;
+  /** What the form would export. */
+  plans: ExportPlan[];
   style?: StyleProp<ViewStyle>;
 }
 
-/** The output's picture on the neutral stage, above its key figures. */
-export function ExportStage({ plan, output, style }: ExportStageProps) {
+/** The pictures of the export on the neutral stage, above its key figures. */
+export function ExportStage({
+  job,
+  plans: formPlans,
+  style,
+}: ExportStageProps) {
   const styles = useStyles();
-  const { design, size, timeSec } = plan.request;
-  const isFinishedLoop = output !== null && plan.format === 'mp4';
+  const { plans, facts, isFinished } = useStageContent(job, formPlans);
 
   return (
     <View style={[styles.stage, style]}>
-      <View style={styles.preview}>
+      <View style={[styles.preview, isFinished && styles.finishedPreview]}>
         <ExportPreview
-          {...(output?.size ?? size)}
-          design={design}
-          timeSec={timeSec}
-          hasAlpha={!isFrameOpaque(plan.request)}
-          isPlaying={isFinishedLoop && hasMovement(design.motion)}
+          requests={plans.map(plan => plan.request)}
+          isPlaying={isFinished && plans.every(isMovingLoop)}
         />
       </View>
       <View style={styles.facts}>
-        {listExportFacts(plan, output).map(({ label, value }) => (
+        {facts.map(({ label, value }) => (
           <View key={label} accessible style={styles.fact}>
             <AppText
               variant="readout"
@@ -60,6 +85,8 @@ export function ExportStage({ plan, output, style }: ExportStageProps) {
 const useStyles = createThemedStyles(({ colors, surfaces }) => ({
   stage: { ...surfaces.stage, flexGrow: 1 },
   preview: { flexGrow: 1, minHeight: 110 },
+  // Keeps the result's buttons in view in a short window.
+  finishedPreview: { minHeight: 64 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

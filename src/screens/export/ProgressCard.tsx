@@ -2,25 +2,39 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
 import {
   isRunning,
   type ExportJob,
   type RunningStatus,
 } from '../../export/exportJob';
-import { formatTimeLeft } from '../../export/labels';
+import { describeStepDown, formatTimeLeft } from '../../export/labels';
 import { useIsAppInForeground } from '../../hooks/useIsAppInForeground';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import { getItem } from '../../utils/getItem';
 
 const STATE_TITLES = { rendering: 'Rendering', encoding: 'Encoding' };
 
-function describeStep({ plan, state, progress }: RunningStatus): string {
+function getTitle({ plans, planIndex, state }: RunningStatus): string {
+  return plans.length === 1
+    ? STATE_TITLES[state]
+    : `Rendering ${planIndex + 1} of ${plans.length}`;
+}
+
+function describeStep({
+  plans,
+  planIndex,
+  state,
+  fileProgress,
+}: RunningStatus): string {
+  const plan = getItem(plans, planIndex);
   if (plan.format !== 'mp4') {
     return state === 'rendering'
       ? 'Drawing the picture'
       : 'Compressing the file';
   }
-  const frameNumber = Math.max(1, Math.round(progress * plan.frameCount));
+  const frameNumber = Math.max(1, Math.round(fileProgress * plan.frameCount));
   return `Frame ${frameNumber} of ${plan.frameCount}`;
 }
 
@@ -32,12 +46,14 @@ export function ProgressCard({ job }: { job: ExportJob }) {
     return null;
   }
   const percent = Math.floor(status.progress * 100);
+  const requestedSize = getItem(status.plans, status.planIndex).request.size;
+  const stepDown = describeStepDown('Rendering', requestedSize, status.size);
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <AppText aria-live="polite" variant="heading">
-          {isInForeground ? STATE_TITLES[status.state] : 'Paused'}
+          {isInForeground ? getTitle(status) : 'Paused'}
         </AppText>
         <AppText aria-hidden variant="readout" color="accentText">
           {percent}%
@@ -64,6 +80,7 @@ export function ProgressCard({ job }: { job: ExportJob }) {
           </AppText>
         )}
       </View>
+      {stepDown && <Notice tone="warning" {...stepDown} />}
     </Card>
   );
 }

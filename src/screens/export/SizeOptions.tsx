@@ -1,132 +1,80 @@
-import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { ASPECT_RATIO_VALUES } from '../../document/aspectRatio';
+import type { Design } from '../../document/types';
 import {
-  SegmentedControl,
-  type SegmentOption,
-} from '../../components/SegmentedControl';
-import {
-  ASPECT_RATIO_VALUES,
-  type AspectRatio,
-} from '../../document/aspectRatio';
-import {
-  chooseSizeOption,
+  chooseLongEdge,
   setCustomSizeText,
-  toSizeText,
   type ExportForm,
-  type SizeOption,
-  type SizeSelection,
 } from '../../export/exportForm';
 import { getLongEdges } from '../../export/formats';
-import { formatByteCount, formatSize } from '../../export/labels';
-import { estimateMemoryByteCount } from '../../export/memoryEstimate';
-import { getLongEdge, hasAspect, isSameSize } from '../../export/sizes';
-import type { Size } from '../../utils/geometry';
+import { hasAspect } from '../../export/sizes';
+import type { SizeSelection } from '../../export/sizeSelection';
+import { getItem } from '../../utils/getItem';
 import { CustomSizeFields } from './CustomSizeFields';
-import { NamedSizePicker } from './NamedSizePicker';
+import { MemoryWarning } from './MemoryWarning';
+import { SetPicker } from './SetPicker';
 
-interface MemoryWarningProps {
-  riskySize: Size;
-  selectedSize: Size;
-  onOverride: () => void;
-}
-
-function MemoryWarning({
-  riskySize,
-  selectedSize,
-  onOverride,
-}: MemoryWarningProps) {
-  const isLowered = !isSameSize(riskySize, selectedSize);
-  const cause = `${formatSize(riskySize)} needs about ${formatByteCount(estimateMemoryByteCount(riskySize))}`;
-  return (
-    <Notice
-      tone="warning"
-      message="This size may fail on this device"
-      detail={
-        isLowered
-          ? `${cause}, so ${getLongEdge(selectedSize)} is selected.`
-          : `${cause}.`
-      }
-      action={
-        isLowered && (
-          <Button
-            label={`Use ${getLongEdge(riskySize)} anyway`}
-            onPress={onOverride}
-          />
-        )
-      }
-    />
-  );
-}
+const NO_LONG_EDGE = 0;
 
 function getSizeHint(
-  { selectedOption, size }: SizeSelection,
-  aspectRatio: AspectRatio,
+  { longEdge, sizes }: SizeSelection,
+  { aspectRatio }: Design,
 ): string {
-  if (selectedOption !== 'custom') {
-    return 'Long edge, in pixels';
+  if (longEdge !== null) {
+    return 'Long edge in pixels, or tick several';
   }
-  return hasAspect(size, ASPECT_RATIO_VALUES[aspectRatio])
-    ? 'Exact width and height'
-    : `Refitted as shown. Your design stays ${aspectRatio}`;
+  return sizes.every(size => hasAspect(size, ASPECT_RATIO_VALUES[aspectRatio]))
+    ? 'Tick as many as you need'
+    : `Framed as shown. Your design stays ${aspectRatio}`;
 }
 
 interface SizeOptionsProps {
+  design: Design;
   form: ExportForm;
   selection: SizeSelection;
-  aspectRatio: AspectRatio;
   onChange: (form: ExportForm) => void;
 }
 
 export function SizeOptions({
+  design,
   form,
   selection,
-  aspectRatio,
   onChange,
 }: SizeOptionsProps) {
-  const options: SegmentOption<SizeOption>[] = [
-    ...getLongEdges(form.format).map(value => ({
-      value,
-      label: String(value),
-    })),
-    { value: 'custom', label: 'Custom' },
-  ];
+  const longEdgeOptions = getLongEdges(form.format).map(value => ({
+    value,
+    label: String(value),
+  }));
 
   return (
-    <>
-      <FormField label="Size" hint={getSizeHint(selection, aspectRatio)}>
-        <SegmentedControl
-          label="Size"
-          options={options}
-          value={selection.selectedOption}
-          onChange={option =>
-            onChange(chooseSizeOption(form, option, selection.size))
-          }
-        />
-      </FormField>
-      {form.isCustomSize && form.customSize && (
-        <>
-          <CustomSizeFields
-            format={form.format}
-            value={form.customSize.text}
-            onChange={text => onChange(setCustomSizeText(form, text))}
-          />
-          <NamedSizePicker
-            format={form.format}
-            value={selection.isValid ? selection.size : null}
-            onChange={size =>
-              onChange(setCustomSizeText(form, toSizeText(size)))
-            }
-          />
-        </>
-      )}
+    <FormField label="Size" hint={getSizeHint(selection, design)}>
+      <SegmentedControl
+        label="Size"
+        options={longEdgeOptions}
+        value={selection.longEdge ?? NO_LONG_EDGE}
+        onChange={longEdge => onChange(chooseLongEdge(form, longEdge))}
+      />
       {selection.riskySize && (
         <MemoryWarning
           riskySize={selection.riskySize}
-          selectedSize={selection.size}
+          longEdge={selection.longEdge}
           onOverride={() => onChange({ ...form, isMemoryRiskAccepted: true })}
         />
       )}
-    </>
+      <SetPicker
+        design={design}
+        form={form}
+        initialCustomSize={getItem(selection.sizes, 0)}
+        onChange={onChange}
+      />
+      {form.customSize && form.sizeIds.includes('custom') && (
+        <CustomSizeFields
+          format={form.format}
+          value={form.customSize.text}
+          onChange={text => onChange(setCustomSizeText(form, text))}
+        />
+      )}
+    </FormField>
   );
 }

@@ -4,7 +4,12 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import type { ExportForm } from '../../export/exportForm';
 import { FRAME_RATES, LOOP_COUNTS } from '../../export/formats';
 import { SPACING } from '../../theme/tokens';
+import { formatSeconds } from '../../utils/format';
 
+const FILE_OPTIONS = [
+  { value: 'best', label: 'Best quality' },
+  { value: 'web', label: 'Small for web' },
+];
 const FRAME_RATE_OPTIONS = FRAME_RATES.map(value => ({
   value,
   label: `${value} fps`,
@@ -16,29 +21,55 @@ const LOOP_OPTIONS = LOOP_COUNTS.map(value => ({
 
 interface VideoOptionsProps {
   form: ExportForm;
+  loopDurationSec: number;
   onChange: (form: ExportForm) => void;
 }
 
-export function VideoOptions({ form, onChange }: VideoOptionsProps) {
+export function VideoOptions({
+  form,
+  loopDurationSec,
+  onChange,
+}: VideoOptionsProps) {
   return (
-    <View style={styles.row}>
-      <FormField label="Frame rate" style={styles.field}>
+    <>
+      <FormField
+        label="File"
+        hint={
+          form.isForWeb
+            ? 'Comes with a poster and HTML to copy'
+            : 'Keeps grain and fine detail'
+        }
+      >
         <SegmentedControl
-          label="Frame rate"
-          options={FRAME_RATE_OPTIONS}
-          value={form.fps}
-          onChange={fps => onChange({ ...form, fps })}
+          label="File"
+          options={FILE_OPTIONS}
+          value={form.isForWeb ? 'web' : 'best'}
+          onChange={value => onChange({ ...form, isForWeb: value === 'web' })}
         />
       </FormField>
-      <FormField label="Loops" style={styles.field}>
-        <SegmentedControl
+      <View style={styles.row}>
+        <FormField label="Frame rate" style={styles.field}>
+          <SegmentedControl
+            label="Frame rate"
+            options={FRAME_RATE_OPTIONS}
+            value={form.fps}
+            onChange={fps => onChange({ ...form, fps })}
+          />
+        </FormField>
+        <FormField
           label="Loops"
-          options={LOOP_OPTIONS}
-          value={form.loopCount}
-          onChange={loopCount => onChange({ ...form, loopCount })}
-        />
-      </FormField>
-    </View>
+          hint={formatSeconds(loopDurationSec * form.loopCount)}
+          style={styles.field}
+        >
+          <SegmentedControl
+            label="Loops"
+            options={LOOP_OPTIONS}
+            value={form.loopCount}
+            onChange={loopCount => onChange({ ...form, loopCount })}
+          />
+        </FormField>
+      </View>
+    </>
   );
 }
 

@@ -1,14 +1,16 @@
 import { Skia } from '@shopify/react-native-skia';
+import { nativeFileAccess, nativeVideoEncoder } from 'huefold-native';
 import sharp from 'sharp';
 import { EFFECT_TYPES } from '../../../src/effects/registry';
 import { MOTION_STYLES } from '../../../src/motion/registry';
 import { createWorkletRenderer } from '../../../src/native/backgroundRenderer';
-import { createSurfaceFactory } from '../../../src/native/surfaceFactory';
+import { createRenderPlatform } from '../../../src/native/renderPlatform';
 import {
-  createRenderContext,
+  createOffscreen,
   paintPixels,
-} from '../../../src/renderThread/renderContext';
+} from '../../../src/renderThread/offscreen';
 import { createLayers, createProject } from '../../support/projects';
+import { createRampProject } from '../../support/ramps';
 import { shareByReference } from '../support/isolatedRuntime';
 
 jest.mock('huefold-native', () => require('../support/nativeModuleMock'));
@@ -22,7 +24,7 @@ const SIZE = { width: 32, height: 24 };
 
 shareByReference(Skia);
 const renderer = createWorkletRenderer();
-const jsThreadContext = createRenderContext(createSurfaceFactory('srgb'));
+const jsThreadContext = createOffscreen(createRenderPlatform());
 
 function createRequest(projectOverrides = {}) {
   return {
@@ -75,17 +77,39 @@ test.each(['png', 'jpeg', 'webp'])('renderImage encodes %s', async format => {
 
 test('renderStill encodes the pixels that the JS thread paints', async () => {
   const request = createRequest();
-  const bytes = await renderer.renderStill(
+  nativeFileAccess.writeSlices.mockReturnValue('completed');
+  await renderer.renderStill(
     request,
     { format: 'png', quality: 100 },
     {
+      path: 'exports/still.png',
       signal: new AbortController().signal,
       onPaintProgress: jest.fn(),
       onEncodeStart: jest.fn(),
     },
   );
+  const [, slices] = nativeFileAccess.writeSlices.mock.lastCall;
+  const bytes = Buffer.concat(
+    slices.map(slice =>
+      Buffer.from(slice.buffer, slice.byteOffset, slice.byteLength),
+    ),
+  );
   const decodedPixels = await sharp(bytes).ensureAlpha().raw().toBuffer();
   expect(new Uint8Array(decodedPixels)).toEqual(
     paintPixels(jsThreadContext, request).pixels,
   );
+});
+
+test('renderVideo hands each frame of a dark ramp to the native encoder', async () => {
+  const request = createRequest(createRampProject('#0A0A14', '#1C2038'));
+  nativeVideoEncoder.appendFrame.mockReturnValue('completed');
+  await renderer.renderVideo([request, request], {
+    signal: new AbortController().signal,
+    onFrameAppended: jest.fn(),
+  });
+  expect(
+    nativeVideoEncoder.appendFrame.mock.calls.map(
+      ([buffer]) => buffer.byteLength,
+    ),
+  ).toEqual([32 * 24 * 4, 32 * 24 * 4]);
 });

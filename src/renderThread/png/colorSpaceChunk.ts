@@ -1,4 +1,6 @@
-import { gzipSync, zlibSync } from 'fflate';
+import { zlibSync } from 'fflate';
+import type { ColorSpace } from '../../color/types';
+import { computeCrc32 } from '../../utils/crc32';
 import { encodeAscii, encodeInt32 } from './bytes';
 import { createDisplayP3Profile } from './displayP3Profile';
 
@@ -6,43 +8,47 @@ const SIGNATURE_BYTE_COUNT = 8;
 /** A chunk's length, type and CRC fields. */
 const CHUNK_OVERHEAD_BYTE_COUNT = 12;
 const COLOR_SPACE_CHUNK_TYPES = ['sRGB', 'iCCP', 'cICP', 'gAMA', 'cHRM'];
+const PERCEPTUAL_INTENT = 0;
 
-/** fflate exposes its CRC-32 only in the gzip trailer (RFC 1952). */
-function computeCrc32(bytes: number[]): number {
-  const trailer = gzipSync(Uint8Array.from(bytes)).slice(-8);
-  return new DataView(trailer.buffer).getUint32(0, true);
+function createChunk(type: string, data: number[]): number[] {
+  const typeAndData = [...encodeAscii(type), ...data];
+  return [
+    ...encodeInt32(data.length),
+    ...typeAndData,
+    ...encodeInt32(computeCrc32(Uint8Array.from(typeAndData))),
+  ];
 }
 
-function createProfileChunk(): number[] {
+export function createColorSpaceChunk(colorSpace: ColorSpace): number[] {
+  if (colorSpace === 'srgb') {
+    return createChunk('sRGB', [PERCEPTUAL_INTENT]);
+  }
   const nameTerminator = 0;
   const compressionMethod = 0;
-  const data = [
+  return createChunk('iCCP', [
     ...encodeAscii('Display P3'),
     nameTerminator,
     compressionMethod,
     ...zlibSync(createDisplayP3Profile()),
-  ];
-  const typeAndData = [...encodeAscii('iCCP'), ...data];
-  return [
-    ...encodeInt32(data.length),
-    ...typeAndData,
-    ...encodeInt32(computeCrc32(typeAndData)),
-  ];
+  ]);
 }
 
 /**
- * Replaces the colour space of `png` with Display P3, leaving its pixels alone.
+ * Replaces the colour space chunks of `png` with `chunk`, leaving its pixels alone.
  * Returns the file in two parts, so that the image data is not copied.
  */
-export function tagDisplayP3(png: Uint8Array): Uint8Array[] {
+export function replaceColorSpaceChunks(
+  png: Uint8Array,
+  chunk: number[],
+): Uint8Array[] {
+  'worklet';
   const view = new DataView(png.buffer, png.byteOffset, png.byteLength);
   const header = [...png.subarray(0, SIGNATURE_BYTE_COUNT)];
   let offset = SIGNATURE_BYTE_COUNT;
   while (offset < png.length) {
     const type = String.fromCharCode(...png.subarray(offset + 4, offset + 8));
     if (type === 'IDAT') {
-      header.push(...createProfileChunk());
-      return [Uint8Array.from(header), png.subarray(offset)];
+      return [Uint8Array.from([...header, ...chunk]), png.subarray(offset)];
     }
     const endOffset =
       offset + view.getUint32(offset) + CHUNK_OVERHEAD_BYTE_COUNT;
