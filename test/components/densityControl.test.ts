@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   createDensityState,
   recordFrameTime,
+  recordRefreshInterval,
 } from '../../src/components/liveCanvas/densityControl';
 
 const SCREEN_DENSITY = 3;
@@ -13,12 +14,28 @@ function getDensityAfter(frameTimesMs, initialDensity = SCREEN_DENSITY) {
   ).density;
 }
 
-test('an unmeasured canvas starts at one pixel per point', () => {
-  expect(createDensityState(SCREEN_DENSITY).density).toBe(1);
-});
+/** Returns the density of each frame on a device whose frames end at a refresh. */
+function simulateDevice({
+  refreshMs,
+  fullDensityMs,
+  initialState = createDensityState(SCREEN_DENSITY),
+}) {
+  let state = initialState;
+  return Array.from({ length: 600 }, () => {
+    const { density } = state;
+    const paintMs = fullDensityMs * (density / SCREEN_DENSITY) ** 2;
+    const frameMs = Math.ceil(paintMs / refreshMs) * refreshMs;
+    state = recordFrameTime(state, frameMs, SCREEN_DENSITY);
+    return density;
+  });
+}
 
-test('a device that keeps up reaches the screen density within 20 frames', () => {
-  expect(getDensityAfter(Array(20).fill(16.7), 1)).toBe(3);
+function countOtherValues(values, expected) {
+  return values.filter(value => value !== expected).length;
+}
+
+test('an unmeasured canvas starts at the screen density', () => {
+  expect(createDensityState(SCREEN_DENSITY).density).toBe(3);
 });
 
 test('a device that keeps up stays at the screen density', () => {
@@ -33,12 +50,44 @@ test('repeated slow frames lower the density in proportion', () => {
   expect(getDensityAfter([60, 60])).toBe(1.5);
 });
 
-test('the density recovers one step after a long run of fast frames', () => {
-  expect(getDensityAfter([60, 60, ...Array(130).fill(16.7)])).toBe(2);
+test('a shader compilation does not deepen a step down', () => {
+  expect(getDensityAfter([400, 33.3])).toBe(2);
 });
 
-test('a lowered density is kept through a short run of fast frames', () => {
-  expect(getDensityAfter([60, 60, ...Array(100).fill(16.7)])).toBe(1.5);
+test('the density recovers from a stall within half a second', () => {
+  expect(getDensityAfter([60, 60, ...Array(30).fill(16.7)])).toBe(3);
+});
+
+test('a device at its limit seldom leaves the density that it sustains', () => {
+  const densities = simulateDevice({ refreshMs: 16.7, fullDensityMs: 60 });
+  expect(countOtherValues(densities, 1.5)).toBeLessThanOrEqual(10);
+});
+
+describe('at 30 Hz', () => {
+  const refreshMs = 33.3;
+
+  test('a fast device returns to the screen density after one trial', () => {
+    const densities = simulateDevice({ refreshMs, fullDensityMs: 10 });
+    expect(countOtherValues(densities, 3)).toBeLessThanOrEqual(6);
+  });
+
+  test('a fast device makes no trial once idle frames have shown the rate', () => {
+    const initialState = recordRefreshInterval(
+      createDensityState(SCREEN_DENSITY),
+      refreshMs,
+    );
+    const densities = simulateDevice({
+      refreshMs,
+      fullDensityMs: 10,
+      initialState,
+    });
+    expect(countOtherValues(densities, 3)).toBe(0);
+  });
+
+  test('a slow device settles at the highest density that holds the rate', () => {
+    const densities = simulateDevice({ refreshMs, fullDensityMs: 70 });
+    expect(countOtherValues(densities.slice(100), 2)).toBeLessThanOrEqual(4);
+  });
 });
 
 test('the density stays between half a pixel per point and the screen density', () => {

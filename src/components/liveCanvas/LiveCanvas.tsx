@@ -2,6 +2,7 @@ import { memo } from 'react';
 import {
   useAnimatedReaction,
   useDerivedValue,
+  useSharedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
 import type { Design } from '../../document/types';
@@ -10,6 +11,7 @@ import { useServices } from '../../providers/servicesContext';
 import { getVisibleRegion } from '../../render/visibleRegion';
 import type { ViewFrame } from '../../services/platformViews';
 import type { Rect, Size } from '../../utils/geometry';
+import { findEditedLayerId } from './editedLayer';
 import { useAdaptiveDensity } from './useAdaptiveDensity';
 
 type ReadableValue<Value> = Pick<DerivedValue<Value>, 'get'>;
@@ -45,18 +47,25 @@ export const LiveCanvas = memo(function LiveCanvas({
 }: LiveCanvasProps) {
   const { FrameView } = useServices().views;
   const isInForeground = useIsAppInForeground();
-  const { density, recordChange, resetMeasurements } =
+  const { density, hasRepeatedChanges, recordChange, resetMeasurements } =
     useAdaptiveDensity(isDragging);
+  const lastEditedLayerId = useSharedValue<string | undefined>(undefined);
 
   useAnimatedReaction(
     () => ({
-      layerCount: countVisibleLayers(design.get()),
+      design: design.get(),
       loopPhase: loopPhase.get(),
       artworkRect: artworkRect.get(),
     }),
     (current, previous) => {
-      if (previous && current.layerCount > previous.layerCount) {
-        resetMeasurements();
+      if (previous) {
+        lastEditedLayerId.set(findEditedLayerId(current, previous));
+        if (
+          countVisibleLayers(current.design) <
+          countVisibleLayers(previous.design)
+        ) {
+          resetMeasurements();
+        }
       }
       recordChange();
     },
@@ -74,8 +83,11 @@ export const LiveCanvas = memo(function LiveCanvas({
     }
     const { size, region, destination } = visible;
     const timeSec = loopPhase.get() * design.get().motion.durationSec;
+    const editedLayerId = hasRepeatedChanges.get()
+      ? lastEditedLayerId.get()
+      : undefined;
     return {
-      request: { design: design.get(), timeSec, size, region },
+      request: { design: design.get(), timeSec, size, region, editedLayerId },
       destination,
     };
   });

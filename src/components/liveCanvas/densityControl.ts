@@ -1,53 +1,87 @@
 /** Pixels per point that a moving canvas can use, highest first. */
 const DENSITY_STEPS = [3, 2, 1.5, 1, 0.75, 0.5];
 const MIN_DENSITY = 0.5;
-/** An unmeasured canvas starts low and climbs, so that a slow device never stalls. */
-const INITIAL_DENSITY = 1;
 
 const TARGET_FRAME_MS = 1000 / 60;
-const SLOW_FRAME_MS = 25;
+/** Midway between one and two refreshes at 60 Hz, and between two and three. */
+const FULL_RATE_LIMIT_MS = 1.5 * TARGET_FRAME_MS;
+const HALF_RATE_LIMIT_MS = 2.5 * TARGET_FRAME_MS;
+
+/** One slow frame is no evidence: it may have compiled a shader. */
 const SLOW_FRAME_LIMIT = 2;
-/** An isolated slow frame is forgotten after this many fast ones. */
-const SLOW_FRAME_WINDOW = 6;
-/** Longer than a GPU's queue of frames, which delays the first slow one. */
-const INITIAL_RECOVERY_FRAME_COUNT = 6;
-const MIN_BACKOFF_FRAME_COUNT = 120;
+/** Longer than a GPU's queue of frames, which delays the effect of a new density. */
+const OBSERVED_FRAME_COUNT = 6;
+const MIN_RECOVERY_FRAME_COUNT = 12;
+const MAX_RECOVERY_FRAME_COUNT = 360;
+const BACKOFF_FACTOR = 4;
 
 export interface DensityState {
   density: number;
-  slowFrameCount: number;
+  /** The display refreshes at 30 Hz, as in a low-power mode. */
+  isHalfRate: boolean;
+  slowFrameTimesMs: number[];
   fastFrameCount: number;
   /** Consecutive fast frames needed before a higher density is tried. */
   recoveryFrameCount: number;
+  /** The density was raised, and has not yet lasted `recoveryFrameCount` frames. */
+  isProbing: boolean;
+  /** The density that last gave 30 frames a second, until a lower one proves faster. */
+  halfRateDensity: number | null;
 }
 
-export function createDensityState(maxDensity: number): DensityState {
+export function createDensityState(density: number): DensityState {
   'worklet';
   return {
-    density: Math.min(INITIAL_DENSITY, maxDensity),
-    slowFrameCount: 0,
+    density,
+    isHalfRate: false,
+    slowFrameTimesMs: [],
     fastFrameCount: 0,
-    recoveryFrameCount: INITIAL_RECOVERY_FRAME_COUNT,
+    recoveryFrameCount: MIN_RECOVERY_FRAME_COUNT,
+    isProbing: false,
+    halfRateDensity: null,
+  };
+}
+
+function lowerDensity(state: DensityState, frameMs: number): DensityState {
+  'worklet';
+  const targetMs = TARGET_FRAME_MS * (state.isHalfRate ? 2 : 1);
+  // A frame waits half a refresh on average, and the rest grows with the density squared.
+  const maxDensity = state.isProbing
+    ? state.density
+    : state.density * Math.sqrt(targetMs / (frameMs - targetMs / 2));
+  // A failed probe returns one step and backs off, so that a device at its limit seldom alternates densities.
+  const backoff = state.isProbing ? BACKOFF_FACTOR : 1;
+  return {
+    ...state,
+    density: DENSITY_STEPS.find(step => step < maxDensity) ?? MIN_DENSITY,
+    slowFrameTimesMs: [],
+    fastFrameCount: 0,
+    recoveryFrameCount: Math.min(
+      backoff * state.recoveryFrameCount,
+      MAX_RECOVERY_FRAME_COUNT,
+    ),
+    isProbing: false,
+    halfRateDensity: frameMs < HALF_RATE_LIMIT_MS ? state.density : null,
   };
 }
 
 function recordSlowFrame(state: DensityState, frameMs: number): DensityState {
   'worklet';
-  const slowFrameCount = state.slowFrameCount + 1;
-  if (slowFrameCount < SLOW_FRAME_LIMIT) {
-    return { ...state, slowFrameCount, fastFrameCount: 0 };
+  const { halfRateDensity } = state;
+  const slowFrameTimesMs = [...state.slowFrameTimesMs, frameMs];
+  const isStillHalfRate =
+    halfRateDensity !== null &&
+    Math.max(...slowFrameTimesMs) < HALF_RATE_LIMIT_MS;
+  const requiredCount = isStillHalfRate
+    ? OBSERVED_FRAME_COUNT
+    : SLOW_FRAME_LIMIT;
+  if (slowFrameTimesMs.length < requiredCount) {
+    return { ...state, slowFrameTimesMs, fastFrameCount: 0 };
   }
-  // Frame time grows with the pixel count, which is the density squared.
-  const maxSustainableDensity =
-    state.density * Math.sqrt(TARGET_FRAME_MS / frameMs);
-  const density =
-    DENSITY_STEPS.find(step => step <= maxSustainableDensity) ?? MIN_DENSITY;
-  // Backs off, so that a device at its limit does not alternate densities.
-  const recoveryFrameCount =
-    density < state.density
-      ? Math.max(MIN_BACKOFF_FRAME_COUNT, 2 * state.recoveryFrameCount)
-      : state.recoveryFrameCount;
-  return { density, slowFrameCount: 0, fastFrameCount: 0, recoveryFrameCount };
+  // Fewer pixels were no faster, so the display sets the rate.
+  return isStillHalfRate
+    ? { ...createDensityState(halfRateDensity), isHalfRate: true }
+    : lowerDensity(state, Math.min(...slowFrameTimesMs));
 }
 
 function recordFastFrame(
@@ -56,31 +90,47 @@ function recordFastFrame(
 ): DensityState {
   'worklet';
   const fastFrameCount = state.fastFrameCount + 1;
-  if (
-    fastFrameCount < state.recoveryFrameCount ||
-    state.density >= maxDensity
-  ) {
-    const slowFrameCount =
-      fastFrameCount < SLOW_FRAME_WINDOW ? state.slowFrameCount : 0;
-    return { ...state, slowFrameCount, fastFrameCount };
+  if (fastFrameCount < state.recoveryFrameCount) {
+    const slowFrameTimesMs =
+      fastFrameCount < OBSERVED_FRAME_COUNT ? state.slowFrameTimesMs : [];
+    return {
+      ...state,
+      slowFrameTimesMs,
+      fastFrameCount,
+      halfRateDensity: null,
+    };
   }
   const higherSteps = DENSITY_STEPS.filter(step => step > state.density);
+  const density = Math.min(maxDensity, ...higherSteps);
   return {
     ...state,
-    density: Math.min(maxDensity, ...higherSteps),
-    slowFrameCount: 0,
+    density,
     fastFrameCount: 0,
+    recoveryFrameCount: state.isProbing
+      ? MIN_RECOVERY_FRAME_COUNT
+      : state.recoveryFrameCount,
+    isProbing: density > state.density,
   };
 }
 
-/** Lowers the density after repeated slow frames, and raises it after many fast ones. */
+/** Lowers the density after repeated slow frames, and raises it after a run of fast ones. */
 export function recordFrameTime(
   state: DensityState,
   frameMs: number,
   maxDensity: number,
 ): DensityState {
   'worklet';
-  return frameMs > SLOW_FRAME_MS
-    ? recordSlowFrame(state, frameMs)
-    : recordFastFrame(state, maxDensity);
+  const isHalfRate = state.isHalfRate && frameMs > FULL_RATE_LIMIT_MS;
+  return frameMs > (isHalfRate ? HALF_RATE_LIMIT_MS : FULL_RATE_LIMIT_MS)
+    ? recordSlowFrame({ ...state, isHalfRate }, frameMs)
+    : recordFastFrame({ ...state, isHalfRate }, maxDensity);
+}
+
+/** `intervalMs` is the time between frames in which nothing was painted. */
+export function recordRefreshInterval(
+  state: DensityState,
+  intervalMs: number,
+): DensityState {
+  'worklet';
+  return { ...state, isHalfRate: intervalMs > FULL_RATE_LIMIT_MS };
 }

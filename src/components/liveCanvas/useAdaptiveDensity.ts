@@ -4,7 +4,11 @@ import {
   useSharedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
-import { createDensityState, recordFrameTime } from './densityControl';
+import {
+  createDensityState,
+  recordFrameTime,
+  recordRefreshInterval,
+} from './densityControl';
 
 /**
  * Frames without a change after which the density returns to the screen's.
@@ -34,23 +38,29 @@ export function useAdaptiveDensity(
   const monitorFramesUntilIdle = () => {
     'worklet';
     let previousFrameTime = Date.now();
-    let idleFrameCount = 0;
+    let idleFrameTimesMs: number[] = [];
     const handleFrame = () => {
       const now = Date.now();
+      const frameMs = now - previousFrameTime;
       if (hasNewChange.get()) {
         hasNewChange.set(false);
-        idleFrameCount = 0;
-        const frameMs = now - previousFrameTime;
+        idleFrameTimesMs = [];
         densityState.set(
           recordFrameTime(densityState.get(), frameMs, screenDensity),
         );
       } else {
-        idleFrameCount++;
+        idleFrameTimesMs.push(frameMs);
       }
       previousFrameTime = now;
-      if (idleFrameCount < IDLE_FRAME_LIMIT) {
+      if (idleFrameTimesMs.length < IDLE_FRAME_LIMIT) {
         requestAnimationFrame(handleFrame);
       } else {
+        densityState.set(
+          recordRefreshInterval(
+            densityState.get(),
+            Math.min(...idleFrameTimesMs),
+          ),
+        );
         isMonitoring.set(false);
         hasRepeatedChanges.set(false);
       }
@@ -69,11 +79,11 @@ export function useAdaptiveDensity(
     }
   };
 
-  /** Restarts from a low density, for when frames have become more expensive. */
+  /** Restarts from the screen's density, for when frames have become cheaper. */
   const resetMeasurements = () => {
     'worklet';
-    densityState.set(createDensityState(densityState.get().density));
+    densityState.set(createDensityState(screenDensity));
   };
 
-  return { density, recordChange, resetMeasurements };
+  return { density, hasRepeatedChanges, recordChange, resetMeasurements };
 }
