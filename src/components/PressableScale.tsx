@@ -9,6 +9,7 @@ import Animated, {
   useReducedMotion,
   type CSSTransitionProperties,
 } from 'react-native-reanimated';
+import { finishActiveInput } from '../hooks/activeInput';
 import { DISABLED_OPACITY, DURATION_MS } from '../theme/tokens';
 import {
   GuardedPressable,
@@ -43,7 +44,11 @@ export function PressableScale({
     <AnimatedPressable
       role="button"
       disabled={disabled}
-      onPressIn={() => setIsPressed(true)}
+      onPressIn={() => {
+        // A tap blurs no field on a phone, and `onPress` must see the committed value.
+        finishActiveInput();
+        setIsPressed(true);
+      }}
       onPressOut={() => setIsPressed(false)}
       style={[
         style,
