@@ -65,3 +65,23 @@ export async function pinchFingers(
   await touch.moveTo(getFingers(endSpan));
   await touch.release();
 }
+
+/** The handle that selects and moves a fold. `name` is as in "Curve 1" or "Ring 2". */
+export function getFoldHandle(page: Page, name: string): Locator {
+  return getStage(page).getByRole('radio', { name, exact: true });
+}
+
+/** Moves one finger through `canvasPositions`, which are fractions of the artwork. */
+export async function drawStroke(
+  page: Page,
+  canvasPositions: Position[],
+): Promise<void> {
+  const positions = await Promise.all(
+    canvasPositions.map(position => getCanvasPosition(page, position)),
+  );
+  const touch = await startTouch(page, positions.slice(0, 1));
+  for (const position of positions.slice(1)) {
+    await touch.moveTo([position], 2);
+  }
+  await touch.release();
+}

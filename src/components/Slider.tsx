@@ -11,6 +11,7 @@ import Animated, {
   useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useDragSession } from '../hooks/useDragSession';
 import { createThemedStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/tokens';
@@ -21,6 +22,8 @@ const THUMB_SIZE = 24;
 /** Movement in points that decides between sliding and scrolling the parent. */
 const SLIDE_THRESHOLD = 4;
 const SCROLL_THRESHOLD = 12;
+/** The top right corner, above the track, which a row's readout overlaps. */
+const READOUT_AREA = { width: 56, height: 16 };
 
 export interface SliderProps {
   label: string;
@@ -34,6 +37,8 @@ export interface SliderProps {
   onCommit: (value: number) => void;
   /** Fills a thick track in place of the default one, as a hue ramp does. */
   trackContent?: ReactNode;
+  /** When given, a tap in `READOUT_AREA` calls it and leaves the value. */
+  onReadoutTap?: () => void;
 }
 
 export function Slider({
@@ -45,6 +50,7 @@ export function Slider({
   onChange,
   onCommit,
   trackContent,
+  onReadoutTap,
 }: SliderProps) {
   const styles = useStyles();
   const thumbValue = useSharedValue(value);
@@ -88,9 +94,16 @@ export function Slider({
   });
   const tap = useTapGesture({
     maxDistance: SCROLL_THRESHOLD,
-    onActivate: event => {
-      startSlide(event.x);
-      releaseDrag();
+    onActivate: ({ x, y }) => {
+      const distanceFromEnd = travelWidth.get() + THUMB_SIZE - x;
+      const isOnReadout =
+        distanceFromEnd < READOUT_AREA.width && y < READOUT_AREA.height;
+      if (isOnReadout && onReadoutTap) {
+        scheduleOnRN(onReadoutTap);
+      } else {
+        startSlide(x);
+        releaseDrag();
+      }
     },
   });
   const gesture = useCompetingGestures(pan, tap);

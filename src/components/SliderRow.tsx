@@ -1,16 +1,22 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SPACING } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import { PressableScale } from './PressableScale';
 import { Slider, type SliderProps } from './Slider';
+import { SliderValueField } from './SliderValueField';
 
-interface SliderRowProps extends SliderProps {
+/** Extends the readout's touch target above and below its line of text. */
+const READOUT_PADDING = 12;
+
+interface SliderRowProps extends Omit<SliderProps, 'onReadoutTap'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A slider under its label and live readout. */
+/** A slider under its label and live readout. A tap on the readout opens a field for the value. */
 export function SliderRow(props: SliderRowProps) {
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
+  const [isTyping, setIsTyping] = useState(false);
 
   // Memoised so that a readout update does not rebuild the slider's gestures.
   const slider = useMemo(
@@ -25,27 +31,56 @@ export function SliderRow(props: SliderRowProps) {
           props.onCommit(value);
           setDraggedValue(null);
         }}
+        onReadoutTap={() => setIsTyping(true)}
       />
     ),
     [props],
   );
+  const valueText = props.formatValue(draggedValue ?? props.value);
 
   return (
     <View style={props.style}>
-      <View aria-hidden style={styles.header}>
-        <AppText variant="label" numberOfLines={1} style={styles.label}>
+      <View style={styles.header}>
+        <AppText
+          aria-hidden
+          variant="label"
+          numberOfLines={1}
+          style={[styles.label, isTyping && styles.hidden]}
+        >
           {props.label}
         </AppText>
-        <AppText variant="readout" color="accentText">
-          {props.formatValue(draggedValue ?? props.value)}
-        </AppText>
+        {!isTyping && (
+          <PressableScale
+            aria-label={`Type ${props.label}, ${valueText}`}
+            onPress={() => setIsTyping(true)}
+            style={styles.readout}
+          >
+            <AppText variant="readout" color="accentText">
+              {valueText}
+            </AppText>
+          </PressableScale>
+        )}
       </View>
-      {slider}
+      <View style={styles.track}>{!isTyping && slider}</View>
+      {isTyping && (
+        <SliderValueField {...props} onClose={() => setIsTyping(false)} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: SPACING.sm, marginBottom: -SPACING.sm },
+  header: { flexDirection: 'row', marginBottom: -SPACING.sm },
   label: { flex: 1 },
+  hidden: { opacity: 0 },
+  readout: {
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    paddingVertical: READOUT_PADDING,
+    marginVertical: -READOUT_PADDING,
+    paddingLeft: READOUT_PADDING + SPACING.xs,
+    marginLeft: -READOUT_PADDING,
+    borderRadius: RADIUS.badge,
+  },
+  track: { height: MIN_TOUCH_SIZE },
 });

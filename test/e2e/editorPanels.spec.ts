@@ -16,6 +16,7 @@ import {
   getStage,
   openBlankEditor,
   openEditor,
+  pinchFingers,
   readCanvasPixels,
   readSavedProject,
 } from './support/editor';
@@ -53,6 +54,39 @@ test.describe('on a blank design', () => {
     expect((await readSavedProject(page)).points).toEqual(points);
   });
 
+  test('a free-form mesh says so, and its old size refills it', async ({
+    page,
+  }) => {
+    await getHandle(page, 5).tap();
+    await getButton(page, 'Delete point').tap();
+    await getButton(page, 'Grid size, Free-form').tap();
+    await selectOption(page.getByRole('radiogroup', { name: 'Rows' }), '3');
+    await expect(getHandles(page)).toHaveCount(9);
+  });
+
+  test('a point with a custom colour rings no swatch', async ({ page }) => {
+    await getHandle(page, 5).tap();
+    await getButton(page, 'Custom colour').tap();
+    await page.getByRole('textbox').fill('#00C853');
+    await getButton(page, 'Done').tap();
+    await expect(getButton(page, 'Custom colour, selected')).toBeVisible();
+    await expect(
+      page.getByRole('radio', { name: /^Swatch/, checked: true }),
+    ).toHaveCount(0);
+  });
+
+  test("a tablet's grid sizes stay in place when a point is selected", async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 820, height: 700 });
+    const columns = page.getByRole('radiogroup', { name: 'Columns' });
+    await columns.waitFor();
+    const bounds = await getBounds(columns);
+    await getHandle(page, 5).press('Enter');
+    await page.getByRole('slider', { name: 'Influence' }).waitFor();
+    expect(await getBounds(columns)).toEqual(bounds);
+  });
+
   test('Reset returns a dragged point to the grid', async ({ page }) => {
     const center = await getCenter(getHandle(page, 5));
     await expectHandleAt(
@@ -64,7 +98,11 @@ test.describe('on a blank design', () => {
     await expectHandleAt(page, 5, center);
   });
 
-  test('a ratio reframes the canvas', async ({ page }) => {
+  test('a ratio reframes the canvas, also from a zoomed view', async ({
+    page,
+  }) => {
+    await pinchFingers(page, await getCenter(getCanvas(page)), 60, 240);
+    await getButton(page, 'Zoom to fit').waitFor();
     await selectTab(page, 'Canvas');
     await selectOption(page, '21:9');
     await expect(async () => {

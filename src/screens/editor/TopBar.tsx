@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
 import { IconButton } from '../../components/IconButton';
-import { getDisplayName } from '../../document/projectName';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
+import { DesignTitle } from './DesignTitle';
 import { useEditor, useEditorState } from './editorContext';
 import { ExportButton } from './ExportButton';
 import { PlaybackButton } from './motion/PlaybackButton';
@@ -26,24 +25,12 @@ export function TopBarFrame({ children }: { children?: ReactNode }) {
 export function TopBar({ width }: { width: number }) {
   const { fontScale } = useWindowDimensions();
   const { undo, redo } = useEditor();
-  const name = useEditorState(state => state.project.name);
   const canUndo = useEditorState(state => state.undoStack.length > 0);
   const canRedo = useEditorState(state => state.redoStack.length > 0);
 
   return (
     <TopBarFrame>
-      {width >= MIN_WIDTH_WITH_NAME && (
-        <AppText
-          role="heading"
-          variant="heading"
-          color="onStage"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.name}
-        >
-          {getDisplayName(name)}
-        </AppText>
-      )}
+      <DesignTitle isHidden={width < MIN_WIDTH_WITH_NAME} />
       <View style={styles.actions}>
         <IconButton
           icon="arrow-undo"
@@ -73,11 +60,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 6,
-
     paddingRight: SPACING.md,
   },
-  // The name may use the blank margins of the buttons beside it.
-  name: { flex: 1, marginHorizontal: -SPACING.xs, textAlign: 'left' },
   actions: {
     flexDirection: 'row',
     marginLeft: 'auto',

@@ -3,7 +3,6 @@ import {
   DashPathEffect,
   Group,
   Path,
-  Skia,
 } from '@shopify/react-native-skia';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
@@ -26,6 +25,18 @@ interface GuideLayer {
   clip?: DerivedValue<Rect>;
 }
 
+/** Unlike an `SkPath`, a string leaves nothing to dispose after each frame. */
+function formatSvgPath(polylines: Position[][]): string {
+  'worklet';
+  const commands = polylines.flatMap(polyline =>
+    polyline.map(
+      ({ x, y }, index) =>
+        `${index === 0 ? 'M' : 'L'}${x.toFixed(2)} ${y.toFixed(2)}`,
+    ),
+  );
+  return commands.join('') || 'M0 0';
+}
+
 /** A light line on a dark one reads on any colour. */
 function LayerPaths({
   polylines,
@@ -34,13 +45,7 @@ function LayerPaths({
   colors,
 }: GuideLayer & { colors: ThemeColors }) {
   const { width, opacity, intervals } = LINE_STYLES[lineStyle];
-  const path = useDerivedValue(() => {
-    const builder = Skia.PathBuilder.Make();
-    polylines.get().forEach(polyline => builder.addPoly(polyline, false));
-    const builtPath = builder.build();
-    builder.dispose();
-    return builtPath;
-  });
+  const path = useDerivedValue(() => formatSvgPath(polylines.get()));
 
   return (
     <Group

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { NameText } from '../../components/NameText';
+import { Notice } from '../../components/Notice';
+import { PressableScale } from '../../components/PressableScale';
+import { Sheet } from '../../components/Sheet';
+import { getDisplayName } from '../../document/projectName';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../theme/tokens';
+import { RenameForm } from '../gallery/RenameForm';
+import { useEditor, useEditorState } from './editorContext';
+
+interface RenameSheetProps {
+  currentName: string;
+  onClose: () => void;
+}
+
+function RenameSheet({ currentName, onClose }: RenameSheetProps) {
+  const { applyEdit } = useEditor();
+  const [typedName, setTypedName] = useState(currentName);
+  const [wasCloseRequested, setWasCloseRequested] = useState(false);
+
+  const requestClose = () =>
+    typedName === currentName || wasCloseRequested
+      ? onClose()
+      : setWasCloseRequested(true);
+  const saveName = (name: string) => {
+    applyEdit('Rename', project =>
+      name === project.name ? project : { ...project, name },
+    );
+    onClose();
+  };
+
+  return (
+    <Sheet title="Rename" onClose={requestClose}>
+      {wasCloseRequested && (
+        <Notice tone="warning" message="Save the new name first?" />
+      )}
+      <RenameForm
+        name={typedName}
+        isBusy={false}
+        onChange={name => {
+          setTypedName(name);
+          setWasCloseRequested(false);
+        }}
+        onSave={saveName}
+        onCancel={onClose}
+      />
+    </Sheet>
+  );
+}
+
+/** The design's name, which a tap edits. An open sheet outlasts a resize that sets `isHidden`. */
+export function DesignTitle({ isHidden }: { isHidden: boolean }) {
+  const name = useEditorState(state => getDisplayName(state.project.name));
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  return (
+    <>
+      {!isHidden && (
+        <PressableScale
+          aria-label={`Rename, ${name}`}
+          onPress={() => setIsRenaming(true)}
+          style={styles.title}
+        >
+          <NameText
+            name={name}
+            role="heading"
+            variant="heading"
+            color="onStage"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          />
+        </PressableScale>
+      )}
+      {isRenaming && (
+        <RenameSheet currentName={name} onClose={() => setIsRenaming(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    // The name may use the blank margins of the buttons beside it.
+    marginHorizontal: -SPACING.xs,
+    borderRadius: RADIUS.badge,
+  },
+});
