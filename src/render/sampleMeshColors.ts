@@ -10,6 +10,7 @@ import type { Color } from '../color/types';
 import type { Design } from '../document/types';
 import { compileShader } from '../shader/compileShader';
 import type { Position } from '../utils/geometry';
+import { buildRimConstant } from './mesh/foldShading';
 import { createMeshScene } from './mesh/meshScene';
 import { getBlendSpace } from './mesh/pointColors';
 import { solveMesh } from './mesh/solveMesh';
@@ -18,7 +19,7 @@ const TRANSPARENT: Color = { r: 0, g: 0, b: 0, a: 0, space: 'srgb' };
 
 const MAIN_SOURCE = `
 half4 main(float2 fraction) {
-  return getMeshColor((fraction - 0.5) * planeSize, float2(1e-5));
+  return getMeshColor((fraction - 0.5) * planeSize, float2x2(1e-5));
 }
 `;
 
@@ -70,7 +71,7 @@ export function sampleMeshColors(
   };
   const space = getBlendSpace(scene, 'p3');
   const { source, uniforms } = solveMesh(scene, space);
-  const program = compileShader(source + MAIN_SOURCE);
+  const program = compileShader(buildRimConstant(false) + source + MAIN_SOURCE);
   const shader = program.makeShader(processUniforms(program, uniforms));
   const pixels = readShaderPixels(shader, positions);
   shader.dispose();

@@ -61,7 +61,7 @@ function substituteBackward(rows: number[][], column: number[]): number[] {
 
 /**
  * Solves a square system whose rows end with any number of right-hand sides,
- * and returns one row of solutions for each unknown. Overwrites `rows`.
+ * and returns the solution for each of them. Overwrites `rows`.
  */
 export function solveLinearSystem(rows: number[][]): number[][] {
   'worklet';
@@ -75,7 +75,5 @@ export function solveLinearSystem(rows: number[][]): number[][] {
       solutions.push(substituteBackward(rows, column));
     }
   }
-  return rows.map((_, index) =>
-    solutions.map(solution => solution[index] ?? 0),
-  );
+  return solutions;
 }

@@ -1,37 +1,35 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-import sharp from 'sharp';
-import * as v from 'valibot';
-import { projectSchema } from '../../src/document/schema';
 import { renderDesign } from './support/cpuRenderer';
 import { compareImages } from './support/pixels';
-
-const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');
-const FIXTURE_NAMES = readdirSync(FIXTURE_DIRECTORY)
-  .filter(fileName => fileName.endsWith('.json'))
-  .map(fileName => path.parse(fileName).name);
+import {
+  listStoredDesigns,
+  readReferenceRender,
+  readStoredDesign,
+} from './support/storedDesigns';
 
 // A failure means that designs which people have saved would change their look.
-it.each(FIXTURE_NAMES)(
+
+async function compareWithReference(name) {
+  const reference = await readReferenceRender(name);
+  const size = { width: reference.width, height: reference.height };
+  return compareImages(
+    renderDesign(readStoredDesign(name), { size }),
+    reference,
+  );
+}
+
+it.each(listStoredDesigns('.'))(
   'the stored design %s matches its reference render',
   async name => {
-    const basePath = path.join(FIXTURE_DIRECTORY, name);
-    const project = v.parse(
-      projectSchema,
-      JSON.parse(readFileSync(`${basePath}.json`, 'utf8')),
-    );
-    const { data, info } = await sharp(`${basePath}.png`)
-      .ensureAlpha()
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-    const size = { width: info.width, height: info.height };
-
-    const difference = compareImages(renderDesign(project, { size }), {
-      ...size,
-      pixels: data,
-    });
+    const difference = await compareWithReference(name);
     // The references come from WebGL, where a rare noise value wraps differently.
     expect(difference.shareWithinOneLevel).toBeGreaterThan(0.99);
     expect(difference.mean).toBeLessThan(0.6);
+  },
+);
+
+it.each(listStoredDesigns('version1'))(
+  '%s is within a mean of 5 levels of its render by version 1.0',
+  async name => {
+    expect((await compareWithReference(name)).mean).toBeLessThanOrEqual(5);
   },
 );

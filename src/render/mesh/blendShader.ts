@@ -35,7 +35,8 @@ uniform float3 maxOklab;
 // The solved field overshoots behind close points of unlike colours.
 float3 limitOvershoot(float3 oklab) {
   float3 inside = clamp(oklab, minOklab, maxOklab);
-  float3 margin = 0.15 * (maxOklab - minOklab) + 1e-4;
+  // A dip below the darkest point reads as a hole, so its margin is the narrowest.
+  float3 margin = float3(oklab.x < inside.x ? 0.09 : 0.15, 0.15, 0.15) * (maxOklab - minOklab) + 1e-4;
   float3 excess = (oklab - inside) / margin;
   return inside + margin * excess * inversesqrt(1 + excess * excess);
 }
@@ -46,17 +47,29 @@ float3 getBlendOklab(float3 mean, float4 moments, float3 plainMix) {
   return limitOvershoot(mean) + arcShift;
 }
 
-float3 convertOklabToLms(float3 oklab) {
+float3 convertOklabToLinear(float3 oklab) {
   float3 root = max(oklab * OKLAB_TO_LMS, 0);
-  return root * root * root;
+  return (root * root * root) * LMS_TO_BLEND_SPACE;
+}
+
+float getMaxChannel(float3 color) {
+  return max(color.r, max(color.g, color.b));
 }
 
 float3 limitLinearHue(float3 linear) {
   float3 oklab = pow(linear * BLEND_SPACE_TO_LMS + 1e-12, float3(1.0 / 3)) * LMS_TO_OKLAB;
   float3 limited = float3(oklab.x, limitHue(oklab.yz));
   // Adding the difference keeps the error of pow out of an unchanged colour.
-  linear += (convertOklabToLms(limited) - convertOklabToLms(oklab)) * LMS_TO_BLEND_SPACE;
-  return linear / max(max(linear.r, linear.g), max(linear.b, 1));
+  linear += convertOklabToLinear(limited) - convertOklabToLinear(oklab);
+  // Clipping a channel would change the hue again.
+  linear += max(getMaxChannel(-linear), 0);
+  return linear / max(getMaxChannel(linear), 1);
+}
+
+// Rounding gives a colour of a few levels an arbitrary hue, unless no channel is zero.
+float3 neutralizeBlack(float3 encoded) {
+  float brightest = getMaxChannel(encoded);
+  return max(encoded, min(min(brightest, 5.5 / 255 - brightest), 1.0 / 255));
 }
 
 float3 encodeGamma(float3 linear) {
@@ -64,9 +77,9 @@ float3 encodeGamma(float3 linear) {
   return saturate(min(curve, linear * 12.92));
 }
 
-float4 encodeBlend(float3 lms, float alpha) {
-  float3 linear = max(limitLinearHue(compressGamut(lms * LMS_TO_BLEND_SPACE)), 0);
-  return float4(encodeGamma(linear * BLEND_TO_OUTPUT_SPACE), 1) * compressAlpha(alpha);
+float4 encodeBlend(float3 unbounded, float alpha) {
+  float3 linear = limitLinearHue(compressGamut(unbounded));
+  return float4(neutralizeBlack(encodeGamma(linear * BLEND_TO_OUTPUT_SPACE)), 1) * compressAlpha(alpha);
 }
 `;
 

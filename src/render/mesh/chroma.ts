@@ -30,15 +30,16 @@ float3 getArcShift(float2 mean, float4 moments) {
 
 // Overshoot subtracts one colour from another, which gives a hue that neither
 // has. This mixes in just enough of plainMix, the mean (a, b, a² + b²) under
-// positive weights, to make the variance zero. Any gain in chroma is kept.
+// positive weights, to cancel the negative variance. Any gain in chroma is kept.
 float2 retractHue(float2 mean, float4 moments, float3 plainMix) {
   float2 offset = plainMix.xy - mean;
-  float deficit = max(dot(mean, mean) - moments.x - moments.z, 0);
+  float3 covariance = moments.xyz - mean.xxy * mean.xyy;
   float curvature = dot(offset, offset);
+  float deficit = max(-dot(covariance, float3(1, 2, 1) * offset.xxy * offset.xyy), 0) / (curvature + 1e-6);
   float slope = deficit + curvature + plainMix.z - dot(plainMix.xy, plainMix.xy) + 1e-6;
   float share = 2 * deficit / (slope + sqrt(max(slope * slope - 4 * curvature * deficit, 0)));
   // Easing in avoids a crease where the overshoot begins.
-  float2 shift = offset * (share * share * inversesqrt(share * share + 0.02));
+  float2 shift = offset * (share * share * inversesqrt(share * share + 0.04));
   float2 retracted = mean + shift;
   float chromaGain = max(-dot(shift, retracted), 0) / (dot(retracted, retracted) + 0.002);
   return retracted * (1 + chromaGain);

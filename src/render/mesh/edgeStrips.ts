@@ -12,81 +12,91 @@ import { MIN_FALLOFF_LENGTH, RIM_WIDTH } from './foldShading';
 // strips cover the pixels that are drawn again at full size. Lengths are in plane
 // units, and those named `_TEXELS` in texels of the small pass.
 
-/** A bilinear sample reads texels up to √2 away. */
-const FILTER_RADIUS_TEXELS = 1.5;
 /** Bilinear error is f″ / 8, and an edge across 255 levels has f″ ≤ 368 / halfWidth². */
-const SMOOTH_HALF_WIDTH_TEXELS = 7;
-const SEGMENT_LENGTH_TEXELS = 6;
+const SMOOTH_HALF_WIDTH_TEXELS = 5;
+const SEGMENT_LENGTH_TEXELS = 4;
 
-/** A disc that contains everything to be drawn. */
-export interface VisibleDisc {
-  center: Position;
-  radius: number;
+/** The small pass, in plane units. */
+export interface FieldGrid {
+  /** The corners of everything that can be drawn. */
+  corners: Position[];
+  /** The two edges of a texel. */
+  texelX: Position;
+  texelY: Position;
 }
 
-/** A position on an edge. `position + normal · distance` is at least `distance` into the positive side. */
 interface EdgeSample extends Position {
-  normalX: number;
-  normalY: number;
+  /** A unit vector toward the positive side. */
+  normal: Position;
+  /** A move by this vector gains at least one unit of distance from the edge. */
+  offset: Position;
   /** How far the edge departs from the chords to the neighbouring samples. */
   chordError: number;
 }
 
 function sampleCurve(
   { axis, spline }: CurveEdge,
-  disc: VisibleDisc,
+  corners: Position[],
   step: number,
 ): EdgeSample[] {
   'worklet';
-  const middle = projectOnAxis(axis, disc.center).x;
+  const extents = corners.map(corner => projectOnAxis(axis, corner).x);
+  const start = Math.min(...extents);
+  const end = Math.max(...extents) + step;
   const samples: EdgeSample[] = [];
-  let current = evaluateSpline(spline, middle - disc.radius);
-  let previous = current;
-  for (
-    let x = middle - disc.radius;
-    x < middle + disc.radius + step;
-    x += step
-  ) {
-    const next = evaluateSpline(spline, x + step);
+  let current = evaluateSpline(spline, start);
+  let previousSlope = current.slope;
+  for (let x = start; x < end; x += step) {
+    const { y, slope } = current;
+    current = evaluateSpline(spline, x + step);
     const slopeChange = Math.max(
-      Math.abs(next.slope - current.slope),
-      Math.abs(previous.slope - current.slope),
+      Math.abs(current.slope - slope),
+      Math.abs(previousSlope - slope),
     );
-    const secant = Math.hypot(1, Math.abs(current.slope) + slopeChange);
+    const cosine = 1 / Math.sqrt(1 + slope * slope);
+    const maxSecant = Math.sqrt(1 + (Math.abs(slope) + slopeChange / 2) ** 2);
     samples.push({
-      x: x * axis.x - current.y * axis.y,
-      y: x * axis.y + current.y * axis.x,
-      normalX: -axis.y * secant,
-      normalY: axis.x * secant,
-      chordError: (slopeChange * step) / (8 * secant),
+      x: x * axis.x - y * axis.y,
+      y: x * axis.y + y * axis.x,
+      normal: {
+        x: -(axis.y + slope * axis.x) * cosine,
+        y: (axis.x - slope * axis.y) * cosine,
+      },
+      offset: { x: -axis.y * maxSecant, y: axis.x * maxSecant },
+      chordError: (slopeChange * step) / (8 * maxSecant),
     });
-    previous = current;
-    current = next;
+    previousSlope = slope;
   }
   return samples;
 }
 
 function sampleRing(
   { center, radius }: RingEdge,
-  disc: VisibleDisc,
+  corners: Position[],
   step: number,
 ): EdgeSample[] {
   'worklet';
-  const offsetX = disc.center.x - center.x;
-  const offsetY = disc.center.y - center.y;
-  const sine = disc.radius / Math.hypot(offsetX, offsetY);
-  const halfArc = sine < 1 ? Math.asin(sine) : Math.PI;
-  const startAngle = Math.atan2(offsetY, offsetX) - halfArc;
-  const segmentCount = Math.max(12, Math.ceil((2 * halfArc * radius) / step));
-  const angleStep = (2 * halfArc) / segmentCount;
+  const angles = corners.map(({ x, y }) =>
+    Math.atan2(y - center.y, x - center.x),
+  );
+  const [firstAngle = 0] = angles;
+  const turns = angles.map(
+    angle => ((angle - firstAngle + 3 * Math.PI) % (2 * Math.PI)) - Math.PI,
+  );
+  // Seen from a centre outside them, the corners span less than half a turn.
+  const cornerSpan = Math.max(...turns) - Math.min(...turns);
+  const arc = cornerSpan < Math.PI ? cornerSpan : 2 * Math.PI;
+  const startAngle = firstAngle + Math.min(...turns);
+  const segmentCount = Math.max(12, Math.ceil((arc * radius) / step));
+  const angleStep = arc / segmentCount;
   return Array.from({ length: segmentCount + 1 }, (_, index) => {
-    const normalX = -Math.cos(startAngle + index * angleStep);
-    const normalY = -Math.sin(startAngle + index * angleStep);
+    const angle = startAngle + index * angleStep;
+    const normal = { x: -Math.cos(angle), y: -Math.sin(angle) };
     return {
-      x: center.x - radius * normalX,
-      y: center.y - radius * normalY,
-      normalX,
-      normalY,
+      x: center.x - radius * normal.x,
+      y: center.y - radius * normal.y,
+      normal,
+      offset: normal,
       chordError: (radius * angleStep * angleStep) / 8,
     };
   });
@@ -102,40 +112,46 @@ function getShadingReach(
   if ((isLit ? fold.light : fold.shadow) === 0) {
     return 0;
   }
-  const falloffLength = MIN_FALLOFF_LENGTH * shadingScale;
+  const isFalloffResolved = MIN_FALLOFF_LENGTH * shadingScale > 2 * texelSize;
   return Math.max(
     isLit ? RIM_WIDTH : 0,
-    falloffLength < 2 * texelSize ? 8 * texelSize : 0,
+    isFalloffResolved ? 0 : SMOOTH_HALF_WIDTH_TEXELS * texelSize,
   );
 }
 
 export function getEdgeStrip(
   profile: FoldProfile,
-  disc: VisibleDisc,
-  texelSize: number,
+  { corners, texelX, texelY }: FieldGrid,
 ): Position[] {
   'worklet';
   const { edge, fold } = profile;
+  const texelSize = Math.sqrt(
+    Math.abs(texelX.x * texelY.y - texelX.y * texelY.x),
+  );
   const step = SEGMENT_LENGTH_TEXELS * texelSize;
   const samples =
     edge.shape === 'ring'
-      ? sampleRing(edge, disc, step)
-      : sampleCurve(edge, disc, step);
+      ? sampleRing(edge, corners, step)
+      : sampleCurve(edge, corners, step);
   const positiveReach = getShadingReach(profile, !fold.flipped, texelSize);
   const negativeReach = getShadingReach(profile, fold.flipped, texelSize);
   const strip: Position[] = [];
   samples.forEach(sample => {
-    const { x, y, normalX, normalY, chordError } = sample;
+    const { x, y, normal, offset, chordError } = sample;
+    // A bilinear sample reads texels up to this far across the edge.
+    const filterRadius =
+      Math.abs(normal.x * texelX.x + normal.y * texelX.y) +
+      Math.abs(normal.x * texelY.x + normal.y * texelY.y);
     const halfWidth = getHalfWidth(profile, sample);
-    const reach =
-      Math.hypot(halfWidth, FILTER_RADIUS_TEXELS * texelSize) + texelSize;
-    // Where the edge is wide enough to be enlarged, the triangles have no area.
-    const scale = halfWidth < SMOOTH_HALF_WIDTH_TEXELS * texelSize ? 1 : 0;
-    const positive = scale * (Math.max(reach, positiveReach) + chordError);
-    const negative = scale * (Math.max(reach, negativeReach) + chordError);
+    const isSmooth =
+      halfWidth > SMOOTH_HALF_WIDTH_TEXELS * filterRadius &&
+      halfWidth > 2 * RIM_WIDTH;
+    const reach = halfWidth + filterRadius;
+    const positive = isSmooth ? 0 : Math.max(reach, positiveReach) + chordError;
+    const negative = isSmooth ? 0 : Math.max(reach, negativeReach) + chordError;
     strip.push(
-      { x: x + normalX * positive, y: y + normalY * positive },
-      { x: x - normalX * negative, y: y - normalY * negative },
+      { x: x + offset.x * positive, y: y + offset.y * positive },
+      { x: x - offset.x * negative, y: y - offset.y * negative },
     );
   });
   return strip;

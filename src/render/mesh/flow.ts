@@ -1,18 +1,19 @@
 import type { Uniforms } from '@shopify/react-native-skia';
 import { unrollLoop } from '../../shader/unrollLoop';
 import type { Position } from '../../utils/geometry';
-import { clamp, lerp } from '../../utils/math';
+import { lerp } from '../../utils/math';
 import { createHashSequence } from '../../utils/seededHash';
 
 const WAVE_COUNT = 3;
 const CREASE_COUNT = 2;
 /** How fast a crease widens with the squared distance from its sharpest position. */
 const CREASE_TAPER = 0.55;
-/** The plane outside the composition is compressed into a margin of this fraction of it. */
-const MARGIN = 0.22;
-/** The colours of the margin meander sideways with distance, by this fraction of the composition. */
-const MEANDER_AMPLITUDE = 0.2;
-const MEANDER_FREQUENCY = 2.2;
+/** The circle through the composition's corners, in the points' coordinates. */
+const CORNER_RADIUS = Math.SQRT1_2;
+/** The plane outside that circle is compressed into a margin of this width. */
+const MARGIN = 0.2;
+/** The angle, in radians, by which the far plane is turned, so that its colours fan out in curves. */
+const EXTERIOR_TURN = 0.9;
 
 /** A sinusoidal shear: it slides the plane at right angles to `normal`. */
 interface Wave {
@@ -68,28 +69,23 @@ export function createFlow(amount: number, seed: number): Flow {
   };
 }
 
-function getExcess(coordinate: number): number {
-  'worklet';
-  return coordinate - clamp(coordinate, 0, 1);
-}
-
 /** Must match `compressExterior` in `FLOW_SHADER`. */
-function compressExterior(coordinate: number, otherCoordinate: number): number {
+function compressExterior(x: number, y: number): Position {
   'worklet';
-  const otherExcess = getExcess(otherCoordinate);
-  const onset = otherExcess ** 2 / (otherExcess ** 2 + 4 * MARGIN * MARGIN);
-  const shifted =
-    coordinate +
-    MEANDER_AMPLITUDE * onset * Math.sin(MEANDER_FREQUENCY * otherExcess);
-  const excess = getExcess(shifted);
-  return shifted - excess + (MARGIN * excess) / Math.hypot(excess, MARGIN);
+  const excess = Math.max(Math.hypot(x, y) - CORNER_RADIUS, 0);
+  const radius = CORNER_RADIUS + (MARGIN * excess) / Math.hypot(excess, MARGIN);
+  const scale = radius / (CORNER_RADIUS + excess);
+  const turn = (EXTERIOR_TURN * excess * excess) / (excess * excess + 1);
+  return {
+    x: scale * (x * Math.cos(turn) - y * Math.sin(turn)),
+    y: scale * (y * Math.cos(turn) + x * Math.sin(turn)),
+  };
 }
 
 /** Must match `bendPosition` in `FLOW_SHADER`. The result is centred on (0, 0). */
 export function bendPosition(flow: Flow, position: Position): BentPosition {
   'worklet';
-  let x = compressExterior(position.x, position.y) - 0.5;
-  let y = compressExterior(position.y, position.x) - 0.5;
+  let { x, y } = compressExterior(position.x - 0.5, position.y - 0.5);
   let stretch = 1;
   flow.waves.forEach(({ normal, frequency, phase }) => {
     const across = x * normal.x + y * normal.y;
@@ -134,12 +130,12 @@ uniform float creaseDepth;
 uniform float creaseWidth;
 
 // Far from every point the blend would tend to one dull mean colour.
-float2 compressExterior(float2 position) {
-  float2 excess = position - saturate(position);
-  float2 onset = excess * excess / (excess * excess + ${4 * MARGIN * MARGIN});
-  position += (${MEANDER_AMPLITUDE} * onset * sin(${MEANDER_FREQUENCY} * excess)).yx;
-  excess = position - saturate(position);
-  return saturate(position) + ${MARGIN} * excess * inversesqrt(excess * excess + ${MARGIN * MARGIN});
+float2 compressExterior(float2 centered) {
+  float excess = max(length(centered) - ${CORNER_RADIUS}, 0);
+  float radius = ${CORNER_RADIUS} + ${MARGIN} * excess / length(float2(excess, ${MARGIN}));
+  float turn = ${EXTERIOR_TURN} * excess * excess / (excess * excess + 1);
+  float2 turned = centered * cos(turn) + float2(-centered.y, centered.x) * sin(turn);
+  return turned * (radius / (${CORNER_RADIUS} + excess));
 }
 
 float2 applyWave(float2 bent, float4 wave) {
@@ -155,7 +151,7 @@ float2 applyCrease(float2 bent, float4 crease) {
 }
 
 float2 bendPosition(float2 position) {
-  float2 bent = compressExterior(position) - 0.5;
+  float2 bent = compressExterior(position - 0.5);
   ${unrollLoop(WAVE_COUNT, index => `bent = applyWave(bent, waves[${index}]);`)}
   ${unrollLoop(CREASE_COUNT, index => `bent = applyCrease(bent, creases[${index}]);`)}
   return bent;

@@ -21,6 +21,8 @@ const MIN_CURVE_FADE_LENGTH = 0.35;
 const MAX_RING_FADE_LENGTH = 0.75;
 /** The shadow and light of a ring near this radius or smaller shrink with it. */
 const SMALL_RING_RADIUS = 0.2;
+/** A larger ring shows too little of itself to be shaded as a sphere. */
+const HORIZON_RADIUS = 0.8;
 
 /** Points from the composition toward the light, which is above it and to the left. */
 const LIGHT_DIRECTION: Position = { x: -0.6, y: -0.8 };
@@ -32,6 +34,8 @@ interface FoldLighting {
   fadeOffset: number;
   /** Scales how far the shadow and the light reach. */
   shadingScale: number;
+  /** How strongly the inside is shaded as a sphere, 0–1. */
+  sphereStrength: number;
 }
 
 /** A fold's edge, and how its width and shading vary along it. */
@@ -52,6 +56,7 @@ function getCurveLighting({ axis, spline }: CurveEdge): FoldLighting {
     fadeGradient: { x: axis.x / fadeLength, y: axis.y / fadeLength },
     fadeOffset: -(start + end) / 2 / fadeLength,
     shadingScale: 1,
+    sphereStrength: 0,
   };
 }
 
@@ -86,6 +91,7 @@ function getRingLighting(
       radius * Math.hypot(fadeGradient.x, fadeGradient.y) -
       (fadeGradient.x * center.x + fadeGradient.y * center.y),
     shadingScale: radius / Math.hypot(radius, SMALL_RING_RADIUS),
+    sphereStrength: 1 / (1 + (radius / HORIZON_RADIUS) ** 4),
   };
 }
 

@@ -19,13 +19,13 @@ ${FOLD_SIDES_SHADER}
 ${FOLD_SHADING_SHADER}
 
 // style: least half width, shadow, light, sign of the lit side.
-float3 sampleEdge(float coverage, float2 depth, float facing, float scale, float4 style) {
+float3 sampleEdge(float coverage, float2 shading, float4 style) {
   float litCoverage = 0.5 + style.w * (coverage - 0.5);
-  return float3(coverage, style.yz * getShading(length(depth), litCoverage, facing, scale));
+  return float3(coverage, float2(1 - litCoverage, litCoverage * litCoverage) * shading * style.yz);
 }
 
 // line: axis, intercept, slope. extra: light direction along the axis and across it, last knot.
-float3 sampleCurve(float2 plane, float2 pixelSize, float4 style, float4 fade,
+float3 sampleCurve(float2 plane, float2x2 pixelAxes, float4 style, float4 fade,
                    float4 line, float4 extra, float4 knots, float4 weights) {
   float2 across = float2(-line.y, line.x);
   float x = dot(plane, line.xy);
@@ -42,13 +42,13 @@ float3 sampleCurve(float2 plane, float2 pixelSize, float4 style, float4 fade,
 
   float2 normal = (across - slope * line.xy) * cosine;
   float halfWidth = getHalfWidth(plane, fade, style.x);
-  float coverage = getCoverage(distance, max(halfWidth, ${PIXEL_HALF_WIDTH} * length(normal * pixelSize)));
+  float coverage = getCoverage(distance, max(halfWidth, ${PIXEL_HALF_WIDTH} * length(normal * pixelAxes)));
   float facing = style.w * cosine * (slope * extra.x - extra.y);
-  return sampleEdge(coverage, float2(distance, 0.5 * halfWidth), facing, 1, style);
+  return sampleEdge(coverage, getCurveShading(getShadingDepth(distance, halfWidth), facing), style);
 }
 
-// ring: centre, radius. extra: light direction, shading scale.
-float3 sampleRing(float2 plane, float2 pixelSize, float4 style, float4 fade,
+// ring: centre, radius. extra: light direction, shading scale, sphere strength.
+float3 sampleRing(float2 plane, float2x2 pixelAxes, float4 style, float4 fade,
                   float4 ring, float4 extra) {
   float2 offset = plane - ring.xy;
   float centerDistance = length(offset);
@@ -56,23 +56,23 @@ float3 sampleRing(float2 plane, float2 pixelSize, float4 style, float4 fade,
 
   // Inside, the normal and the depth are those of a dome, which has no tip at the centre.
   float2 normal = offset * inversesqrt(0.5 * (dot(offset, offset) + ring.z * ring.z));
-  float depth = distance * (1 - max(distance, 0) / (2 * ring.z));
   float halfWidth = getHalfWidth(plane, fade, style.x);
-  float pixelHalfWidth = ${PIXEL_HALF_WIDTH} * length(normal * pixelSize) + 1e-9;
+  float pixelHalfWidth = ${PIXEL_HALF_WIDTH} * length(normal * pixelAxes) + 1e-9;
   float coverage = getCoverage(distance, max(halfWidth, pixelHalfWidth));
-  return sampleEdge(coverage, float2(depth, 0.5 * halfWidth), dot(normal, extra.xy), extra.z, style);
+  float depth = getShadingDepth(distance * (1 - max(distance, 0) / (2 * ring.z)), halfWidth);
+  return sampleEdge(coverage, getRingShading(depth, normal, extra, coverage), style);
 }
 `;
 
-/** Declares the uniform `fold<index>`, and `sampleFold<index>(plane, pixelSize)`. */
+/** Declares the uniform `fold<index>`, and `sampleFold<index>(plane, pixelAxes)`. */
 export function buildFoldSampler(shape: Fold['shape'], index: number): string {
   'worklet';
   const name = `fold${index}`;
-  const shared = `plane, pixelSize, ${name}[0], ${name}[1], ${name}[2], ${name}[3]`;
+  const shared = `plane, pixelAxes, ${name}[0], ${name}[1], ${name}[2], ${name}[3]`;
   const isRing = shape === 'ring';
   return `
 uniform float4 ${name}[${isRing ? 4 : 6}];
-float3 sampleFold${index}(float2 plane, float2 pixelSize) {
+float3 sampleFold${index}(float2 plane, float2x2 pixelAxes) {
   return ${isRing ? `sampleRing(${shared})` : `sampleCurve(${shared}, ${name}[4], ${name}[5])`};
 }`;
 }
@@ -102,7 +102,12 @@ export function getFoldUniform(profile: FoldProfile): number[] {
     edge.shape === 'ring'
       ? [
           [edge.center.x, edge.center.y, edge.radius, 0],
-          [lightDirection.x, lightDirection.y, profile.shadingScale, 0],
+          [
+            lightDirection.x,
+            lightDirection.y,
+            profile.shadingScale,
+            profile.sphereStrength,
+          ],
         ]
       : getCurveVectors(edge, profile);
   return [

@@ -11,8 +11,8 @@ import { getHalfWidth, type FoldProfile } from './foldProfile';
 const MIN_VISIBILITY = 2 ** -16;
 /** A point this near to an edge, in plane units, still colours the far side. */
 const CROSSING_DISTANCE = 0.018;
-/** The solve treats a sharper edge as this wide, so that its result is continuous. */
-const MIN_SOLVED_HALF_WIDTH = 0.012;
+/** A point's coverage changes over at least this half width, so that the solve is continuous. */
+const MIN_SOLVED_HALF_WIDTH = 0.01;
 
 /** Where each point lies relative to one fold. */
 export interface FoldSides {
@@ -59,7 +59,7 @@ export function getFoldSides(
   // Both lengths must fit inside the smallest ring.
   const scale =
     edge.shape === 'ring'
-      ? Math.min(1, edge.radius / (8 * CROSSING_DISTANCE))
+      ? Math.min(1, edge.radius / (5 * CROSSING_DISTANCE))
       : 1;
   const sides: number[] = [];
   const coverages: number[] = [];
@@ -70,9 +70,9 @@ export function getFoldSides(
     sides.push(
       Math.sign(depth) * (1 - MIN_VISIBILITY) * (1 - Math.exp(-depth * depth)),
     );
-    coverages.push(
-      getCoverage(distance, Math.max(halfWidth, scale * MIN_SOLVED_HALF_WIDTH)),
-    );
+    const limit = Math.abs(distance) / (2 * scale * MIN_SOLVED_HALF_WIDTH);
+    const coverage = getCoverage(distance, halfWidth + Number.EPSILON);
+    coverages.push(clamp(coverage, 0.5 - limit, 0.5 + limit));
   });
   return { sides, coverages };
 }

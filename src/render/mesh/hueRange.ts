@@ -32,7 +32,8 @@ float2 applyHueLimit(float2 ab, float3 limit, float margin) {
 
 float2 limitHue(float2 ab) {
   ab = applyHueLimit(ab, hueLimits[0], 0.002);
-  float margin = 0.06 * length(ab) + 0.0002;
+  // The margin, up to 8°, avoids a crease. It is less near grey, where rounding shifts the hue.
+  float margin = 0.14 * dot(ab, ab) / (length(ab) + 0.05) + 0.0002;
   return applyHueLimit(applyHueLimit(ab, hueLimits[1], margin), hueLimits[2], margin);
 }
 `;

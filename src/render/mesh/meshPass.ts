@@ -10,21 +10,28 @@ import {
 import type { Position, Size } from '../../utils/geometry';
 import { OVERSCAN } from '../passShader';
 import { getEdgeStrip } from './edgeStrips';
-import { MIN_FALLOFF_LENGTH } from './foldShading';
+import { buildRimConstant, MIN_FALLOFF_LENGTH } from './foldShading';
 import type { SolvedMesh } from './solveMesh';
 
-/** Bilinear error is f″ / 8: under a level for an exponential of 128 levels over this many texels. */
-const TEXELS_PER_FALLOFF = 4;
+/** Bilinear error is f″ / 8: under a level for an exponential of 64 levels over this many texels. */
+const TEXELS_PER_FALLOFF = 3;
 
-const GET_COLOR_SOURCE = `
+/**
+ * Without detail, a fold has no rim and no antialiasing, so that as few texels
+ * as possible differ from the smooth picture on their side of it.
+ */
+function buildSource(mesh: SolvedMesh, hasDetail: boolean): string {
+  'worklet';
+  return `${buildRimConstant(hasDetail)}${mesh.source}
 uniform float2x2 artworkToPlane;
 uniform float2 planeOrigin;
-uniform float2 planeUnitsPerUnit;
 
 float4 getColor(float2 position, float4 inputColor) {
-  return getMeshColor(artworkToPlane * position + planeOrigin, planeUnitsPerUnit / density);
+  float2x2 pixelAxes = ${hasDetail ? 'artworkToPlane * footprint' : 'float2x2(1e-6)'};
+  return getMeshColor(artworkToPlane * position + planeOrigin, pixelAxes);
 }
 `;
+}
 
 /** Returns the map from plane units to artwork units. */
 function getArtworkTransform(framing: Framing, size: Size): AffineTransform {
@@ -35,15 +42,6 @@ function getArtworkTransform(framing: Framing, size: Size): AffineTransform {
     height: 2 * y,
   });
   return { xAxis, yAxis, origin: { x: origin.x - x, y: origin.y - y } };
-}
-
-/** Returns the length in plane units, along each of the plane's axes, of one artwork unit. */
-function getPlaneUnitsPerUnit({ xAxis, yAxis }: AffineTransform): Position {
-  'worklet';
-  return {
-    x: 1 / Math.hypot(xAxis.x, xAxis.y),
-    y: 1 / Math.hypot(yAxis.x, yAxis.y),
-  };
 }
 
 /** Returns the texels per artwork unit that `mesh` needs along `axis`, given in plane units. */
@@ -65,24 +63,32 @@ function getAxisDensity(
   );
 }
 
+/** Returns the triangle strips, in artwork units, for a small pass with texels of `texelSize`. */
 function getStrips(
   mesh: SolvedMesh,
-  transform: AffineTransform,
+  planeToArtwork: AffineTransform,
   size: Size,
-  texelSize: number,
+  texelSize: Size,
 ): Position[][] {
   'worklet';
-  const { x, y } = getPlaneUnitsPerUnit(transform);
-  const scale = Math.max(x, y);
-  const halfExtent = getHalfExtent(size);
-  const disc = {
-    center: invertTransform(transform).origin,
-    radius:
-      scale * Math.hypot(halfExtent.x + OVERSCAN, halfExtent.y + OVERSCAN),
+  const artworkToPlane = invertTransform(planeToArtwork);
+  const { xAxis, yAxis } = artworkToPlane;
+  const { x, y } = getHalfExtent(size);
+  const grid = {
+    corners: [-1, 1].flatMap(signX =>
+      [-1, 1].map(signY =>
+        applyTransform(artworkToPlane, {
+          x: signX * (x + OVERSCAN),
+          y: signY * (y + OVERSCAN),
+        }),
+      ),
+    ),
+    texelX: { x: xAxis.x * texelSize.width, y: xAxis.y * texelSize.width },
+    texelY: { x: yAxis.x * texelSize.height, y: yAxis.y * texelSize.height },
   };
   return mesh.foldProfiles.map(profile =>
-    getEdgeStrip(profile, disc, scale * texelSize).map(vertex =>
-      applyTransform(transform, vertex),
+    getEdgeStrip(profile, grid).map(vertex =>
+      applyTransform(planeToArtwork, vertex),
     ),
   );
 }
@@ -109,21 +115,26 @@ export function createMeshPass(
     minScale / size.height,
   );
   const detail = {
+    source: buildSource(mesh, true),
     density: Infinity,
-    getStrips: (texelSize: number) =>
-      getStrips(mesh, transform, size, texelSize),
+    getStrips: (maxTexelSize: number) => {
+      const scale = maxTexelSize * Math.min(densityX, densityY);
+      return getStrips(mesh, transform, size, {
+        width: scale / densityX,
+        height: scale / densityY,
+      });
+    },
   };
   return {
-    source: mesh.source + GET_COLOR_SOURCE,
+    source: buildSource(mesh, false),
     uniforms: {
       ...mesh.uniforms,
       artworkToPlane: [xAxis.x, xAxis.y, yAxis.x, yAxis.y],
       planeOrigin: origin,
-      planeUnitsPerUnit: getPlaneUnitsPerUnit(transform),
     },
     sampleRadius: 0,
     density: Math.max(densityX, densityY),
     maxAxisDensity: { x: densityX, y: densityY },
-    ...(mesh.foldProfiles.length > 0 && { detail }),
+    detail: mesh.foldProfiles.length > 0 ? detail : undefined,
   };
 }

@@ -1,58 +1,81 @@
+import { getItem } from '../../utils/getItem';
 import type { Flow } from './flow';
 import type { Kernel } from './kernels';
 import type { PointColor } from './pointColors';
 
-// The factors and exponents here are fits to the bilinear interpolation error of
-// random meshes, with saturated colours and every control across its range.
+// Bilinear interpolation errs by h² · |f″| / 8 for texels of size h. A feature
+// that changes a channel by `levels` within `length` has f″ near levels / length².
 
+const FULL_RANGE_LEVELS = 255;
 const MAX_HANDLE_RESOLUTION = 3000;
 
-function getInverseRadius({ radiusSquared }: Kernel): number {
-  'worklet';
-  return 1 / Math.sqrt(radiusSquared);
-}
-
-/** Keeps all but the rarest values of the picture within one level. */
-function getFieldResolution(kernels: Kernel[], flow: Flow): number {
-  'worklet';
-  const sharpness = kernels.reduce(
-    (sum, kernel) => sum + getInverseRadius(kernel) ** 2,
-    0,
-  );
-  const maxStretch = 1 + flow.creaseDepth / flow.creaseWidth;
-  return 18 * Math.pow(sharpness, 0.3) * Math.sqrt(maxStretch);
-}
-
-/** Keeps the pixel under one handle within two levels of its colour. */
-function getHandleResolution(
-  kernel: Kernel,
-  color: PointColor,
-  [l = 0, a = 0, b = 0]: number[],
+/** Returns the texels per unit that keep such a feature within `tolerance` levels, on both axes together. */
+function getFeatureResolution(
+  length: number,
+  levels: number,
+  tolerance: number,
 ): number {
   'worklet';
-  // The solved colour departs from the point's own by as much as its neighbours contrast with it.
-  const contrast = 0.01 + Math.hypot(l - color.l, a - color.a, b - color.b);
-  return (
-    5 *
-    Math.pow(getInverseRadius(kernel), 0.8) *
-    Math.pow(contrast, 0.75) *
-    Math.pow(kernel.stretch * (3 + color.toeSteepness), 0.9)
+  return Math.sqrt((2 * levels) / (8 * tolerance)) / length;
+}
+
+/**
+ * A kernel's weight halves within half of its radius, and a crease of the flow
+ * squeezes a blend by `stretch` within its own width. Rounding to 8 bits twice
+ * leaves a quarter of a level for interpolation.
+ */
+function getFieldResolution(kernels: Kernel[], flow: Flow): number {
+  'worklet';
+  const inverseSquareSum = kernels.reduce(
+    (sum, kernel) => sum + 1 / kernel.radiusSquared,
+    0,
+  );
+  const blendLength = 0.5 * Math.sqrt(kernels.length / inverseSquareSum);
+  const stretch = flow.creaseDepth / flow.creaseWidth;
+  const creaseLength = Math.sqrt(
+    (2 * blendLength * flow.creaseWidth) / stretch,
+  );
+  return Math.max(
+    getFeatureResolution(blendLength, FULL_RANGE_LEVELS, 0.25),
+    getFeatureResolution(creaseLength, FULL_RANGE_LEVELS, 1),
   );
 }
 
-/** Returns the texels that the field needs along a canvas edge. */
+/**
+ * The sharpest feature beside a saturated point is the gamut's toe, which lifts
+ * its weakest channel by about a quarter of the range. The blend crosses the toe
+ * within `1 / toeSteepness` of a full contrast.
+ */
+function getHandleResolution(
+  kernel: Kernel,
+  toeSteepness: number,
+  contrast: number,
+): number {
+  'worklet';
+  const slope = (contrast * kernel.stretch) / Math.sqrt(kernel.radiusSquared);
+  return getFeatureResolution(
+    1 / (slope * (3 + toeSteepness)),
+    FULL_RANGE_LEVELS / 4,
+    1.5,
+  );
+}
+
+/** Returns the texels that the blend needs along an edge of the composition. */
 export function estimateResolution(
   kernels: Kernel[],
   colors: PointColor[],
-  coefficients: number[][],
+  [solvedL = [], solvedA = [], solvedB = []]: number[][],
   flow: Flow,
 ): number {
   'worklet';
-  const handleResolutions = kernels.map((kernel, index) => {
-    const color = colors[index];
-    return color
-      ? getHandleResolution(kernel, color, coefficients[index] ?? [])
-      : 0;
+  const handleResolutions = colors.map(({ l, a, b, toeSteepness }, index) => {
+    // The solved colour departs from the point's own by as much as its neighbours contrast with it.
+    const contrast = Math.hypot(
+      getItem(solvedL, index) - l,
+      getItem(solvedA, index) - a,
+      getItem(solvedB, index) - b,
+    );
+    return getHandleResolution(getItem(kernels, index), toeSteepness, contrast);
   });
   return Math.max(
     getFieldResolution(kernels, flow),

@@ -69,9 +69,9 @@ function createAugmentedRow(
 }
 
 /**
- * Returns the channel values to give each kernel so that their weighted mean
- * equals `targets[i]` at kernel i. Where positions are close, damping pulls
- * the values toward the targets instead of letting them overshoot.
+ * Returns, for each channel, the values to give the kernels so that their
+ * weighted mean equals `targets[i]` at kernel i. Where positions are close,
+ * damping pulls the values toward the targets instead of letting them overshoot.
  */
 export function solveCoefficients(
   geometry: MeshGeometry,

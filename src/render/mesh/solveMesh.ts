@@ -9,10 +9,16 @@ import { getFoldUniform } from './foldShader';
 import { getFoldSides, getVisibilities } from './foldSides';
 import { expandAlpha } from './gamut';
 import { getHueRange, getHueRangeUniforms } from './hueRange';
-import { createKernels, type Kernel } from './kernels';
+import { createKernels } from './kernels';
 import type { MeshScene } from './meshScene';
-import { buildMeshShader, getPointCapacity } from './meshShader';
+import { buildMeshShader } from './meshShader';
 import { getBlendSpace, getPointColors, type PointColor } from './pointColors';
+import {
+  getChannelUniforms,
+  getKernelUniforms,
+  getPointCapacity,
+  padToCapacity,
+} from './pointUniforms';
 import { estimateResolution } from './resolution';
 import { solveCoefficients } from './solveCoefficients';
 
@@ -25,44 +31,18 @@ export interface SolvedMesh {
   resolution: number;
 }
 
-/** Fills the shader's unused points with `filler`. Their gain is zero, so they have no weight. */
-function padToCapacity<Value>(values: Value[], filler: Value): Value[] {
+function getBlendUniforms(colors: PointColor[]): Uniforms {
   'worklet';
-  const unusedCount = getPointCapacity(values.length) - values.length;
-  return values.concat(new Array<Value>(unusedCount).fill(filler));
-}
-
-function getKernelUniforms(kernels: Kernel[]): Uniforms {
-  'worklet';
-  const getValues = (key: keyof Kernel) => kernels.map(kernel => kernel[key]);
-  return {
-    kernelX: padToCapacity(getValues('x'), 0),
-    kernelY: padToCapacity(getValues('y'), 0),
-    kernelGain: padToCapacity(getValues('gain'), 0),
-    kernelRadiusSquared: padToCapacity(getValues('radiusSquared'), 1),
-  };
-}
-
-function getColorUniforms(
-  colors: PointColor[],
-  coefficients: number[][],
-): Uniforms {
-  'worklet';
-  const l = colors.map(color => color.l);
-  const a = colors.map(color => color.a);
-  const b = colors.map(color => color.b);
+  const channels = (['l', 'a', 'b'] as const).map(channel =>
+    colors.map(color => color[channel]),
+  );
   const displayedColors = colors.map(color => color.displayed);
   const hueRange = getHueRange(displayedColors);
-  const rows = padToCapacity(coefficients, [0, 0, 0, 0, 0, 0, 0, 0]);
   return {
     ...getChromaUniforms(colors, hueRange),
     ...getHueRangeUniforms(hueRange, displayedColors),
-    pointA: padToCapacity(a, 0),
-    pointB: padToCapacity(b, 0),
-    colors: rows.map(row => row.slice(0, 4)),
-    chromaMoments: rows.map(row => row.slice(4)),
-    minOklab: [l, a, b].map(values => Math.min(...values)),
-    maxOklab: [l, a, b].map(values => Math.max(...values)),
+    minOklab: channels.map(values => Math.min(...values)),
+    maxOklab: channels.map(values => Math.max(...values)),
   };
 }
 
@@ -97,7 +77,8 @@ export function solveMesh(
     planeSize: [planeSize.width, planeSize.height],
     ...getFlowUniforms(flow),
     ...getKernelUniforms(kernels),
-    ...getColorUniforms(colors, coefficients),
+    ...getChannelUniforms(colors, coefficients),
+    ...getBlendUniforms(colors),
   };
   foldProfiles.forEach((profile, index) => {
     uniforms[`fold${index}`] = getFoldUniform(profile);
