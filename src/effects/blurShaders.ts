@@ -1,6 +1,6 @@
-/** The width of the Gaussian kernel. Enlarging a blurred edge of this width is accurate to 0.7 level. */
-export const KERNEL_TEXELS_PER_SIGMA = 3.4;
-export const KERNEL_RADIUS_TEXELS = 7.35;
+/** The width of the Gaussian kernel. Enlarging a blurred edge of this width is accurate to 0.9 level. */
+export const KERNEL_TEXELS_PER_SIGMA = 3;
+export const KERNEL_RADIUS_TEXELS = 7.303;
 
 /** Repeats the outermost texels of the overscan, for a blur that reaches past it. */
 export const EXTEND_SOURCE = `
@@ -32,11 +32,11 @@ uniform float2 texelStep;
 
 // A kernel of 17 texels. Each bilinear tap off the centre weighs two of them.
 float4 getColor(float2 position, float4 inputColor) {
-  return 0.1158 * inputColor
-    + 0.2093 * samplePair(position, 1.469 * texelStep)
-    + 0.1403 * samplePair(position, 3.429 * texelStep)
-    + 0.0683 * samplePair(position, 5.390 * texelStep)
-    + 0.0242 * samplePair(position, ${KERNEL_RADIUS_TEXELS} * texelStep);
+  return 0.1336 * inputColor
+    + 0.2333 * samplePair(position, 1.458 * texelStep)
+    + 0.1359 * samplePair(position, 3.404 * texelStep)
+    + 0.0514 * samplePair(position, 5.352 * texelStep)
+    + 0.0126 * samplePair(position, ${KERNEL_RADIUS_TEXELS} * texelStep);
 }
 `,
   };

@@ -1,5 +1,8 @@
 import type { LayerBlend } from './layerBlend';
 
+/** In artwork units. A texel's footprint in a groove of Glass above the layer can be far wider. */
+export const MAX_ANTIALIASING_RADIUS = 0.01;
+
 const AREA_DECLARATIONS = `
 uniform float2 areaCenter;
 uniform float2 areaNormal;
@@ -10,7 +13,8 @@ uniform float featherRadius;
 // \`depth\` is the distance inside the shape's edge, along \`normal\`.
 // A smoothstep over 1.5 texels is as steep as a box filter of one.
 float getEdgeCoverage(float depth, float2 normal) {
-  float halfWidth = max(featherRadius, 0.75 * getTexelWidth(normal)) + 1e-7;
+  float antialiasingRadius = clamp(0.75 * getTexelWidth(normal), 1e-6, ${MAX_ANTIALIASING_RADIUS});
+  float halfWidth = max(featherRadius, antialiasingRadius);
   return smoothstep(-halfWidth, halfWidth, areaSign * depth);
 }
 `;
@@ -20,6 +24,11 @@ const COVERAGE_SOURCES: Record<LayerBlend['shape'], string> = {
   whole: `
 float getAreaCoverage(float2 position) {
   return 1;
+}
+`,
+  empty: `
+float getAreaCoverage(float2 position) {
+  return 0;
 }
 `,
   half: `${AREA_DECLARATIONS}
@@ -59,11 +68,11 @@ uniform float minStrength;
 
 float4 getBlendedColor(float2 position) {
   float4 base = getOutput${baseIndex}(position, footprint);
-  float coverage = saturate(
-    (getAreaCoverage(position) - coverageRange.x) / (coverageRange.y - coverageRange.x));
-  if (coverage == 0) {
+  float areaCoverage = getAreaCoverage(position);
+  if (areaCoverage == 0) {
     return base;
   }
+  float coverage = saturate((areaCoverage - coverageRange.x) / (coverageRange.y - coverageRange.x));
   float strength = max(coverage, minStrength);
   float4 inputColor = ${inputExpression};
   float4 color = mix(inputColor, getColor(position, inputColor), strength);

@@ -1,4 +1,5 @@
 import type { Uniforms } from '@shopify/react-native-skia';
+import { buildInputSource } from './inputShader';
 import { LEVELS_SHADER } from './levelsShader';
 import {
   buildPassSource,
@@ -23,23 +24,11 @@ export function hasDirectInputs({ isFinal, passes }: Draw): boolean {
   return isFinal && !passes.some(pass => pass.isDisplacing || pass.sampleCount);
 }
 
-function buildInputSource(index: number, isDirect: boolean): string {
-  'worklet';
-  return `
-uniform shader image${index};
-float4 directTexel${index};
-
-float4 getOutput${index}(float2 position, float2x2 footprint) {
-  return decodeResidual(${isDirect ? `directTexel${index}` : `image${index}.eval(position)`});
-}
-`;
-}
-
 function buildFinalMain(draw: Draw): string {
   'worklet';
   const directReads = hasDirectInputs(draw)
-    ? draw.inputIndexes.map(
-        index => `directTexel${index} = image${index}.eval(texel);`,
+    ? draw.inputs.map(
+        ({ index }) => `directTexel${index} = image${index}.eval(texel);`,
       )
     : [];
   return `
@@ -53,17 +42,17 @@ half4 main(float2 texel) {
 `;
 }
 
-function buildStoringMain({ passes, outputIndex }: Draw): string {
+function buildStoringMain({ grid, outputIndex }: Draw): string {
   'worklet';
   // The outermost texels of an unrotated grid lie just past the overscan, where its inputs end.
-  const isRotated = passes[passes.length - 1]?.axis !== undefined;
+  const drawnPosition = grid.axis ? 'position' : 'clampToOverscan(position)';
   return `
 uniform float2x2 texelAxes;
 uniform float ditherPhase;
 
 half4 main(float2 texel) {
   float2 position = texelAxes * texel - halfExtent;
-  float4 color = getOutput${outputIndex}(${isRotated ? 'position' : 'clampToOverscan(position)'}, texelAxes);
+  float4 color = getOutput${outputIndex}(${drawnPosition}, texelAxes);
   return encodeResidual(ditherToLevels(color, texel, ditherPhase), color) * (1.0 / 255);
 }
 `;
@@ -75,20 +64,20 @@ export function buildDrawShader(draw: Draw): string {
   return [
     SHARED_DECLARATIONS,
     LEVELS_SHADER,
-    ...draw.inputIndexes.map(index => buildInputSource(index, isDirect)),
+    ...draw.inputs.map(input => buildInputSource(input, isDirect)),
     ...draw.passes.map(buildPassSource),
     draw.isFinal ? buildFinalMain(draw) : buildStoringMain(draw),
   ].join('');
 }
 
 /** Returns a string that is equal for two draws only if their shaders are, and is quicker to build. */
-export function getShaderKey({ passes, isFinal }: Draw): string {
+export function getShaderKey({ passes, inputs, isFinal }: Draw): string {
   'worklet';
   const passKeys = passes.map(
     ({ index, axis, blend, source }) =>
       `${index} ${!axis} ${blend?.shape} ${blend?.baseIndex} ${source}`,
   );
-  return `${isFinal} ${passKeys.join('')}`;
+  return `${isFinal} ${JSON.stringify(inputs)} ${passKeys.join('')}`;
 }
 
 export function getDrawUniforms(

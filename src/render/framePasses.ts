@@ -68,6 +68,7 @@ function splitDetail(
 export function listFramePasses(
   meshPass: ShaderPass,
   request: FrameRequest,
+  createPassesAbove?: (layerId: string, inputDensity: number) => ShaderPass[],
 ): FramePass[] {
   'worklet';
   const { design, size, colorSpace, editedLayerId } = request;
@@ -102,6 +103,8 @@ export function listFramePasses(
       layerIndex + 1,
       addLayerBlend(effectPasses, layer, input, request),
     );
+    const { density } = getItem(passes, passes.length - 1);
+    appendBelow(layerIndex + 1, createPassesAbove?.(layer.id, density) ?? []);
   });
   appendBelow(layers.length, [COPY_PASS]);
   return passes;

@@ -4,8 +4,9 @@ import type { EffectPass } from '../effects/definition';
 import type { LayerArea } from '../effects/layerArea';
 import { getHalfExtent } from '../shader/artworkUnits';
 import { COPY_PASS, type ShaderPass } from '../shader/shaderPass';
-import { getItem } from '../utils/getItem';
+import { getAreaExtent } from './areaExtent';
 import { getAreaGeometry } from './areaGeometry';
+import { getOverscanExtent, type Extent } from './extent';
 import type { FrameRequest } from './types';
 
 /** A feather reduces a displacement by at most this many times its own radius, and cross-fades the rest. */
@@ -14,7 +15,9 @@ const MAX_FEATHER_SLOPE = 8;
 /** Mixes the output of a pass with that of an earlier one, by a layer's opacity and area. */
 export interface LayerBlend {
   baseIndex: number;
-  shape: LayerArea['shape'] | 'whole';
+  shape: LayerArea['shape'] | 'whole' | 'empty';
+  /** Outside it the output is that of the base. Absent means no limit. */
+  extent?: Extent;
   /** Those that `blendShader.ts` declares. */
   uniforms: Uniforms;
 }
@@ -28,30 +31,70 @@ export function isBlended({ opacity, area }: EffectLayer): boolean {
   return opacity < 1 || area !== undefined;
 }
 
-function getAreaUniforms(
-  area: LayerArea,
-  { design, size }: FrameRequest,
+type Coverage = Omit<LayerBlend, 'baseIndex'>;
+
+function getCoverage(
+  { area }: EffectLayer,
   { isDisplacing, sampleRadius }: ShaderPass,
-): Uniforms {
+  { design, size }: FrameRequest,
+): Coverage {
   'worklet';
+  if (!area) {
+    return { shape: 'whole', uniforms: { minStrength: 1 } };
+  }
   const { x, y } = getHalfExtent(size);
-  const { center, normal, radius, featherRadius } = getAreaGeometry(
-    area,
-    design,
-    { width: 2 * x, height: 2 * y },
-  );
+  const geometry = getAreaGeometry(area, design, {
+    width: 2 * x,
+    height: 2 * y,
+  });
+  const { center, normal, radius, featherRadius } = geometry;
   const strengthRange =
     isDisplacing && sampleRadius > 0
       ? (MAX_FEATHER_SLOPE * featherRadius) / sampleRadius
       : 0;
   return {
-    areaCenter: { x: center.x - x, y: center.y - y },
-    areaNormal: normal,
-    areaRadius: radius,
-    areaSign: area.inverted ? -1 : 1,
-    featherRadius,
-    minStrength: Math.max(0, 1 - strengthRange),
+    shape: area.shape,
+    extent: getAreaExtent(area, geometry, getOverscanExtent(size)),
+    uniforms: {
+      areaCenter: { x: center.x - x, y: center.y - y },
+      areaNormal: normal,
+      areaRadius: radius,
+      areaSign: area.inverted ? -1 : 1,
+      featherRadius,
+      minStrength: Math.max(0, 1 - strengthRange),
+    },
   };
+}
+
+/** Returns passes that blend in each partial output, from the strongest to the weakest, at its own density. */
+function createPartialBlends(
+  passes: EffectPass[],
+  firstIndex: number,
+  { shape, uniforms }: Coverage,
+): LayerPass[] {
+  'worklet';
+  const partials = passes
+    .map((pass, offset) => ({ ...pass, baseIndex: firstIndex + offset }))
+    .filter(pass => pass.partialStrength !== undefined);
+  return partials
+    .map(
+      (
+        { baseIndex, partialStrength = 0, density, maxAxisDensity, axis },
+        index,
+      ) => {
+        const coverageRange = [
+          partialStrength,
+          partials[index + 1]?.partialStrength ?? 1,
+        ];
+        const blend = {
+          baseIndex,
+          shape,
+          uniforms: { ...uniforms, coverageRange, layerOpacity: 1 },
+        };
+        return { ...COPY_PASS, density, maxAxisDensity, axis, blend };
+      },
+    )
+    .reverse();
 }
 
 /** Returns `passes` with the opacity and area of `layer` applied. `input` is the last pass below it. */
@@ -66,48 +109,26 @@ export function addLayerBlend(
   if (!lastPass || !isBlended(layer)) {
     return passes;
   }
-  const { area } = layer;
-  const areaUniforms = area
-    ? getAreaUniforms(area, request, lastPass)
-    : { minStrength: 1 };
-  const createBlend = (
-    baseIndex: number,
-    coverageRange: number[],
-    layerOpacity: number,
-  ): LayerBlend => ({
-    baseIndex,
-    shape: area?.shape ?? 'whole',
-    uniforms: { ...areaUniforms, coverageRange, layerOpacity },
-  });
-
-  // From the strongest partial output to the weakest, each at its own density.
-  const partialBlends: LayerPass[] = [];
-  let upperStrength = 1;
-  for (let offset = passes.length - 1; offset >= 0; offset--) {
-    const { partialStrength, density, maxAxisDensity, axis } = getItem(
-      passes,
-      offset,
-    );
-    if (partialStrength !== undefined) {
-      const range = [partialStrength, upperStrength];
-      const blend = createBlend(input.index + 1 + offset, range, 1);
-      partialBlends.push({
-        ...COPY_PASS,
-        density,
-        maxAxisDensity,
-        axis,
-        blend,
-      });
-      upperStrength = partialStrength;
-    }
-  }
-
-  const blended = {
-    density: area ? Infinity : Math.max(input.density, lastPass.density),
-    blend: createBlend(input.index, [0, upperStrength], layer.opacity),
+  const coverage = getCoverage(layer, lastPass, request);
+  const weakestStrength = Math.min(
+    ...passes.map(pass => pass.partialStrength ?? 1),
+  );
+  const uniforms = {
+    ...coverage.uniforms,
+    coverageRange: [0, weakestStrength],
+    layerOpacity: layer.opacity,
   };
-  // A pass with several samples keeps its own density, and a copy of it is blended.
-  return lastPass.sampleCount || partialBlends.length > 0
-    ? [...passes, ...partialBlends, { ...COPY_PASS, ...blended }]
-    : [...passes.slice(0, -1), { ...lastPass, ...blended }];
+  const blended = {
+    density: layer.area ? Infinity : Math.max(input.density, lastPass.density),
+    blend: { ...coverage, baseIndex: input.index, uniforms },
+  };
+  if (passes.length === 1 && !lastPass.sampleCount) {
+    return [{ ...lastPass, ...blended }];
+  }
+  // Passes with several samples keep their own density, and a copy of the last is blended.
+  return [
+    ...passes,
+    ...createPartialBlends(passes, input.index + 1, coverage),
+    { ...COPY_PASS, ...blended },
+  ];
 }

@@ -47,7 +47,9 @@ function countUnchangedDraws(plan: FramePlan, lastPlan?: FramePlan): number {
 
 function isReadBy({ outputIndex }: Draw, readers: Draw[]): boolean {
   'worklet';
-  return readers.some(({ inputIndexes }) => inputIndexes.includes(outputIndex));
+  return readers.some(({ inputs }) =>
+    inputs.some(({ index }) => index === outputIndex),
+  );
 }
 
 /** Skips the draws below the first change, if the outputs that the others read are still stored. */

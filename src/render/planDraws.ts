@@ -1,19 +1,14 @@
 import type { Uniform } from '@shopify/react-native-skia';
 import type { Rect, Size } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
+import type { Extent } from './extent';
 import type { FramePass } from './framePasses';
 import {
   getFittingDensity,
   getTexelBounds,
   listReadExtents,
-  type Extent,
 } from './passBounds';
-import {
-  getAxisDensity,
-  isWorthStoring,
-  X_AXIS,
-  type TexelGrid,
-} from './texelGrid';
+import { getAxisDensity, isWorthStoring, type TexelGrid } from './texelGrid';
 
 /** Half the smallest texture limit on phones, which leaves room for effect margins. */
 export const MAX_TILE_EDGE = 2048;
@@ -27,14 +22,21 @@ const MAX_UNIFORM_VECTOR_COUNT = 160;
 /** OpenGL ES 3 guarantees 16 textures. */
 const MAX_INPUT_COUNT = 8;
 
+/** The output of an earlier draw. */
+export interface DrawInput {
+  index: number;
+  /** It has hard edges that a displacement may compress, so one sample would alias. */
+  isSupersampled: boolean;
+}
+
 /** One shader, run over one surface. */
 export interface Draw {
   /** The index of the pass whose output is written. */
   outputIndex: number;
   /** The passes that the shader inlines, in ascending order. */
   passes: FramePass[];
-  /** The `outputIndex` of each earlier draw that the shader samples. */
-  inputIndexes: number[];
+  /** In ascending order. */
+  inputs: DrawInput[];
   grid: TexelGrid;
   /** The texels of `grid` to draw. */
   bounds: Rect;
@@ -50,18 +52,25 @@ interface Usage {
   isDisplaced: boolean;
 }
 
-/** Returns a region that reads at least as much as any tile of `size`, so that all tiles get one plan. */
-function getLargestRegion(size: Size, region: Rect): Rect {
+/** Returns extents at least as large as those of any tile of `size`, so that all tiles get one plan. */
+function listLargestExtents(
+  passes: FramePass[],
+  size: Size,
+  region: Rect,
+): Extent[] {
   'worklet';
   const isTiled = Math.max(size.width, size.height) > MAX_UNTILED_EDGE;
-  const { width, height } = isTiled
-    ? {
-        width: Math.max(region.width, MAX_TILE_EDGE),
-        height: Math.max(region.height, MAX_TILE_EDGE),
-      }
-    : size;
+  const width = isTiled ? Math.max(region.width, MAX_TILE_EDGE) : size.width;
+  const height = isTiled ? Math.max(region.height, MAX_TILE_EDGE) : size.height;
+  // A tile at the centre reads the most, unless an area cuts its reads short.
   const x = (size.width - width) / 2;
-  return { x, y: (size.height - height) / 2, width, height };
+  const y = (size.height - height) / 2;
+  const unconfinedPasses = passes.map(pass =>
+    pass.blend
+      ? { ...pass, blend: { ...pass.blend, extent: undefined } }
+      : pass,
+  );
+  return listReadExtents(unconfinedPasses, size, { x, y, width, height });
 }
 
 function countVectors(uniform: Uniform): number {
@@ -87,7 +96,7 @@ function getStoredGrid(pass: FramePass, extent: Extent): TexelGrid {
   const { x, y } = getAxisDensity(pass);
   const fitting = getFittingDensity(extent);
   return {
-    axis: pass.axis ?? X_AXIS,
+    axis: pass.axis,
     density: { x: Math.min(x, fitting.x), y: Math.min(y, fitting.y) },
   };
 }
@@ -117,10 +126,10 @@ function gatherPasses(
   largestExtents: Extent[],
   outputIndex: number,
   grid: TexelGrid,
-): Pick<Draw, 'passes' | 'inputIndexes'> {
+): Pick<Draw, 'passes' | 'inputs'> {
   'worklet';
   const passes: FramePass[] = [];
-  const inputIndexes: number[] = [];
+  const inputs: DrawInput[] = [];
   const evaluationCounts = new Map([[outputIndex, 1]]);
   const addEvaluations = (index: number, count: number) =>
     evaluationCounts.set(index, (evaluationCounts.get(index) ?? 0) + count);
@@ -137,10 +146,14 @@ function gatherPasses(
     const isInlined =
       index === outputIndex ||
       (shouldInline(pass, getItem(largestExtents, index), usage) &&
-        inputIndexes.length < MAX_INPUT_COUNT &&
+        inputs.length < MAX_INPUT_COUNT &&
         vectorCount + countUniformVectors(pass) <= MAX_UNIFORM_VECTOR_COUNT);
     if (!isInlined) {
-      inputIndexes.unshift(index);
+      const isSupersampled =
+        !pass.isReusable &&
+        !isWorthStoring(getAxisDensity(pass), grid.density) &&
+        passes.some(({ isDisplacing }) => isDisplacing);
+      inputs.unshift({ index, isSupersampled });
       continue;
     }
 
@@ -153,7 +166,7 @@ function gatherPasses(
       addEvaluations(pass.blend.baseIndex, evaluationCount);
     }
   }
-  return { passes, inputIndexes };
+  return { passes, inputs };
 }
 
 /** Groups `passes` into the draws that produce `region`, in order. The last has the pixels of `size`. */
@@ -164,8 +177,7 @@ export function planDraws(
 ): Draw[] {
   'worklet';
   const extents = listReadExtents(passes, size, region);
-  const largestRegion = getLargestRegion(size, region);
-  const largestExtents = listReadExtents(passes, size, largestRegion);
+  const largestExtents = listLargestExtents(passes, size, region);
   const finalIndex = passes.length - 1;
   const storedIndexes = new Set([finalIndex]);
   const draws: Draw[] = [];
@@ -177,13 +189,13 @@ export function planDraws(
     const pass = getItem(passes, outputIndex);
     const isFinal = outputIndex === finalIndex;
     const grid = isFinal
-      ? { axis: X_AXIS, density: getAxisDensity(pass) }
+      ? { density: getAxisDensity(pass) }
       : getStoredGrid(pass, getItem(largestExtents, outputIndex));
     const bounds = isFinal
       ? region
       : getTexelBounds(getItem(extents, outputIndex), grid.density);
     const contents = gatherPasses(passes, largestExtents, outputIndex, grid);
-    contents.inputIndexes.forEach(index => storedIndexes.add(index));
+    contents.inputs.forEach(({ index }) => storedIndexes.add(index));
     draws.unshift({ outputIndex, ...contents, grid, bounds, isFinal });
   }
   return draws;

@@ -11,13 +11,15 @@ import {
   type SkMatrix,
   type SkPaint,
   type SkShader,
+  type SkVertices,
 } from '@shopify/react-native-skia';
 import { COPY_PASS } from '../shader/shaderPass';
 import {
   invertTransform,
   type AffineTransform,
 } from '../utils/affineTransform';
-import type { Position } from '../utils/geometry';
+import type { Position, Rect } from '../utils/geometry';
+import { listDrawParts } from './drawParts';
 import { getDrawUniforms, hasDirectInputs } from './drawShader';
 import type { Draw } from './planDraws';
 import type { FramePlan } from './planFrame';
@@ -33,7 +35,7 @@ export interface DrawOutput {
 interface DrawContext {
   programs: ProgramCache;
   plan: FramePlan;
-  /** In the order of the draw's `inputIndexes`. */
+  /** In the order of the draw's `inputs`. */
   inputs: DrawOutput[];
 }
 
@@ -97,36 +99,53 @@ function createPaint(
   return paint;
 }
 
-function fillBounds(canvas: SkCanvas, draw: Draw, context: DrawContext): void {
+function fillRects(
+  canvas: SkCanvas,
+  draw: Draw,
+  context: DrawContext,
+  rects: Rect[],
+): void {
   'worklet';
-  const { bounds } = draw;
-  const matrix = Skia.Matrix().translate(-bounds.x, -bounds.y);
-  const paint = createPaint(draw, context, matrix);
-  canvas.drawRect({ ...bounds, x: 0, y: 0 }, paint);
+  const paint = createPaint(draw, context, Skia.Matrix());
+  rects.forEach(rect => canvas.drawRect(rect, paint));
   paint.dispose();
 }
 
-/** `strips` are triangle strips in artwork units. */
+/** Fills the parts of `strips` that lie inside `rects`. */
 function fillStrips(
   canvas: SkCanvas,
   draw: Draw,
   context: DrawContext,
-  strips: Position[][],
+  rects: Rect[],
+  strips: SkVertices[],
 ): void {
   'worklet';
   const gridTransform = getGridTransform(draw.grid, context.plan.halfExtent);
   const paint = createPaint(draw, context, createMatrix(gridTransform));
-  canvas.save();
-  canvas.translate(-draw.bounds.x, -draw.bounds.y);
-  canvas.clipRect(draw.bounds, ClipOp.Intersect, false);
-  canvas.concat(createMatrix(invertTransform(gridTransform)));
-  strips.forEach(strip => {
-    const vertices = Skia.MakeVertices(VertexMode.TriangleStrip, strip);
-    canvas.drawVertices(vertices, BlendMode.Src, paint);
-    vertices.dispose();
+  rects.forEach(rect => {
+    canvas.save();
+    canvas.clipRect(rect, ClipOp.Intersect, false);
+    canvas.concat(createMatrix(invertTransform(gridTransform)));
+    strips.forEach(strip => canvas.drawVertices(strip, BlendMode.Src, paint));
+    canvas.restore();
   });
-  canvas.restore();
   paint.dispose();
+}
+
+/** Returns the strips of a detail pass, in artwork units. Its input is the same picture at a lower density. */
+function createStrips(
+  { passes }: Draw,
+  { inputs }: DrawContext,
+): SkVertices[] | undefined {
+  'worklet';
+  const detail = passes[0]?.detail;
+  const density = inputs[0]?.draw.grid.density;
+  return (
+    density &&
+    detail
+      ?.getStrips(1 / Math.min(density.x, density.y))
+      .map(strip => Skia.MakeVertices(VertexMode.TriangleStrip, strip))
+  );
 }
 
 /** Replaces the pixels of `canvas` from (0, 0) with the texels in `draw.bounds`. */
@@ -136,16 +155,21 @@ export function runDraw(
   context: DrawContext,
 ): void {
   'worklet';
-  const [firstPass, ...laterPasses] = draw.passes;
-  const [firstInput] = context.inputs;
-  if (!firstPass?.detail || !firstInput) {
-    fillBounds(canvas, draw, context);
-    return;
+  const strips = createStrips(draw, context);
+  const saveCount = canvas.save();
+  try {
+    canvas.translate(-draw.bounds.x, -draw.bounds.y);
+    listDrawParts(draw).forEach(({ passes, rects }) => {
+      const coarsePasses = passes.map(pass =>
+        strips && pass.detail ? { ...COPY_PASS, index: pass.index } : pass,
+      );
+      fillRects(canvas, { ...draw, passes: coarsePasses }, context, rects);
+      if (strips) {
+        fillStrips(canvas, { ...draw, passes }, context, rects, strips);
+      }
+    });
+  } finally {
+    canvas.restoreToCount(saveCount);
+    strips?.forEach(strip => strip.dispose());
   }
-  // The input of a detail pass is the same picture at a lower density.
-  const copyPass = { ...COPY_PASS, index: firstPass.index };
-  fillBounds(canvas, { ...draw, passes: [copyPass, ...laterPasses] }, context);
-  const { x, y } = firstInput.draw.grid.density;
-  const strips = firstPass.detail.getStrips(1 / Math.min(x, y));
-  fillStrips(canvas, draw, context, strips);
 }

@@ -9,8 +9,8 @@ const MAX_STORED_TEXEL_RATIO = 0.5;
 
 /** Texel (0, 0) starts at the artwork's top left corner, whatever region is drawn. */
 export interface TexelGrid {
-  /** The unit vector along a row. */
-  axis: Position;
+  /** The unit vector along a row, for a pass that has its own. */
+  axis?: Position;
   /** Texels per artwork unit, along and across the rows. */
   density: Position;
 }
@@ -40,10 +40,12 @@ export function isWorthStoring(
 
 /** Returns the map from the texels of `grid` to artwork units. */
 export function getGridTransform(
-  { axis, density }: TexelGrid,
+  grid: TexelGrid,
   halfExtent: Position,
 ): AffineTransform {
   'worklet';
+  const { density } = grid;
+  const axis = grid.axis ?? X_AXIS;
   return {
     xAxis: { x: axis.x / density.x, y: axis.y / density.x },
     yAxis: { x: -axis.y / density.y, y: axis.x / density.y },

@@ -37,6 +37,13 @@ test.describe('the fast path keeps 99.9% of values within 1 level of a direct re
     'a strong fine warp': withLayers(createVividGrid(2), [
       { type: 'warp', params: { amount: 1, scale: 0, detail: 0.8 } },
     ]),
+    'fluted glass': withLayers(createVividGrid(3), [{ type: 'glass' }]),
+    'frosted glass': withLayers(createVividGrid(3), [
+      { type: 'glass', params: { style: 2 } },
+    ]),
+    'chromatic aberration': withLayers(createVividGrid(2), [
+      { type: 'chromatic' },
+    ]),
     'a hard vignette': withLayers(createVividGrid(2), [
       { type: 'vignette', params: { amount: 1, softness: 0 } },
     ]),

@@ -19,7 +19,7 @@ function planDirectFrame(request) {
   const draw = {
     ...plan.draws.at(-1),
     passes: Object.values(Object.fromEntries(passes)),
-    inputIndexes: [],
+    inputs: [],
   };
   return { ...plan, draws: [draw] };
 }
