@@ -1,27 +1,28 @@
-import { converter } from 'culori';
 import fc from 'fast-check';
 import { parseHexColor } from '../../src/color/hex';
 import { renderDesign } from './support/cpuRenderer';
 import { createDesign, createRamp, createVividGrid } from './support/designs';
+import { getPixelOklch } from './support/hues';
 import {
   compareImages,
   createFlatImage,
   getChannel,
+  getColumnMeans,
   getMaxMagnitude,
   getMean,
-  getPixel,
   getSteps,
 } from './support/pixels';
 
-const convertToOklch = converter('oklch');
-
-/** Returns the OKLCH colours along the middle row of a 100 px wide render. */
+/** Returns the OKLCH colours across the middle of a 100 px wide render, averaged over the dither's period. */
 function getMiddleRow(design) {
-  const image = renderDesign(design, { size: { width: 100, height: 1 } });
-  return Array.from({ length: image.width }, (_, x) => {
-    const [r, g, b] = getPixel(image, x, 0).map(level => level / 255);
-    return convertToOklch({ mode: 'rgb', r, g, b });
+  const image = renderDesign(design, {
+    size: { width: 100, height: 6500 },
+    region: { x: 0, y: 3218, width: 100, height: 65 },
   });
+  const channels = [0, 1, 2].map(channel => getColumnMeans(image, channel));
+  return Array.from({ length: image.width }, (_, x) =>
+    getPixelOklch(channels.map(means => means[x])),
+  );
 }
 
 function replacePoint(design, pointIndex, changes) {
