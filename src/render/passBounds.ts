@@ -49,7 +49,7 @@ export function listReadExtents(
       padding + 1 / Math.min(x, MIN_FITTING_DENSITY),
       padding + 1 / Math.min(y, MIN_FITTING_DENSITY),
     );
-    const changed = blend?.extent ? clampExtent(drawn, blend.extent) : drawn;
+    const changed = blend?.extent ? clampExtent(blend.extent, drawn) : drawn;
     const sampled = expandExtent(
       changed,
       sampleRadius,

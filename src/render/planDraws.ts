@@ -1,4 +1,3 @@
-import type { Uniform } from '@shopify/react-native-skia';
 import type { Rect, Size } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
 import type { Extent } from './extent';
@@ -9,6 +8,7 @@ import {
   listReadExtents,
 } from './passBounds';
 import { getAxisDensity, isWorthStoring, type TexelGrid } from './texelGrid';
+import { countUniformVectors } from './uniformCount';
 
 /** Half the smallest texture limit on phones, which leaves room for effect margins. */
 export const MAX_TILE_EDGE = 2048;
@@ -71,23 +71,6 @@ function listLargestExtents(
       : pass,
   );
   return listReadExtents(unconfinedPasses, size, { x, y, width, height });
-}
-
-function countVectors(uniform: Uniform): number {
-  'worklet';
-  if (typeof uniform === 'number' || !('length' in uniform)) {
-    return 1;
-  }
-  const isFlat = typeof uniform[0] === 'number';
-  return isFlat ? Math.ceil(uniform.length / 4) : uniform.length;
-}
-
-function countUniformVectors({ uniforms, blend }: FramePass): number {
-  'worklet';
-  return Object.values({ ...uniforms, ...blend?.uniforms }).reduce<number>(
-    (count, uniform) => count + countVectors(uniform),
-    0,
-  );
 }
 
 /** Returns the grid that `pass` asks for, less dense where `extent` would not fit on a surface. */
