@@ -1,3 +1,4 @@
+import { getItem } from '../utils/getItem';
 import type { Color } from './types';
 
 export function areColorsEqual(first: Color, second: Color): boolean {
@@ -7,5 +8,12 @@ export function areColorsEqual(first: Color, second: Color): boolean {
     first.b === second.b &&
     first.a === second.a &&
     first.space === second.space
+  );
+}
+
+export function areColorListsEqual(first: Color[], second: Color[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every((color, index) => areColorsEqual(color, getItem(second, index)))
   );
 }

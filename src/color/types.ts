@@ -8,3 +8,10 @@ export interface Color {
   a: number;
   space: ColorSpace;
 }
+
+/** A saved or bundled palette. */
+export interface NamedPalette {
+  id: string;
+  name: string;
+  colors: Color[];
+}

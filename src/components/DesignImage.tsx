@@ -1,12 +1,19 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
-import { Image, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type { Design } from '../document/types';
 import { useServices } from '../providers/servicesContext';
 import type { FrameRequest } from '../render/types';
 import type { ImageEncoding } from '../services/backgroundRenderer';
 import { createThemedStyles } from '../theme/theme';
 import type { Size } from '../utils/geometry';
+import { Icon } from './Icon';
 
 const CACHE_TIME_MS = 10_000;
 const JPEG_QUALITY = 92;
@@ -18,6 +25,8 @@ interface DesignImageProps {
   timeSec?: number;
   /** Keeps a translucent fill translucent instead of flattening it. */
   hasAlpha?: boolean;
+  /** Shows the last design's picture while the next renders. Never for a picture that a tap applies. */
+  allowsStalePicture?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +36,7 @@ export function DesignImage({
   pixelSize,
   timeSec = 0,
   hasAlpha = false,
+  allowsStalePicture = false,
   style,
 }: DesignImageProps) {
   const styles = useStyles();
@@ -42,26 +52,37 @@ export function DesignImage({
     format: hasAlpha ? 'png' : 'jpeg',
     quality: JPEG_QUALITY,
   };
-  const { data: uri } = useQuery({
+  const { data: uri, isError } = useQuery({
     queryKey: ['designImage', request],
     queryFn: async ({ signal }) => {
       const bytes = await renderer.renderImage(request, encoding, { signal });
       return `data:image/${encoding.format};base64,${fromByteArray(bytes)}`;
     },
-    placeholderData: keepPreviousData,
+    placeholderData: allowsStalePicture ? keepPreviousData : undefined,
     gcTime: CACHE_TIME_MS,
   });
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {uri !== undefined && (
-        <Image source={{ uri }} fadeDuration={0} style={styles.image} />
+        <Image
+          // A mounted image keeps its old pixels until the new ones are decoded.
+          key={allowsStalePicture ? undefined : uri}
+          source={{ uri }}
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
       )}
+      {isError && <Icon name="alert-circle-outline" color="textMuted" />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { overflow: 'hidden', backgroundColor: colors.track },
-  image: { width: '100%', height: '100%' },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.track,
+  },
 }));

@@ -5,11 +5,16 @@ import { formatViewColor } from '../color/viewColor';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 
+interface PaletteBarProps {
+  colors: Color[];
+  height?: number;
+}
+
 /** A palette as one rounded bar of equal segments. */
-export function PaletteBar({ colors }: { colors: Color[] }) {
+export function PaletteBar({ colors, height = 48 }: PaletteBarProps) {
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { height }]}>
       {colors.map((color, index) => (
         <View
           key={index}
@@ -26,7 +31,6 @@ export function PaletteBar({ colors }: { colors: Color[] }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
-    height: 48,
     flexDirection: 'row',
     borderRadius: RADIUS.control,
     overflow: 'hidden',

@@ -5,7 +5,6 @@ import { createRemix } from './remix';
 import { shufflePalette } from './shuffle';
 import { createVariation } from './variation';
 
-export const CANDIDATE_COUNT = 9;
 const MAX_ATTEMPT_COUNT = 60;
 
 const GENERATORS = {
@@ -20,20 +19,21 @@ function serializeMesh({ points }: Project): string {
   return JSON.stringify(points.map(({ x, y, color }) => [x, y, color]));
 }
 
-/** Returns nine different designs, or fewer when locks or a small mesh allow no more. */
+/** Returns `candidateCount` different designs, or fewer when locks or a small mesh allow no more. */
 export function createCandidates(
   project: Project,
   kind: CandidateKind,
   random: RandomSource,
+  candidateCount = 9,
 ): Project[] {
   if (kind === 'layout') {
-    return selectLayouts(project, CANDIDATE_COUNT, random);
+    return selectLayouts(project, candidateCount, random);
   }
   const candidates: Project[] = [];
   const seenMeshes = new Set([serializeMesh(project)]);
   for (
     let attempt = 0;
-    attempt < MAX_ATTEMPT_COUNT && candidates.length < CANDIDATE_COUNT;
+    attempt < MAX_ATTEMPT_COUNT && candidates.length < candidateCount;
     attempt++
   ) {
     const candidate = GENERATORS[kind](project, random);

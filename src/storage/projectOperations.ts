@@ -42,19 +42,22 @@ export async function renameStoredProject(
   }
 }
 
+/** Stores `project` as a new project, and returns the name that it was given. */
+export async function storeProjectCopy(
+  { projects }: ProjectStorage,
+  project: Project,
+): Promise<string> {
+  const existingNames = (await projects.list()).map(summary => summary.name);
+  const name = createCopyName(project.name, existingNames);
+  await projects.put({ ...project, ...createProjectIdentity(), name });
+  return name;
+}
+
 export async function duplicateStoredProject(
   storage: ProjectStorage,
   id: string,
 ): Promise<void> {
-  const project = await loadProject(storage, id);
-  const existingNames = (await storage.projects.list()).map(
-    summary => summary.name,
-  );
-  await storage.projects.put({
-    ...project,
-    ...createProjectIdentity(),
-    name: createCopyName(project.name, existingNames),
-  });
+  await storeProjectCopy(storage, await loadProject(storage, id));
 }
 
 /** Writes `project` as a document, also on a full device. Returns its `FileStore` path. */

@@ -111,6 +111,8 @@ test.each([
   ['linear-gradient(to right, red 10%, #00F)', '#FF0000 #0000FF'],
   ['hwb(0 0% 0%) oklab(1 0 0) lab(0 0 0)', '#FF0000 #FFFFFF #000000'],
   ['84, 42, 0, 75', ''],
+  ['Navy,10.0,37.0,64.0', '#0A2540'],
+  ['b,g,r,name\n64,37,10,Navy', ''],
 ])('reads %j as %j', (text, expected) => {
   expect(readColors(text)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { areColorsEqual } from '../../src/color/equality';
 import sharp from 'sharp';
 import { getButton, openApp, selectOption, selectTab } from './support/app';
 import {
@@ -70,6 +71,7 @@ test('pasted, locked brand colours survive a shuffle into a 1920x1080 slide', as
 }) => {
   await openBlankEditor(page);
   await selectTab(page, 'Colours');
+  await getButton(page, 'Palettes').tap();
   await getButton(page, 'Paste').tap();
   await page
     .getByRole('textbox', { name: 'Colour list' })
@@ -81,14 +83,16 @@ test('pasted, locked brand colours survive a shuffle into a 1920x1080 slide', as
       .tap();
   }
   await getButton(page, 'Shuffle palette').tap();
-  const { points } = await readSavedProject(page);
+  const { points, palette } = await readSavedProject(page);
 
   const file = await exportFile(page, { format: 'webp', size: 'Slide' });
 
   const image = await decodeImage(file.path);
   expect(image).toMatchObject({ width: 1920, height: 1080 });
   BRAND_PIXELS.forEach((expectedPixel, swatchIndex) => {
-    const point = points.find(point => point.swatchIndex === swatchIndex);
+    const point = points.find(({ color }) =>
+      areColorsEqual(color, palette[swatchIndex]),
+    );
     expect(
       getMaxDeviation(getPixelUnderPoint(image, point), expectedPixel),
     ).toBeLessThanOrEqual(3);

@@ -1,5 +1,10 @@
 import sharp from 'sharp';
-import { getButton, selectOption, selectTab } from './support/app';
+import {
+  getButton,
+  readStoredProjects,
+  selectOption,
+  selectTab,
+} from './support/app';
 import { openBlankEditor, readSavedProject } from './support/editor';
 import { expect, test } from './support/fixtures';
 
@@ -28,7 +33,7 @@ test('More and each kind draw nine new candidates, and change nothing', async ({
   let uris = await readCandidateUris(page);
   await getButton(page, 'More').tap();
   uris = await readCandidateUris(page, uris);
-  for (const kind of ['Remixes', 'Palettes']) {
+  for (const kind of ['Layouts', 'Remixes', 'Palettes']) {
     await selectOption(page, kind);
     uris = await readCandidateUris(page, uris);
   }
@@ -71,4 +76,57 @@ test('a locked swatch holds in a new palette', async ({ page }) => {
   const { palette } = await readSavedProject(page);
   expect(palette[1]).toEqual({ ...before.palette[1], locked: true });
   expect(palette[0]).not.toEqual(before.palette[0]);
+});
+
+test('no tile keeps its old picture while the next candidates render', async ({
+  page,
+}) => {
+  await getButton(page, 'Explore').tap();
+  await readCandidateUris(page);
+  await page.evaluate(() => {
+    window.services.renderer.renderImage = () => new Promise(() => {});
+  });
+
+  await getButton(page, 'More').tap();
+
+  await expect(page.getByRole('dialog').locator('img')).toHaveCount(0);
+});
+
+test('kept candidates become new designs, and the open one is unchanged', async ({
+  page,
+}) => {
+  const original = await readSavedProject(page);
+  await getButton(page, 'Explore').tap();
+  await selectOption(page, 'Layouts');
+
+  await getButton(page, 'Keep candidate 1 as a new design').tap();
+  await getButton(page, 'Keep candidate 5 as a new design').tap();
+  await getButton(page, 'Kept candidate 5 as a new design').tap();
+
+  const projects = await readStoredProjects(page);
+  expect(projects.map(({ name }) => name).sort()).toEqual([
+    'Untitled',
+    'Untitled copy',
+    'Untitled copy 2',
+  ]);
+  expect(new Set(projects.map(({ frame }) => JSON.stringify(frame))).size).toBe(
+    3,
+  );
+  expect(projects.find(({ id }) => id === original.id).frame).toEqual(
+    original.frame,
+  );
+});
+
+test('landscape candidates take half the width of a phone', async ({
+  page,
+}) => {
+  await selectTab(page, 'Canvas');
+  await page.getByRole('radio', { name: '16:9' }).tap();
+  await selectTab(page, 'Colours');
+  await getButton(page, 'Explore').tap();
+
+  await expect(getButton(page, 'Candidate 10')).toBeInViewport({ ratio: 1 });
+  expect(
+    (await getButton(page, 'Candidate 10').boundingBox()).width,
+  ).toBeGreaterThan(170);
 });

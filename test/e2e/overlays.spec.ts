@@ -108,11 +108,12 @@ for (const viewport of [
     await openBlankEditor(page);
 
     await selectTab(page, 'Colours');
+    await getButton(page, 'Palettes').tap();
     await getButton(page, 'Copy').tap();
     await getButton(page, 'Copy as hex').tap();
     await expectNoOverlap(
       getToast(page, 'Palette copied'),
-      getButton(page, 'Copy'),
+      getButton(page, 'Palettes'),
     );
 
     await selectTab(page, 'Motion');

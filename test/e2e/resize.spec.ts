@@ -8,6 +8,7 @@ test('resizing to the tablet layout keeps the Paste sheet and its text', async (
   const colorList = page.getByRole('textbox', { name: 'Colour list' });
   await openBlankEditor(page);
   await selectTab(page, 'Colours');
+  await getButton(page, 'Palettes').tap();
   await getButton(page, 'Paste').tap();
   await colorList.fill('#635BFF, #0A2540');
 

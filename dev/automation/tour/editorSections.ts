@@ -25,30 +25,6 @@ export async function tourMesh(page: Page, visitStop: VisitStop) {
   await leaveEditor(page);
 }
 
-export async function tourColors(page: Page, visitStop: VisitStop) {
-  await openDesign(page, EDITED_DESIGN_NAME);
-  await selectTab(page, 'Colours');
-  await page.getByRole('switch', { name: 'Lock swatch 2' }).click();
-  await visitStop('colors');
-  await page.getByRole('button', { name: /^Swatch 3/ }).click();
-  await visitStop('colors-picker');
-  await pressButton(page, 'Done');
-
-  await pressButton(page, 'Explore');
-  await visitStop('colors-explore');
-  await closeModal(page);
-  await pressButton(page, 'Paste');
-  await page
-    .getByRole('textbox', { name: 'Colour list' })
-    .fill('#264653, #2A9D8F, #E9C46A, #E76F51');
-  await visitStop('colors-paste');
-  await closeModal(page);
-  await pressButton(page, 'Copy');
-  await visitStop('colors-copy');
-  await closeModal(page);
-  await leaveEditor(page);
-}
-
 export async function tourEffects(page: Page, visitStop: VisitStop) {
   await openDesign(page, EDITED_DESIGN_NAME);
   await selectTab(page, 'Effects');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getButton } from '../app';
+import { tourColors } from './colorsSection';
 import {
-  tourColors,
   tourEffects,
   tourMesh,
   tourMotion,

@@ -13,6 +13,8 @@ const COLOR_KEY =
 const OPEN_GRADIENT = /gradient\([^)]*$/i;
 /** A first line that has only words. */
 const HEADING = /^[\p{L} ]+\n/u;
+/** Unread values in a table, which the names beside them label. */
+const NUMBER_CELLS = /\d[",;\t ]+\d/;
 const WORD = /[\p{L}\d.%]+/gu;
 /** List numbers, stop positions and scale steps. `333` is a short hex code instead. */
 const NUMBER = /^(?!(\d)\1\1$)[\d.]+(?:%|deg|px)?$/;
@@ -75,7 +77,7 @@ export function findColorNames(
   const hasHeading = looseItems.length === 1 && HEADING.test(maskedText);
   const hasOtherWords = looseItems.some(names => names.length === 0);
   const areLabels =
-    codeCount > 0 &&
+    (codeCount > 0 || NUMBER_CELLS.test(maskedText)) &&
     (hasHeading || hasOtherWords || looseItems.length === codeCount);
   return areLabels ? valueNames : [...valueNames, ...looseItems.flat()];
 }

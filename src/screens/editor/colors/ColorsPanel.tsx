@@ -11,7 +11,7 @@ import { PanelScrollView } from '../PanelScrollView';
 import { usePanelShape } from '../usePanelShape';
 import { ColorEditor } from './ColorEditor';
 import { PaletteActions } from './PaletteActions';
-import { PaletteSheets, type PaletteSheetName } from './PaletteSheets';
+import { ColorSheets, type ColorSheetName } from './ColorSheets';
 import { SwatchList } from './SwatchList';
 import { SwatchStrip } from './SwatchStrip';
 
@@ -21,7 +21,7 @@ export function ColorsPanel() {
   const palette = useEditorState(state => state.project.palette);
   const { isTall } = usePanelShape();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
-  const [openSheet, setOpenSheet] = useState<PaletteSheetName | null>(null);
+  const [openSheet, setOpenSheet] = useState<ColorSheetName | null>(null);
 
   const editedSwatch = editedIndex !== null && palette[editedIndex];
   if (editedSwatch) {
@@ -66,7 +66,7 @@ export function ColorsPanel() {
         </>
       )}
       {/* Outside both layouts, so that a resize keeps the open sheet and its text. */}
-      <PaletteSheets openSheet={openSheet} onClose={() => setOpenSheet(null)} />
+      <ColorSheets openSheet={openSheet} onChange={setOpenSheet} />
     </PanelScrollView>
   );
 }

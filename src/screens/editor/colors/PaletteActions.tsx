@@ -7,7 +7,8 @@ import { createVariation } from '../../../edits/variation';
 import { SPACING } from '../../../theme/tokens';
 import { useEditor } from '../editorContext';
 import { usePanelShape } from '../usePanelShape';
-import type { PaletteSheetName } from './PaletteSheets';
+import type { ColorSheetName } from './ColorSheets';
+import { CounterpartButton } from './CounterpartButton';
 
 const RANDOM_EDITS = [
   { label: 'Shuffle palette', icon: 'shuffle', generate: shufflePalette },
@@ -16,15 +17,14 @@ const RANDOM_EDITS = [
 ] as const;
 
 const SHEETS = [
+  { label: 'Palettes', icon: 'color-palette-outline' },
   { label: 'Explore', icon: 'apps-outline' },
-  { label: 'Paste', icon: 'clipboard-outline' },
-  { label: 'Copy', icon: 'copy-outline' },
 ] as const;
 
 type RandomEdit = (typeof RANDOM_EDITS)[number];
 
 interface PaletteActionsProps {
-  onOpenSheet: (name: PaletteSheetName) => void;
+  onOpenSheet: (name: ColorSheetName) => void;
 }
 
 export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
@@ -35,7 +35,11 @@ export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
     const { project } = store.getState();
     const editedProject = generate(project, Math.random);
     if (editedProject === project) {
-      showToast(`${label} needs more unlocked colours`);
+      showToast(
+        generate === createRemix
+          ? 'Remix needs two different colours'
+          : `${label} needs more unlocked colours`,
+      );
     } else {
       applyEdit(label, () => editedProject);
     }
@@ -65,6 +69,7 @@ export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
             style={styles.button}
           />
         ))}
+        <CounterpartButton style={[styles.button, styles.counterpart]} />
       </View>
     </View>
   );
@@ -73,6 +78,8 @@ export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
 const styles = StyleSheet.create({
   rows: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // Fits both of its labels, so that the row does not shift when it is tapped.
+  counterpart: { minWidth: '29%', flexGrow: 0 },
   wholeRow: { width: '100%' },
   button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

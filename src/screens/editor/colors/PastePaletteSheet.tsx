@@ -1,48 +1,32 @@
-import { useMemo, useState } from 'react';
-import { parseColorList } from '../../../color/list/colorList';
+import { useState } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { PaletteBar } from '../../../components/PaletteBar';
 import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
 import { SWATCH_COUNT_RANGE } from '../../../document/limits';
-import { findPasteError } from '../../../edits/pasteError';
-import { pastePalette } from '../../../edits/pastePalette';
+import { ColorListField } from '../../palettes/ColorListField';
+import type { ColorListForm } from '../../palettes/useColorListForm';
 import { useEditor, useEditorState } from '../editorContext';
-
-/** Several times the CSS of a full palette. */
-const MAX_TEXT_LENGTH = 10_000;
+import {
+  PASTE_MODES,
+  PasteModePicker,
+  type PasteMode,
+} from './PasteModePicker';
 
 interface PastePaletteSheetProps {
-  /** Owned by the parent, so that dismissing the sheet does not lose it. */
-  text: string;
-  onChangeText: (text: string) => void;
+  form: ColorListForm;
   onClose: () => void;
 }
 
-export function PastePaletteSheet({
-  text,
-  onChangeText,
-  onClose,
-}: PastePaletteSheetProps) {
+export function PastePaletteSheet({ form, onClose }: PastePaletteSheetProps) {
   const { applyEdit } = useEditor();
-  const palette = useEditorState(state => state.project.palette);
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const colorList = useMemo(() => parseColorList(text), [text]);
-
-  const handleChangeText = (nextText: string) => {
-    onChangeText(nextText);
-    setErrorMessage(undefined);
-  };
+  const project = useEditorState(state => state.project);
+  const [mode, setMode] = useState<PasteMode>(PASTE_MODES[0]);
+  const { colors } = form.colorList;
 
   const handleSubmit = () => {
-    const error = findPasteError(palette, colorList);
-    setErrorMessage(error);
-    if (error === undefined) {
-      applyEdit('Paste colours', project =>
-        pastePalette(project, colorList.colors),
-      );
-      onChangeText('');
+    if (form.validateList()) {
+      applyEdit('Paste colours', current => mode.applyColors(current, colors));
+      form.changeText('');
       onClose();
     }
   };
@@ -60,31 +44,20 @@ export function PastePaletteSheet({
         />
       }
     >
-      <TextField
-        label="Colour list"
-        placeholder="635BFF, #0A2540, rgb(0 212 255)"
-        value={text}
-        errorMessage={errorMessage}
-        maxLength={MAX_TEXT_LENGTH}
-        multiline
-        numberOfLines={4}
-        textAlignVertical="top"
-        autoFocus
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        onChangeText={handleChangeText}
-      />
-      {colorList.colors.length > 0 && (
-        <PaletteBar
-          colors={colorList.colors.slice(0, SWATCH_COUNT_RANGE.max)}
+      <ColorListField form={form} />
+      {colors.length > 0 && colors.length <= SWATCH_COUNT_RANGE.max && (
+        <PasteModePicker
+          project={project}
+          colors={colors}
+          value={mode}
+          onChange={setMode}
         />
       )}
-      <AppText variant="caption" color="textMuted">
-        Hex, rgb(), hsl(), oklch() and P3 values all work, as does a palette
-        link. Locked swatches stay.
-      </AppText>
+      {project.palette.some(swatch => swatch.locked) && (
+        <AppText variant="caption" color="textMuted">
+          Locked swatches stay.
+        </AppText>
+      )}
     </Sheet>
   );
 }

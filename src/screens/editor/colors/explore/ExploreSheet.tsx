@@ -1,25 +1,19 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { EmptyState } from '../../../../components/EmptyState';
-import {
-  SegmentedControl,
-  type SegmentOption,
-} from '../../../../components/SegmentedControl';
 import { Sheet } from '../../../../components/Sheet';
 import type { Project } from '../../../../document/types';
 import {
   createCandidates,
   type CandidateKind,
 } from '../../../../edits/candidates';
+import { createId } from '../../../../utils/id';
 import { useEditor, useEditorState } from '../../editorContext';
-import { CandidateGrid } from './CandidateGrid';
-import { useExploreLayout } from './useExploreLayout';
-
-const KIND_OPTIONS: SegmentOption<CandidateKind>[] = [
-  { value: 'variation', label: 'Variations' },
-  { value: 'remix', label: 'Remixes' },
-  { value: 'palette', label: 'Palettes' },
-];
+import { CandidateTile } from './CandidateTile';
+import { KindPicker } from './KindPicker';
+import { MAX_TILE_COUNT, TILE_GAP, useExploreLayout } from './useExploreLayout';
 
 export function ExploreSheet({ onClose }: { onClose: () => void }) {
   const { applyEdit } = useEditor();
@@ -27,10 +21,11 @@ export function ExploreSheet({ onClose }: { onClose: () => void }) {
   const layout = useExploreLayout(project.aspectRatio);
 
   const createPage = (kind: CandidateKind) => ({
+    pageId: createId(),
     kind,
-    candidates: createCandidates(project, kind, Math.random),
+    candidates: createCandidates(project, kind, Math.random, MAX_TILE_COUNT),
   });
-  const [{ kind, candidates }, setPage] = useState(() =>
+  const [{ pageId, kind, candidates }, setPage] = useState(() =>
     createPage('variation'),
   );
 
@@ -45,35 +40,63 @@ export function ExploreSheet({ onClose }: { onClose: () => void }) {
       panelWidth={layout.panelWidth}
       onClose={onClose}
       footer={
-        <Button
-          variant="primary"
-          icon="refresh"
-          label="More"
-          isRepeatable
-          disabled={candidates.length === 0}
-          onPress={() => setPage(createPage(kind))}
-        />
+        <View style={styles.footer}>
+          <AppText variant="caption" color="textMuted" style={styles.hint}>
+            Tap one to use it, or + to keep it as a new design.
+          </AppText>
+          <Button
+            variant="primary"
+            icon="refresh"
+            label="More"
+            isRepeatable
+            disabled={candidates.length === 0}
+            onPress={() => setPage(createPage(kind))}
+            style={styles.moreButton}
+          />
+        </View>
       }
     >
-      <SegmentedControl
-        label="Kind of candidate"
-        options={KIND_OPTIONS}
+      <KindPicker
         value={kind}
+        isCompact={layout.isCompact}
         onChange={nextKind => setPage(createPage(nextKind))}
       />
       {candidates.length > 0 ? (
-        <CandidateGrid
-          candidates={candidates}
-          layout={layout}
-          onSelect={applyCandidate}
-        />
+        <View key={pageId} style={[styles.grid, { width: layout.gridWidth }]}>
+          {candidates.slice(0, layout.tileCount).map((candidate, index) => (
+            <CandidateTile
+              key={index}
+              candidate={candidate}
+              candidateNumber={index + 1}
+              size={layout.tileSize}
+              onSelect={() => applyCandidate(candidate)}
+            />
+          ))}
+        </View>
       ) : (
         <EmptyState
-          icon="lock-closed"
+          icon={kind === 'palette' ? 'lock-closed' : 'color-palette'}
           title="Nothing to change"
-          message="These need more unlocked colours. Unlock a swatch, or try Variations."
+          message={
+            kind === 'palette'
+              ? 'Every swatch is locked. Unlock one, or try Layouts.'
+              : 'This design has only one colour. Try Palettes.'
+          }
         />
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: TILE_GAP,
+  },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: TILE_GAP },
+  hint: { flex: 1 },
+  moreButton: { width: '46%' },
+});

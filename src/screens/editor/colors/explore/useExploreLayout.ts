@@ -4,29 +4,43 @@ import {
   ASPECT_RATIO_VALUES,
   type AspectRatio,
 } from '../../../../document/aspectRatio';
-import { CANDIDATE_COUNT } from '../../../../edits/candidates';
+import { useFontScale } from '../../../../hooks/useFontScale';
 import { useIsWideLayout } from '../../../../hooks/useIsWideLayout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../theme/tokens';
 import { findMaxBy } from '../../../../utils/aggregate';
-import { fitAspectInside, type Size } from '../../../../utils/geometry';
+import type { Size } from '../../../../utils/geometry';
 
 export const TILE_GAP = SPACING.sm;
-const COLUMN_COUNTS = [3, 5];
-const PANEL_WIDTH = { windowFraction: 0.9, min: 400, max: 760 };
+export const MAX_TILE_COUNT = 10;
+const GRIDS = [
+  { columnCount: 3, rowCount: 3 },
+  { columnCount: 2, rowCount: 5 },
+  { columnCount: 5, rowCount: 2 },
+];
+/** Leaves most of a tile clear of its corner button. Below it, the grid scrolls. */
+const MIN_TILE_AREA = 5 * MIN_TOUCH_SIZE ** 2;
+/** At the default text size. */
+const MIN_REGULAR_PANEL_WIDTH = 360;
+const PANEL_WIDTH = { windowFraction: 0.9, min: 400, max: 980 };
 /** The sheet's header, kind selector, footer and margins. */
 const SHEET_CHROME_HEIGHT = 210;
 
-export interface ExploreLayout {
+interface ExploreLayout {
+  tileCount: number;
   tileSize: Size;
   gridWidth: number;
   panelWidth: number;
+  isCompact: boolean;
 }
 
-/** Returns the largest tiles that show every candidate without scrolling. */
+/** Returns the largest tiles that fill a whole grid. */
 export function useExploreLayout(aspectRatio: AspectRatio): ExploreLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const maxPanelWidth = useIsWideLayout()
+  const fontScale = useFontScale();
+  const isWide = useIsWideLayout();
+  const aspect = ASPECT_RATIO_VALUES[aspectRatio];
+  const maxPanelWidth = isWide
     ? Math.min(
         (width - insets.left - insets.right) * PANEL_WIDTH.windowFraction,
         PANEL_WIDTH.max,
@@ -36,19 +50,28 @@ export function useExploreLayout(aspectRatio: AspectRatio): ExploreLayout {
   const availableHeight =
     height - insets.top - insets.bottom - SHEET_CHROME_HEIGHT;
 
-  const layouts = COLUMN_COUNTS.map(columnCount => {
-    const rowCount = Math.ceil(CANDIDATE_COUNT / columnCount);
-    const fitted = fitAspectInside(ASPECT_RATIO_VALUES[aspectRatio], {
-      width: (availableWidth + TILE_GAP) / columnCount - TILE_GAP,
-      height: (availableHeight + TILE_GAP) / rowCount - TILE_GAP,
-    });
-    const tileSize = {
-      width: Math.max(Math.floor(fitted.width), MIN_TOUCH_SIZE),
-      height: Math.max(Math.floor(fitted.height), MIN_TOUCH_SIZE),
-    };
-    const gridWidth = columnCount * (tileSize.width + TILE_GAP) - TILE_GAP;
-    const panelWidth = Math.max(gridWidth + 2 * SPACING.md, PANEL_WIDTH.min);
-    return { tileSize, gridWidth, panelWidth };
-  });
-  return findMaxBy(layouts, layout => layout.tileSize.width);
+  const getColumnWidth = (columnCount: number) =>
+    (availableWidth + TILE_GAP) / columnCount - TILE_GAP;
+  const getFittedWidth = ({ columnCount, rowCount }: (typeof GRIDS)[number]) =>
+    Math.min(
+      getColumnWidth(columnCount),
+      ((availableHeight + TILE_GAP) / rowCount - TILE_GAP) * aspect,
+    );
+  const grid = findMaxBy(GRIDS, getFittedWidth);
+  const minWidth = Math.min(
+    Math.sqrt(MIN_TILE_AREA * aspect),
+    getColumnWidth(grid.columnCount),
+  );
+  const tileWidth = Math.floor(Math.max(getFittedWidth(grid), minWidth));
+  const gridWidth = grid.columnCount * (tileWidth + TILE_GAP) - TILE_GAP;
+  const panelWidth = isWide
+    ? Math.max(gridWidth + 2 * SPACING.md, PANEL_WIDTH.min)
+    : width;
+  return {
+    tileCount: grid.columnCount * grid.rowCount,
+    tileSize: { width: tileWidth, height: Math.floor(tileWidth / aspect) },
+    gridWidth,
+    panelWidth,
+    isCompact: panelWidth < MIN_REGULAR_PANEL_WIDTH * fontScale,
+  };
 }

@@ -4,31 +4,23 @@ import {
   changeOpacity,
   changeSpace,
 } from '../../../../color/pickerValue';
-import type { Color, ColorSpace } from '../../../../color/types';
+import type { Color } from '../../../../color/types';
 import { AppText } from '../../../../components/AppText';
 import { IconButton } from '../../../../components/IconButton';
 import { SectionHeader } from '../../../../components/SectionHeader';
-import {
-  SegmentedControl,
-  type SegmentOption,
-} from '../../../../components/SegmentedControl';
-import { Slider } from '../../../../components/Slider';
 import { SliderRow } from '../../../../components/SliderRow';
 import { UNIT_RANGE } from '../../../../document/limits';
 import { createThemedStyles } from '../../../../theme/theme';
 import { SPACING } from '../../../../theme/tokens';
 import { formatPercent } from '../../../../utils/format';
 import { usePanelShape } from '../../usePanelShape';
+import { ColorSpaceControl } from './ColorSpaceControl';
 import { ColorTextField } from './ColorTextField';
 import { ShadeArea } from './ShadeArea';
 import { HueTrack, OpacityTrack } from './sliderTracks';
 import { usePickerState } from './usePickerState';
 
 const HUE_RANGE = { min: 0, max: 360 };
-const SPACE_OPTIONS: SegmentOption<ColorSpace>[] = [
-  { value: 'srgb', label: 'sRGB' },
-  { value: 'p3', label: 'P3' },
-];
 
 interface ColorPickerProps {
   title: string;
@@ -51,7 +43,6 @@ export function ColorPicker({
   const { isShort, isTall, isNarrow } = usePanelShape();
   const picker = usePickerState(initialColor, onChange, onCommit);
   const { value, previewValue, commitValue } = picker;
-  const ChannelSlider = isShort ? Slider : SliderRow;
 
   const handleDone = () => {
     if (picker.finishTyping()) {
@@ -60,7 +51,11 @@ export function ColorPicker({
   };
 
   return (
-    <View role="group" aria-label={title} style={styles.stack}>
+    <View
+      role="group"
+      aria-label={title}
+      style={isShort ? styles.shortStack : styles.stack}
+    >
       {isTall && <SectionHeader icon="color-palette" title={title} />}
       <View style={styles.valueRow}>
         <ColorTextField
@@ -70,9 +65,8 @@ export function ColorPicker({
           onChangeText={picker.changeText}
           onFinish={picker.finishTyping}
         />
-        <SegmentedControl
-          label="Colour space"
-          options={SPACE_OPTIONS}
+        <ColorSpaceControl
+          isCompact={isNarrow}
           value={value.color.space}
           onChange={space => commitValue(changeSpace(value, space))}
         />
@@ -102,7 +96,7 @@ export function ColorPicker({
               {title}
             </AppText>
           )}
-          <ChannelSlider
+          <SliderRow
             label="Hue"
             value={value.hsv.hue}
             range={HUE_RANGE}
@@ -112,7 +106,7 @@ export function ColorPicker({
             onCommit={hue => commitValue(changeHsv(value, { hue }))}
             trackContent={<HueTrack />}
           />
-          <ChannelSlider
+          <SliderRow
             label="Opacity"
             value={value.color.a}
             range={UNIT_RANGE}
@@ -130,6 +124,7 @@ export function ColorPicker({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   stack: { gap: SPACING.md },
+  shortStack: { gap: SPACING.sm, marginVertical: -SPACING.xs },
   valueRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   doneButton: { backgroundColor: colors.accent },
   controls: { gap: SPACING.md },
