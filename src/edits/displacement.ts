@@ -1,11 +1,12 @@
 import { createFoldEdge, getEdgeDistance } from '../composition/foldEdge';
 import { getCompositionAspect } from '../composition/framing';
 import { mapToPlane } from '../composition/planeUnits';
-import { PLANE_COORDINATE_RANGE, UNIT_RANGE } from '../document/limits';
 import type { Fold, Project } from '../document/types';
 import type { Position } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
-import { clamp, type NumberRange } from '../utils/math';
+import { clamp } from '../utils/math';
+import { addVector } from '../utils/vector';
+import { clampFoldPosition } from './folds';
 import { interpolateSamples } from './interpolateSamples';
 
 /** A point nearer to a fold than this, in short edges, colours both of its sides. */
@@ -14,15 +15,9 @@ const FOLD_CLEARANCE = 0.05;
 const MIN_DISTANCE_FRACTION = 0.5;
 const SHIFT_SCALES = [1, 0.7, 0.45, 0.25, 0.1];
 
-function addShift(
-  position: Position,
-  shift: Position,
-  { min, max }: NumberRange,
-): Position {
-  return {
-    x: clamp(position.x + shift.x, min, max),
-    y: clamp(position.y + shift.y, min, max),
-  };
+function shiftPoint(point: Position, shift: Position): Position {
+  const { x, y } = addVector(point, shift);
+  return { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
 }
 
 function moveFold(
@@ -30,7 +25,7 @@ function moveFold(
   getShift: (position: Position) => Position,
 ): Fold {
   const movePosition = (position: Position) =>
-    addShift(position, getShift(position), PLANE_COORDINATE_RANGE);
+    clampFoldPosition(addVector(position, getShift(position)));
   return fold.shape === 'ring'
     ? { ...fold, center: movePosition(fold.center) }
     : { ...fold, handles: fold.handles.map(movePosition) };
@@ -70,10 +65,10 @@ function applyShifts(project: Project, shifts: Position[]) {
   };
 
   const points = project.points.map((point, index) => {
-    const position = addShift(point, getItem(shifts, index), UNIT_RANGE);
+    const position = shiftPoint(point, getItem(shifts, index));
     return isOnSameSides(point, position)
       ? { ...point, ...position }
-      : { ...point, ...addShift(point, getSharedShift(point), UNIT_RANGE) };
+      : { ...point, ...shiftPoint(point, getSharedShift(point)) };
   });
   const keepsSides = points.every((point, index) =>
     isOnSameSides(getItem(project.points, index), point),

@@ -1,5 +1,10 @@
+import { areColorsEqual } from '../color/equality';
 import { applyHsv, convertToHsv } from '../color/hsv';
-import { convertToOklch, getHueDifference } from '../color/oklch';
+import {
+  convertFromOklch,
+  convertToOklch,
+  getHueDifference,
+} from '../color/oklch';
 import type { Color } from '../color/types';
 import type { Project } from '../document/types';
 import { getItem } from '../utils/getItem';
@@ -11,6 +16,8 @@ import { getSwatchIndex } from './swatches';
 
 const COORDINATE_SHIFT_RANGE: NumberRange = { min: -0.08, max: 0.08 };
 const HUE_SHIFT_RANGE: NumberRange = { min: -15, max: 15 };
+/** In degrees. A smaller offset from the swatch is gamut clipping, which must not accumulate. */
+const SAME_HUE_TOLERANCE = 3;
 const HUE_SHIFT_SCALES = [1, 0.85, 0.7, 0.55, 0.4, 0.25];
 
 /**
@@ -24,15 +31,42 @@ function rotateHue(color: Color, degrees: number): Color {
     : applyHsv(color, { ...hsv, hue: hsv.hue + degrees });
 }
 
-/** Reduces `degrees` until the perceived (OKLCH) shift of all `colors` is in range. */
-function limitHueShift(colors: Color[], degrees: number): number {
+function getPerceivedShift(start: Color, end: Color): number {
+  return getHueDifference(convertToOklch(start).hue, convertToOklch(end).hue);
+}
+
+/**
+ * Rotates `color` with its `swatch`. Equal HSV rotations are unequal in OKLCH at
+ * different lightnesses, so a tint or shade takes the swatch's OKLCH rotation.
+ */
+function rotateWithSwatch(color: Color, swatch: Color, degrees: number): Color {
+  const rotated = rotateHue(color, degrees);
+  if (areColorsEqual(color, swatch) || areColorsEqual(color, rotated)) {
+    return rotated;
+  }
+  const offset = getPerceivedShift(swatch, color);
+  const hue =
+    convertToOklch(rotateHue(swatch, degrees)).hue +
+    (Math.abs(offset) < SAME_HUE_TOLERANCE ? 0 : offset);
+  return {
+    ...convertFromOklch({ ...convertToOklch(rotated), hue }, color.space),
+    a: color.a,
+  };
+}
+
+/** Reduces `degrees` until `swatch` and all of `pointColors` shift within range, in both models. */
+function limitHueShift(
+  swatch: Color,
+  pointColors: Color[],
+  degrees: number,
+): number {
   const isInRange = (shift: number) =>
-    colors.every(color => {
-      const perceivedShift = getHueDifference(
-        convertToOklch(color).hue,
-        convertToOklch(rotateHue(color, shift)).hue,
-      );
-      return Math.abs(perceivedShift) <= HUE_SHIFT_RANGE.max;
+    [swatch, ...pointColors].every(color => {
+      const rotated = rotateWithSwatch(color, swatch, shift);
+      return [
+        getPerceivedShift(color, rotated),
+        getHueDifference(convertToHsv(color).hue, convertToHsv(rotated).hue),
+      ].every(hueShift => Math.abs(hueShift) <= HUE_SHIFT_RANGE.max);
     });
   return HUE_SHIFT_SCALES.map(scale => scale * degrees).find(isInRange) ?? 0;
 }
@@ -54,7 +88,7 @@ export function createVariation(
       .filter(point => point.swatchIndex === swatchIndex)
       .map(point => point.color);
     const degrees = sampleRange(HUE_SHIFT_RANGE, random);
-    return limitHueShift([swatch, ...pointColors], degrees);
+    return limitHueShift(swatch, pointColors, degrees);
   });
   const shifts = points.map(() => ({
     x: sampleRange(COORDINATE_SHIFT_RANGE, random),
@@ -68,7 +102,11 @@ export function createVariation(
     ),
     points: points.map(point => ({
       ...point,
-      color: rotateHue(point.color, getItem(hueShifts, point.swatchIndex)),
+      color: rotateWithSwatch(
+        point.color,
+        getItem(project.palette, point.swatchIndex),
+        getItem(hueShifts, point.swatchIndex),
+      ),
     })),
   };
   return displacePoints(recolored, shifts);

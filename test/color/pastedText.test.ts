@@ -38,7 +38,7 @@ test.each([
   ],
   ['JSON keys', '{"navy":"#0A2540","coral":"#FF6B6B"}'],
   ['roles', 'Primary #0A2540\nAccent 500 #FF6B6B'],
-  ['words of hex digits', 'Facade #0A2540\nBad face #FF6B6B'],
+  ['words of hex digits', 'Abacaf report\nfacade #0A2540\nBad face #FF6B6B'],
   ['a numbered list', '1. #0A2540\n2) #FF6B6B'],
   ['numbered labels', 'Colour #1: #0A2540\nColor (2): #FF6B6B'],
   ['a sentence', 'Use navy (#0A2540) for text, and coral, #FF6B6B, on white.'],

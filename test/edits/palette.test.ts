@@ -8,7 +8,7 @@ import {
   toggleSwatchLock,
 } from '../../src/edits/palette';
 import { findPasteError } from '../../src/edits/pasteError';
-import { pastePalette } from '../../src/edits/pastePalette';
+import { spreadColors } from '../../src/edits/spreadColors';
 import { assignPointSwatch, getSwatchIndex } from '../../src/edits/swatches';
 import {
   createFlatProject,
@@ -29,7 +29,7 @@ const project = createProject({
 const getPointHexCodes = ({ points }) =>
   points.map(point => formatHexColor(point.color));
 const pasteText = (target, text) =>
-  pastePalette(target, parseColorList(text).colors);
+  spreadColors(target, parseColorList(text).colors);
 
 describe("a point's swatch", () => {
   test.each([undefined, 3])(

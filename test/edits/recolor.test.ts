@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { parseHexColor } from '../../src/color/hex';
+import { getPointsInsideRing } from '../../src/composition/foldEdge';
 import { projectSchema } from '../../src/document/schema';
 import { toggleSwatchLock } from '../../src/edits/palette';
 import { setPointColor } from '../../src/edits/pointColor';
@@ -8,6 +9,7 @@ import { recolorDesign } from '../../src/edits/recolor/recolorDesign';
 import { shufflePalette } from '../../src/edits/shuffle';
 import { createRandomSource } from '../../src/utils/random';
 import { colorArbitrary, projectArbitrary } from '../support/colors';
+import { createRing } from '../support/folds';
 import {
   createFlatProject,
   createPoints,
@@ -142,6 +144,24 @@ describe('recolouring', () => {
 
     expect(recolorDesign(flat, BRAND).points).toHaveLength(7);
     expect(recolorDesign(flat, BRAND)).toEqual(recolorDesign(flat, BRAND));
+  });
+
+  test('adds points inside a ring rather than on the ground around it', () => {
+    const orb = createProject({
+      aspectRatio: '1:1',
+      palette: parseHexColors('#060818 #FFB070'),
+      points: createPoints([
+        [0.1, 0.1, '#060818'],
+        [0.9, 0.1, '#060818'],
+        [0.5, 0.95, '#060818'],
+        [0.5, 0.5, '#FFB070'],
+      ]),
+      folds: [createRing([0.5, 0.5], 0.35)],
+    });
+
+    const addedPoints = recolorDesign(orb, BRAND).points.slice(4);
+
+    expect(getPointsInsideRing(orb.folds[0], addedPoints, 1)).toHaveLength(2);
   });
 
   test("leaves a locked swatch's points", () => {

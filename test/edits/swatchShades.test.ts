@@ -8,6 +8,8 @@ import {
 } from '../../src/edits/pointColor';
 import { assignPointSwatch, recolorSwatches } from '../../src/edits/swatches';
 import { matchSwatch } from '../../src/edits/swatchMatch';
+import { createVariation } from '../../src/edits/variation';
+import { createRandomSource } from '../../src/utils/random';
 import { colorArbitrary } from '../support/colors';
 import { createProject } from '../support/projects';
 import {
@@ -32,6 +34,17 @@ test.each(['#0A2540 #635BFF #00D4FF', '#000000 #808080 #FFFFFF'])(
     expect(getMaxHueError(edited)).toBeLessThan(0.002);
   },
 );
+
+test('tints and shades stay in the hue of their swatch through 30 variations', () => {
+  const random = createRandomSource(1);
+
+  const varied = Array.from({ length: 30 }).reduce(
+    current => createVariation(current, random),
+    resampleGrid(project, 4, 4),
+  );
+
+  expect(getMaxHueError(varied)).toBeLessThan(0.005);
+});
 
 describe('a sampled colour', () => {
   const checkMatch = assertMatch =>

@@ -64,8 +64,8 @@ const NOTATIONS: Notation[] = [
   // A bare code, but not a word, a date, a fraction or a JSON number.
   {
     pattern: new RegExp(
-      String.raw`(?<![\w$@]|\d\.|": ?)(?!${HEX_WORDS}|(?:19|20)\d{6})[\da-f]{6}(?:[\da-f]{2})?\b(?!\.\w)`,
-      'gi',
+      String.raw`(?<![\w$@]|\d\.|": ?)(?!${HEX_WORDS}|[A-F][a-f]{5}\b|(?:19|20)\d{6})[\da-fA-F]{6}(?:[\da-fA-F]{2})?\b(?!\.\w)`,
+      'g',
     ),
     convertToCss: keepCode,
   },

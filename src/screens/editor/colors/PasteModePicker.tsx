@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { PressableScale } from '../../../components/PressableScale';
 import { ASPECT_RATIO_VALUES } from '../../../document/aspectRatio';
 import type { Project } from '../../../document/types';
-import { pastePalette } from '../../../edits/pastePalette';
+import { spreadColors } from '../../../edits/spreadColors';
 import { recolorDesign } from '../../../edits/recolor/recolorDesign';
 import { createThemedStyles } from '../../../theme/theme';
 import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '../../../theme/tokens';
@@ -13,7 +13,7 @@ import { DesignTile } from './DesignTile';
 
 export const PASTE_MODES = [
   { label: 'Same design', applyColors: recolorDesign },
-  { label: 'Even spread', applyColors: pastePalette },
+  { label: 'Even spread', applyColors: spreadColors },
 ] as const;
 const MAX_PICTURE_WIDTH = 210;
 /** Of the window's height. */

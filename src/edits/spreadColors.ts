@@ -25,7 +25,7 @@ function createExtraPoints(project: Project, pointCount: number): MeshPoint[] {
  * Replaces the unlocked swatches with `colors`, and gives each an equal share
  * of the points, adding points when there are too few. Dark points take dark colours.
  */
-export function pastePalette(project: Project, colors: Color[]): Project {
+export function spreadColors(project: Project, colors: Color[]): Project {
   const palette = mergeWithLocked(project.palette, colors).slice(
     0,
     SWATCH_COUNT_RANGE.max,
