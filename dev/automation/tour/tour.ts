@@ -9,6 +9,7 @@ import {
   tourUnsaved,
 } from './editorSections';
 import { tourExport } from './exportSection';
+import { tourFolds } from './foldsSection';
 import {
   tourGallery,
   tourImport,
@@ -24,6 +25,7 @@ const SECTIONS = {
   import: tourImport,
   settings: tourSettings,
   mesh: tourMesh,
+  folds: tourFolds,
   colors: tourColors,
   motion: tourMotion,
   preview: tourPreview,
