@@ -16,16 +16,11 @@ function ignoreNotFound(error: unknown): null {
   throw error;
 }
 
-async function writeBytes(path: string, bytes: Uint8Array, isAppend: boolean) {
+async function writeBytes(path: string, bytes: Uint8Array) {
   try {
     const handle = await getFileHandle(path, { create: true });
-    const position = isAppend ? (await handle.getFile()).size : 0;
-    const stream = await handle.createWritable({ keepExistingData: isAppend });
-    await stream.write({
-      type: 'write',
-      position,
-      data: bytes as BufferSource,
-    });
+    const stream = await handle.createWritable();
+    await stream.write(bytes as BufferSource);
     await stream.close();
   } catch (cause) {
     throw isDomException(cause, 'QuotaExceededError')
@@ -63,15 +58,11 @@ export function createBrowserFileStore(): FileStore {
         return;
       }
       try {
-        await writeBytes(path, bytes, false);
+        await writeBytes(path, bytes);
       } catch (error) {
         await deleteFile(path);
         throw error;
       }
-    },
-    appendFile(path, bytes) {
-      revokeObjectUrl(path);
-      return writeBytes(path, bytes, true);
     },
     deleteFile,
     async listFiles(directoryName) {

@@ -20,14 +20,6 @@ export const fileStore: FileStore = {
     assertCompleted(status, 'FileAccess.writeBytes');
   },
 
-  async appendFile(path, bytes) {
-    const status = await nativeFileAccess.appendBytes(
-      toAbsolutePath(path),
-      toArrayBuffer(bytes),
-    );
-    assertCompleted(status, 'FileAccess.appendBytes');
-  },
-
   async deleteFile(path) {
     const absolutePath = toAbsolutePath(path);
     try {

@@ -22,7 +22,6 @@ export class StorageFullError extends ClassifiedError {
 export interface FileStore {
   /** Creates or replaces the file. A failed write leaves no partial file. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
-  appendFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Resolves when the file is already absent. */
   deleteFile(path: string): Promise<void>;
   /** Returns the paths of the files in `directory`. */

@@ -9,11 +9,8 @@ jest.mock('react-native-fs', () => require('../support/fileSystemMock'));
 
 beforeEach(() => jest.resetAllMocks());
 
-describe.each([
-  ['writeFile', nativeFileAccess.writeBytes],
-  ['appendFile', nativeFileAccess.appendBytes],
-])('%s', (methodName, nativeWrite) => {
-  const writeBytes = fileStore[methodName];
+describe('writeFile', () => {
+  const nativeWrite = nativeFileAccess.writeBytes;
   const bytes = Uint8Array.of(1, 2, 3, 4);
 
   beforeEach(() => nativeWrite.mockResolvedValue('completed'));
@@ -23,17 +20,17 @@ describe.each([
     ['presetThumbnails/a.webp', '/app/Caches/presetThumbnails/a.webp'],
     ['exports/a.png', '/app/Caches/exports/a.png'],
   ])('writes %s to %s', async (path, expectedPath) => {
-    await writeBytes(path, bytes);
+    await fileStore.writeFile(path, bytes);
     expect(nativeWrite.mock.lastCall[0]).toBe(expectedPath);
   });
 
   test('passes a whole buffer without copying it', async () => {
-    await writeBytes('exports/a.png', bytes);
+    await fileStore.writeFile('exports/a.png', bytes);
     expect(nativeWrite.mock.lastCall[1]).toBe(bytes.buffer);
   });
 
   test('passes only the bytes of a subarray', async () => {
-    await writeBytes('exports/a.png', bytes.subarray(1, 3));
+    await fileStore.writeFile('exports/a.png', bytes.subarray(1, 3));
     expect(new Uint8Array(nativeWrite.mock.lastCall[1])).toEqual(
       Uint8Array.of(2, 3),
     );
@@ -45,7 +42,7 @@ describe.each([
     ['failed', 'ended with status failed'],
   ])('rejects for the status %s', async (status, expectedError) => {
     nativeWrite.mockResolvedValue(status);
-    await expect(writeBytes('exports/a.png', bytes)).rejects.toThrow(
+    await expect(fileStore.writeFile('exports/a.png', bytes)).rejects.toThrow(
       expectedError,
     );
   });
@@ -53,7 +50,7 @@ describe.each([
   test.each(['mmkv/settings', '/etc/a', 'exports/../huefold.sqlite'])(
     'rejects the path %s',
     async path => {
-      await expect(writeBytes(path, bytes)).rejects.toThrow(
+      await expect(fileStore.writeFile(path, bytes)).rejects.toThrow(
         'inside a StorageDirectory',
       );
     },

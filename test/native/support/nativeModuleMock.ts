@@ -17,7 +17,6 @@ export const nativeFileAccess = shareByReference({
   readMetadata: jest.fn(),
   readBytes: jest.fn(),
   writeBytes: jest.fn(),
-  appendBytes: jest.fn(),
   writeSlices: jest.fn(),
 });
 
