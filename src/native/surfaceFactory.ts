@@ -10,7 +10,7 @@ export function createSurfaceFactory(colorSpace: ColorSpace): SurfaceFactory {
       colorSpace: colorSpace === 'p3' ? 'display-p3' : 'srgb',
     });
     if (!surface) {
-      throw new Error(`Surface allocation failed for ${width}x${height}`);
+      throw new RangeError(`Surface allocation failed for ${width}x${height}`);
     }
     return surface;
   };

@@ -1,5 +1,4 @@
-import v8 from 'node:v8';
-import vm from 'node:vm';
+import { watchCollection } from './collector';
 
 /** Skia objects of these types can hold a GPU texture. */
 const GPU_TYPE_NAMES = [
@@ -12,37 +11,16 @@ const GPU_TYPE_NAMES = [
 ];
 
 const undisposedObjects = new Set();
-/** Maps the id of each canvas that has not been collected to its surface. */
-const canvasSurfaces = new Map();
-let canvasCount = 0;
-
-/**
- * A marker is reachable exactly as long as the canvas that holds it. The class
- * belongs to Node's main context, the only one that `queryObjects` searches.
- */
-const CanvasMarker = vm.runInThisContext('(class CanvasMarker {})');
-
-/** The `gc` of an isolated runtime. `queryObjects` runs a real full collection. */
-export function collectCanvases() {
-  if (canvasSurfaces.size === 0) {
-    return;
-  }
-  const reachable = v8.queryObjects(CanvasMarker, { format: 'summary' }).join();
-  for (const id of canvasSurfaces.keys()) {
-    if (!reachable.includes(`'${id}'`)) {
-      canvasSurfaces.delete(id);
-    }
-  }
-}
+/** Maps a surface to the result of `watchCollection` for each of its canvases. */
+const canvasWatchers = new WeakMap();
 
 function recordCall(receiver, methodName, result) {
+  const watchers = canvasWatchers.get(receiver) ?? [];
   if (methodName === 'getCanvas') {
-    result.marker = new CanvasMarker();
-    result.marker.id = `canvas-${canvasCount++}`;
-    canvasSurfaces.set(result.marker.id, receiver);
+    canvasWatchers.set(receiver, [...watchers, watchCollection(result)]);
   } else if (methodName === 'dispose') {
     // On a phone the canvas retains the surface, and the collector's thread would free both.
-    if ([...canvasSurfaces.values()].includes(receiver)) {
+    if (!watchers.every(isCollected => isCollected())) {
       throw new Error('Disposed a surface before its canvas was collected');
     }
     undisposedObjects.delete(receiver);
@@ -73,6 +51,5 @@ export function trackGpuObjects(skiaObject) {
 export function takeUndisposedTypeNames() {
   const typeNames = [...undisposedObjects].map(object => object.__typename__);
   undisposedObjects.clear();
-  canvasSurfaces.clear();
   return typeNames;
 }

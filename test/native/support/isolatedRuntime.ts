@@ -1,5 +1,5 @@
 import vm from 'node:vm';
-import { collectCanvases } from './gpuObjects';
+import { runCollection } from './collector';
 import { ABSENT_BUILT_INS, shareLoopBindings } from './hermesLimits';
 
 /** Maps a value that is shared by reference to the form that a worklet runtime sees. */
@@ -67,7 +67,7 @@ export function createIsolatedRuntime(globals = {}) {
   const context = vm.createContext({
     Float32Array,
     Uint8Array,
-    gc: collectCanvases,
+    gc: runCollection,
     ...globals,
   });
   ABSENT_BUILT_INS.forEach(name => vm.runInContext(`delete ${name}`, context));
