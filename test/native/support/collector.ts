@@ -1,29 +1,34 @@
+import { inspect } from 'node:util';
 import v8 from 'node:v8';
 import vm from 'node:vm';
 
-/**
- * A marker is reachable exactly as long as the object that holds it. The class
- * belongs to Node's main context, the only one that `queryObjects` searches.
- */
-const Marker = vm.runInThisContext('(class Marker {})');
+v8.setFlagsFromString('--expose-gc');
+const collectGarbage = vm.runInNewContext('gc');
 
+/** A `WeakRef` would keep its target until the running task ends. */
+const markers = new WeakSet();
 const uncollectedIds = new Set();
 let markerCount = 0;
 
 /** Returns a function that tells whether `runCollection` has found `object` unreachable. */
 export function watchCollection(object) {
   const id = `marker-${markerCount++}`;
-  object.marker = Object.assign(new Marker(), { id });
+  object.marker = { id };
+  markers.add(object.marker);
   uncollectedIds.add(id);
   return () => !uncollectedIds.has(id);
 }
 
-/** The `gc` of an isolated runtime. `queryObjects` runs a real full collection. */
+/** The `gc` of an isolated runtime: a real full collection, while any object is watched. */
 export function runCollection() {
   if (uncollectedIds.size === 0) {
     return;
   }
-  const reachable = v8.queryObjects(Marker, { format: 'summary' }).join();
+  collectGarbage();
+  const reachable = inspect(markers, {
+    showHidden: true,
+    maxArrayLength: null,
+  });
   for (const id of uncollectedIds) {
     if (!reachable.includes(`'${id}'`)) {
       uncollectedIds.delete(id);

@@ -104,7 +104,7 @@ test("a still's pixel array is collected before Skia's copy of it is encoded", a
   const Data = {
     fromBytes(bytes) {
       isArrayCollected = watchCollection(bytes.buffer);
-      return fromBytes.call(Skia.Data, bytes);
+      return fromBytes.call(Skia.Data, bytes.slice());
     },
   };
   shareByReference(Skia, { ...Skia, Data });
