@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { AccessibilityInfo, BackHandler, Platform, Text } from 'react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 import { AppModal } from '../../src/components/AppModal';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/doubleTap/doubleTapLimits';
 import { GuardedPressable } from '../../src/components/doubleTap/GuardedPressable';
@@ -12,6 +12,7 @@ import { useAndroidBack } from '../../src/hooks/useAndroidBack';
 import { AppProviders } from '../../src/providers/AppProviders';
 import { createRequiredContext } from '../../src/utils/requiredContext';
 import { createMemoryKeyValueStore } from '../support/memoryKeyValueStore';
+import { mockAndroidBack } from './androidBack';
 
 // What only phones do. test/e2e/ covers overlays and double taps in Chromium.
 
@@ -65,14 +66,7 @@ const getTexts = (options?) =>
 
 describe('overlays', () => {
   test("Android's Back closes only the top one", () => {
-    const listeners = new Set();
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest
-      .spyOn(BackHandler, 'addEventListener')
-      .mockImplementation((_name, listener) => {
-        listeners.add(listener);
-        return { remove: () => listeners.delete(listener) };
-      });
+    const pressBack = mockAndroidBack();
     const closedNames = [];
     function Screen() {
       useAndroidBack(() => closedNames.push('panel'));
@@ -82,7 +76,9 @@ describe('overlays', () => {
     }
     renderInHost(<Screen />);
 
-    listeners.forEach(listener => listener());
+    // A render of the covered screen must not put its listener first.
+    screen.rerender(<Screen />);
+    pressBack();
 
     expect(closedNames).toEqual(['dialog']);
   });

@@ -1,26 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { renderHook } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
 import { useAndroidBack } from '../../src/hooks/useAndroidBack';
+import { mockAndroidBack } from './androidBack';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 
-const listeners = new Set();
-
-/** Returns whether a listener handled the press. */
-function pressBack() {
-  return [...listeners].some(listener => listener());
-}
+const pressBack = mockAndroidBack();
 
 beforeEach(() => {
   useIsFocused.mockReturnValue(true);
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest
-    .spyOn(BackHandler, 'addEventListener')
-    .mockImplementation((_name, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
 });
 
 test('Back calls onBack instead of leaving the screen', () => {

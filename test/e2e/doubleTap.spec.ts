@@ -1,5 +1,6 @@
 import { getPresetCards } from '../../dev/automation/presetLibrary';
 import { getBounds, getCenter, startTouch } from '../../dev/automation/touch';
+import { clamp } from '../../src/utils/math';
 import {
   getButton,
   openApp,
@@ -37,14 +38,18 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 const DESIGN_NAMES = [...'ABCDEFGH'];
 
 /** Double-taps `control`, and asserts that the second tap leaves the first one's result as it is. */
-async function expectOneAction(control, waitForResult) {
+async function expectOneAction(control, waitForResult, position?) {
   const page = control.page();
   const readSnapshot = () => page.locator('body').ariaSnapshot();
   let expectedSnapshot;
-  await tapTwice(page, await getTapPosition(control), async () => {
-    await waitForResult();
-    expectedSnapshot = await readSnapshot();
-  });
+  await tapTwice(
+    page,
+    position ?? (await getTapPosition(control)),
+    async () => {
+      await waitForResult();
+      expectedSnapshot = await readSnapshot();
+    },
+  );
   expect(await readSnapshot()).toBe(expectedSnapshot);
 }
 
@@ -236,11 +241,17 @@ test.describe('in the Editor', () => {
 
   test('a double tap on Export another changes no option', async ({ page }) => {
     const sheet = await openExportSheet(page, { format: 'webp', size: 1080 });
-    await getButton(sheet, 'Render').tap();
-
-    await expectOneAction(getButton(sheet, 'Export another'), () =>
-      sheet.getByRole('slider', { name: 'Quality' }).waitFor(),
+    const slider = sheet.getByRole('slider', { name: 'Quality' });
+    const option = await getCenter(
+      sheet.getByRole('radio', { name: '2160', exact: true }),
     );
+    await getButton(sheet, 'Render').tap();
+    const button = getButton(sheet, 'Export another');
+    const { y } = await getTapPosition(button);
+    // The part of the button that is nearest to where the option appears.
+    const position = { x: option.x, y: clamp(option.y, y - 20, y + 20) };
+
+    await expectOneAction(button, () => slider.waitFor(), position);
   });
 
   test('each fast tap on Shuffle palette and on Undo counts', async ({
