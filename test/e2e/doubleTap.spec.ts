@@ -68,15 +68,11 @@ async function scrollCardTo(page, y) {
 const waitForDetach = locator => () => locator.waitFor({ state: 'detached' });
 
 test.describe('a double tap that opens the Editor', () => {
-  test('on a Gallery card presses no button, slider or point', async ({
-    page,
-  }) => {
+  test('on a Gallery card presses no button or point', async ({ page }) => {
     await openGallery(page, createNamedProjects(DESIGN_NAMES));
     await openDesign(page, 'A');
-    const slider = await getBounds(page.getByRole('slider', { name: 'Flow' }));
     const positions = [
-      await getTapPosition(getButton(page, 'Reroll flow')),
-      { x: slider.x + 16, y: slider.y + slider.height / 2 },
+      await getTapPosition(getButton(page, 'Add point')),
       await getCenter(getHandle(page, 7)),
     ];
     await leaveEditor(page);
@@ -219,6 +215,23 @@ test.describe('in the Editor', () => {
     const preview = page.getByRole('dialog');
 
     await expectOneAction(getButton(preview, 'Close'), waitForDetach(preview));
+  });
+
+  test('a slider uncovered between the taps keeps its value', async ({
+    page,
+  }) => {
+    await selectTab(page, 'Blend');
+    const slider = await getBounds(page.getByRole('slider', { name: 'Flow' }));
+    const position = { x: slider.x + 16, y: slider.y + slider.height / 2 };
+    await getButton(page, 'Preview in place').tap();
+    await getButton(page, 'Hide controls').waitFor();
+
+    await tapTwice(page, position, async () => {
+      await page.keyboard.press('Escape');
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+    });
+
+    await expect(getButton(page, 'Undo')).toBeDisabled();
   });
 
   test('a double tap on Render or Keep rendering does not cancel the export', async ({
