@@ -11,8 +11,14 @@ import { sumBy } from '../utils/aggregate';
 import { getDistance, type Position } from '../utils/geometry';
 import { addVector, getAngle, getUnitVector, getVector } from '../utils/vector';
 import { placeRing } from './foldPlacement/addRing';
-import { chooseFold, MAX_ORB_RADIUS } from './foldPlacement/chooseFold';
-import { addFold, canAddFold, clampFoldPosition, findFold } from './folds';
+import { chooseFold } from './foldPlacement/chooseFold';
+import {
+  addFold,
+  canAddFold,
+  clampFoldPosition,
+  findFold,
+  isOrb,
+} from './folds';
 import { clampToComposition } from './meshPoints';
 
 // In plane units.
@@ -106,6 +112,6 @@ export function duplicateFold(
   if (fold.shape === 'curve') {
     return addCurveCopy(project, { ...fold, id: copyId });
   }
-  const addCopy = fold.radius > MAX_ORB_RADIUS ? addHorizonCopy : addOrbCopy;
+  const addCopy = isOrb(fold) ? addOrbCopy : addHorizonCopy;
   return addCopy(leaveStretch(project), { ...fold, id: copyId });
 }

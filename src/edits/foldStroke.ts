@@ -9,8 +9,8 @@ import { getItem } from '../utils/getItem';
 import { getPolylineLength, resamplePolyline } from '../utils/polyline';
 import { createCurve, createRing } from './foldDefaults';
 import { fillRing } from './foldPlacement/fillRing';
+import { styleCurve } from './foldPlacement/styleCurve';
 import { addFold } from './folds';
-import { lightBrighterSide } from './foldSides';
 
 const SAMPLE_COUNT = 37;
 /** Samples dropped from each end, where a finger hooks as it lands and lifts. */
@@ -132,5 +132,5 @@ export function addDrawnFold(
     return fillRing(addFold(project, fitRing(stroke, foldId, aspect)), foldId);
   }
   const curve = fitCurve(stroke, foldId, getCompositionAspect(project));
-  return lightBrighterSide(addFold(project, curve), foldId);
+  return addFold(project, styleCurve(project, curve));
 }

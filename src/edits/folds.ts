@@ -1,3 +1,4 @@
+import type { FoldEdge } from '../composition/foldEdge';
 import { leaveStretch } from '../composition/framing';
 import { MAX_FOLD_COUNT, PLANE_COORDINATE_RANGE } from '../document/limits';
 import type { Fold, Project } from '../document/types';
@@ -5,6 +6,13 @@ import type { Position } from '../utils/geometry';
 import { clamp } from '../utils/math';
 
 export type FoldAmount = 'sharpness' | 'fade' | 'shadow' | 'light';
+
+const MAX_ORB_RADIUS = 0.5;
+
+/** True for a ring that fits inside the composition. A larger one is a horizon. */
+export function isOrb(fold: Fold | FoldEdge): boolean {
+  return fold.shape === 'ring' && fold.radius <= MAX_ORB_RADIUS;
+}
 
 /** Limits a handle or a centre to what a document can hold. */
 export function clampFoldPosition({ x, y }: Position): Position {
@@ -31,13 +39,20 @@ export function canAddFold(project: Project): boolean {
   return project.folds.length < MAX_FOLD_COUNT;
 }
 
-/** A ring moves the design off Stretch, which would make it an ellipse in another ratio. */
+/**
+ * A ring moves the design off Stretch, which would make it an ellipse in another
+ * ratio: an orb to Fit, which keeps it whole, and a horizon to Fill.
+ */
 export function addFold(project: Project, fold: Fold): Project {
   if (!canAddFold(project)) {
     return project;
   }
-  const framedProject = fold.shape === 'ring' ? leaveStretch(project) : project;
-  return { ...framedProject, folds: [...project.folds, fold] };
+  const folds = [...project.folds, fold];
+  if (fold.shape === 'curve' || project.frame.fit !== 'stretch') {
+    return { ...project, folds };
+  }
+  const fit = isOrb(fold) ? 'contain' : 'cover';
+  return { ...project, folds, frame: { ...leaveStretch(project).frame, fit } };
 }
 
 export function deleteFold(project: Project, foldId: string): Project {

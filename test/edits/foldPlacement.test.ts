@@ -152,8 +152,11 @@ describe('a new ring', () => {
   });
 });
 
-test.each([addRing, addHorizon])('%p moves a design off Stretch', addFold => {
-  expect(addFold(blank, 'a').frame.fit).toBe('cover');
+test.each([
+  [addRing, 'contain'],
+  [addHorizon, 'cover'],
+])('%p moves a design from Stretch to %s', (addFold, expectedFit) => {
+  expect(addFold(blank, 'a').frame.fit).toBe(expectedFit);
 });
 
 test("a curve's copy has its settings and lies beside it", () => {

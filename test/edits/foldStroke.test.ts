@@ -1,6 +1,7 @@
 import { getFoldDistance } from '../../src/composition/foldEdge';
 import { addDrawnFold } from '../../src/edits/foldStroke';
 import { createRandomSource } from '../../src/utils/random';
+import { createCurve } from '../support/folds';
 import { createProject } from '../support/projects';
 
 const project = createProject({ aspectRatio: '1:1' });
@@ -51,4 +52,24 @@ test.each([0.9, 1, 1.15])('a loop of %p turns gives a ring', turnCount => {
   expect(
     Math.hypot(ring.center.x - 0.4, ring.center.y - 0.6, ring.radius - 0.25),
   ).toBeLessThan(0.01);
+});
+
+test('a curve drawn the other way takes the settings and the lit side of the previous one', () => {
+  const previous = createCurve(
+    [
+      [0, 0.3],
+      [1, 0.3],
+    ],
+    { shadow: 0.9 },
+  );
+  const stroke = [
+    { x: 1, y: 0.7 },
+    { x: 0, y: 0.7 },
+  ];
+  const { folds } = addDrawnFold(
+    { ...project, folds: [previous] },
+    'fold',
+    stroke,
+  );
+  expect(folds[1]).toMatchObject({ shadow: 0.9, fade: 0, flipped: true });
 });

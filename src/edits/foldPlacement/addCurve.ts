@@ -5,9 +5,9 @@ import { clamp } from '../../utils/math';
 import { addVector, getAngle, getUnitVector } from '../../utils/vector';
 import { createCurve } from '../foldDefaults';
 import { addFold } from '../folds';
-import { lightBrighterSide } from '../foldSides';
 import { getCanvasSize, mapFromCanvasUnits } from './canvasUnits';
 import { chooseFold, type FoldCandidate } from './chooseFold';
+import { findLastCurve, styleCurve } from './styleCurve';
 
 /** In degrees. None is level or upright, which would look mechanical. */
 const FIRST_CURVE_ANGLES = [-72, -42, -14, 14, 42, 72];
@@ -68,7 +68,7 @@ function getCanvasAngle(project: Project, { handles }: CurveFold): number {
 
 /** Adds an S-shaped curve between contrasting colours. A further curve runs beside the previous one. */
 export function addCurve(project: Project, foldId: string): Project {
-  const previous = project.folds.filter(fold => fold.shape === 'curve').at(-1);
+  const previous = findLastCurve(project);
   const baseAngle = previous ? getCanvasAngle(project, previous) : 0;
   const createCandidate = (layout: CurveLayout): FoldCandidate<CurveFold> => {
     const handles = layOutHandles(project, layout).map(handle =>
@@ -89,8 +89,5 @@ export function addCurve(project: Project, foldId: string): Project {
     )
     .map(createCandidate);
 
-  const curve = chooseFold(project, candidates);
-  return previous
-    ? addFold(project, { ...curve, flipped: previous.flipped })
-    : lightBrighterSide(addFold(project, curve), foldId);
+  return addFold(project, styleCurve(project, chooseFold(project, candidates)));
 }

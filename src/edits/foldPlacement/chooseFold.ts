@@ -9,15 +9,14 @@ import { getGridPositions } from '../../document/meshGrid';
 import type { Fold, Project } from '../../document/types';
 import { findMaxBy, sumBy } from '../../utils/aggregate';
 import type { Position } from '../../utils/geometry';
-import { estimateColor, getPlanePoints } from '../foldSides';
+import { isOrb } from '../folds';
+import { estimateColor, getPlanePoints } from './planePoints';
 import { getColorScore } from './colorScore';
 
 // Distances are in plane units, and costs in OKLab distance like the colour score.
 const POINT_CLEARANCE = { distance: 0.12, cost: 0.1 };
 const FOLD_CLEARANCE = { distance: 0.28, cost: 1.6 };
 const PROBE_POSITIONS = getGridPositions(3, 3);
-/** A larger ring is a horizon, which has room for other folds inside it. */
-export const MAX_ORB_RADIUS = 0.5;
 
 export interface FoldCandidate<Shape extends Fold> {
   fold: Shape;
@@ -33,10 +32,9 @@ function getProximityCost(gap: number, clearance: typeof POINT_CLEARANCE) {
 
 /** Returns the side of `existing` that a new edge lies on, and their gap, which is negative where they overlap. */
 function compareEdges(existing: FoldEdge, edge: FoldEdge, samples: Position[]) {
-  if (existing.shape === 'ring' && existing.radius <= MAX_ORB_RADIUS) {
+  if (existing.shape === 'ring' && isOrb(existing)) {
     const distance = getEdgeDistance(edge, existing.center);
-    const isOrb = edge.shape === 'ring' && edge.radius <= MAX_ORB_RADIUS;
-    const centerGap = isOrb ? -distance : Math.abs(distance);
+    const centerGap = isOrb(edge) ? -distance : Math.abs(distance);
     return { isInside: false, gap: centerGap - existing.radius };
   }
   const distances = samples.map(sample => getEdgeDistance(existing, sample));

@@ -4,7 +4,7 @@ import { getEdgeDistance, type FoldEdge } from '../../composition/foldEdge';
 import { sumBy } from '../../utils/aggregate';
 import type { Position } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
-import { estimateColor, splitPoints, type PlanePoint } from '../foldSides';
+import { estimateColor, splitPoints, type PlanePoint } from './planePoints';
 
 /** The colours change along an edge that cuts across the design's bands. */
 const ALONG_EDGE_WEIGHT = 0.5;

@@ -9,7 +9,7 @@ import { getDistance } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
 import { addVector, getUnitVector } from '../../utils/vector';
 import { findFold } from '../folds';
-import { estimateColor, getPlanePoints, splitPoints } from '../foldSides';
+import { estimateColor, getPlanePoints, splitPoints } from './planePoints';
 import { canAddPoint, clampToComposition } from '../meshPoints';
 import { getSwatchColor } from '../swatches';
 

@@ -62,6 +62,7 @@ export const reanimatedMock = {
   default: { Image, View, createAnimatedComponent: component => component },
   // Reanimated's easing functions are worklet versions of React Native's.
   Easing: shareByReference(Easing),
+  useAnimatedProps: useAnimatedStyle,
   useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,

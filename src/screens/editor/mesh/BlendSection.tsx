@@ -8,7 +8,7 @@ import { formatPercent } from '../../../utils/format';
 import { createDifferentSeed } from '../../../utils/random';
 import { useEditor, useEditorState } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
-import { ControlGroup, SectionBody, SectionHint } from './SectionLayout';
+import { ControlGroup, SectionBody, SectionHint } from '../SectionLayout';
 
 export function BlendSection() {
   const styles = useStyles();

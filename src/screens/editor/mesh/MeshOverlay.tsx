@@ -2,6 +2,7 @@ import { useEditorState } from '../editorContext';
 import { BlendOverlay } from './BlendOverlay';
 import { FoldDrawingOverlay } from './folds/FoldDrawingOverlay';
 import { FoldOverlay } from './folds/FoldOverlay';
+import { CompositionOutline } from './points/CompositionOutline';
 import { PointOverlay } from './points/PointOverlay';
 import { usePointActions } from './points/usePointActions';
 
@@ -16,7 +17,11 @@ export function MeshOverlay() {
   }
   switch (section) {
     case 'points':
-      return <PointOverlay onAddPoint={addPointAt} />;
+      return (
+        <PointOverlay onAddPoint={addPointAt}>
+          <CompositionOutline />
+        </PointOverlay>
+      );
     case 'folds':
       return <FoldOverlay onAddPoint={addPointAt} />;
     case 'blend':

@@ -13,6 +13,7 @@ import {
 import { getReachableRect } from './viewport';
 
 const HIT_RADIUS = 26;
+const COVER_TOLERANCE = 0.001;
 
 /** Relates the points' coordinates to the stage, through the design's frame and the view's zoom. */
 export interface StageMapping {
@@ -55,6 +56,21 @@ export function toCompositionPosition(
   'worklet';
   const transform = invertTransform(mapping.compositionToStage);
   return applyTransform(transform, stagePosition);
+}
+
+/** True when the whole canvas lies within 0–1 of the points' coordinates. */
+export function coversCanvas(mapping: StageMapping): boolean {
+  'worklet';
+  const { x, y, width, height } = mapping.artworkRect;
+  return [x, x + width].every(cornerX =>
+    [y, y + height].every(cornerY => {
+      const corner = toCompositionPosition({ x: cornerX, y: cornerY }, mapping);
+      return (
+        Math.max(Math.abs(corner.x - 0.5), Math.abs(corner.y - 0.5)) <
+        0.5 + COVER_TOLERANCE
+      );
+    }),
+  );
 }
 
 /** Moves `position` toward the centre of `rect` until it is inside. */

@@ -9,8 +9,8 @@ import {
 import { formatPercent } from '../../../../utils/format';
 import { useEditor } from '../../editorContext';
 import { EditSliderRow } from '../../EditSliderRow';
-import { ActionRow, type Action } from '../ActionRow';
-import { SliderGrid } from '../SliderGrid';
+import { ActionRow, type Action } from '../../ActionRow';
+import { SliderGrid } from '../../SliderGrid';
 import { useFoldActions } from './useFoldActions';
 
 const AMOUNTS: { amount: FoldAmount; label: string }[] = [

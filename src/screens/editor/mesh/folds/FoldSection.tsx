@@ -2,7 +2,7 @@ import { canAddFold } from '../../../../edits/folds';
 import { useEditor, useEditorState } from '../../editorContext';
 import { getSelectedFold, type EditorState } from '../../editorStore';
 import { usePanelShape } from '../../usePanelShape';
-import { ControlGroup, SectionBody, SectionHint } from '../SectionLayout';
+import { ControlGroup, SectionBody, SectionHint } from '../../SectionLayout';
 import { FoldControls } from './FoldControls';
 import { getFoldName } from './foldName';
 import { FoldPicker } from './FoldPicker';

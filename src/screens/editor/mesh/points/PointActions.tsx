@@ -6,7 +6,7 @@ import {
 } from '../../../../edits/meshPoints';
 import { useEditor, useEditorState } from '../../editorContext';
 import { getSelectedPoint } from '../../editorStore';
-import { ActionRow, type Action } from '../ActionRow';
+import { ActionRow, type Action } from '../../ActionRow';
 import { useGridLabel } from './useGridLabel';
 import { usePointActions } from './usePointActions';
 

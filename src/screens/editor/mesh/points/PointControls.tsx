@@ -7,7 +7,7 @@ import { formatPercent } from '../../../../utils/format';
 import { useEditor, useEditorState } from '../../editorContext';
 import { EditSliderRow } from '../../EditSliderRow';
 import { SwatchChoices } from '../../SwatchChoices';
-import { SliderGrid } from '../SliderGrid';
+import { SliderGrid } from '../../SliderGrid';
 
 const AXES = [
   { axis: 'x', label: 'Across' },

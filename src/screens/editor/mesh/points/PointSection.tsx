@@ -2,7 +2,7 @@ import { AppText } from '../../../../components/AppText';
 import { useEditorState } from '../../editorContext';
 import { getSelectedPoint } from '../../editorStore';
 import { usePanelShape } from '../../usePanelShape';
-import { ControlGroup, SectionBody } from '../SectionLayout';
+import { ControlGroup, SectionBody } from '../../SectionLayout';
 import { GridSizePicker } from './GridSizePicker';
 import { PointActions } from './PointActions';
 import { PointControls } from './PointControls';

@@ -1,15 +1,9 @@
-import { convertToOklab, type OklabColor } from '../color/conversion';
-import {
-  createFoldEdge,
-  getEdgeDistance,
-  type FoldEdge,
-} from '../composition/foldEdge';
-import { getCompositionAspect } from '../composition/framing';
-import { mapToPlane } from '../composition/planeUnits';
-import type { Project } from '../document/types';
-import { sumBy } from '../utils/aggregate';
-import type { Position } from '../utils/geometry';
-import { findFold, replaceFold } from './folds';
+import { convertToOklab, type OklabColor } from '../../color/conversion';
+import { getEdgeDistance, type FoldEdge } from '../../composition/foldEdge';
+import { getCompositionAspect } from '../../composition/framing';
+import { mapToPlane } from '../../composition/planeUnits';
+import type { Project } from '../../document/types';
+import type { Position } from '../../utils/geometry';
 
 /** Limits the weight of a very near point. In plane units. */
 const MIN_WEIGHT_DISTANCE = 0.15;
@@ -57,23 +51,4 @@ export function splitPoints(
     sides[getEdgeDistance(edge, point) > 0 ? 0 : 1].push(point);
   }
   return sides;
-}
-
-/** Turns a curve so that its light and shadow add to the contrast of its edge. */
-export function lightBrighterSide(project: Project, foldId: string): Project {
-  const fold = findFold(project, foldId);
-  if (fold?.shape !== 'curve') {
-    return project;
-  }
-  const aspect = getCompositionAspect(project);
-  const edge = createFoldEdge(fold, aspect);
-  const getLightness = (points: PlanePoint[]) =>
-    sumBy(
-      fold.handles,
-      handle => estimateColor(points, mapToPlane(handle, aspect)).l,
-    );
-  const [positive, negative] = splitPoints(getPlanePoints(project), edge);
-  const flipped =
-    positive.length > 0 && getLightness(positive) < getLightness(negative);
-  return replaceFold(project, { ...fold, flipped });
 }

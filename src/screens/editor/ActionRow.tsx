@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { SPACING } from '../../../theme/tokens';
-import { usePanelShape } from '../usePanelShape';
+import { Button } from '../../components/Button';
+import { SPACING } from '../../theme/tokens';
+import { usePanelShape } from './usePanelShape';
 
 export type Action = Omit<ComponentProps<typeof Button>, 'style'>;
 

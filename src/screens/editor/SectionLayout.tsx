@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { HintedScrollView } from '../../../components/HintedScrollView';
-import { SectionHeader } from '../../../components/SectionHeader';
-import type { IconName } from '../../../theme/iconName';
-import { useTheme } from '../../../theme/theme';
-import { SPACING } from '../../../theme/tokens';
-import { usePanelShape } from '../usePanelShape';
+import { AppText } from '../../components/AppText';
+import { HintedScrollView } from '../../components/HintedScrollView';
+import { SectionHeader } from '../../components/SectionHeader';
+import type { IconName } from '../../theme/iconName';
+import { useTheme } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { usePanelShape } from './usePanelShape';
 
-/** The scrolling body below the Mesh panel's tabs. */
+/** The scrolling body below a panel's section tabs. */
 export function SectionBody({ children }: { children: ReactNode }) {
   const { isTall } = usePanelShape();
   return (

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFontScale } from '../../../hooks/useFontScale';
-import { usePanelShape } from '../usePanelShape';
+import { useFontScale } from '../../hooks/useFontScale';
+import { usePanelShape } from './usePanelShape';
 
 interface SliderGridProps {
   /** At the default text size. */
