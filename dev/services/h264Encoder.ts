@@ -5,6 +5,7 @@ import { convertToBt709 } from './yuvConversion';
 
 /** High profile, level 5.2: the highest level that phone encoders offer. */
 const CODEC_STRING = 'avc1.640034';
+const MAX_BITS_PER_SECOND = 100e6;
 const MAX_QUEUED_FRAME_COUNT = 2;
 const MICROSECONDS_PER_SECOND = 1e6;
 
@@ -14,6 +15,8 @@ const MICROSECONDS_PER_SECOND = 1e6;
  * it starts this many frames before time 0, and the MP4's edit list hides them.
  */
 export const PREROLL_FRAME_COUNT = 5;
+/** The first frame is coded at this rate, or every replay of a small file would start in blocks. */
+const KEY_FRAME_BITS_PER_PIXEL = 1;
 /** OpenH264 skips a block that equals the previous frame's, however coarsely that was coded. */
 const PREROLL_LUMA_OFFSET = 6;
 
@@ -54,6 +57,7 @@ export function createH264Encoder(
   const getTimestamp = (frameIndex: number) =>
     Math.round((frameIndex * MICROSECONDS_PER_SECOND) / fps);
   let frameCount = 0;
+  let writtenByteCount = 0;
   let decoderConfig: VideoDecoderConfig | undefined;
   let pendingWrites = Promise.resolve();
   let firstError: unknown;
@@ -65,6 +69,7 @@ export function createH264Encoder(
     output(chunk, metadata) {
       decoderConfig = metadata?.decoderConfig ?? decoderConfig;
       if (chunk.timestamp >= getTimestamp(keyFrameIndex)) {
+        writtenByteCount += chunk.byteLength;
         pendingWrites = pendingWrites
           .then(() =>
             track.add(EncodedPacket.fromEncodedChunk(chunk), { decoderConfig }),
@@ -74,7 +79,13 @@ export function createH264Encoder(
     },
     error: recordError,
   });
-  encoder.configure(createH264Config(options));
+  const config = createH264Config(options);
+  const keyFrameBitrate =
+    size.width * size.height * fps * KEY_FRAME_BITS_PER_PIXEL;
+  encoder.configure({
+    ...config,
+    bitrate: Math.min(keyFrameBitrate, MAX_BITS_PER_SECOND),
+  });
 
   async function waitForWrites(): Promise<void> {
     await pendingWrites;
@@ -107,12 +118,25 @@ export function createH264Encoder(
     }
   }
 
+  /** Follows the first frame. Under a limit, the other frames pay for that one. */
+  async function applyBitrate(): Promise<void> {
+    await encoder.flush();
+    const { bitsPerSecond, isBitRateLimit } = options;
+    const spentRate = (8 * writtenByteCount * fps) / options.frameCount;
+    const reduction = isBitRateLimit
+      ? Math.min(spentRate, bitsPerSecond / 2)
+      : 0;
+    encoder.configure({ ...config, bitrate: bitsPerSecond - reduction });
+  }
+
   return {
     async encodeFrame(frame) {
       await waitForWrites();
       const planes = convertToBt709(frame);
       if (frameCount === 0) {
         submitLeadingFrames(planes);
+      } else if (frameCount === 1) {
+        await applyBitrate();
       }
       submitPlanes(planes, frameCount);
       frameCount++;
