@@ -1,57 +1,36 @@
-import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
-import { INTENSITY_RANGE } from '../document/limits';
-import type { Design, MeshPoint, Motion } from '../document/types';
-import { MOTION_DEFINITIONS } from '../motion/registry';
+import type { Design, Motion } from '../document/types';
+import type { Position, Size } from '../utils/geometry';
+import { createDisplacement } from './animate/displacement';
+import { getMovedPosition } from './animate/movedPosition';
+import { getCompositionAspect } from './framing';
+import { mapFromPlane, mapToPlane } from './planeUnits';
 
-/** The largest offset at full intensity, as a fraction of the canvas. */
-export const MAX_AMPLITUDE = 0.15;
-
+/** Returns whether the frames of a loop differ. */
 export function hasMovement(motion: Motion): boolean {
   'worklet';
-  return motion.enabled && motion.intensity > 0;
-}
-
-/** Returns `point` at `loopPhase` (0–1) on a canvas of `aspect` (width / height). */
-export function animatePoint(
-  point: MeshPoint,
-  pointIndex: number,
-  motion: Motion,
-  loopPhase: number,
-  aspect: number,
-): MeshPoint {
-  'worklet';
-  if (point.pinned) {
-    return point;
-  }
-  const offset = MOTION_DEFINITIONS[motion.style].getOffset({
-    position: point,
-    pointIndex,
-    seed: motion.seed,
-    loopAngle: 2 * Math.PI * loopPhase,
-    amplitude: (motion.intensity / INTENSITY_RANGE.max) * MAX_AMPLITUDE,
-    aspect,
-  });
-  return { ...point, x: point.x + offset.x, y: point.y + offset.y };
+  return motion.enabled && (motion.intensity > 0 || motion.colorShift > 0);
 }
 
 /**
- * Returns the points of `design` at `timeSec`. Positions may leave 0–1, so that
- * edge points do not stick. `frameAspect` (width / height) is needed only for
- * a frame whose shape differs from `design.aspectRatio`.
+ * Returns where `positions` are shown at `timeSec` on a canvas of `canvasSize`.
+ * Both are in the points' coordinates, and the result may leave 0–1.
  */
 export function animatePoints(
   design: Design,
+  canvasSize: Size,
   timeSec: number,
-  frameAspect?: number,
-): MeshPoint[] {
+  positions: Position[],
+): Position[] {
   'worklet';
-  const { motion, points } = design;
-  if (!hasMovement(motion)) {
-    return points;
+  const displacement = createDisplacement(design, canvasSize, timeSec);
+  if (!displacement) {
+    return positions;
   }
-  const loopPhase = (timeSec / motion.durationSec) % 1;
-  const aspect = frameAspect ?? ASPECT_RATIO_VALUES[design.aspectRatio];
-  return points.map((point, index) =>
-    animatePoint(point, index, motion, loopPhase, aspect),
+  const aspect = getCompositionAspect(design);
+  return positions.map(position =>
+    mapFromPlane(
+      getMovedPosition(displacement, mapToPlane(position, aspect)),
+      aspect,
+    ),
   );
 }

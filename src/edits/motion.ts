@@ -1,25 +1,34 @@
 import { shallow } from 'zustand/shallow';
-import type { Motion, ProjectEdit } from '../document/types';
+import type { Motion, Project } from '../document/types';
 import { createDifferentSeed } from '../utils/random';
+import { findFold, replaceFold } from './folds';
 
-export function updateMotion(changes: Partial<Motion>): ProjectEdit {
-  return project => {
-    const motion = { ...project.motion, ...changes };
-    return shallow(motion, project.motion) ? project : { ...project, motion };
-  };
+export function updateMotion(
+  project: Project,
+  changes: Partial<Motion>,
+): Project {
+  const motion = { ...project.motion, ...changes };
+  return shallow(motion, project.motion) ? project : { ...project, motion };
 }
 
-export const rerollMotion: ProjectEdit = project =>
-  updateMotion({
-    enabled: true,
-    seed: createDifferentSeed(project.motion.seed),
-  })(project);
+export function rerollMotion(project: Project): Project {
+  const seed = createDifferentSeed(project.motion.seed);
+  return updateMotion(project, { enabled: true, seed });
+}
 
-export function togglePointPin(pointId: string): ProjectEdit {
-  return project => ({
-    ...project,
-    points: project.points.map(point =>
-      point.id === pointId ? { ...point, pinned: !point.pinned } : point,
-    ),
-  });
+export function togglePointPin(project: Project, pointId: string): Project {
+  if (!project.points.some(point => point.id === pointId)) {
+    return project;
+  }
+  const points = project.points.map(point =>
+    point.id === pointId ? { ...point, pinned: !point.pinned } : point,
+  );
+  return { ...project, points };
+}
+
+export function toggleFoldPin(project: Project, foldId: string): Project {
+  const fold = findFold(project, foldId);
+  return fold
+    ? replaceFold(project, { ...fold, pinned: !fold.pinned })
+    : project;
 }

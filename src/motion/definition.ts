@@ -1,28 +1,36 @@
-import type { IconName } from '../theme/iconName';
+import type { Uniforms } from '@shopify/react-native-skia';
 import type { Position } from '../utils/geometry';
 
-/** Everything that a point's offset depends on. Ids are excluded, since copies get new ones. */
-export interface OffsetInput {
-  /** The resting position, in fractions of the canvas. */
-  position: Position;
-  pointIndex: number;
+// Lengths are in short edges of the canvas. The origin is the motion's focus,
+// which lies near the middle of the canvas or on its main ring.
+
+export interface FieldInput {
   seed: number;
   /** Position in the loop, 0–2π. */
   loopAngle: number;
-  /** The largest offset, as a fraction of the canvas. */
+  /** The longest permitted offset. */
   amplitude: number;
-  /** Canvas width divided by height. */
-  aspect: number;
+}
+
+/** A displacement of the whole plane at one moment of the loop. */
+export interface MotionField {
+  /** Returns the offset from its resting position of what is shown at `position`. */
+  getOffset: (position: Position) => Position;
+  /** The values of the uniforms that the definition's `source` declares. */
+  uniforms: Uniforms;
 }
 
 export interface MotionDefinition {
   label: string;
-  icon: IconName;
   description: string;
+  /** Rings grow and shrink with the field. Otherwise they only travel and turn. */
+  resizesRings: boolean;
   /**
-   * A worklet that returns the offset in fractions of the canvas. It is smooth
-   * and periodic in `loopAngle`, zero at `loopAngle` 0, continuous in
-   * `position`, and no longer than `amplitude`.
+   * A worklet. The offset is smooth and periodic in `loopAngle`, zero at 0 and no
+   * longer than `amplitude`. Its slope along any direction stays under 0.7, so
+   * that the plane never overlaps itself.
    */
-  getOffset: (input: OffsetInput) => Position;
+  createField: (input: FieldInput) => MotionField;
+  /** SkSL that defines `float2 getFieldOffset(float2 position)`, equal to `getOffset`. */
+  source: string;
 }

@@ -1,37 +1,78 @@
-import { getSeededValue } from '../utils/seededHash';
-import type { Position } from '../utils/geometry';
-import type { MotionDefinition, OffsetInput } from './definition';
+import type { FieldInput, MotionDefinition, MotionField } from './definition';
+import { getSeededAngle, getSeededSign } from './seededValues';
 
-/** Multiples of the golden angle stay far apart for any number of points. */
-const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
-const SPEED_VARIATION = 0.42;
-const LOBE_HALF_WIDTH_RAD = 0.8;
-const MAX_LOBE_BEND_RAD = 0.6;
+/** Radians per unit of a wave of low amplitude. A higher wave is longer. */
+const MAX_WAVENUMBER = 6.5;
+/** The limit of amplitude × wavenumber. */
+const MAX_STEEPNESS = 0.7;
+/** The phase by which a crest bends, and its wavenumber as a fraction of the wave's. */
+const CREST_BEND_RAD = 0.8;
+const CREST_BEND_RATIO = 0.7;
+/** Waves run near a diagonal, so that they cross both horizontal and vertical edges. */
+const MAX_DIAGONAL_DEVIATION_RAD = 0.3;
 
-/** Each point follows its own bent figure of eight, which crosses at the resting position. */
-function getDriftOffset(input: OffsetInput): Position {
+/**
+ * The wave swells from nothing, travels one and a half wavelengths in one
+ * direction, and subsides. The easing keeps the speed of the picture even.
+ */
+function getSwell(loopAngle: number): { height: number; phase: number } {
   'worklet';
-  const { pointIndex, seed, loopAngle, amplitude } = input;
-  const speedPhase =
-    Math.PI * getSeededValue(seed, 0, 0) + pointIndex * GOLDEN_ANGLE_RAD;
-  const pathAngle =
-    loopAngle +
-    SPEED_VARIATION * (Math.sin(loopAngle + speedPhase) - Math.sin(speedPhase));
-
-  const orientation = Math.PI * getSeededValue(seed, pointIndex, 1);
-  const direction = getSeededValue(seed, pointIndex, 2) < 0 ? -1 : 1;
-  const lobeBend = MAX_LOBE_BEND_RAD * getSeededValue(seed, pointIndex, 3);
-  const radius = amplitude * Math.sin(pathAngle);
-  const heading =
-    orientation +
-    direction * LOBE_HALF_WIDTH_RAD * Math.cos(pathAngle) +
-    lobeBend * Math.sin(pathAngle);
-  return { x: radius * Math.cos(heading), y: radius * Math.sin(heading) };
+  const easedAngle =
+    loopAngle + 0.4 * Math.sin(loopAngle) + 0.12 * Math.sin(2 * loopAngle);
+  return { height: Math.sin(easedAngle / 2), phase: -1.5 * easedAngle };
 }
+
+function getHeading(seed: number): number {
+  'worklet';
+  const quadrant = Math.floor(getSeededAngle(seed, 0) / (Math.PI / 2));
+  const deviation =
+    (MAX_DIAGONAL_DEVIATION_RAD * getSeededAngle(seed, 1)) / Math.PI;
+  return ((quadrant + 0.5) * Math.PI) / 2 + deviation;
+}
+
+/** A trochoidal wave with curved crests: each position orbits, a little later than its neighbour. */
+function createDriftField(input: FieldInput): MotionField {
+  'worklet';
+  const { seed, loopAngle, amplitude } = input;
+  const swell = getSwell(loopAngle);
+  const wavenumber =
+    1 / Math.hypot(1 / MAX_WAVENUMBER, amplitude / MAX_STEEPNESS);
+  const waveX = wavenumber * Math.cos(getHeading(seed));
+  const waveY = wavenumber * Math.sin(getHeading(seed));
+  const wavePhase = swell.phase + getSeededAngle(seed, 2);
+  const bendPhase = getSeededAngle(seed, 3);
+  const radiusX = amplitude * swell.height;
+  const radiusY = radiusX * getSeededSign(seed);
+  return {
+    uniforms: {
+      driftWave: [waveX, waveY, wavePhase, bendPhase],
+      driftRadii: [radiusX, radiusY],
+    },
+    getOffset: ({ x, y }) => {
+      const alongCrest = CREST_BEND_RATIO * (y * waveX - x * waveY);
+      const bend = CREST_BEND_RAD * Math.sin(alongCrest + bendPhase);
+      const phase = x * waveX + y * waveY + wavePhase + bend;
+      return { x: radiusX * Math.cos(phase), y: radiusY * Math.sin(phase) };
+    },
+  };
+}
+
+const SOURCE = `
+uniform float4 driftWave;  // wave vector, phase, phase of the crest's bend
+uniform float2 driftRadii;
+
+float2 getFieldOffset(float2 position) {
+  float4 wave = driftWave;
+  float alongCrest = ${CREST_BEND_RATIO} * (position.y * wave.x - position.x * wave.y);
+  float phase = dot(position, wave.xy) + wave.z + ${CREST_BEND_RAD} * sin(alongCrest + wave.w);
+  return driftRadii * float2(cos(phase), sin(phase));
+}
+`;
 
 export const drift: MotionDefinition = {
   label: 'Drift',
-  icon: 'water-outline',
-  description: 'Each colour wanders on a path of its own.',
-  getOffset: getDriftOffset,
+  description: 'Waves roll through it, like silk in a breeze.',
+  resizesRings: false,
+  createField: createDriftField,
+  source: SOURCE,
 };

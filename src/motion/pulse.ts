@@ -1,37 +1,44 @@
-import type { Position } from '../utils/geometry';
-import { lerp } from '../utils/math';
-import { getSeededValue } from '../utils/seededHash';
-import type { MotionDefinition, OffsetInput } from './definition';
-import { getLaggedSine } from './laggedSine';
-import { getSeededCenter } from './seededValues';
+import type { FieldInput, MotionDefinition, MotionField } from './definition';
+import { getLaggedPhase } from './laggedPhase';
 
-/** Inside this radius the offset shrinks linearly, so that no point crosses the centre. */
-const CORE_RADIUS = 0.3;
-const CENTER_LAG_RAD = -0.6;
-const CORNER_LAG_RAD = 0.4;
-const MAX_POINT_LAG_RAD = 0.35;
+/** The core is magnified evenly. Its radius is this much more than half of the amplitude. */
+const MIN_CORE_RADIUS = 0.24;
+const LAG_RAD = 0.5;
+/** The squared radius that is neither early nor late. */
+const LAG_RADIUS_SQUARED = 0.25;
 
-/** Points move away from a centre and back towards it, almost together. */
-function getPulseOffset(input: OffsetInput): Position {
+/** The plane swells from the focus and contracts toward it, the middle first. */
+function createPulseField({ loopAngle, amplitude }: FieldInput): MotionField {
   'worklet';
-  const { position, pointIndex, seed, loopAngle, amplitude } = input;
-  const center = getSeededCenter(seed);
-  const x = position.x - center.x;
-  const y = position.y - center.y;
-  const radius = Math.hypot(x, y);
-
-  const lagRad =
-    lerp(CENTER_LAG_RAD, CORNER_LAG_RAD, radius / Math.SQRT1_2) +
-    MAX_POINT_LAG_RAD * getSeededValue(seed, pointIndex, 0);
-  const scale =
-    (amplitude * getLaggedSine(loopAngle, lagRad)) /
-    Math.max(radius, CORE_RADIUS);
-  return { x: x * scale, y: y * scale };
+  const { base, slope } = getLaggedPhase(loopAngle, LAG_RAD);
+  const coreSquared = (MIN_CORE_RADIUS + amplitude / 2) ** 2;
+  return {
+    uniforms: { pulseWave: [base, slope, amplitude, coreSquared] },
+    getOffset: ({ x, y }) => {
+      const squared = x * x + y * y;
+      const phase = base + (slope * squared) / (squared + LAG_RADIUS_SQUARED);
+      const radius = Math.sqrt(Math.hypot(squared, coreSquared));
+      const scale = (amplitude * Math.sin(phase)) / radius;
+      return { x: x * scale, y: y * scale };
+    },
+  };
 }
+
+const SOURCE = `
+uniform float4 pulseWave;  // phase, its slope, amplitude, squared core radius
+
+float2 getFieldOffset(float2 position) {
+  float4 wave = pulseWave;
+  float squared = dot(position, position);
+  float phase = wave.x + wave.y * squared / (squared + ${LAG_RADIUS_SQUARED});
+  return position * (wave.z * sin(phase) * inversesqrt(length(float2(squared, wave.w))));
+}
+`;
 
 export const pulse: MotionDefinition = {
   label: 'Pulse',
-  icon: 'radio-outline',
   description: 'The whole picture breathes out and in.',
-  getOffset: getPulseOffset,
+  resizesRings: true,
+  createField: createPulseField,
+  source: SOURCE,
 };

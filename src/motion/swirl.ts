@@ -1,45 +1,50 @@
-import type { Position } from '../utils/geometry';
-import { lerp } from '../utils/math';
-import type { MotionDefinition, OffsetInput } from './definition';
-import { getLaggedSine } from './laggedSine';
-import { getSeededCenter, getSeededDirection } from './seededValues';
+import type { FieldInput, MotionDefinition, MotionField } from './definition';
+import { getLaggedPhase } from './laggedPhase';
+import { getSeededSign } from './seededValues';
 
-/** Inside this radius, in short edges, all points turn through the same angle. */
-const CORE_RADIUS = 0.2;
-const CENTER_LAG_RAD = -1.4;
-const CORNER_LAG_RAD = 1.2;
+/** The core turns as one piece. Its radius is this much more than half of the amplitude. */
+const MIN_CORE_RADIUS = 0.18;
+const LAG_RAD = 0.7;
+/** The squared radius that is neither early nor late. */
+const LAG_RADIUS_SQUARED = 0.2;
 
-/** Points turn back and forth on circles round a centre, the inner ones first. */
-function getSwirlOffset(input: OffsetInput): Position {
+/** A vortex that winds up and unwinds. Each circle round the focus turns, the inner ones first. */
+function createSwirlField(input: FieldInput): MotionField {
   'worklet';
-  const { position, seed, loopAngle, amplitude, aspect } = input;
-  // Lengths are in short edges, so that the circles are round at any aspect.
-  const width = Math.max(1, aspect);
-  const height = Math.max(1, 1 / aspect);
-  const center = getSeededCenter(seed);
-  const x = (position.x - center.x) * width;
-  const y = (position.y - center.y) * height;
-  const radius = Math.hypot(x, y);
-
-  const cornerFraction = Math.min(1, (2 * radius) / Math.hypot(width, height));
-  const lagRad = lerp(CENTER_LAG_RAD, CORNER_LAG_RAD, cornerFraction);
-  // The angle whose chord is `amplitude`.
-  const maxAngle =
-    2 * Math.asin(amplitude / (2 * Math.max(radius, CORE_RADIUS)));
-  const angle =
-    getSeededDirection(seed) * maxAngle * getLaggedSine(loopAngle, lagRad);
-
-  const sine = Math.sin(angle);
-  const cosine = Math.cos(angle);
+  const { seed, loopAngle, amplitude } = input;
+  const { base, slope } = getLaggedPhase(loopAngle, LAG_RAD);
+  const arcLength = amplitude * getSeededSign(seed);
+  const coreSquared = (MIN_CORE_RADIUS + amplitude / 2) ** 2;
   return {
-    x: (x * cosine - y * sine - x) / width,
-    y: (x * sine + y * cosine - y) / height,
+    uniforms: { swirlVortex: [base, slope, arcLength, coreSquared] },
+    getOffset: ({ x, y }) => {
+      const squared = x * x + y * y;
+      const phase = base + (slope * squared) / (squared + LAG_RADIUS_SQUARED);
+      const radius = Math.sqrt(Math.hypot(squared, coreSquared));
+      const angle = (arcLength * Math.sin(phase)) / radius;
+      const sine = Math.sin(angle);
+      const versine = 1 - Math.cos(angle);
+      return { x: x * versine - y * sine, y: y * versine + x * sine };
+    },
   };
 }
 
+const SOURCE = `
+uniform float4 swirlVortex;  // phase, its slope, arc length, squared core radius
+
+float2 getFieldOffset(float2 position) {
+  float4 vortex = swirlVortex;
+  float squared = dot(position, position);
+  float phase = vortex.x + vortex.y * squared / (squared + ${LAG_RADIUS_SQUARED});
+  float angle = vortex.z * sin(phase) * inversesqrt(length(float2(squared, vortex.w)));
+  return position * (1 - cos(angle)) + float2(-position.y, position.x) * sin(angle);
+}
+`;
+
 export const swirl: MotionDefinition = {
   label: 'Swirl',
-  icon: 'sync-outline',
   description: 'The middle turns first and the edges follow.',
-  getOffset: getSwirlOffset,
+  resizesRings: false,
+  createField: createSwirlField,
+  source: SOURCE,
 };

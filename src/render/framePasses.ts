@@ -68,7 +68,10 @@ function splitDetail(
 export function listFramePasses(
   meshPass: ShaderPass,
   request: FrameRequest,
-  createPassesAbove?: (layerId: string, inputDensity: number) => ShaderPass[],
+  createPassesAbove?: (
+    layerId: string | undefined,
+    inputDensity: number,
+  ) => ShaderPass[],
 ): FramePass[] {
   'worklet';
   const { design, size, colorSpace, editedLayerId } = request;
@@ -86,8 +89,15 @@ export function listFramePasses(
       passes.push({ ...pass, density, index: passes.length });
     });
   };
+  // Directly above the mesh, the `layerId` is undefined.
+  const insertBelow = (layerIndex: number) => {
+    const { density } = getItem(passes, passes.length - 1);
+    const layerId = layers[layerIndex - 1]?.id;
+    appendBelow(layerIndex, createPassesAbove?.(layerId, density) ?? []);
+  };
 
   appendBelow(0, splitDetail(meshPass, getLimitBelow(0)));
+  insertBelow(0);
   layers.forEach((layer, layerIndex) => {
     const input = getItem(passes, passes.length - 1);
     input.isReusable ||= layer.id === editedLayerId;
@@ -103,8 +113,7 @@ export function listFramePasses(
       layerIndex + 1,
       addLayerBlend(effectPasses, layer, input, request),
     );
-    const { density } = getItem(passes, passes.length - 1);
-    appendBelow(layerIndex + 1, createPassesAbove?.(layer.id, density) ?? []);
+    insertBelow(layerIndex + 1);
   });
   appendBelow(layers.length, [COPY_PASS]);
   return passes;

@@ -1,15 +1,14 @@
-import { animatePoints } from '../composition/animatePoints';
+import { shiftColors } from '../composition/animate/colorShift';
 import type { Design } from '../document/types';
 import { getHalfExtent } from '../shader/artworkUnits';
 import type { Position } from '../utils/geometry';
-import { listFramePasses } from './framePasses';
 import {
   createMeshCache,
   getSolvedMesh,
   type MeshCache,
 } from './mesh/meshCache';
-import { createMeshPass } from './mesh/meshPass';
 import { createMeshScene, type MeshScene } from './mesh/meshScene';
+import { listMovedPasses } from './motionPasses';
 import { planDraws, type Draw } from './planDraws';
 import type { FrameRequest } from './types';
 
@@ -32,17 +31,13 @@ export function isFrameOpaque({ design, flattenAlpha }: FrameRequest): boolean {
 
 function getMeshScene({
   design,
-  size,
   timeSec,
   flattenAlpha,
 }: FrameRequest): MeshScene {
   'worklet';
-  const scene = createMeshScene(design);
-  const motionAspect =
-    design.frame.fit === 'stretch' ? size.width / size.height : scene.aspect;
   return {
-    ...scene,
-    points: animatePoints(design, timeSec, motionAspect),
+    ...createMeshScene(design),
+    points: shiftColors(design, timeSec),
     backgroundColor: flattenAlpha
       ? { ...design.backgroundColor, a: 1 }
       : design.backgroundColor,
@@ -55,14 +50,14 @@ export function planFrame(
   meshCache?: MeshCache,
 ): FramePlan {
   'worklet';
-  const { design, size } = request;
+  const { size } = request;
   const region = request.region ?? { x: 0, y: 0, ...size };
   const mesh = getSolvedMesh(
     meshCache ?? createMeshCache(),
     getMeshScene(request),
     request.colorSpace,
   );
-  const passes = listFramePasses(createMeshPass(mesh, design, size), request);
+  const passes = listMovedPasses(mesh, request);
   return {
     draws: planDraws(passes, size, region),
     halfExtent: getHalfExtent(size),

@@ -1,3 +1,4 @@
+import { createRing } from '../support/folds';
 import { createAnimatedProject } from '../support/motion';
 import {
   getButton,
@@ -23,8 +24,8 @@ const getReadout = page => page.getByRole('tabpanel').locator('input');
 const getMotionSwitch = page => page.getByRole('switch', { name: 'Motion' });
 const getPath = page => page.getByLabel('Path of the selected point');
 
-async function openMotionTab(page, motion = {}) {
-  const project = createAnimatedProject(motion);
+async function openMotionTab(page, motion = {}, overrides = {}) {
+  const project = createAnimatedProject(motion, overrides);
   await openEditor(page, project);
   await selectTab(page, 'Motion');
   return project;
@@ -112,13 +113,16 @@ test('Play turns motion on, and undoing that stops playback', async ({
   await expect(getReadout(page)).toHaveValue('0.0 s');
 });
 
-test('style, intensity, loop and new paths are saved', async ({ page }) => {
+test('style, intensity, loop, colour shift and new paths are saved', async ({
+  page,
+}) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   const project = await openMotionTab(page, { enabled: false });
 
   await selectOption(page, 'Pulse');
   await getButton(page, 'New paths').tap();
   await dragSlider(page, 'Intensity', 0.25);
+  await dragSlider(page, 'Colour shift', 1);
   await dragSlider(page, 'Loop', 1);
   await expect(page.getByRole('slider', { name: 'Loop' })).toHaveAttribute(
     'aria-valuetext',
@@ -131,6 +135,7 @@ test('style, intensity, loop and new paths are saved', async ({ page }) => {
     style: 'pulse',
     intensity: 25,
     durationSec: 30,
+    colorShift: 1,
   });
   expect(motion.seed).not.toBe(project.motion.seed);
 });
@@ -285,4 +290,38 @@ test('pinning replaces the selected point’s path with a marker', async ({
   await expect(page.getByLabel('Point 5 is pinned')).toBeVisible();
   await expect(getPath(page)).toBeHidden();
   expect((await readSavedProject(page)).points[4].pinned).toBe(true);
+});
+
+test('a fold can be selected and pinned', async ({ page }) => {
+  await openMotionTab(page, {}, { folds: [createRing([0.3, 0.3], 0.15)] });
+  const { x, y } = await getCanvasPosition(page, { x: 0.3, y: 0.3 });
+  await page.touchscreen.tap(x, y);
+  await expect(page.getByLabel('Path of the selected fold')).toBeVisible();
+
+  await getButton(page, 'Pin fold').tap();
+  await expect(page.getByLabel(/^Ring.* is pinned$/)).toBeVisible();
+  expect((await readSavedProject(page)).folds[0].pinned).toBe(true);
+});
+
+test('the style picker’s pictures move while the design is paused', async ({
+  page,
+}) => {
+  await openMotionTab(page);
+  const picture = page
+    .getByRole('radiogroup', { name: 'Motion style' })
+    .locator('canvas');
+  const frames = new Set();
+
+  await expect
+    .poll(
+      async () =>
+        frames.add((await picture.screenshot()).toString('base64')).size,
+    )
+    .toBeGreaterThan(3);
+});
+
+test('the panel fits a phone without scrolling', async ({ page }) => {
+  await openMotionTab(page);
+  await expect(getMotionSwitch(page)).toBeInViewport({ ratio: 1 });
+  await expect(getTimeline(page)).toBeInViewport({ ratio: 1 });
 });

@@ -19,7 +19,11 @@ import { addDrawnFold } from '../../src/edits/foldStroke';
 import { rerollFlow, setBlendSetting } from '../../src/edits/meshBlend';
 import { resampleGrid, resetMesh } from '../../src/edits/meshGrid';
 import * as pointEdits from '../../src/edits/meshPoints';
-import { togglePointPin, updateMotion } from '../../src/edits/motion';
+import {
+  toggleFoldPin,
+  togglePointPin,
+  updateMotion,
+} from '../../src/edits/motion';
 import * as paletteEdits from '../../src/edits/palette';
 import { createLayout } from '../../src/edits/layouts/createLayout';
 import { recolorDesign } from '../../src/edits/recolor/recolorDesign';
@@ -116,6 +120,9 @@ const DIRECT_EDITS = [
   [shufflePalette, random],
   [createVariation, random],
   [createRemix, random],
+  [updateMotion, motion],
+  [togglePointPin, pointId],
+  [toggleFoldPin, foldId],
 ];
 
 /** Functions of the form `(...parameters) => ProjectEdit`. */
@@ -128,8 +135,6 @@ const EDIT_FACTORIES = [
   [layerEdits.setLayerOpacity, layerId, unit],
   [layerEdits.setLayerParameter, layerId, parameterKey, unit],
   [layerEdits.resetLayer, layerId],
-  [updateMotion, motion],
-  [togglePointPin, pointId],
 ];
 
 function createCallArbitrary(label, parameterArbitraries, applyEdit) {

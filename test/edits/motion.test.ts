@@ -1,15 +1,17 @@
 import {
   rerollMotion,
+  toggleFoldPin,
   togglePointPin,
   updateMotion,
 } from '../../src/edits/motion';
+import { createRing } from '../support/folds';
 import { createProject } from '../support/projects';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('updateMotion changes only the given fields', () => {
   const project = createProject();
-  expect(updateMotion({ intensity: 80 })(project)).toEqual({
+  expect(updateMotion(project, { intensity: 80 })).toEqual({
     ...project,
     motion: { ...project.motion, intensity: 80 },
   });
@@ -17,7 +19,7 @@ test('updateMotion changes only the given fields', () => {
 
 test('updateMotion returns its input when nothing changes', () => {
   const project = createProject();
-  expect(updateMotion({ style: project.motion.style })(project)).toBe(project);
+  expect(updateMotion(project, { style: project.motion.style })).toBe(project);
 });
 
 test('a reroll changes the seed even when the random draw repeats', () => {
@@ -33,7 +35,18 @@ test('togglePointPin pins one point, then releases it', () => {
   const getPinnedIds = ({ points }) =>
     points.filter(point => point.pinned).map(point => point.id);
 
-  const pinned = togglePointPin(id)(project);
+  const pinned = togglePointPin(project, id);
   expect(getPinnedIds(pinned)).toEqual([id]);
-  expect(getPinnedIds(togglePointPin(id)(pinned))).toEqual([]);
+  expect(getPinnedIds(togglePointPin(pinned, id))).toEqual([]);
+});
+
+test('toggleFoldPin pins one fold, then releases it', () => {
+  const folds = ['first', 'second'].map(id =>
+    createRing([0.5, 0.5], 0.2, { id }),
+  );
+  const getPinFlags = project => project.folds.map(fold => fold.pinned);
+
+  const pinned = toggleFoldPin(createProject({ folds }), 'second');
+  expect(getPinFlags(pinned)).toEqual([false, true]);
+  expect(getPinFlags(toggleFoldPin(pinned, 'second'))).toEqual([false, false]);
 });

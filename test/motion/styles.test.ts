@@ -1,61 +1,55 @@
-import { animatePoints } from '../../src/composition/animatePoints';
 import { getSeededCenter } from '../../src/motion/seededValues';
-import {
-  createAnimatedProject,
-  getDistance,
-  sampleLoop,
-} from '../support/motion';
-import { createPoints } from '../support/projects';
+import { getDistance } from '../../src/utils/geometry';
+import { getAngle } from '../../src/utils/vector';
+import { createRing } from '../support/folds';
+import { createAnimatedProject } from '../support/motion';
+import { listPhases, movePositions } from './support/loop';
 
-const FRAME_COUNT = 360;
-const SEEDS = [1, 2, 77];
+const PHASES = listPhases(120);
 
-/** Returns one point's distance from its resting position in every frame. */
-function getOffsetLengths(design, pointIndex) {
-  return sampleLoop(design, FRAME_COUNT).map(points =>
-    getDistance(points[pointIndex], design.points[pointIndex]),
+function getFirstPeakPhase(design, position) {
+  const lengths = PHASES.map(phase =>
+    getDistance(movePositions(design, phase, [position])[0], position),
   );
+  return PHASES[
+    lengths.findIndex((length, index) => length > lengths[index + 1])
+  ];
 }
 
-function getFirstPeakPhase(design, pointIndex) {
-  const lengths = getOffsetLengths(design, pointIndex);
-  return (
-    lengths.findIndex((length, index) => length > lengths[index + 1]) /
-    FRAME_COUNT
-  );
-}
-
-describe.each(SEEDS)('seed %i', seed => {
+describe.each([1, 2, 77])('seed %i', seed => {
   const center = getSeededCenter(seed);
+  const createSquareDesign = (style, folds = []) =>
+    createAnimatedProject({ style, seed }, { aspectRatio: '1:1', folds });
 
-  test('drift keeps no two points in step', () => {
-    const design = createAnimatedProject({ style: 'drift', seed });
-    const series = design.points.map((_, index) =>
-      getOffsetLengths(design, index),
-    );
-    const pairDifferences = series.flatMap((first, firstIndex) =>
-      series
-        .slice(firstIndex + 1)
-        .map(second =>
-          Math.max(
-            ...first.map((length, frame) => Math.abs(length - second[frame])),
-          ),
-        ),
-    );
-    expect(Math.min(...pairDifferences)).toBeGreaterThan(0.01);
+  test.each([
+    ['horizontal', fraction => ({ x: fraction, y: 0.5 }), 'y'],
+    ['vertical', fraction => ({ x: 0.5, y: fraction }), 'x'],
+  ])('drift bends a %s line', (_, getPosition, axis) => {
+    const line = [0, 0.5, 1].map(getPosition);
+    const sags = PHASES.map(phase => {
+      const [start, middle, end] = movePositions(
+        createSquareDesign('drift'),
+        phase,
+        line,
+      );
+      return Math.abs(middle[axis] - (start[axis] + end[axis]) / 2);
+    });
+    expect(Math.max(...sags)).toBeGreaterThan(0.05);
   });
 
-  test('drift never brings a point to a stop', () => {
-    const frames = sampleLoop(
-      createAnimatedProject({ style: 'drift', seed }),
-      FRAME_COUNT,
-    );
+  test('drift never brings the picture to a stop', () => {
+    const design = createSquareDesign('drift');
+    const frames = PHASES.map(phase => movePositions(design, phase));
     const steps = frames
       .slice(1)
-      .flatMap((points, frame) =>
-        points.map((point, index) => getDistance(point, frames[frame][index])),
+      .map((points, frameIndex) =>
+        points.reduce(
+          (sum, point, index) =>
+            sum + getDistance(point, frames[frameIndex][index]),
+          0,
+        ),
       );
-    expect(Math.min(...steps) / Math.max(...steps)).toBeGreaterThan(0.2);
+    expect(Math.min(...steps) / Math.max(...steps)).toBeGreaterThan(0.4);
   });
 
   test('swirl stays round on a 21:9 canvas', () => {
@@ -66,42 +60,52 @@ describe.each(SEEDS)('seed %i', seed => {
     const getRadius = ({ x, y }) =>
       Math.hypot((x - center.x) * 21, (y - center.y) * 9);
 
-    expect(animatePoints(design, 1.5).map(getRadius)).toEqual(
+    expect(movePositions(design, 0.25).map(getRadius)).toEqual(
       design.points.map(point => expect.closeTo(getRadius(point), 9)),
     );
   });
 
   test('swirl turns an inner point before an outer one', () => {
-    const points = createPoints([
-      [center.x + 0.15, center.y, '#808080'],
-      [1, 1, '#808080'],
-    ]);
-    const design = createAnimatedProject({ style: 'swirl', seed }, { points });
-    expect(
-      getFirstPeakPhase(design, 1) - getFirstPeakPhase(design, 0),
-    ).toBeGreaterThan(0.1);
+    const design = createSquareDesign('swirl');
+    const innerPhase = getFirstPeakPhase(design, {
+      x: center.x + 0.15,
+      y: center.y,
+    });
+    const outerPhase = getFirstPeakPhase(design, {
+      x: center.x + 0.7,
+      y: center.y,
+    });
+    expect(outerPhase - innerPhase).toBeGreaterThan(0.05);
+  });
+
+  test('swirl turns the middle through more than 60°', () => {
+    const design = createSquareDesign('swirl');
+    const angles = PHASES.flatMap(phase =>
+      movePositions(design, phase, [{ x: center.x + 0.15, y: center.y }]),
+    ).map(position => getAngle(center, position));
+    expect(Math.max(...angles) - Math.min(...angles)).toBeGreaterThan(
+      Math.PI / 3,
+    );
   });
 
   test('pulse moves every point outwards, then every point inwards', () => {
-    const design = createAnimatedProject({ style: 'pulse', seed });
-    const getRadialOffsets = timeSec =>
-      animatePoints(design, timeSec).map(
+    const design = createSquareDesign('pulse');
+    const getRadialOffsets = phase =>
+      movePositions(design, phase).map(
         (point, index) =>
           getDistance(point, center) -
           getDistance(design.points[index], center),
       );
 
-    expect(Math.min(...getRadialOffsets(1.5))).toBeGreaterThan(0);
-    expect(Math.max(...getRadialOffsets(4.5))).toBeLessThan(0);
+    expect(Math.min(...getRadialOffsets(0.25))).toBeGreaterThan(0);
+    expect(Math.max(...getRadialOffsets(0.75))).toBeLessThan(0);
   });
-});
 
-test('swirl follows the shape of the frame when it differs from the design', () => {
-  const design = createAnimatedProject(
-    { style: 'swirl' },
-    { aspectRatio: '1:1' },
-  );
-  expect(animatePoints(design, 1.5, 21 / 9)).toEqual(
-    animatePoints({ ...design, aspectRatio: '21:9' }, 1.5),
-  );
+  test.each(['swirl', 'pulse'])('%s is centred on an orb', style => {
+    const ring = createRing([0.35, 0.6], 0.2);
+    const [moved] = movePositions(createSquareDesign(style, [ring]), 0.25, [
+      ring.center,
+    ]);
+    expect(getDistance(moved, ring.center)).toBeLessThan(0.01);
+  });
 });

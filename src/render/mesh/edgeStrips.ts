@@ -1,3 +1,4 @@
+import type { Displacement } from '../../composition/animate/displacement';
 import {
   projectOnAxis,
   type CurveEdge,
@@ -5,6 +6,7 @@ import {
 } from '../../composition/foldEdge';
 import { evaluateSpline } from '../../composition/spline';
 import type { Position } from '../../utils/geometry';
+import { moveEdgeSamples, type EdgeSample } from '../edgeSamples';
 import { getHalfWidth, type FoldProfile } from './foldProfile';
 import { MIN_FALLOFF_LENGTH, RIM_WIDTH } from './foldShading';
 
@@ -23,15 +25,6 @@ export interface FieldGrid {
   /** The two edges of a texel. */
   texelX: Position;
   texelY: Position;
-}
-
-interface EdgeSample extends Position {
-  /** A unit vector toward the positive side. */
-  normal: Position;
-  /** A move by this vector gains at least one unit of distance from the edge. */
-  offset: Position;
-  /** How far the edge departs from the chords to the neighbouring samples. */
-  chordError: number;
 }
 
 function sampleCurve(
@@ -122,6 +115,7 @@ function getShadingReach(
 export function getEdgeStrip(
   profile: FoldProfile,
   { corners, texelX, texelY }: FieldGrid,
+  displacement?: Displacement,
 ): Position[] {
   'worklet';
   const { edge, fold } = profile;
@@ -129,26 +123,34 @@ export function getEdgeStrip(
     Math.abs(texelX.x * texelY.y - texelX.y * texelY.x),
   );
   const step = SEGMENT_LENGTH_TEXELS * texelSize;
-  const samples =
+  const restSamples =
     edge.shape === 'ring'
       ? sampleRing(edge, corners, step)
       : sampleCurve(edge, corners, step);
+  const samples = displacement
+    ? moveEdgeSamples(restSamples, displacement)
+    : restSamples;
   const positiveReach = getShadingReach(profile, !fold.flipped, texelSize);
   const negativeReach = getShadingReach(profile, fold.flipped, texelSize);
   const strip: Position[] = [];
-  samples.forEach(sample => {
-    const { x, y, normal, offset, chordError } = sample;
+  samples.forEach((sample, index) => {
+    const { x, y, normal, offset, chordError, widthScale = 1 } = sample;
     // A bilinear sample reads texels up to this far across the edge.
     const filterRadius =
       Math.abs(normal.x * texelX.x + normal.y * texelX.y) +
       Math.abs(normal.x * texelY.x + normal.y * texelY.y);
-    const halfWidth = getHalfWidth(profile, sample);
+    const halfWidth =
+      widthScale * getHalfWidth(profile, restSamples[index] as Position);
     const isSmooth =
       halfWidth > SMOOTH_HALF_WIDTH_TEXELS * filterRadius &&
-      halfWidth > 2 * RIM_WIDTH;
+      halfWidth > 2 * RIM_WIDTH * widthScale;
     const reach = halfWidth + filterRadius;
-    const positive = isSmooth ? 0 : Math.max(reach, positiveReach) + chordError;
-    const negative = isSmooth ? 0 : Math.max(reach, negativeReach) + chordError;
+    const positive = isSmooth
+      ? 0
+      : Math.max(reach, widthScale * positiveReach) + chordError;
+    const negative = isSmooth
+      ? 0
+      : Math.max(reach, widthScale * negativeReach) + chordError;
     strip.push(
       { x: x + offset.x * positive, y: y + offset.y * positive },
       { x: x - offset.x * negative, y: y - offset.y * negative },

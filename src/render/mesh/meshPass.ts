@@ -1,3 +1,5 @@
+import type { Displacement } from '../../composition/animate/displacement';
+import { MAX_AMPLITUDE } from '../../composition/animate/loop';
 import { getPlaneSize, getPlaneTransform } from '../../composition/planeUnits';
 import { getCompositionAspect, type Framing } from '../../composition/framing';
 import { getHalfExtent, getPixelsPerUnit } from '../../shader/artworkUnits';
@@ -8,6 +10,10 @@ import {
   type AffineTransform,
 } from '../../utils/affineTransform';
 import type { Position, Size } from '../../utils/geometry';
+import {
+  buildDisplacementShader,
+  getDisplacementUniforms,
+} from '../displacementShader';
 import { OVERSCAN } from '../passShader';
 import { getEdgeStrip } from './edgeStrips';
 import { buildRimConstant, MIN_FALLOFF_LENGTH } from './foldShading';
@@ -20,21 +26,31 @@ const TEXELS_PER_FALLOFF = 3;
  * Without detail, a fold has no rim and no antialiasing, so that as few texels
  * as possible differ from the smooth picture on their side of it.
  */
-function buildSource(mesh: SolvedMesh, hasDetail: boolean): string {
+function buildSource(
+  mesh: SolvedMesh,
+  displacement: Displacement | undefined,
+  hasDetail: boolean,
+): string {
   'worklet';
   return `${buildRimConstant(hasDetail)}${mesh.source}
+${buildDisplacementShader(displacement, hasDetail)}
 uniform float2x2 artworkToPlane;
 uniform float2 planeOrigin;
 
 float4 getColor(float2 position, float4 inputColor) {
   float2x2 pixelAxes = ${hasDetail ? 'artworkToPlane * footprint' : 'float2x2(1e-6)'};
-  return getMeshColor(artworkToPlane * position + planeOrigin, pixelAxes);
+  float2 plane = artworkToPlane * position + planeOrigin;
+  moveToRest(plane, pixelAxes);
+  return getMeshColor(plane, pixelAxes);
 }
 `;
 }
 
 /** Returns the map from plane units to artwork units. */
-function getArtworkTransform(framing: Framing, size: Size): AffineTransform {
+export function getArtworkTransform(
+  framing: Framing,
+  size: Size,
+): AffineTransform {
   'worklet';
   const { x, y } = getHalfExtent(size);
   const { xAxis, yAxis, origin } = getPlaneTransform(framing, {
@@ -69,17 +85,20 @@ function getStrips(
   planeToArtwork: AffineTransform,
   size: Size,
   texelSize: Size,
+  displacement?: Displacement,
 ): Position[][] {
   'worklet';
   const artworkToPlane = invertTransform(planeToArtwork);
   const { xAxis, yAxis } = artworkToPlane;
   const { x, y } = getHalfExtent(size);
+  // Motion brings in parts of a fold that rest outside the artwork.
+  const extentScale = displacement ? 1 + 2 * MAX_AMPLITUDE : 1;
   const grid = {
     corners: [-1, 1].flatMap(signX =>
       [-1, 1].map(signY =>
         applyTransform(artworkToPlane, {
-          x: signX * (x + OVERSCAN),
-          y: signY * (y + OVERSCAN),
+          x: signX * (x * extentScale + OVERSCAN),
+          y: signY * (y * extentScale + OVERSCAN),
         }),
       ),
     ),
@@ -87,7 +106,7 @@ function getStrips(
     texelY: { x: yAxis.x * texelSize.height, y: yAxis.y * texelSize.height },
   };
   return mesh.foldProfiles.map(profile =>
-    getEdgeStrip(profile, grid).map(vertex =>
+    getEdgeStrip(profile, grid, displacement).map(vertex =>
       applyTransform(planeToArtwork, vertex),
     ),
   );
@@ -98,6 +117,7 @@ export function createMeshPass(
   mesh: SolvedMesh,
   framing: Framing,
   size: Size,
+  displacement?: Displacement,
 ): ShaderPass {
   'worklet';
   const transform = getArtworkTransform(framing, size);
@@ -115,20 +135,19 @@ export function createMeshPass(
     minScale / size.height,
   );
   const detail = {
-    source: buildSource(mesh, true),
+    source: buildSource(mesh, displacement, true),
     density: Infinity,
     getStrips: (maxTexelSize: number) => {
       const scale = maxTexelSize * Math.min(densityX, densityY);
-      return getStrips(mesh, transform, size, {
-        width: scale / densityX,
-        height: scale / densityY,
-      });
+      const texelSize = { width: scale / densityX, height: scale / densityY };
+      return getStrips(mesh, transform, size, texelSize, displacement);
     },
   };
   return {
-    source: buildSource(mesh, false),
+    source: buildSource(mesh, displacement, false),
     uniforms: {
       ...mesh.uniforms,
+      ...(displacement && getDisplacementUniforms(displacement)),
       artworkToPlane: [xAxis.x, xAxis.y, yAxis.x, yAxis.y],
       planeOrigin: origin,
     },

@@ -29,7 +29,9 @@ function EditorExportSheet({
       project={project}
       timeSec={loopPhase * project.motion.durationSec}
       onEnableMotion={() =>
-        applyEdit('Motion on', updateMotion({ enabled: true }))
+        applyEdit('Motion on', current =>
+          updateMotion(current, { enabled: true }),
+        )
       }
       onClose={onClose}
     />

@@ -25,6 +25,7 @@ export const Filmstrip = memo(function Filmstrip() {
           design={design}
           pixelSize={getPixelSize(project.aspectRatio, FRAME_LONG_EDGE_PX)}
           timeSec={index + 0.5}
+          allowsStalePicture
           style={styles.frame}
         />
       ))}

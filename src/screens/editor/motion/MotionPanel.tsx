@@ -1,124 +1,99 @@
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonPair } from '../../../components/ButtonPair';
 import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Toggle } from '../../../components/Toggle';
-import { DURATION_SEC_RANGE, INTENSITY_RANGE } from '../../../document/limits';
-import type { ProjectEdit } from '../../../document/types';
-import { rerollMotion, updateMotion } from '../../../edits/motion';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { MOTION_DEFINITIONS } from '../../../motion/registry';
+import { useTheme } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
-import { formatSeconds } from '../../../utils/format';
-import { useEditor, useEditorState } from '../editorContext';
-import { EditSliderRow } from '../EditSliderRow';
+import { useEditorState } from '../editorContext';
+import { useEditorLayout } from '../editorLayout';
 import { PanelScrollView } from '../PanelScrollView';
 import { usePanelShape } from '../usePanelShape';
+import { MotionSliders } from './MotionSliders';
 import { PinButton } from './PinButton';
 import { StylePicker } from './StylePicker';
 import { Timeline } from './Timeline';
+import { useMotionActions } from './useMotionActions';
 
-/** At the default text size. */
-const MIN_SLIDER_WIDTH = 100;
+/** Both are at the default text size. */
+const MIN_COLUMN_WIDTH = 136;
+const MIN_REGULAR_WIDTH = 372;
 
-/** Changing any setting turns motion on, so no control is ever inert. */
-export function MotionPanel() {
-  const { applyEdit, setPlaying } = useEditor();
-  const motion = useEditorState(state => state.project.motion);
-  const { isTall } = usePanelShape();
+function CompactMotionPanel() {
+  const { surfaces } = useTheme();
+  const { setEnabled, selectStyle, rerollPaths } = useMotionActions();
+  const { enabled, style } = useEditorState(state => state.project.motion);
   const fontScale = useFontScale();
-  const isMotionReduced = useReducedMotion();
-
-  const applyEditAndPlay = (label: string, edit: ProjectEdit) => {
-    applyEdit(label, edit);
-    if (!isMotionReduced) {
-      setPlaying(true);
-    }
-  };
-  const handleToggle = (enabled: boolean) =>
-    enabled
-      ? applyEditAndPlay('Motion on', updateMotion({ enabled }))
-      : applyEdit('Motion off', updateMotion({ enabled }));
-
-  const toggle = (
-    <Toggle label="Motion" isOn={motion.enabled} onChange={handleToggle} />
-  );
-  const stylePicker = (
-    <StylePicker
-      variant={isTall ? 'tile' : 'chip'}
-      value={motion.enabled ? motion.style : null}
-      onChange={style =>
-        applyEditAndPlay('Motion style', updateMotion({ enabled: true, style }))
-      }
-    />
-  );
-  const sliderStyle = !isTall && {
+  const isNarrow = useEditorLayout().panelWidth < MIN_REGULAR_WIDTH * fontScale;
+  const cellStyle = {
     flexGrow: 1,
-    flexBasis: MIN_SLIDER_WIDTH * fontScale,
+    flexBasis: MIN_COLUMN_WIDTH * fontScale,
   };
-  const sliders = (
-    <View style={!isTall && styles.sliderRow}>
-      <EditSliderRow
-        label="Intensity"
-        value={motion.intensity}
-        range={INTENSITY_RANGE}
-        step={1}
-        formatValue={String}
-        createEdit={intensity => updateMotion({ enabled: true, intensity })}
-        style={sliderStyle}
-      />
-      <EditSliderRow
-        label="Loop"
-        value={motion.durationSec}
-        range={DURATION_SEC_RANGE}
-        step={1}
-        formatValue={formatSeconds}
-        createEdit={durationSec => updateMotion({ enabled: true, durationSec })}
-        style={sliderStyle}
-      />
-    </View>
-  );
-  const pathButtons = (
-    <ButtonPair>
-      <Button
-        label="New paths"
-        icon="dice-outline"
-        onPress={() => applyEditAndPlay('New paths', rerollMotion)}
-      />
-      <PinButton />
-    </ButtonPair>
-  );
 
-  if (!isTall) {
-    return (
-      <PanelScrollView>
-        <View style={styles.row}>
-          {toggle}
-          {stylePicker}
+  return (
+    <PanelScrollView>
+      <View style={styles.row}>
+        <View>
+          <AppText aria-hidden variant="label" style={styles.switchLabel}>
+            Motion
+          </AppText>
+          <View style={styles.switch}>
+            <Toggle label="Motion" isOn={enabled} onChange={setEnabled} />
+          </View>
         </View>
-        <View style={styles.compactTiming}>
-          {sliders}
-          <Timeline />
+        <StylePicker
+          variant={isNarrow ? 'narrowChip' : 'chip'}
+          value={enabled ? style : null}
+          onChange={selectStyle}
+        />
+      </View>
+      <View style={styles.timing}>
+        <Timeline />
+        <View style={styles.grid}>
+          <MotionSliders style={[cellStyle, styles.slider]} />
+          <View style={[cellStyle, styles.row]}>
+            <IconButton
+              label="New paths"
+              icon="dice-outline"
+              isRepeatable
+              onPress={rerollPaths}
+              style={surfaces.control}
+            />
+            <PinButton hasIcon={!isNarrow} style={styles.pinButton} />
+          </View>
         </View>
-        {pathButtons}
-      </PanelScrollView>
-    );
-  }
+      </View>
+    </PanelScrollView>
+  );
+}
+
+function TallMotionPanel() {
+  const { setEnabled, selectStyle, rerollPaths } = useMotionActions();
+  const { enabled, style } = useEditorState(state => state.project.motion);
+
   return (
     <PanelScrollView>
       <Card>
         <View style={styles.row}>
-          <SectionHeader icon="pulse" title="Animate" style={styles.fill} />
-          {toggle}
+          <SectionHeader icon="pulse" title="Motion" style={styles.fill} />
+          <Toggle label="Motion" isOn={enabled} onChange={setEnabled} />
         </View>
-        {stylePicker}
+        <StylePicker
+          variant="tile"
+          value={enabled ? style : null}
+          onChange={selectStyle}
+        />
         <AppText color="textMuted">
-          {MOTION_DEFINITIONS[motion.style].description}
+          {MOTION_DEFINITIONS[style].description}
         </AppText>
-        {sliders}
+        <View>
+          <MotionSliders />
+        </View>
       </Card>
       <Card>
         <SectionHeader icon="film" title="Timeline" />
@@ -127,25 +102,37 @@ export function MotionPanel() {
       <Card>
         <SectionHeader icon="infinite" title="Paths" />
         <AppText color="textMuted">
-          Tap a point to see its path. Pin it to hold its colour still, behind a
-          logo for example.
+          Tap a point or a fold to see its path. Pin it to hold it still, behind
+          a logo for example.
         </AppText>
-        {pathButtons}
+        <ButtonPair>
+          <Button
+            label="New paths"
+            icon="dice-outline"
+            isRepeatable
+            onPress={rerollPaths}
+          />
+          <PinButton hasIcon />
+        </ButtonPair>
       </Card>
     </PanelScrollView>
   );
 }
 
+/** Changing any setting turns motion on, so no control is ever inert. */
+export function MotionPanel() {
+  return usePanelShape().isTall ? <TallMotionPanel /> : <CompactMotionPanel />;
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  pinButton: { flex: 1, paddingHorizontal: 0 },
 
-  // Sliders and the timeline have blank margins inside their touch targets.
-  sliderRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.lg,
-    marginBottom: -6,
-  },
-  compactTiming: { marginTop: -2, marginBottom: -SPACING.xs },
+  // The switch, the timeline and the sliders have blank margins inside their touch targets.
+  switchLabel: { textAlign: 'center', marginTop: -SPACING.xs },
+  switch: { marginVertical: -7 },
+  timing: { gap: SPACING.xs, marginTop: -SPACING.xs },
+  slider: { marginBottom: -6 },
 });

@@ -3,7 +3,9 @@ import type { Editor } from '../editorContext';
 
 /** Turns motion on as one undo step. Does nothing if it is on. */
 export function enableMotion(editor: Editor): void {
-  editor.applyEdit('Motion on', updateMotion({ enabled: true }));
+  editor.applyEdit('Motion on', project =>
+    updateMotion(project, { enabled: true }),
+  );
 }
 
 export function togglePlayback(editor: Editor): void {

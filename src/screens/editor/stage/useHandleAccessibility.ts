@@ -15,7 +15,12 @@ interface KeyEvent {
 
 /** Returns the view props that select and move a handle from a screen reader or a keyboard. */
 export function useHandleAccessibility<Target extends HandleTarget>(
-  { label, moveTarget, onSelect, onDoubleTap }: HandleBehavior<Target>,
+  {
+    label,
+    moveTarget,
+    onSelect,
+    onDoubleTap,
+  }: Omit<HandleBehavior<Target>, 'findTarget'>,
   getTarget: () => Target | undefined,
   doubleTapLabel?: string,
 ) {

@@ -11,7 +11,7 @@ import { useHandleDrag } from './useHandleDrag';
 import { useHandleTap } from './useHandleTap';
 
 export interface Handles<Target extends HandleTarget> {
-  behavior: HandleBehavior<Target>;
+  behavior: Omit<HandleBehavior<Target>, 'findTarget'>;
   /** Drags, taps and hovers over the handles. Give it to a `ZoomableSurface`. */
   gesture: ComposedGesture;
   grabbedId: DerivedValue<string | null>;

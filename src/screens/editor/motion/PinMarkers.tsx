@@ -1,26 +1,33 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../../components/Icon';
 import { createThemedStyles } from '../../../theme/theme';
-import { useEditor } from '../editorContext';
+import { useEditor, useEditorState } from '../editorContext';
+import { getFoldName } from '../mesh/folds/foldName';
 import { useStage } from '../stage/stageContext';
 import { getHandlePosition } from '../stage/stageMapping';
 import { toArtworkPosition } from '../stage/viewport';
+import { getMotionTarget } from './motionTargets';
 
 const MARKER_SIZE = 20;
-/** Clears the point's handle on each axis. */
+/** Clears the handle on each axis. */
 const MARKER_OFFSET = 19;
 
-/** Marks a pinned point, on the side that faces the middle of the artwork. */
-export function PinMarker({ pointIndex }: { pointIndex: number }) {
+interface PinMarkerProps {
+  targetId: string;
+  name: string;
+}
+
+/** Marks a pinned handle, on the side that faces the middle of the artwork. */
+function PinMarker({ targetId, name }: PinMarkerProps) {
   const styles = useStyles();
   const { liveProject } = useEditor();
   const { mapping } = useStage();
   const positionStyle = useAnimatedStyle(() => {
-    const point = liveProject.get().points[pointIndex];
-    if (!point) {
+    const target = getMotionTarget(liveProject.get(), targetId, mapping.get());
+    if (!target) {
       return {};
     }
-    const { x, y } = getHandlePosition(point, mapping.get());
+    const { x, y } = getHandlePosition(target, mapping.get());
     const fraction = toArtworkPosition({ x, y }, mapping.get().artworkRect);
     return {
       transform: [
@@ -34,11 +41,36 @@ export function PinMarker({ pointIndex }: { pointIndex: number }) {
     <Animated.View
       accessible
       role="img"
-      aria-label={`Point ${pointIndex + 1} is pinned`}
+      aria-label={`${name} is pinned`}
       style={[styles.marker, positionStyle]}
     >
       <Icon name="pin" size={15} color="artworkLight" />
     </Animated.View>
+  );
+}
+
+export function PinMarkers() {
+  const points = useEditorState(state => state.project.points);
+  const folds = useEditorState(state => state.project.folds);
+  return (
+    <>
+      {points.map(
+        ({ id, pinned }, index) =>
+          pinned && (
+            <PinMarker key={id} targetId={id} name={`Point ${index + 1}`} />
+          ),
+      )}
+      {folds.map(
+        fold =>
+          fold.pinned && (
+            <PinMarker
+              key={fold.id}
+              targetId={fold.id}
+              name={getFoldName(folds, fold)}
+            />
+          ),
+      )}
+    </>
   );
 }
 
