@@ -49,9 +49,8 @@ export function mergeRepeats(codes: ReadCode[]): Color[] {
       continue;
     }
     seenColors.add(key);
-    const merges = entries
-      .slice(0, MAX_COMPARED_COUNT)
-      .map(entry => mergeNotations(entry, code));
+    const compared = entries.length <= MAX_COMPARED_COUNT ? entries : [];
+    const merges = compared.map(entry => mergeNotations(entry, code));
     const merged = merges.find(entry => entry !== undefined);
     if (merged) {
       entries[merges.indexOf(merged)] = merged;

@@ -19,7 +19,7 @@ import {
 const MIN_CONTRAST_FRACTION = 0.6;
 const MAX_HEADROOM_FRACTION = 0.8;
 const SPLIT_SHIFT_RANGE = { min: -0.45, max: 0.42 };
-const SHADE_COST_WEIGHTS = { hue: 0.2, muddiness: 1.5 };
+const SHADE_COST_WEIGHTS = { hue: 0.2, muddiness: 1.5, chromaLoss: 0.8 };
 /** OKLab lightness per unit of distance, when a tone chooses between its group's swatches. */
 const POSITION_WEIGHT = 0.3;
 /** Draws a surplus swatch toward the part of the picture that has similar hues. */
@@ -69,7 +69,7 @@ function createCorrectionCurve(
 
 /**
  * Chooses the swatch that an unmatched group becomes a tint or shade of: one of
- * similar lightness, which replaces a similar hue and darkens cleanly.
+ * similar lightness, which replaces a similar hue and turns neither brown nor grey.
  */
 function chooseShadeSwatch(
   { keyTone }: ColorGroup,
@@ -84,7 +84,9 @@ function chooseShadeSwatch(
     return (
       Math.abs(swatch.lightness - lightness) +
       (SHADE_COST_WEIGHTS.hue * Math.abs(hueChange)) / 180 +
-      SHADE_COST_WEIGHTS.muddiness * getMuddiness(swatch, lightness)
+      SHADE_COST_WEIGHTS.muddiness * getMuddiness(swatch, lightness) +
+      SHADE_COST_WEIGHTS.chromaLoss *
+        Math.max(0, keyTone.chroma - swatch.chroma)
     );
   });
 }

@@ -1,18 +1,20 @@
 import type { MeshPoint } from '../../document/types';
 import { findMaxBy, sumBy } from '../../utils/aggregate';
 import { getItem } from '../../utils/getItem';
-import { lerp, type NumberRange } from '../../utils/math';
+import { clamp, lerp, type NumberRange } from '../../utils/math';
 import type { ColorGroup } from './colorGroups';
 import { evaluateCurve, type CurveKnot } from './lightnessCurve';
 
 // Every lightness here is OKLab's.
 
 const DARK_GROUND = { range: { min: 0, max: 0.33 }, minArea: 0.25 };
-const LIGHT_GROUND = { range: { min: 0.86, max: Infinity }, minArea: 0.3 };
+const LIGHT_GROUND = { range: { min: 0.88, max: Infinity }, minArea: 0.3 };
 /** Dark groups beyond this area, counted from the darkest, are accents on the ground. */
 const MAX_GROUND_AREA = 0.5;
 /** How far an end of the design's range moves inward to meet a narrower palette. */
 const RANGE_COMPRESSION = 0.4;
+/** How much of its own lightness a group between the ends keeps, so that a pastel design stays light. */
+const MIDTONE_RETENTION = 0.45;
 
 export interface GroupTarget {
   group: ColorGroup;
@@ -86,8 +88,17 @@ export function getLightnessTargets(
     }),
   ];
 
+  const newMin = evaluateCurve(knots, min);
+  const newMax = evaluateCurve(knots, max);
+
   return groups.map(group => {
-    const lightness = evaluateCurve(knots, group.keyTone.lightness);
+    const oldLightness = group.keyTone.lightness;
+    const isEnd = oldLightness === min || oldLightness === max;
+    const lightness = lerp(
+      evaluateCurve(knots, oldLightness),
+      clamp(oldLightness, newMin, newMax),
+      isEnd ? 0 : MIDTONE_RETENTION,
+    );
     if (darkGround.includes(group)) {
       return { group, lightness, range: DARK_GROUND.range };
     }

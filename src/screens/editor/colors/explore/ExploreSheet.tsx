@@ -9,6 +9,7 @@ import {
   createCandidates,
   type CandidateKind,
 } from '../../../../edits/candidates';
+import { MAX_COMPACT_FONT_SCALE } from '../../../../theme/tokens';
 import { createId } from '../../../../utils/id';
 import { useEditor, useEditorState } from '../../editorContext';
 import { CandidateTile } from './CandidateTile';
@@ -41,7 +42,12 @@ export function ExploreSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
       footer={
         <View style={styles.footer}>
-          <AppText variant="caption" color="textMuted" style={styles.hint}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.hint}
+          >
             Tap one to use it, or + to keep it as a new design.
           </AppText>
           <Button
@@ -98,5 +104,5 @@ const styles = StyleSheet.create({
   },
   footer: { flexDirection: 'row', alignItems: 'center', gap: TILE_GAP },
   hint: { flex: 1 },
-  moreButton: { width: '46%' },
+  moreButton: { width: '42%' },
 });

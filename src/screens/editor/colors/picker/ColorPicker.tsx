@@ -10,6 +10,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { SliderRow } from '../../../../components/SliderRow';
 import { UNIT_RANGE } from '../../../../document/limits';
+import { useFontScale } from '../../../../hooks/useFontScale';
 import { createThemedStyles } from '../../../../theme/theme';
 import { SPACING } from '../../../../theme/tokens';
 import { formatPercent } from '../../../../utils/format';
@@ -20,6 +21,8 @@ import { ShadeArea } from './ShadeArea';
 import { HueTrack, OpacityTrack } from './sliderTracks';
 import { usePickerState } from './usePickerState';
 
+/** Holds "Opacity" and "100%" at the default text size. */
+const MIN_SLIDER_WIDTH = 112;
 const HUE_RANGE = { min: 0, max: 360 };
 
 interface ColorPickerProps {
@@ -41,6 +44,7 @@ export function ColorPicker({
 }: ColorPickerProps) {
   const styles = useStyles();
   const { isShort, isTall, isNarrow } = usePanelShape();
+  const fontScale = useFontScale();
   const picker = usePickerState(initialColor, onChange, onCommit);
   const { value, previewValue, commitValue } = picker;
 
@@ -85,7 +89,14 @@ export function ColorPicker({
           onCommit={shade => commitValue(changeHsv(value, shade))}
           style={isTall ? styles.tallArea : styles.column}
         />
-        <View style={!isTall && styles.column}>
+        <View
+          style={
+            !isTall && [
+              styles.column,
+              { minWidth: MIN_SLIDER_WIDTH * fontScale },
+            ]
+          }
+        >
           {!isTall && !isShort && (
             <AppText
               role="heading"
