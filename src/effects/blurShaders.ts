@@ -9,7 +9,12 @@ float4 getColor(float2 position, float4 inputColor) {
 }
 `;
 
-function buildFilterSources(tapPosition: string) {
+export interface FilterSources {
+  box: string;
+  gaussian: string;
+}
+
+function buildFilterSources(tapPosition: string): FilterSources {
   const samplePairSource = `
 float4 sampleTap(float2 position) {
   return sampleInput(${tapPosition});
@@ -20,7 +25,7 @@ float4 samplePair(float2 position, float2 offset) {
 }
 `;
   return {
-    reduce: `${samplePairSource}
+    box: `${samplePairSource}
 uniform float4 pairOffsets;
 
 float4 getColor(float2 position, float4 inputColor) {

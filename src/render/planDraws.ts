@@ -12,8 +12,6 @@ import { countUniformVectors } from './uniformCount';
 
 /** Half the smallest texture limit on phones, which leaves room for effect margins. */
 export const MAX_TILE_EDGE = 2048;
-/** Video frames up to this edge are drawn without tiles. */
-const MAX_UNTILED_EDGE = 3840;
 
 /** Of a pass that is inlined to keep its detail: the samples of a translucent Chromatic aberration. */
 const MAX_EVALUATION_COUNT = 6;
@@ -59,9 +57,8 @@ function listLargestExtents(
   region: Rect,
 ): Extent[] {
   'worklet';
-  const isTiled = Math.max(size.width, size.height) > MAX_UNTILED_EDGE;
-  const width = isTiled ? Math.max(region.width, MAX_TILE_EDGE) : size.width;
-  const height = isTiled ? Math.max(region.height, MAX_TILE_EDGE) : size.height;
+  const width = Math.min(Math.max(region.width, MAX_TILE_EDGE), size.width);
+  const height = Math.min(Math.max(region.height, MAX_TILE_EDGE), size.height);
   // A tile at the centre reads the most, unless an area cuts its reads short.
   const x = (size.width - width) / 2;
   const y = (size.height - height) / 2;
@@ -88,7 +85,8 @@ function shouldInline(pass: FramePass, extent: Extent, usage: Usage): boolean {
   'worklet';
   const density = getAxisDensity(pass);
   const fitting = getFittingDensity(extent);
-  if (density.x > fitting.x || density.y > fitting.y) {
+  // A pass on a rotated grid gains nothing, because its reader has the same limit.
+  if (!pass.axis && (density.x > fitting.x || density.y > fitting.y)) {
     return usage.evaluationCount <= MAX_EVALUATION_COUNT;
   }
   if (

@@ -115,6 +115,10 @@ test.describe('grain keeps its strength within 20% at 1080 and at 3840 scaled do
     'a horizontal blur': [createDirectionalBlur(0)],
     'an oblique blur': [createDirectionalBlur(30)],
     'a warp': [{ type: 'warp' }],
+    'the strongest warp': [
+      { type: 'warp', params: { amount: 1, scale: 0, detail: 1 } },
+    ],
+    'chromatic aberration': [{ type: 'chromatic' }],
     'glass and a blur': [createGlass({ style: 0 }), createDirectionalBlur(60)],
   };
   for (const [name, layers] of Object.entries(stacks)) {
