@@ -8,6 +8,8 @@ import { evaluateSpline, fitSpline, type Spline } from './spline';
 const SHORT_SEGMENT_LENGTH = 0.15;
 /** Past this distance from a curve, its tangent is a poor estimate of it. */
 export const TANGENT_REACH = 0.12;
+/** The tangent is flattened by this factor there, which keeps shadows free of ridges. */
+export const REMOTE_SLOPE_SCALE = 0.5;
 
 /** The graph of `spline` over `axis`, a unit vector from the origin. */
 export interface CurveEdge {
@@ -62,7 +64,7 @@ export function createFoldEdge(fold: Fold, aspect: number): FoldEdge {
 /**
  * Returns the signed distance from `edge`, in plane units like `planePosition`.
  * For a curve it is the distance to a tangent, which is exact near the edge,
- * and tends to the height above the spline far from it.
+ * and smooth far from it.
  */
 export function getEdgeDistance(
   edge: FoldEdge,
@@ -77,7 +79,9 @@ export function getEdgeDistance(
   const height = y - sample.y;
   const distance = height / Math.sqrt(1 + sample.slope * sample.slope);
   const remoteness = distance ** 2 / (distance ** 2 + TANGENT_REACH ** 2);
-  return lerp(distance, height, remoteness);
+  const remoteSlope = REMOTE_SLOPE_SCALE * sample.slope;
+  const remoteDistance = height / Math.sqrt(1 + remoteSlope * remoteSlope);
+  return lerp(distance, remoteDistance, remoteness);
 }
 
 /**

@@ -1,7 +1,7 @@
 // This runs for every frame in an interpreter. LU decomposition by columns keeps
 // nearly all of the work in `getDotProduct`, whose loop writes to no array.
 
-function getDotProduct(
+export function getDotProduct(
   first: number[],
   second: number[],
   startIndex: number,
@@ -31,21 +31,26 @@ function reduceColumn(rows: number[][], columnIndex: number): number[] {
 }
 
 /** Moves the row with the largest remaining value to the diagonal, and divides those below by it. */
-function pivotColumn(rows: number[][], columnIndex: number): void {
+function pivotColumn(
+  rows: number[][],
+  column: number[],
+  columnIndex: number,
+): void {
   'worklet';
-  const pivotRow = rows
-    .slice(columnIndex)
-    .reduce((best, row) =>
-      Math.abs(row[columnIndex] ?? 0) > Math.abs(best[columnIndex] ?? 0)
-        ? row
-        : best,
-    );
-  rows.splice(rows.indexOf(pivotRow), 1);
-  rows.splice(columnIndex, 0, pivotRow);
-  const pivot = pivotRow[columnIndex] ?? 1;
-  rows.slice(columnIndex + 1).forEach(row => {
-    row[columnIndex] = (row[columnIndex] ?? 0) / pivot;
-  });
+  let pivotIndex = columnIndex;
+  let pivot = 0;
+  for (let index = columnIndex; index < rows.length; index++) {
+    const value = column[index] as number;
+    if (value * value > pivot * pivot) {
+      pivotIndex = index;
+      pivot = value;
+    }
+  }
+  const [pivotRow] = rows.splice(pivotIndex, 1);
+  rows.splice(columnIndex, 0, pivotRow as number[]);
+  for (let index = columnIndex + 1; index < rows.length; index++) {
+    ((rows[index] as number[])[columnIndex] as number) /= pivot;
+  }
 }
 
 /** Turns a reduced right-hand side into its solution, in place. */
@@ -70,7 +75,7 @@ export function solveLinearSystem(rows: number[][]): number[][] {
   for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
     const column = reduceColumn(rows, columnIndex);
     if (columnIndex < rows.length) {
-      pivotColumn(rows, columnIndex);
+      pivotColumn(rows, column, columnIndex);
     } else {
       solutions.push(substituteBackward(rows, column));
     }

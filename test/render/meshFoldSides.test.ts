@@ -70,6 +70,31 @@ it('two crossing folds confine each of four colours to its quadrant', () => {
   });
 });
 
+it('a pixel on a sharp edge that crosses a soft one is the mean of its two sides', () => {
+  const design = createDesign(
+    [
+      [0.4, 0.1, '#404040'],
+      [1, 0, '#C0C0C0'],
+      [0, 1, '#C0C0C0'],
+      [0.6, 0.9, '#808080'],
+    ],
+    { folds: [VERTICAL, { ...HORIZONTAL, sharpness: 0 }] },
+  );
+  const image = renderDesign(design, {
+    size: { width: 1001, height: 1001 },
+    region: { x: 499, y: 300, width: 3, height: 400 },
+  });
+  const [left, edge, right] = [0, 1, 2].map(x =>
+    cropImage(image, { x, y: 0, width: 1, height: 400 }),
+  );
+  const pixels = left.pixels.map(
+    (level, index) => (level + right.pixels[index]) / 2,
+  );
+
+  // The sides are mixed in OKLab, which departs a little from the mean of their levels.
+  expect(compareImages(edge, { ...edge, pixels }).max).toBeLessThanOrEqual(3);
+});
+
 it('a side with no point continues the mesh, behind six folds too', () => {
   const design = createDesign([
     [0, 0, '#1B1464'],

@@ -59,9 +59,12 @@ float getMaxChannel(float3 color) {
 float3 limitLinearHue(float3 linear) {
   float3 oklab = pow(linear * BLEND_SPACE_TO_LMS + 1e-12, float3(1.0 / 3)) * LMS_TO_OKLAB;
   float3 limited = float3(oklab.x, limitHue(oklab.yz));
-  // Adding the difference keeps the error of pow out of an unchanged colour.
-  linear += convertOklabToLinear(limited) - convertOklabToLinear(oklab);
-  // Clipping a channel would change the hue again.
+  // The residual keeps the error of pow out of an unchanged colour.
+  float3 residual = linear - convertOklabToLinear(oklab);
+  // Clipping a channel would change the hue again, so chroma is reduced first.
+  float deficit = max(getMaxChannel(-convertOklabToLinear(limited) - residual), 0);
+  limited.yz /= 1 + deficit / (limited.x * limited.x * limited.x);
+  linear = convertOklabToLinear(limited) + residual;
   linear += max(getMaxChannel(-linear), 0);
   return linear / max(getMaxChannel(linear), 1);
 }

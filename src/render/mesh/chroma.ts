@@ -65,7 +65,8 @@ function getArcBias(colors: OklabColor[], hueRange: HueRange): number[] {
       const opposition = -(a * second.a + b * second.b);
       if (opposition > 0) {
         const cross = a * second.b - b * second.a;
-        const side = cross / Math.hypot(cross, SIDE_TOLERANCE * opposition);
+        const tolerance = SIDE_TOLERANCE * opposition;
+        const side = cross / Math.sqrt(cross * cross + tolerance * tolerance);
         sum.a += opposition * side * (second.b - b);
         sum.b += opposition * side * (a - second.a);
         // A pair that already passes wide of grey needs a smaller bias.

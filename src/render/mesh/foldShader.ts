@@ -1,4 +1,5 @@
 import {
+  REMOTE_SLOPE_SCALE,
   TANGENT_REACH,
   projectOnAxis,
   type CurveEdge,
@@ -38,7 +39,8 @@ float3 sampleCurve(float2 plane, float2x2 pixelAxes, float4 style, float4 fade,
   float cosine = inversesqrt(1 + slope * slope);
   float distance = height * cosine;
   float squared = distance * distance;
-  distance = mix(distance, height, squared / (squared + ${TANGENT_REACH ** 2}));
+  float remoteDistance = height * inversesqrt(1 + ${REMOTE_SLOPE_SCALE ** 2} * slope * slope);
+  distance = mix(distance, remoteDistance, squared / (squared + ${TANGENT_REACH ** 2}));
 
   float2 normal = (across - slope * line.xy) * cosine;
   float halfWidth = getHalfWidth(plane, fade, style.x);

@@ -3,9 +3,9 @@ import type { Position } from '../../utils/geometry';
 import { clamp } from '../../utils/math';
 import { getHalfWidth, type FoldProfile } from './foldProfile';
 
-// A fold multiplies the weights of the points on its far side by almost zero.
-// Within the edge, each side's total weight is then set to its coverage, so the
-// edge lies on its curve however unequal the points on the two sides are.
+// Folds divide the plane into regions, one for each choice of their sides. A
+// region blends only the points visible from it, and an edge cross-fades the
+// regions on its two sides by their coverage.
 
 /** The weight left to a hidden point. A region with no point shows the hidden ones. */
 const MIN_VISIBILITY = 2 ** -16;
@@ -28,18 +28,21 @@ float getCoverage(float distance, float halfWidth) {
   return saturate(x * x * x * (10 + x * (6 * x - 15)));
 }
 
-float4 getVisibility(float4 sides, float coverage) {
-  return min(1 - sides, 1) + sides * coverage;
+// regionSide is 1 for the positive side of the fold, and 0 for the negative.
+float4 getVisibility(float4 sides, float regionSide) {
+  return min(1 + sides * (2 * regionSide - 1), 1);
 }
 
-// Removes one fold's visibility from weights, and returns their sum on each side.
-float2 sumSides(inout float4 weights, float4 sides, float coverage) {
-  weights /= getVisibility(sides, coverage);
-  return float2(dot(weights, min(1 + sides, 1)), dot(weights, min(1 - sides, 1)));
-}
-
-float4 mixSides(float4 sides, float2 scales) {
-  return min(1 + sides, 1) * scales.x + min(1 - sides, 1) * scales.y;
+// Returns the side of one fold that a region lies on, and scales the region's
+// share by its coverage. Inside the edge, the side is the next bit of regionBits.
+float takeRegionSide(inout float regionBits, inout float share, float coverage) {
+  if (coverage == 0 || coverage == 1) {
+    return coverage;
+  }
+  float regionSide = mod(regionBits, 2);
+  regionBits = floor(regionBits / 2);
+  share *= mix(1 - coverage, coverage, regionSide);
+  return regionSide;
 }
 `;
 
@@ -75,58 +78,4 @@ export function getFoldSides(
     coverages.push(clamp(coverage, 0.5 - limit, 0.5 + limit));
   });
   return { sides, coverages };
-}
-
-/** Returns a matrix whose row i holds the visibility, 0–1, of each point from point i. */
-export function getVisibilities(
-  folds: FoldSides[],
-  pointCount: number,
-): number[][] {
-  'worklet';
-  return Array.from({ length: pointCount }, (_, rowIndex) => {
-    const row = new Array<number>(pointCount).fill(1);
-    for (const { sides, coverages } of folds) {
-      const coverage = coverages[rowIndex] as number;
-      for (let index = 0; index < pointCount; index++) {
-        const side = sides[index] as number;
-        (row[index] as number) *=
-          1 + side * (side > 0 ? coverage - 1 : coverage);
-      }
-    }
-    return row;
-  });
-}
-
-/**
- * Scales the visible `weights` in place, so that the positive side's share of
- * them is `coverage`. Must match `sumSides` and `mixSides` in the shader.
- */
-export function balanceSides(
-  weights: number[],
-  sides: number[],
-  coverage: number,
-): void {
-  'worklet';
-  if (coverage === 0 || coverage === 1) {
-    return;
-  }
-  const count = weights.length;
-  let positiveSum = 0;
-  let negativeSum = 0;
-  for (let index = 0; index < count; index++) {
-    const side = sides[index] as number;
-    const negative = side > 0 ? 1 - side : 1;
-    const weight = (weights[index] as number) / (negative + side * coverage);
-    weights[index] = weight;
-    positiveSum += weight * (negative + side);
-    negativeSum += weight * negative;
-  }
-  const positiveScale = coverage / positiveSum;
-  const negativeScale = (1 - coverage) / negativeSum;
-  for (let index = 0; index < count; index++) {
-    const side = sides[index] as number;
-    const negative = side > 0 ? 1 - side : 1;
-    (weights[index] as number) *=
-      (negative + side) * positiveScale + negative * negativeScale;
-  }
 }

@@ -26,13 +26,13 @@ uniform float hueLimitStrength;
 
 float2 applyHueLimit(float2 ab, float3 limit, float margin) {
   float excess = max(dot(ab, limit.xy) - limit.z, 0);
-  float allowed = excess * margin * inversesqrt(excess * excess + margin * margin);
+  float allowed = excess * margin * margin / (excess * excess + margin * margin);
   return ab - limit.xy * (hueLimitStrength * (excess - allowed));
 }
 
 float2 limitHue(float2 ab) {
   ab = applyHueLimit(ab, hueLimits[0], 0.002);
-  // The margin, up to 8°, avoids a crease. It is less near grey, where rounding shifts the hue.
+  // Up to 4° is let through, which avoids a crease; less near grey, where rounding shifts the hue.
   float margin = 0.14 * dot(ab, ab) / (length(ab) + 0.05) + 0.0002;
   return applyHueLimit(applyHueLimit(ab, hueLimits[1], margin), hueLimits[2], margin);
 }

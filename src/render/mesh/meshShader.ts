@@ -29,21 +29,36 @@ float4 sumPointHues(float4 weights, float4 pairs) {
 /** Returns statements that apply `foldCount` folds to the weights, and add up `shading`. */
 function buildFoldStatements(foldCount: number, groupCount: number): string {
   'worklet';
-  const hideFarSide = (fold: number) => `
+  const forGroups = (buildStatement: (group: number) => string) =>
+    unrollLoop(groupCount, buildStatement);
+  const sampleFold = (fold: number) => `
   float3 edge${fold} = sampleFold${fold}(plane, pixelAxes);
   shading += edge${fold}.yz;
-  ${unrollLoop(groupCount, group => `weights${group} *= getVisibility(sides${fold}[${group}], edge${fold}.x);`)}`;
-  const balanceSides = (fold: number) => `
-  float2 scales${fold} = float2(0);
-  ${unrollLoop(groupCount, group => `scales${fold} += sumSides(weights${group}, sides${fold}[${group}], edge${fold}.x);`)}
-  scales${fold} = float2(edge${fold}.x, 1 - edge${fold}.x) / scales${fold};
-  ${unrollLoop(groupCount, group => `weights${group} *= mixSides(sides${fold}[${group}], scales${fold});`)}`;
+  regionCount *= 1 + ceil(fract(edge${fold}.x));`;
+  const hideFarSide = (fold: number) => `
+    float side${fold} = takeRegionSide(regionBits, share, edge${fold}.x);
+    ${forGroups(group => `visible${group} *= getVisibility(sides${fold}[${group}], side${fold});`)}`;
   return `
   float4 ambient = float4(0);
-  ${unrollLoop(groupCount, group => `ambient += sumPointHues(weights${group}, pointHues[${group}]);`)}
+  ${forGroups(group => `ambient += sumPointHues(weights${group}, pointHues[${group}]);`)}
   float2 shading = float2(0);
-  ${unrollLoop(foldCount, hideFarSide)}
-  ${unrollLoop(foldCount, balanceSides)}`;
+  float regionCount = 1;
+  ${unrollLoop(foldCount, sampleFold)}
+  ${forGroups(group => `float4 mixed${group} = float4(0);`)}
+  for (int region = 0; region < ${2 ** foldCount}; region++) {
+    float regionBits = float(region);
+    float share = 1;
+    ${forGroups(group => `float4 visible${group} = weights${group};`)}
+    ${unrollLoop(foldCount, hideFarSide)}
+    float4 sums = float4(0);
+    ${forGroups(group => `sums += visible${group};`)}
+    share /= dot(sums, float4(1));
+    ${forGroups(group => `mixed${group} += share * visible${group};`)}
+    if (float(region + 1) >= regionCount) {
+      break;
+    }
+  }
+  ${forGroups(group => `weights${group} = mixed${group};`)}`;
 }
 
 const SHADED_COLOR = 'applyShading(oklab, ambient.xy / ambient.w, shading)';

@@ -1,7 +1,7 @@
 import type { Position } from '../../utils/geometry';
 import { solveLinearSystem } from '../../utils/solveLinearSystem';
-import { balanceSides, type FoldSides } from './foldSides';
 import { getKernelWeights, type Kernel } from './kernels';
+import { mixRegionWeights, type RegionShare } from './regions';
 
 /** Points closer than this fraction of the composition are approximated, not interpolated. */
 const DAMPING_DISTANCE = 0.1;
@@ -10,7 +10,7 @@ const DAMPING_DISTANCE = 0.1;
 interface MeshGeometry {
   positions: Position[];
   kernels: Kernel[];
-  foldSides: FoldSides[];
+  pointRegions: RegionShare[][];
   visibilities: number[][];
 }
 
@@ -46,26 +46,19 @@ function createAugmentedRow(
   target: number[],
 ): number[] {
   'worklet';
-  const { positions, kernels, foldSides } = geometry;
-  const count = kernels.length;
-  const visibilities = geometry.visibilities[rowIndex] as number[];
-  const row = getKernelWeights(kernels, kernels[rowIndex] as Kernel);
-  for (let index = 0; index < count; index++) {
-    (row[index] as number) *= visibilities[index] as number;
-  }
-  for (const { sides, coverages } of foldSides) {
-    balanceSides(row, sides, coverages[rowIndex] as number);
-  }
-  let weightSum = 0;
-  for (let index = 0; index < count; index++) {
-    weightSum += row[index] as number;
-  }
-  const damping = getDamping(positions, rowIndex, visibilities);
-  (row[rowIndex] as number) += damping * weightSum;
-  for (const value of target) {
-    row.push(value * (1 + damping) * weightSum);
-  }
-  return row;
+  const { positions, kernels, pointRegions } = geometry;
+  const kernelWeights = getKernelWeights(kernels, kernels[rowIndex] as Kernel);
+  const row = mixRegionWeights(
+    pointRegions[rowIndex] as RegionShare[],
+    kernelWeights,
+  );
+  const damping = getDamping(
+    positions,
+    rowIndex,
+    geometry.visibilities[rowIndex] as number[],
+  );
+  (row[rowIndex] as number) += damping;
+  return row.concat(target.map(value => value * (1 + damping)));
 }
 
 /**

@@ -6,7 +6,7 @@ import { getChromaMoments, getChromaUniforms } from './chroma';
 import { createFlow, getFlowUniforms } from './flow';
 import { createFoldProfile, type FoldProfile } from './foldProfile';
 import { getFoldUniform } from './foldShader';
-import { getFoldSides, getVisibilities } from './foldSides';
+import { getFoldSides } from './foldSides';
 import { expandAlpha } from './gamut';
 import { getHueRange, getHueRangeUniforms } from './hueRange';
 import { createKernels } from './kernels';
@@ -19,6 +19,7 @@ import {
   getPointCapacity,
   padToCapacity,
 } from './pointUniforms';
+import { listPointRegions, mixVisibilities } from './regions';
 import { estimateResolution } from './resolution';
 import { solveCoefficients } from './solveCoefficients';
 
@@ -57,14 +58,15 @@ export function solveMesh(
   const foldSides = foldProfiles.map(profile =>
     getFoldSides(profile, planePositions),
   );
-  const visibilities = getVisibilities(foldSides, points.length);
+  const pointRegions = listPointRegions(foldSides, points.length);
+  const visibilities = pointRegions.map(mixVisibilities);
   const flow = createFlow(scene.flow, scene.flowSeed);
   const kernels = createKernels(points, flow, scene.softness, visibilities);
 
   const blendSpace = getBlendSpace(scene, outputSpace);
   const colors = getPointColors(scene, blendSpace);
   const coefficients = solveCoefficients(
-    { positions: points, kernels, foldSides, visibilities },
+    { positions: points, kernels, pointRegions, visibilities },
     colors.map(color =>
       [color.l, color.a, color.b, expandAlpha(color.alpha)].concat(
         getChromaMoments(color),
