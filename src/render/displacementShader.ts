@@ -110,7 +110,7 @@ function listAnchors({ pins, rings }: Displacement): Anchor[] {
 /**
  * Returns SkSL that defines `moveToRest`, which replaces a position in plane
  * units by its resting position and, if `hasPixelAxes`, the edges of a pixel by
- * theirs.
+ * theirs. With a `displacement` it also defines `getRestPosition`.
  */
 export function buildDisplacementShader(
   displacement: Displacement | undefined,

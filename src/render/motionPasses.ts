@@ -22,19 +22,16 @@ import { countUniformVectors } from './uniformCount';
 /** OpenGL ES 3 guarantees 224. The rest is left for the uniforms that every shader has. */
 const MAX_MESH_VECTOR_COUNT = 216;
 
+// The texel's edges are left as they are, since moving them would triple the pass's cost.
 const DISPLACE_SOURCE = `
 uniform float2x2 artworkToPlane;
 uniform float2 planeOrigin;
 
 void displaceTexel(inout float2 position, inout float2x2 edges) {
   float2x2 toPlane = artworkToPlane;
-  float2x2 toArtwork = inverse(toPlane);
   float2 origin = planeOrigin;
-  float2 plane = toPlane * position + origin;
-  float2x2 pixelAxes = toPlane * edges;
-  moveToRest(plane, pixelAxes);
-  position = compressOverscan(toArtwork * (plane - origin));
-  edges = toArtwork * pixelAxes;
+  float2 rest = getRestPosition(toPlane * position + origin);
+  position = compressOverscan(inverse(toPlane) * (rest - origin));
 }
 ${COPY_PASS.source}`;
 
@@ -49,7 +46,7 @@ function createDisplacementPass(
   );
   const { x, y } = getHalfExtent(size);
   return {
-    source: buildDisplacementShader(displacement, true) + DISPLACE_SOURCE,
+    source: buildDisplacementShader(displacement, false) + DISPLACE_SOURCE,
     uniforms: {
       ...getDisplacementUniforms(displacement),
       artworkToPlane: [xAxis.x, xAxis.y, yAxis.x, yAxis.y],
