@@ -1,11 +1,9 @@
 import { EncodedPacket, type EncodedVideoPacketSource } from 'mediabunny';
 import type { PixelBuffer } from '../../src/render/types';
 import type { VideoOptions } from '../../src/services/videoEncoder';
+import { createFirstFrameConfig, createLaterFramesConfig } from './h264Config';
 import { convertToBt709 } from './yuvConversion';
 
-/** High profile, level 5.2: the highest level that phone encoders offer. */
-const CODEC_STRING = 'avc1.640034';
-const MAX_BITS_PER_SECOND = 100e6;
 const MAX_QUEUED_FRAME_COUNT = 2;
 const MICROSECONDS_PER_SECOND = 1e6;
 
@@ -15,10 +13,8 @@ const MICROSECONDS_PER_SECOND = 1e6;
  * it starts this many frames before time 0, and the MP4's edit list hides them.
  */
 export const PREROLL_FRAME_COUNT = 5;
-/** The first frame is coded at this rate, or every replay of a small file would start in blocks. */
-const KEY_FRAME_BITS_PER_PIXEL = 1;
 /** OpenH264 skips a block that equals the previous frame's, however coarsely that was coded. */
-const PREROLL_LUMA_OFFSET = 6;
+const PREROLL_LUMA_OFFSET = 12;
 
 const COLOR_SPACE: VideoColorSpaceInit = {
   primaries: 'bt709',
@@ -32,19 +28,6 @@ export interface H264Encoder {
   encodeFrame(frame: PixelBuffer): Promise<void>;
   flush(): Promise<void>;
   close(): void;
-}
-
-export function createH264Config({
-  size,
-  fps,
-  bitsPerSecond,
-}: VideoOptions): VideoEncoderConfig {
-  return {
-    ...size,
-    codec: CODEC_STRING,
-    framerate: fps,
-    bitrate: bitsPerSecond,
-  };
 }
 
 export function createH264Encoder(
@@ -79,13 +62,7 @@ export function createH264Encoder(
     },
     error: recordError,
   });
-  const config = createH264Config(options);
-  const keyFrameBitrate =
-    size.width * size.height * fps * KEY_FRAME_BITS_PER_PIXEL;
-  encoder.configure({
-    ...config,
-    bitrate: Math.min(keyFrameBitrate, MAX_BITS_PER_SECOND),
-  });
+  encoder.configure(createFirstFrameConfig(options));
 
   async function waitForWrites(): Promise<void> {
     await pendingWrites;
@@ -118,17 +95,6 @@ export function createH264Encoder(
     }
   }
 
-  /** Follows the first frame. Under a limit, the other frames pay for that one. */
-  async function applyBitrate(): Promise<void> {
-    await encoder.flush();
-    const { bitsPerSecond, isBitRateLimit } = options;
-    const spentRate = (8 * writtenByteCount * fps) / options.frameCount;
-    const reduction = isBitRateLimit
-      ? Math.min(spentRate, bitsPerSecond / 2)
-      : 0;
-    encoder.configure({ ...config, bitrate: bitsPerSecond - reduction });
-  }
-
   return {
     async encodeFrame(frame) {
       await waitForWrites();
@@ -136,7 +102,8 @@ export function createH264Encoder(
       if (frameCount === 0) {
         submitLeadingFrames(planes);
       } else if (frameCount === 1) {
-        await applyBitrate();
+        await encoder.flush();
+        encoder.configure(createLaterFramesConfig(options, writtenByteCount));
       }
       submitPlanes(planes, frameCount);
       frameCount++;

@@ -12,8 +12,8 @@ import type {
   VideoOptions,
 } from '../../src/services/videoEncoder';
 import { createTaskQueue } from '../../src/utils/taskQueue';
+import { createFirstFrameConfig } from './h264Config';
 import {
-  createH264Config,
   createH264Encoder,
   PREROLL_FRAME_COUNT,
   type H264Encoder,
@@ -42,7 +42,7 @@ function getRecording(): Recording {
 
 async function startRecording(options: VideoOptions) {
   const { supported } = await VideoEncoder.isConfigSupported(
-    createH264Config(options),
+    createFirstFrameConfig(options),
   );
   if (!supported) {
     return 'refused';

@@ -44,16 +44,24 @@ export function isRunning(status: ExportStatus): status is RunningStatus {
   return status.state === 'rendering' || status.state === 'encoding';
 }
 
-function toSettledStatus(result: SetResult): SettledStatus {
-  const [failure] = result.failures;
-  return failure && result.outputs.length === 0
-    ? { state: 'failed', error: failure.error }
-    : { state: 'done', ...result };
+/** Orders the files as `setPlans`, wherever a retry has put them. */
+function toSettledStatus(
+  { outputs, failures }: SetResult,
+  setPlans: ExportPlan[],
+): SettledStatus {
+  if (outputs.length === 0) {
+    return { state: 'failed', error: getItem(failures, 0).error };
+  }
+  const orderedOutputs = setPlans.flatMap(plan =>
+    outputs.filter(output => output.plan === plan),
+  );
+  return { state: 'done', outputs: orderedOutputs, failures };
 }
 
 export function createExportJob(services: ExportServices): ExportJob {
   const store = createStore<ExportStatus>(() => ({ state: 'idle' }));
   let controller = new AbortController();
+  let setPlans: ExportPlan[] = [];
   /** The finished set that the current run adds to. */
   let retriedStatus: DoneStatus | undefined;
 
@@ -67,13 +75,11 @@ export function createExportJob(services: ExportServices): ExportJob {
     controller = new AbortController();
     const { signal } = controller;
     const keptOutputs = retriedStatus?.outputs ?? [];
-    const publishStatus = (status: ExportStatus) => {
+    const reportProgress = (progress: SetProgress) => {
       if (!signal.aborted) {
-        store.setState(status, true);
+        store.setState({ ...progress, plans }, true);
       }
     };
-    const reportProgress = (progress: SetProgress) =>
-      publishStatus({ ...progress, plans });
 
     reportProgress({
       state: 'rendering',
@@ -87,7 +93,10 @@ export function createExportJob(services: ExportServices): ExportJob {
       resetPreviousJob?.();
       resetPreviousJob = resetJob;
       const run = { services, signal, keptOutputs, reportProgress };
-      publishStatus(toSettledStatus(await runExportSet(plans, run)));
+      const result = await runExportSet(plans, run);
+      if (!signal.aborted) {
+        store.setState(toSettledStatus(result, setPlans), true);
+      }
     });
   }
 
@@ -96,6 +105,7 @@ export function createExportJob(services: ExportServices): ExportJob {
 
     async start(plans) {
       if (!isRunning(store.getState())) {
+        setPlans = plans;
         retriedStatus = undefined;
         await runPlans(plans);
       }

@@ -102,6 +102,12 @@ describe('after one failure', () => {
     expect(listPaths()).toEqual(PATHS);
   });
 
+  test('Retry restores the order of the set', async () => {
+    const { job, getStatus } = await createPartlyFailedFixture();
+    await job.retryFailures();
+    expect(getStatus().outputs.map(output => output.path)).toEqual(PATHS);
+  });
+
   test('a cancelled Retry keeps the other files on offer', async () => {
     const { job, getStatus, listPaths } = await createPartlyFailedFixture();
     const completion = job.retryFailures();

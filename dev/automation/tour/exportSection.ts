@@ -41,12 +41,14 @@ async function tourStillExport(page: Page, visitStop: VisitStop) {
   await pressButton(sheet, 'Export another');
   await tickTile(sheet, 'Story');
   await tickTile(sheet, 'Square');
+  await tickTile(sheet, 'version of each size');
   await visitStop('export-set');
   await pressButton(sheet, 'Render');
   await waitForExportResult(page);
   await visitStop('export-set-done');
   await pressButton(sheet, 'Export another');
   await selectOption(sheet, '1080');
+  await sheet.getByRole('checkbox', { checked: true }).click();
   await selectOption(sheet, 'MP4 loop');
   await visitStop('export-motion-off');
   await pressButton(sheet, 'Turn on motion');
@@ -58,7 +60,7 @@ async function tourVideoExport(page: Page, visitStop: VisitStop) {
   await holdNextVideo(page, HELD_FRAME_COUNT);
   const sheet = await openExportSheet(page, {
     format: 'mp4',
-    size: { width: 256, height: 320 },
+    size: { width: 128, height: 160 },
   });
   await pressButton(sheet, 'Render');
   await page.waitForFunction(() => window.resumeVideo);

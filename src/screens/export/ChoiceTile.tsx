@@ -40,6 +40,7 @@ export function ChoiceTile({
         variant="captionStrong"
         color={isChecked ? 'accentText' : 'text'}
         numberOfLines={1}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -64,5 +65,6 @@ const useStyles = createThemedStyles(({ surfaces }) => ({
   },
   checkedTile: surfaces.selectedControl,
   picture: { height: 26, justifyContent: 'center' },
+  label: { letterSpacing: -0.3 },
   tick: { position: 'absolute', top: 3, right: 3 },
 }));

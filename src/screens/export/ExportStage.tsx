@@ -6,7 +6,7 @@ import { isRunning, type ExportJob } from '../../export/exportJob';
 import { resizePlan, type ExportPlan } from '../../export/exportPlan';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
-import { listOutputFacts, listPlanFacts } from './exportFacts';
+import { formatSizeList, listOutputFacts, listPlanFacts } from './exportFacts';
 import { ExportPreview } from './ExportPreview';
 
 /** Returns the plans at the sizes that `job` has really given them, and their figures. */
@@ -58,6 +58,16 @@ export function ExportStage({
           isPlaying={isFinished && plans.every(isMovingLoop)}
         />
       </View>
+      {plans.length > 1 && (
+        <AppText
+          variant="caption"
+          color="onStageMuted"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.sizeList}
+        >
+          {formatSizeList(plans)}
+        </AppText>
+      )}
       <View style={styles.facts}>
         {facts.map(({ label, value }) => (
           <View key={label} accessible style={styles.fact}>
@@ -87,6 +97,12 @@ const useStyles = createThemedStyles(({ colors, surfaces }) => ({
   preview: { flexGrow: 1, minHeight: 110 },
   // Keeps the result's buttons in view in a short window.
   finishedPreview: { minHeight: 64 },
+  sizeList: {
+    textAlign: 'center',
+    marginTop: -SPACING.xs,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/Toast';
 import { retainExportFiles } from '../../export/exportFiles';
@@ -9,7 +10,14 @@ import type { Wallpaper } from '../../services/device';
 import type { OutputFile } from '../../services/fileExchange';
 import { describeError } from '../../utils/errors';
 
-function CopySnippetButton({ snippet }: { snippet: string }) {
+interface StyledProps {
+  style: StyleProp<ViewStyle>;
+}
+
+function CopySnippetButton({
+  snippet,
+  style,
+}: StyledProps & { snippet: string }) {
   const { clipboard } = useServices();
   const { mutate: copySnippet } = useMutation({
     mutationFn: () => clipboard.writeText(snippet),
@@ -25,16 +33,17 @@ function CopySnippetButton({ snippet }: { snippet: string }) {
       label="Copy HTML"
       icon="code-slash-outline"
       onPress={() => copySnippet()}
+      style={style}
     />
   );
 }
 
-interface WallpaperButtonProps {
+interface WallpaperButtonProps extends StyledProps {
   wallpaper: Wallpaper;
   file: OutputFile;
 }
 
-function WallpaperButton({ wallpaper, file }: WallpaperButtonProps) {
+function WallpaperButton({ wallpaper, file, style }: WallpaperButtonProps) {
   const { keyValueStore } = useServices();
   const { mutate: setWallpaper, isPending } = useMutation({
     mutationFn: () => {
@@ -50,12 +59,16 @@ function WallpaperButton({ wallpaper, file }: WallpaperButtonProps) {
       icon="phone-portrait-outline"
       isBusy={isPending}
       onPress={() => setWallpaper()}
+      style={style}
     />
   );
 }
 
 /** The action that only some results have: HTML for web videos, the wallpaper for one still. */
-export function OutputAction({ outputs }: { outputs: ExportOutput[] }) {
+export function OutputAction({
+  outputs,
+  style,
+}: StyledProps & { outputs: ExportOutput[] }) {
   const { wallpaper } = useServices();
   const snippets = outputs.flatMap(({ plan, size, path, poster }) =>
     poster
@@ -68,13 +81,15 @@ export function OutputAction({ outputs }: { outputs: ExportOutput[] }) {
       : [],
   );
   if (snippets.length > 0) {
-    return <CopySnippetButton snippet={snippets.join('\n')} />;
+    return <CopySnippetButton snippet={snippets.join('\n')} style={style} />;
   }
   const [output] = outputs;
   const isOneStill = outputs.length === 1 && output?.plan.format !== 'mp4';
   return (
     wallpaper &&
     output &&
-    isOneStill && <WallpaperButton wallpaper={wallpaper} file={output} />
+    isOneStill && (
+      <WallpaperButton wallpaper={wallpaper} file={output} style={style} />
+    )
   );
 }

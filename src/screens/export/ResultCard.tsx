@@ -9,6 +9,7 @@ import { getFileName } from '../../export/fileName';
 import { describeStepDown, formatSize } from '../../export/labels';
 import { listOutputFiles, type ExportOutput } from '../../export/runExport';
 import type { ExportFailure } from '../../export/runExportSet';
+import { SPACING } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 import { getItem } from '../../utils/getItem';
 import { OutputAction } from './OutputAction';
@@ -77,12 +78,15 @@ export function ResultCard({
       {listStepDowns(outputs).map(stepDown => (
         <Notice key={stepDown.detail} tone="warning" {...stepDown} />
       ))}
-      <OutputAction outputs={outputs} />
-      <Button
-        label="Export another"
-        icon="options-outline"
-        onPress={onChangeOptions}
-      />
+      <View style={styles.actions}>
+        <OutputAction outputs={outputs} style={styles.action} />
+        <Button
+          label="Export another"
+          icon="options-outline"
+          onPress={onChangeOptions}
+          style={styles.action}
+        />
+      </View>
     </Card>
   );
 }
@@ -91,4 +95,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   labels: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -62,3 +62,11 @@ export function listOutputFacts(outputs: ExportOutput[]): ExportFact[] {
     },
   ];
 }
+
+/** Lists each size once, with no line break inside one. */
+export function formatSizeList(plans: ExportPlan[]): string {
+  const labels = plans.map(plan =>
+    formatSize(plan.request.size).replace(/ /g, '\u00a0'),
+  );
+  return [...new Set(labels)].join(', ');
+}

@@ -1,12 +1,15 @@
 import { findMaxBy, sumBy } from '../../utils/aggregate';
 import type { Size } from '../../utils/geometry';
 
+/** Another row must enlarge the pictures by this factor, since it makes the set more ragged. */
+const MIN_GAIN_PER_ROW = 1.25;
+
 interface PictureRows<Picture> {
   rows: Picture[][];
   rowHeight: number;
 }
 
-/** Splits `pictures`, in order, into the rows of one height that draw them largest in `bounds`. */
+/** Splits `pictures`, in order, into rows of one height that fill `bounds`. */
 export function arrangeInRows<Picture extends { size: Size }>(
   pictures: Picture[],
   bounds: Size,
@@ -30,6 +33,6 @@ export function arrangeInRows<Picture extends { size: Size }>(
 
   return findMaxBy(
     pictures.map((_, index) => splitIntoRows(index + 1)),
-    ({ rowHeight }) => rowHeight,
+    ({ rows, rowHeight }) => rowHeight / MIN_GAIN_PER_ROW ** rows.length,
   );
 }
