@@ -120,7 +120,7 @@ for (const viewport of [
     await page.getByRole('switch', { name: 'Motion' }).tap();
     await getButton(page, 'Pin point').tap();
     await expectNoOverlap(
-      getToast(page, 'Tap a point first'),
+      getToast(page, 'Tap a point or a fold first'),
       getButton(page, 'Pin point'),
     );
   });
