@@ -10,6 +10,8 @@ export interface Preset {
   id: string;
   name: string;
   category: PresetCategory;
+  /** Lower-case search words that cannot be derived from `projectTemplate`. */
+  tags?: string[];
   projectTemplate: Project;
 }
 
@@ -17,6 +19,7 @@ export const presetSchema = v.object({
   id: v.pipe(v.string(), v.slug()),
   name: v.pipe(v.string(), v.nonEmpty()),
   category: v.picklist(PRESET_CATEGORIES),
+  tags: v.optional(v.array(v.pipe(v.string(), v.regex(/^[a-z0-9 ]+$/)))),
   projectTemplate: projectSchema,
 }) satisfies v.GenericSchema<unknown, Preset>;
 
