@@ -76,8 +76,12 @@ export interface EffectDefinition<Key extends string = string> {
   icon: IconName;
   /** Keyed by the name used in `EffectLayer.params`, in display order. */
   parameters: Record<Key, EffectParameter>;
+  /** `createPasses` uses `context.loop`. */
+  canAnimate?: boolean;
   /** Each pass samples the output of the one before it. */
   createPasses(params: Record<Key, number>, context: PassContext): EffectPass[];
+  /** True if the layer makes shapes of its own, which then travel with the design's motion. */
+  isCarriedByMotion?(params: Record<Key, number>): boolean;
   /** For an effect that removes detail: lets the layers below it be drawn smaller. */
   getMaxInputDensity?(params: Record<Key, number>): number;
 }

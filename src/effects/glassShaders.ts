@@ -2,8 +2,22 @@ import { NOISE_SHADER } from './noiseShader';
 
 const FACETS_PER_RIB = 18;
 
-/** `opticsSource` defines `Optics getOptics(float2 position)`. */
-function buildGlassSource(opticsSource: string): string {
+/** Finite differences, from the texel's corner `position` and its refracted `center`. */
+const MEASURED_EDGES = `float2x2(
+    refractPosition(position + edges[0], getOptics(position + edges[0])) - center,
+    refractPosition(position + edges[1], getOptics(position + edges[1])) - center)`;
+
+/**
+ * Facets can be finer than a texel, so differences miss their scatter. The mean
+ * slope of their deflection is 0.5 per facet.
+ */
+const SCATTERED_EDGES = `edges * length(float2(1, ${0.5 * FACETS_PER_RIB} * frequency * refraction))`;
+
+/** `opticsSource` defines `Optics getOptics(float2 position)`, and reads `shift` in periods of its pattern. */
+function buildGlassSource(
+  opticsSource: string,
+  edgesExpression = MEASURED_EDGES,
+): string {
   return `
 uniform float2 across;     // Unit vector at right angles to the ribs.
 uniform float frequency;   // Ribs per unit.
@@ -22,18 +36,15 @@ ${opticsSource}
 Optics texelOptics;
 
 float2 refractPosition(float2 position, Optics optics) {
-  float2 shift = refraction * across;
-  return compressOverscan(position + float2x2(shift, -shift.y, shift.x) * optics.deflection);
+  float2 axis = refraction * across;
+  return compressOverscan(position + float2x2(axis, -axis.y, axis.x) * optics.deflection);
 }
 
 void displaceTexel(inout float2 position, inout float2x2 edges) {
-  float2 right = position + edges[0];
-  float2 below = position + edges[1];
   texelOptics = getOptics(position);
-  position = refractPosition(position, texelOptics);
-  edges = float2x2(
-    refractPosition(right, getOptics(right)) - position,
-    refractPosition(below, getOptics(below)) - position);
+  float2 center = refractPosition(position, texelOptics);
+  edges = ${edgesExpression};
+  position = center;
 }
 
 // Glass passes on the light behind it, so highlights and shadows keep its hue.
@@ -51,7 +62,7 @@ float4 getColor(float2 position, float4 inputColor) {
 export const FLUTED_SOURCE = buildGlassSource(`
 Optics getOptics(float2 position) {
   float2 ribsPerUnit = frequency * across;
-  float phase = fract(dot(position, ribsPerUnit));
+  float phase = fract(dot(position, ribsPerUnit) + shift.x);
   float ribsPerTexel = length(ribsPerUnit * footprint);
 
   // The slope returns through zero in the groove between two ribs. The groove is
@@ -84,7 +95,7 @@ Optics getOptics(float2 position) {
   const float3 BEND_Y = float3(1.13, 0.61, -0.37);
   const float3 BEND_DEPTH = float3(1.1, 1.2, 3.6);
   float3 bends = BEND_X * local.x + BEND_Y * local.y + float3(0, 1.7, 0.6);
-  float phase = 4.4 * local.x + dot(sin(bends), BEND_DEPTH);
+  float phase = 4.4 * local.x + ${2 * Math.PI} * shift.x + dot(sin(bends), BEND_DEPTH);
   float3 bendSlopes = cos(bends) * BEND_DEPTH;
   float2 gradient = float2(4.4 + dot(bendSlopes, BEND_X), dot(bendSlopes, BEND_Y)) / 6.5;
 
@@ -100,12 +111,14 @@ Optics getOptics(float2 position) {
 }
 `);
 
-export const FROSTED_SOURCE = buildGlassSource(`
+const FROSTED_OPTICS = `
 ${NOISE_SHADER}
 
 Optics getOptics(float2 position) {
-  float3 noise = getFilteredNoise(position, ${FACETS_PER_RIB} * frequency);
+  float3 noise = getFilteredNoise(position, ${FACETS_PER_RIB} * frequency, shift);
   float lit = max(noise.x, 0);
   return Optics(0.7 * noise.yz, 0.2 + 0.35 * noise.x + 0.5 * lit * lit, 0.1 - 0.25 * noise.x);
 }
-`);
+`;
+
+export const FROSTED_SOURCE = buildGlassSource(FROSTED_OPTICS, SCATTERED_EDGES);

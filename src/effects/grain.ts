@@ -1,16 +1,63 @@
 import type { ShaderPass } from '../shader/shaderPass';
-import type { EffectDefinition } from './definition';
+import type { EffectDefinition, PassContext } from './definition';
+import { addShift, getNoiseShift } from './layerLoop';
 import { NOISE_SHADER } from './noiseShader';
-import { createPercentParameter, lerpExponential } from './parameters';
+import {
+  createAngleParameter,
+  createChoiceParameter,
+  createPercentParameter,
+  lerpExponential,
+} from './parameters';
+import {
+  createDitherPass,
+  createHalftonePass,
+  createStipplePass,
+  getDitherInputDensity,
+} from './print/printPasses';
+
+/** In steps per second, at full intensity. */
+const FILM_STEP_RATE = 24;
+
+const FILM_STYLE = 0;
+const STIPPLE_STYLE = 1;
+const HALFTONE_STYLE = 2;
+const DITHER_STYLE = 3;
 
 const parameters = {
-  amount: createPercentParameter('Amount', 0.35),
+  style: createChoiceParameter('Style', [
+    'Film',
+    'Stipple',
+    'Halftone',
+    'Dither',
+  ]),
+  shape: {
+    ...createChoiceParameter('Shape', ['Dots', 'Lines']),
+    appliesWhen: { key: 'style', values: [HALFTONE_STYLE] },
+  },
+  amount: {
+    ...createPercentParameter('Amount', 0.35),
+    appliesWhen: { key: 'style', values: [FILM_STYLE] },
+  },
   size: createPercentParameter('Size', 0.3),
-  color: createPercentParameter('Colour', 0.15),
+  angle: {
+    ...createAngleParameter(180, 45),
+    appliesWhen: { key: 'style', values: [HALFTONE_STYLE] },
+  },
+  spread: {
+    ...createPercentParameter('Spread', 1),
+    appliesWhen: {
+      key: 'style',
+      values: [STIPPLE_STYLE, HALFTONE_STYLE, DITHER_STYLE],
+    },
+  },
+  color: {
+    ...createPercentParameter('Colour', 0.15),
+    appliesWhen: { key: 'style', values: [FILM_STYLE] },
+  },
 };
 type Key = keyof typeof parameters;
 
-const SOURCE = `
+const FILM_SOURCE = `
 ${NOISE_SHADER}
 
 uniform float frequency;  // Grains per unit.
@@ -18,7 +65,7 @@ uniform float lumaAmplitude;
 uniform float chromaAmplitude;
 
 float4 getColor(float2 position, float4 inputColor) {
-  float3 noise = getFilteredNoise(position, frequency);
+  float3 noise = getFilteredNoise(position, frequency, shift);
   float2 chroma = chromaAmplitude * noise.yz;
   float3 grain = lumaAmplitude * noise.x
     + float3(chroma.x, -0.4 * chroma.x - 0.3 * chroma.y, chroma.y);
@@ -31,29 +78,58 @@ float4 getColor(float2 position, float4 inputColor) {
 }
 `;
 
-function createPasses(params: Record<Key, number>): ShaderPass[] {
+function createFilmPass(
+  params: Record<Key, number>,
+  context: PassContext,
+): ShaderPass {
   'worklet';
   const frequency = lerpExponential(1000, 170, params.size);
   const amplitude = 0.42 * params.amount;
-  const uniforms = {
-    frequency,
-    lumaAmplitude: amplitude * (1 - 0.35 * params.color),
-    chromaAmplitude: amplitude * 1.2 * params.color,
-  };
-  return [
-    {
-      source: SOURCE,
-      uniforms,
-      sampleRadius: 0,
-      hasFinePattern: true,
-      density: Infinity,
+  const pass = {
+    source: FILM_SOURCE,
+    uniforms: {
+      frequency,
+      lumaAmplitude: amplitude * (1 - 0.35 * params.color),
+      chromaAmplitude: amplitude * 1.2 * params.color,
     },
-  ];
+    sampleRadius: 0,
+    hasFinePattern: true,
+    density: Infinity,
+  };
+  return addShift(pass, context.loop, loop =>
+    getNoiseShift(loop, FILM_STEP_RATE),
+  );
+}
+
+function createPasses(
+  params: Record<Key, number>,
+  context: PassContext,
+): ShaderPass[] {
+  'worklet';
+  switch (params.style) {
+    case STIPPLE_STYLE:
+      return [createStipplePass(params, context)];
+    case HALFTONE_STYLE:
+      return [createHalftonePass(params, context)];
+    case DITHER_STYLE:
+      return [createDitherPass(params, context)];
+    default:
+      return [createFilmPass(params, context)];
+  }
+}
+
+function getMaxInputDensity(params: Record<Key, number>): number {
+  'worklet';
+  return params.style === DITHER_STYLE
+    ? getDitherInputDensity(params)
+    : Infinity;
 }
 
 export const grain: EffectDefinition<Key> = {
   label: 'Grain',
   icon: 'film',
   parameters,
+  canAnimate: true,
   createPasses,
+  getMaxInputDensity,
 };

@@ -16,14 +16,17 @@ export function createPercentParameter(
   };
 }
 
-export function createAngleParameter(maxDegrees: number): RangeParameter {
+export function createAngleParameter(
+  maxDegrees: number,
+  defaultValue = 0,
+): RangeParameter {
   return {
     kind: 'range',
     label: 'Angle',
     min: 0,
     max: maxDegrees,
     step: 1,
-    defaultValue: 0,
+    defaultValue,
     unit: 'degrees',
   };
 }

@@ -2,13 +2,17 @@ import type { ShaderPass } from '../shader/shaderPass';
 import { unrollLoop } from '../shader/unrollLoop';
 import { lerp } from '../utils/math';
 import { createHashSequence } from '../utils/seededHash';
-import type { EffectDefinition, PassContext } from './definition';
+import type { EffectDefinition, LayerLoop, PassContext } from './definition';
 import { createPercentParameter, lerpExponential } from './parameters';
 
 const WAVE_COUNT = 8;
 const FREQUENCY_RATIO = 1.12;
 /** Keeps the directions of consecutive waves far apart. */
 const TURN_PER_WAVE = 1.94;
+/** How far a wave's phase swings to each side at full intensity, in radians. */
+const MAX_PHASE_SWING = 0.8;
+/** In radians. Each wave reverses at another time, so the flow never stops. */
+const LAG_PER_WAVE = 1.3;
 
 const parameters = {
   amount: createPercentParameter('Amount', 0.6),
@@ -42,8 +46,21 @@ float4 getColor(float2 position, float4 inputColor) {
 }
 `;
 
+function getPhaseOffset(
+  { phase, intensity }: LayerLoop,
+  waveIndex: number,
+): number {
+  'worklet';
+  const lag = waveIndex * LAG_PER_WAVE;
+  const swing = Math.sin(2 * Math.PI * phase - lag) + Math.sin(lag);
+  return MAX_PHASE_SWING * intensity * swing;
+}
+
 /** `stretch` is the factor by which the waves compress detail where they are steep. */
-function createWaves({ amount, scale, detail, seed }: Record<Key, number>) {
+function createWaves(
+  { amount, scale, detail, seed }: Record<Key, number>,
+  loop?: LayerLoop,
+) {
   'worklet';
   const getRandom = createHashSequence(seed);
   const baseAngle = getRandom() * 2 * Math.PI;
@@ -57,7 +74,8 @@ function createWaves({ amount, scale, detail, seed }: Record<Key, number>) {
     const x = Math.cos(angle);
     const y = Math.sin(angle);
     const amplitude = slope / frequency;
-    const phase = getRandom() * 2 * Math.PI;
+    const phaseOffset = loop ? getPhaseOffset(loop, index) : 0;
+    const phase = getRandom() * 2 * Math.PI + phaseOffset;
     waves.push([x * frequency, y * frequency, phase, amplitude / frequency]);
     sampleRadius += amplitude;
     stretch *= 1 + 0.3 * slope;
@@ -69,10 +87,10 @@ function createWaves({ amount, scale, detail, seed }: Record<Key, number>) {
 
 function createPasses(
   params: Record<Key, number>,
-  { inputDensity }: PassContext,
+  { inputDensity, loop }: PassContext,
 ): ShaderPass[] {
   'worklet';
-  const { waves, sampleRadius, stretch } = createWaves(params);
+  const { waves, sampleRadius, stretch } = createWaves(params, loop);
   return [
     {
       source: SOURCE,
@@ -84,9 +102,16 @@ function createPasses(
   ];
 }
 
+function isCarriedByMotion(): boolean {
+  'worklet';
+  return true;
+}
+
 export const warp: EffectDefinition<Key> = {
   label: 'Noise warp',
   icon: 'finger-print',
   parameters,
+  canAnimate: true,
   createPasses,
+  isCarriedByMotion,
 };

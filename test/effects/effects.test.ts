@@ -39,7 +39,7 @@ function listModes(parameters, parameter) {
   const choice = Object.entries(parameters).find(
     ([, { kind }]) => kind === 'choice',
   );
-  if (!choice || parameter.kind === 'choice') {
+  if (!choice || parameter === choice[1]) {
     return [{}];
   }
   const { key, values } = parameter.appliesWhen ?? {

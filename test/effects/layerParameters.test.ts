@@ -18,7 +18,7 @@ test('a parameter is listed only in the modes that use it', () => {
 });
 
 test.each([
-  ['Amount 20%', { type: 'grain', params: { amount: 0.2 } }],
+  ['Film · Amount 20%', { type: 'grain', params: { amount: 0.2 } }],
   ['Rippled · Size 30%', { type: 'glass', params: { style: 1, size: 0.3 } }],
   ['Fluted · Opacity 40%', { type: 'glass', opacity: 0.4 }],
   ['Hidden', { type: 'glass', visible: false }],

@@ -1,0 +1,47 @@
+/** A screen, as in `screenShaders.ts`, of square cells. It also defines `displaceTexel`. */
+export const DITHER_SOURCE = `
+uniform float frequency;  // Cells per unit.
+
+// A texel overlaps up to four cells.
+struct Screen {
+  float4 thresholds;
+  float4 overlaps;
+  float contrast;
+};
+
+float getCoverage(Screen screen, float share) {
+  return mix(share, dot(screen.overlaps, step(screen.thresholds, float4(share))), screen.contrast);
+}
+
+// A cell has one colour, that of its centre.
+void displaceTexel(inout float2 position, inout float2x2 edges) {
+  float cellsPerUnit = frequency;
+  position = clampToOverscan((floor(position * cellsPerUnit) + 0.5) / cellsPerUnit);
+}
+
+float3 getLowBits(float index) {
+  return step(0.5, fract((index + 0.5) * float3(0.5, 0.25, 0.125)));
+}
+
+// An entry of the 8 x 8 Bayer matrix.
+float getThreshold(float3 columnBits, float3 rowBits) {
+  return dot(2 * abs(columnBits - rowBits) + rowBits, float3(16, 4, 1) / 64) + 1.0 / 128;
+}
+
+Screen getScreen(float2 position) {
+  float cellsPerUnit = frequency;
+  float2 cellsPerTexel = cellsPerUnit * sqrt(footprint[0] * footprint[0] + footprint[1] * footprint[1]);
+  float2 cell = position * cellsPerUnit + shift;
+  float2 corner = floor(cell + 0.5);
+  float2 after = saturate(0.5 + (cell - corner) / clamp(cellsPerTexel, 1e-4, 1));
+  float2 before = 1 - after;
+  float3 left = getLowBits(corner.x - 1);
+  float3 right = getLowBits(corner.x);
+  float3 top = getLowBits(corner.y - 1);
+  float3 bottom = getLowBits(corner.y);
+  return Screen(
+    float4(getThreshold(left, top), getThreshold(right, top), getThreshold(left, bottom), getThreshold(right, bottom)),
+    float4(before.x, after.x, before.x, after.x) * float4(before.yy, after.yy),
+    1 - smoothstep(0.3, 0.6, max(cellsPerTexel.x, cellsPerTexel.y)));
+}
+`;
