@@ -3,10 +3,15 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import sharp, { type OverlayOptions } from 'sharp';
 import * as v from 'valibot';
+import { parseColorList } from '../../src/color/list/colorList';
+import { changeAspectRatio } from '../../src/composition/framing';
 import {
   ASPECT_RATIO_VALUES,
   ASPECT_RATIOS,
 } from '../../src/document/aspectRatio';
+import { SWATCH_COUNT_RANGE } from '../../src/document/limits';
+import type { Project } from '../../src/document/types';
+import { recolorDesign } from '../../src/edits/recolor/recolorDesign';
 import { getPresets } from '../../src/presets/catalog';
 import { PRESET_CATEGORIES } from '../../src/presets/categories';
 import type { Preset } from '../../src/presets/preset';
@@ -19,7 +24,8 @@ import { runWithFrameRenderer } from './frameRenderer';
 const USAGE = `Usage: npm run presets:sheet -- --out FILE.png [options]
   --category NAME  One of ${PRESET_CATEGORIES.join(', ')} (default: all)
   --ratio RATIO    One of ${ASPECT_RATIOS.join(', ')} (default: each preset's own)
-  --frames COUNT   One row of COUNT frames (2-24) across each animated preset's loop
+  --palette HEXES  Comma-separated colours, such as 0A2540,635BFF (default: each preset's own)
+  --frames COUNT   One row of COUNT frames (2-24) across each preset's loop
   --height PIXELS  Height of each picture (64-1080, default: 240)`;
 
 const GAP = 12;
@@ -38,6 +44,19 @@ const createIntegerSchema = (min: number, max: number) =>
     v.maxValue(max),
   );
 
+const paletteSchema = v.pipe(
+  v.string(),
+  v.transform(parseColorList),
+  v.check(
+    list => list.unreadableTokens.length + list.skippedTexts.length === 0,
+    ({ input }) =>
+      `Invalid colour: ${[...input.unreadableTokens, ...input.skippedTexts].join(', ')}`,
+  ),
+  v.transform(list => list.colors),
+  v.minLength(SWATCH_COUNT_RANGE.min),
+  v.maxLength(SWATCH_COUNT_RANGE.max),
+);
+
 const optionsSchema = v.object({
   out: v.pipe(v.string(), v.endsWith('.png')),
   category: v.optional(
@@ -48,6 +67,7 @@ const optionsSchema = v.object({
     ),
   ),
   ratio: v.optional(v.picklist(ASPECT_RATIOS)),
+  palette: v.optional(paletteSchema),
   frames: v.optional(createIntegerSchema(2, 24)),
   height: v.optional(createIntegerSchema(64, 1080), '240'),
 });
@@ -76,44 +96,51 @@ function parseOptions(): SheetOptions {
   return result.output;
 }
 
-function createCell(
-  preset: Preset,
-  timeSec: number,
-  { ratio, height }: SheetOptions,
-): Cell {
-  const design = preset.projectTemplate;
-  const width = Math.round(
-    height * ASPECT_RATIO_VALUES[ratio ?? design.aspectRatio],
-  );
+/** Motion is switched on for `frames`. It does not change the frame at 0 s. */
+function createDesign(
+  { name, projectTemplate }: Preset,
+  { ratio = projectTemplate.aspectRatio, palette }: SheetOptions,
+): Project {
+  const design = palette
+    ? recolorDesign(projectTemplate, palette)
+    : projectTemplate;
   return {
-    label: timeSec === 0 ? preset.name : `${timeSec.toFixed(1)} s`,
+    ...changeAspectRatio(design, ratio),
+    name,
+    motion: { ...design.motion, enabled: true },
+  };
+}
+
+function createCell(design: Project, timeSec: number, height: number): Cell {
+  const width = Math.round(height * ASPECT_RATIO_VALUES[design.aspectRatio]);
+  return {
+    label: timeSec === 0 ? design.name : `${timeSec.toFixed(1)} s`,
     request: { design, timeSec, size: { width, height }, colorSpace: 'srgb' },
   };
 }
 
-/** Returns a row per category or, with `frames`, a row per animated preset. */
+/** Returns a row per category or, with `frames`, a row per preset. */
 function createRows(options: SheetOptions): Cell[][] {
-  const { frames } = options;
+  const { frames, height } = options;
   const groups = PRESET_CATEGORIES.filter(
     category =>
       !options.category || options.category === category.toLowerCase(),
   ).map(category =>
-    getPresets().filter(preset => preset.category === category),
+    getPresets()
+      .filter(preset => preset.category === category)
+      .map(preset => createDesign(preset, options)),
   );
   if (frames === undefined) {
-    return groups.map(presets =>
-      presets.map(preset => createCell(preset, 0, options)),
+    return groups.map(designs =>
+      designs.map(design => createCell(design, 0, height)),
     );
   }
-  return groups
-    .flat()
-    .filter(preset => preset.projectTemplate.motion.enabled)
-    .map(preset => {
-      const stepSec = preset.projectTemplate.motion.durationSec / frames;
-      return Array.from({ length: frames }, (_, index) =>
-        createCell(preset, index * stepSec, options),
-      );
-    });
+  return groups.flat().map(design => {
+    const stepSec = design.motion.durationSec / frames;
+    return Array.from({ length: frames }, (_, index) =>
+      createCell(design, index * stepSec, height),
+    );
+  });
 }
 
 function createLabel(label: string, { x, y }: Position): OverlayOptions {
