@@ -11,9 +11,14 @@ import { PRESET_CATEGORIES } from '../../src/presets/categories';
 import { COLOR_FAMILY_TERMS } from '../../src/presets/colorFamilies';
 import { createProjectFromPreset } from '../../src/presets/preset';
 import { searchPresets } from '../../src/presets/search';
+import { getMaxHueError } from '../support/shades';
+import releasedIds from './releasedIds.json';
 import { getNames } from './samplePresets';
 
 const DATA_DIRECTORY = path.join(__dirname, '../../src/presets/data');
+
+/** In OKLab units. Covers the rounding of stored channels to three decimals. */
+const MAX_HUE_ERROR = 0.005;
 
 const presets = getPresets();
 const templates = presets.map(preset => preset.projectTemplate);
@@ -31,6 +36,11 @@ function isValidParameter(parameter, value) {
   }
 }
 
+/** Every Grain style after Film is a print style. */
+function hasAreaOrPrintStyle({ type, params, area }) {
+  return area !== undefined || (type === 'grain' && params.style > 0);
+}
+
 /** Returns `value` and every object nested in it. */
 function collectObjects(value) {
   return typeof value === 'object' && value !== null
@@ -39,13 +49,18 @@ function collectObjects(value) {
 }
 
 describe('the catalogue', () => {
-  test('has at least 72 presets', () => {
-    expect(presets.length).toBeGreaterThanOrEqual(72);
+  test('has at least 96 presets', () => {
+    expect(presets.length).toBeGreaterThanOrEqual(96);
   });
 
-  test.each(PRESET_CATEGORIES)('has at least nine %s presets', category => {
+  test.each(PRESET_CATEGORIES)('has at least 12 %s presets', category => {
     const members = presets.filter(preset => preset.category === category);
-    expect(members.length).toBeGreaterThanOrEqual(9);
+    expect(members.length).toBeGreaterThanOrEqual(12);
+  });
+
+  test('keeps every released id', () => {
+    const ids = presets.map(preset => preset.id);
+    expect(releasedIds.filter(id => !ids.includes(id))).toEqual([]);
   });
 
   test('loads every JSON file, and the schema drops no field', () => {
@@ -102,6 +117,21 @@ describe('the catalogue', () => {
     ).toBeGreaterThanOrEqual(minFraction);
   });
 
+  test.each([
+    [24, 'use folds', ({ folds }) => folds.length > 0],
+    [
+      8,
+      'use an area or a print style',
+      ({ effects }) => effects.some(hasAreaOrPrintStyle),
+    ],
+  ])('at least %i %s', (minCount, _description, predicate) => {
+    expect(templates.filter(predicate).length).toBeGreaterThanOrEqual(minCount);
+  });
+
+  test('tags every preset', () => {
+    expect(getNames(presets.filter(({ tags }) => !tags?.length))).toEqual([]);
+  });
+
   test('shows every aspect ratio', () => {
     const ratios = templates.map(template => template.aspectRatio);
     expect(new Set(ratios)).toEqual(new Set(ASPECT_RATIOS));
@@ -134,6 +164,19 @@ describe('every template', () => {
         points.every(point => point.swatchIndex in palette),
     ],
     [
+      'keeps each point in the hue of its swatch',
+      template => getMaxHueError(template) <= MAX_HUE_ERROR,
+    ],
+    [
+      'moves once its motion is switched on',
+      ({ motion }) => hasMovement({ ...motion, enabled: true }),
+    ],
+    [
+      'keeps its rings round in every shape',
+      ({ folds, frame }) =>
+        frame.fit !== 'stretch' || folds.every(fold => fold.shape !== 'ring'),
+    ],
+    [
       'sets only effect parameters that exist, within their ranges',
       ({ effects }) =>
         effects.every(({ type, params }) =>
@@ -164,18 +207,24 @@ describe('createProjectFromPreset', () => {
       createdAt: expect.any(String),
       updatedAt: expect.any(String),
       points: template.points.map(ignoreId),
+      folds: template.folds.map(ignoreId),
       effects: template.effects.map(ignoreId),
       sourcePresetId: preset.id,
     });
   });
 
-  test('gives the project, its points and its layers fresh ids', () => {
+  test('gives the project, its points, folds and layers fresh ids', () => {
     const ids = [
       template,
       createProjectFromPreset(preset),
       createProjectFromPreset(preset),
     ]
-      .flatMap(project => [project, ...project.points, ...project.effects])
+      .flatMap(project => [
+        project,
+        ...project.points,
+        ...project.folds,
+        ...project.effects,
+      ])
       .map(item => item.id);
     expect(new Set(ids).size).toBe(ids.length);
   });
