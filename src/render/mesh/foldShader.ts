@@ -22,7 +22,9 @@ ${FOLD_SHADING_SHADER}
 // style: least half width, shadow, light, sign of the lit side.
 float3 sampleEdge(float coverage, float2 shading, float4 style) {
   float litCoverage = 0.5 + style.w * (coverage - 0.5);
-  return float3(coverage, float2(1 - litCoverage, litCoverage * litCoverage) * shading * style.yz);
+  // Squaring keeps each side's shading off the other side's colour within a soft edge.
+  float2 coverages = float2(1 - litCoverage, litCoverage);
+  return float3(coverage, coverages * coverages * shading * style.yz);
 }
 
 // line: axis, intercept, slope. extra: light direction along the axis and across it, last knot.
@@ -62,7 +64,7 @@ float3 sampleRing(float2 plane, float2x2 pixelAxes, float4 style, float4 fade,
   float pixelHalfWidth = ${PIXEL_HALF_WIDTH} * length(normal * pixelAxes) + 1e-9;
   float coverage = getCoverage(distance, max(halfWidth, pixelHalfWidth));
   float depth = getShadingDepth(distance * (1 - max(distance, 0) / (2 * ring.z)), halfWidth);
-  return sampleEdge(coverage, getRingShading(depth, normal, extra, coverage), style);
+  return sampleEdge(coverage, getRingShading(depth, normal, extra, style.w), style);
 }
 `;
 

@@ -36,13 +36,14 @@ float2 getCurveShading(float depth, float facing) {
   return getFalloff(depth, 1) * float2(1, exposure);
 }
 
-float2 getRingShading(float depth, float2 normal, float4 lighting, float coverage) {
+float2 getRingShading(float depth, float2 normal, float4 lighting, float litSign) {
   float facing = dot(normal, lighting.xy);
   float2 exposure = float2(0.88 - 0.3 * facing, 0.8 + 0.3 * facing);
   float2 highlightOffset = normal - 0.7 * lighting.xy;
   float remoteness = dot(highlightOffset, highlightOffset);
   float2 sphere = float2(0.75 * remoteness, 0.5 * exp(-1.8 * remoteness));
-  float sphereWeight = coverage * lighting.w;
+  // Only the shading that falls inside the ring models the sphere.
+  float2 sphereWeight = saturate(float2(-litSign, litSign)) * lighting.w;
   return getFalloff(depth, lighting.z) * exposure * exposure * (1 - sphereWeight * float2(0.7, 0.2)) +
     sphereWeight * sphere;
 }
