@@ -1,13 +1,16 @@
 import type { Uniforms } from '@shopify/react-native-skia';
+import type { Position } from '../utils/geometry';
 import { buildInputSource } from './inputShader';
-import { LEVELS_SHADER } from './levelsShader';
+import {
+  OPAQUE_LEVELS_SHADER,
+  TRANSLUCENT_LEVELS_SHADER,
+} from './levelsShader';
 import {
   buildPassSource,
   getScopedName,
   SHARED_DECLARATIONS,
 } from './passShader';
 import type { Draw } from './planDraws';
-import type { FramePlan } from './planFrame';
 import { getGridTransform } from './texelGrid';
 
 /** Shifts the dither pattern between draws, so that their rounding errors cancel. */
@@ -32,11 +35,14 @@ function buildFinalMain(draw: Draw): string {
       )
     : [];
   return `
+uniform float2 gridOrigin;
 uniform float pixelSize;
 
 half4 main(float2 texel) {
+  halfExtent = -gridOrigin;
+  float size = pixelSize;
   ${directReads.join(' ')}
-  float4 color = getOutput${draw.outputIndex}(texel * pixelSize - halfExtent, float2x2(pixelSize));
+  float4 color = getOutput${draw.outputIndex}(texel * size - halfExtent, float2x2(size));
   return ditherToLevels(color, texel, 0) * (1.0 / 255);
 }
 `;
@@ -47,23 +53,26 @@ function buildStoringMain({ grid, outputIndex }: Draw): string {
   // The outermost texels of an unrotated grid lie just past the overscan, where its inputs end.
   const drawnPosition = grid.axis ? 'position' : 'clampToOverscan(position)';
   return `
+uniform float2 gridOrigin;
 uniform float2x2 texelAxes;
 uniform float ditherPhase;
 
 half4 main(float2 texel) {
-  float2 position = texelAxes * texel - halfExtent;
-  float4 color = getOutput${outputIndex}(${drawnPosition}, texelAxes);
+  halfExtent = -gridOrigin;
+  float2x2 axes = texelAxes;
+  float2 position = axes * texel - halfExtent;
+  float4 color = getOutput${outputIndex}(${drawnPosition}, axes);
   return encodeResidual(ditherToLevels(color, texel, ditherPhase), color) * (1.0 / 255);
 }
 `;
 }
 
-export function buildDrawShader(draw: Draw): string {
+export function buildDrawShader(draw: Draw, isOpaque: boolean): string {
   'worklet';
   const isDirect = hasDirectInputs(draw);
   return [
     SHARED_DECLARATIONS,
-    LEVELS_SHADER,
+    isOpaque ? OPAQUE_LEVELS_SHADER : TRANSLUCENT_LEVELS_SHADER,
     ...draw.inputs.map(input => buildInputSource(input, isDirect)),
     ...draw.passes.map(buildPassSource),
     draw.isFinal ? buildFinalMain(draw) : buildStoringMain(draw),
@@ -71,28 +80,30 @@ export function buildDrawShader(draw: Draw): string {
 }
 
 /** Returns a string that is equal for two draws only if their shaders are, and is quicker to build. */
-export function getShaderKey({ passes, inputs, isFinal }: Draw): string {
+export function getShaderKey(
+  { passes, inputs, isFinal }: Draw,
+  isOpaque: boolean,
+): string {
   'worklet';
   const passKeys = passes.map(
     ({ index, axis, blend, source }) =>
       `${index} ${!axis} ${blend?.shape} ${blend?.baseIndex} ${source}`,
   );
-  return `${isFinal} ${JSON.stringify(inputs)} ${passKeys.join('')}`;
+  return `${isFinal} ${isOpaque} ${JSON.stringify(inputs)} ${passKeys.join('')}`;
 }
 
 export function getDrawUniforms(
   { passes, outputIndex, grid }: Draw,
-  { halfExtent, isOpaque }: FramePlan,
+  halfExtent: Position,
 ): Uniforms {
   'worklet';
-  const { xAxis, yAxis } = getGridTransform(grid, halfExtent);
+  const { xAxis, yAxis, origin } = getGridTransform(grid, halfExtent);
   const drawUniforms: Uniforms = {
-    halfExtent,
+    gridOrigin: origin,
     density: Math.max(grid.density.x, grid.density.y),
     pixelSize: xAxis.x,
     texelAxes: [xAxis, yAxis],
     ditherPhase: (outputIndex + 1) * DITHER_PHASE_STEP,
-    isOpaque: Number(isOpaque),
   };
   passes.forEach(({ index, uniforms, blend }) => {
     Object.entries({ ...uniforms, ...blend?.uniforms }).forEach(

@@ -70,7 +70,7 @@ export function listFramePasses(
   request: FrameRequest,
   createPassesAbove?: (
     layerId: string | undefined,
-    inputDensity: number,
+    input: ShaderPass,
   ) => ShaderPass[],
 ): FramePass[] {
   'worklet';
@@ -91,9 +91,9 @@ export function listFramePasses(
   };
   // Directly above the mesh, the `layerId` is undefined.
   const insertBelow = (layerIndex: number) => {
-    const { density } = getItem(passes, passes.length - 1);
+    const input = getItem(passes, passes.length - 1);
     const layerId = layers[layerIndex - 1]?.id;
-    appendBelow(layerIndex, createPassesAbove?.(layerId, density) ?? []);
+    appendBelow(layerIndex, createPassesAbove?.(layerId, input) ?? []);
   };
 
   appendBelow(0, splitDetail(meshPass, getLimitBelow(0)));

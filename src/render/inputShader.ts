@@ -11,11 +11,12 @@ function buildSupersampledRead(image: string): string {
   float2 spread = clamp(lengths - 1 / density, 0, ${2 * MAX_SUPERSAMPLING_RADIUS}) / lengths;
   float2 first = footprint * (spread * float2(0.375, 0.125));
   float2 second = footprint * (spread * float2(0.125, -0.375));
+  float2 limit = max(halfExtent + OVERSCAN, abs(position));
   float4 texel = 0.25 * (
-    float4(${image}.eval(clampToOverscan(position + first)))
-    + ${image}.eval(clampToOverscan(position - first))
-    + ${image}.eval(clampToOverscan(position + second))
-    + ${image}.eval(clampToOverscan(position - second)));`;
+    float4(${image}.eval(clamp(position + first, -limit, limit)))
+    + ${image}.eval(clamp(position - first, -limit, limit))
+    + ${image}.eval(clamp(position + second, -limit, limit))
+    + ${image}.eval(clamp(position - second, -limit, limit)));`;
 }
 
 function buildRead(

@@ -5,8 +5,8 @@ import {
 } from '../composition/animate/displacement';
 import { getAmplitude } from '../composition/animate/loop';
 import type { EffectLayer } from '../document/types';
-import { getHalfExtent } from '../shader/artworkUnits';
-import { COPY_PASS, type ShaderPass } from '../shader/shaderPass';
+import { getHalfExtent, getPixelsPerUnit } from '../shader/artworkUnits';
+import type { ShaderPass } from '../shader/shaderPass';
 import { invertTransform } from '../utils/affineTransform';
 import {
   buildDisplacementShader,
@@ -16,45 +16,60 @@ import { listFramePasses, type FramePass } from './framePasses';
 import { isBlended } from './layerBlend';
 import { createMeshPass, getArtworkTransform } from './mesh/meshPass';
 import type { SolvedMesh } from './mesh/solveMesh';
+import { MAX_SURFACE_EDGE } from './passBounds';
+import { OVERSCAN } from './passShader';
+import { X_AXIS } from './texelGrid';
 import type { FrameRequest } from './types';
 import { countUniformVectors } from './uniformCount';
 
 /** OpenGL ES 3 guarantees 224. The rest is left for the uniforms that every shader has. */
 const MAX_MESH_VECTOR_COUNT = 216;
 
-// The texel's edges are left as they are, since moving them would triple the pass's cost.
-const DISPLACE_SOURCE = `
+// The texel's footprint is left as it is, since moving it would triple the pass's cost.
+function buildDisplaceSource(isInputExtended: boolean): string {
+  'worklet';
+  return `
 uniform float2x2 artworkToPlane;
 uniform float2 planeOrigin;
 
-void displaceTexel(inout float2 position, inout float2x2 edges) {
+float4 getColor(float2 position, float4 inputColor) {
   float2x2 toPlane = artworkToPlane;
   float2 origin = planeOrigin;
-  float2 rest = getRestPosition(toPlane * position + origin);
-  position = compressOverscan(inverse(toPlane) * (rest - origin));
+  float2 rest = inverse(toPlane) * (getRestPosition(toPlane * position + origin) - origin);
+  return sampleInput(${isInputExtended ? 'rest' : 'compressOverscan(rest)'});
 }
-${COPY_PASS.source}`;
+`;
+}
+
+/** Returns the longest displacement, in artwork units. */
+function getMaxOffset({ design, size }: FrameRequest): number {
+  'worklet';
+  const { x, y } = getHalfExtent(size);
+  return getAmplitude(design.motion) * 2 * Math.max(x, y);
+}
 
 function createDisplacementPass(
   displacement: Displacement,
-  { design, size }: FrameRequest,
-  density: number,
+  request: FrameRequest,
+  { density, maxAxisDensity, axis }: ShaderPass,
 ): ShaderPass {
   'worklet';
   const { xAxis, yAxis, origin } = invertTransform(
-    getArtworkTransform(design, size),
+    getArtworkTransform(request.design, request.size),
   );
-  const { x, y } = getHalfExtent(size);
   return {
-    source: buildDisplacementShader(displacement, false) + DISPLACE_SOURCE,
+    source:
+      buildDisplacementShader(displacement, false) +
+      buildDisplaceSource(axis !== undefined),
     uniforms: {
       ...getDisplacementUniforms(displacement),
       artworkToPlane: [xAxis.x, xAxis.y, yAxis.x, yAxis.y],
       planeOrigin: origin,
     },
-    sampleRadius: getAmplitude(design.motion) * 2 * Math.max(x, y),
-    isDisplacing: true,
+    sampleRadius: getMaxOffset(request),
+    sampleCount: 1,
     density,
+    maxAxisDensity,
   };
 }
 
@@ -77,6 +92,30 @@ function countCarriedLayers(
   return warpFlags.lastIndexOf(true) + 1;
 }
 
+/** Returns whether the frames of a playback can share one stored resting picture. */
+function canStoreRestingPicture(
+  request: FrameRequest,
+  carriedCount: number,
+): boolean {
+  'worklet';
+  const { design, size, isPlayback } = request;
+  if (!isPlayback || design.motion.colorShift > 0) {
+    return false;
+  }
+  const { width, height } = request.region ?? size;
+  const margin = (getMaxOffset(request) + OVERSCAN) * getPixelsPerUnit(size);
+  // Interpolating stored grain would weaken it.
+  return (
+    Math.max(width, height) + 2 * margin <= MAX_SURFACE_EDGE &&
+    !design.effects
+      .slice(0, carriedCount)
+      .some(
+        ({ visible, animated, type }) =>
+          visible && (animated || type === 'grain'),
+      )
+  );
+}
+
 /** Returns the passes that draw `mesh` and the design's layers at the time of `request`. */
 export function listMovedPasses(
   mesh: SolvedMesh,
@@ -94,19 +133,28 @@ export function listMovedPasses(
   );
   const movedRequest = { ...request, design: { ...design, effects } };
 
-  // Inside the mesh's own pass the displacement is cheapest, and resamples no edge.
-  if (carriedCount === 0) {
+  const hasStaticInput = canStoreRestingPicture(request, carriedCount);
+
+  // Inside the mesh's own pass the displacement resamples no edge.
+  if (carriedCount === 0 && !hasStaticInput) {
     const meshPass = createMeshPass(mesh, design, size, displacement);
     if (countUniformVectors(meshPass) <= MAX_MESH_VECTOR_COUNT) {
       return listFramePasses(meshPass, movedRequest);
     }
   }
+  // An `axis` extends the mesh past the overscan, as far as the displacement reads.
+  const axis = carriedCount === 0 ? X_AXIS : undefined;
   return listFramePasses(
-    createMeshPass(mesh, design, size),
+    { ...createMeshPass(mesh, design, size), axis },
     movedRequest,
-    (layerId, density) =>
+    (layerId, input) =>
       layerId === effects[carriedCount - 1]?.id
-        ? [createDisplacementPass(displacement, request, density)]
+        ? [
+            {
+              ...createDisplacementPass(displacement, request, input),
+              hasStaticInput,
+            },
+          ]
         : [],
   );
 }

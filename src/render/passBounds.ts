@@ -14,7 +14,7 @@ import { MAX_SUPERSAMPLING_RADIUS } from './inputShader';
 import { getAxisDensity, X_AXIS } from './texelGrid';
 
 /** The texture limit of the smallest GPUs, less the texels added by rounding outward. */
-const MAX_SURFACE_EDGE = 4096 - 4;
+export const MAX_SURFACE_EDGE = 4096 - 4;
 /** `getFittingDensity` stays above this, because no extent is as long as 8 units. */
 const MIN_FITTING_DENSITY = MAX_SURFACE_EDGE / 8;
 

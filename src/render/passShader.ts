@@ -6,8 +6,9 @@ export const OVERSCAN = 0.1;
 
 /** Declared once in a shader, for all of its passes. */
 export const SHARED_DECLARATIONS = `
-uniform float2 halfExtent;  // Half of the artwork's size.
-uniform float density;      // Texels per unit of the surface, on its denser axis.
+uniform float density;  // Texels per unit of the surface, on its denser axis.
+
+float2 halfExtent;  // Half of the artwork's size.
 
 const float OVERSCAN = ${OVERSCAN};
 const float3 LUMA_WEIGHTS = float3(0.25, 0.65, 0.1);

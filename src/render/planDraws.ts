@@ -48,6 +48,8 @@ interface Usage {
   evaluationCount: number;
   /** Some pass samples away from its own position. */
   isDisplaced: boolean;
+  /** The output is the same in later frames. */
+  isStatic?: boolean;
 }
 
 /** Returns extents at least as large as those of any tile of `size`, so that all tiles get one plan. */
@@ -90,7 +92,7 @@ function shouldInline(pass: FramePass, extent: Extent, usage: Usage): boolean {
     return usage.evaluationCount <= MAX_EVALUATION_COUNT;
   }
   if (
-    pass.isReusable ||
+    usage.isStatic ||
     isWorthStoring(density, usage.grid.density) ||
     (pass.detail && usage.isDisplaced)
   ) {
@@ -123,7 +125,8 @@ function gatherPasses(
       continue;
     }
     const pass = getItem(framePasses, index);
-    const usage = { grid, evaluationCount, isDisplaced };
+    const isStatic = pass.isReusable || framePasses[index + 1]?.hasStaticInput;
+    const usage = { grid, evaluationCount, isDisplaced, isStatic };
     const isInlined =
       index === outputIndex ||
       (shouldInline(pass, getItem(largestExtents, index), usage) &&

@@ -9,10 +9,15 @@ const MAX_PROGRAM_COUNT = 128;
 /** Compiled shaders, least recently used first. */
 export type ProgramCache = Map<string, SkRuntimeEffect>;
 
-export function getProgram(cache: ProgramCache, draw: Draw): SkRuntimeEffect {
+export function getProgram(
+  cache: ProgramCache,
+  draw: Draw,
+  isOpaque: boolean,
+): SkRuntimeEffect {
   'worklet';
-  const key = getShaderKey(draw);
-  const program = cache.get(key) ?? compileShader(buildDrawShader(draw));
+  const key = getShaderKey(draw, isOpaque);
+  const program =
+    cache.get(key) ?? compileShader(buildDrawShader(draw, isOpaque));
   cache.delete(key);
   cache.set(key, program);
   if (cache.size > MAX_PROGRAM_COUNT) {

@@ -81,8 +81,11 @@ function createPaint(
   matrix: SkMatrix,
 ): SkPaint {
   'worklet';
-  const program = getProgram(programs, draw);
-  const uniformValues = processUniforms(program, getDrawUniforms(draw, plan));
+  const program = getProgram(programs, draw, plan.isOpaque);
+  const uniformValues = processUniforms(
+    program,
+    getDrawUniforms(draw, plan.halfExtent),
+  );
   const children = inputs.map(input =>
     createInputShader(input, draw, plan.halfExtent),
   );

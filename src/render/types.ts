@@ -23,6 +23,11 @@ export interface FrameRequest {
    * kept on a surface, which softens fine detail that the layer displaces.
    */
   editedLayerId?: string;
+  /**
+   * Only `timeSec` changes from frame to frame. The resting picture is kept on a
+   * surface and displaced, which widens a hard edge by up to a pixel.
+   */
+  isPlayback?: boolean;
 }
 
 /**

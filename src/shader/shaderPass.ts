@@ -28,6 +28,8 @@ export interface ShaderPass {
   isDisplacing?: boolean;
   /** The input samples per texel, for a `source` that calls `sampleInput`. */
   sampleCount?: number;
+  /** Later frames have the same input, so it is stored rather than inlined. */
+  hasStaticInput?: boolean;
   /** The output has a pattern as fine as a pixel, which interpolation would weaken. */
   hasFinePattern?: boolean;
   /** Texels per unit that the output needs. `Infinity` means full resolution. */

@@ -11,7 +11,7 @@ import { useServices } from '../../providers/servicesContext';
 import { getVisibleRegion } from '../../render/visibleRegion';
 import type { ViewFrame } from '../../services/platformViews';
 import type { Rect, Size } from '../../utils/geometry';
-import { findEditedLayerId } from './editedLayer';
+import { findEditedLayerId, hasOnlyPhaseChanged } from './canvasChanges';
 import { useAdaptiveDensity } from './useAdaptiveDensity';
 
 type ReadableValue<Value> = Pick<DerivedValue<Value>, 'get'>;
@@ -49,7 +49,8 @@ export const LiveCanvas = memo(function LiveCanvas({
   const isInForeground = useIsAppInForeground();
   const { density, hasRepeatedChanges, recordChange, resetMeasurements } =
     useAdaptiveDensity(isDragging);
-  const lastEditedLayerId = useSharedValue<string | undefined>(undefined);
+  const editedLayerId = useSharedValue<string | undefined>(undefined);
+  const isPlayback = useSharedValue(false);
 
   useAnimatedReaction(
     () => ({
@@ -59,7 +60,8 @@ export const LiveCanvas = memo(function LiveCanvas({
     }),
     (current, previous) => {
       if (previous) {
-        lastEditedLayerId.set(findEditedLayerId(current, previous));
+        editedLayerId.set(findEditedLayerId(current, previous));
+        isPlayback.set(hasOnlyPhaseChanged(current, previous));
         if (
           countVisibleLayers(current.design) <
           countVisibleLayers(previous.design)
@@ -83,11 +85,13 @@ export const LiveCanvas = memo(function LiveCanvas({
     }
     const { size, region, destination } = visible;
     const timeSec = loopPhase.get() * design.get().motion.durationSec;
-    const editedLayerId = hasRepeatedChanges.get()
-      ? lastEditedLayerId.get()
-      : undefined;
+    // A canvas at rest is drawn without reuse, as a still is.
+    const reuse = hasRepeatedChanges.get() && {
+      editedLayerId: editedLayerId.get(),
+      isPlayback: isPlayback.get(),
+    };
     return {
-      request: { design: design.get(), timeSec, size, region, editedLayerId },
+      request: { design: design.get(), timeSec, size, region, ...reuse },
       destination,
     };
   });

@@ -92,7 +92,7 @@ function getStrips(
   const { xAxis, yAxis } = artworkToPlane;
   const { x, y } = getHalfExtent(size);
   // Motion brings in parts of a fold that rest outside the artwork.
-  const extentScale = displacement ? 1 + 2 * MAX_AMPLITUDE : 1;
+  const extentScale = 1 + 2 * MAX_AMPLITUDE;
   const grid = {
     corners: [-1, 1].flatMap(signX =>
       [-1, 1].map(signY =>

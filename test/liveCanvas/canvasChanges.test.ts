@@ -1,4 +1,7 @@
-import { findEditedLayerId } from '../../src/components/liveCanvas/editedLayer';
+import {
+  findEditedLayerId,
+  hasOnlyPhaseChanged,
+} from '../../src/components/liveCanvas/canvasChanges';
 import { createVividGrid, withLayers } from '../render/support/designs';
 
 const PREVIOUS = {
@@ -33,4 +36,16 @@ test('no layer is edited alone when a point moves too', () => {
   const inputs = editGrain();
   inputs.design.points[0].x += 0.1;
   expect(findEditedLayerId(inputs, PREVIOUS)).toBeUndefined();
+});
+
+test('playback changes only the phase', () => {
+  expect(hasOnlyPhaseChanged({ ...PREVIOUS, loopPhase: 0.1 }, PREVIOUS)).toBe(
+    true,
+  );
+});
+
+test('an edit during playback changes more than the phase', () => {
+  expect(
+    hasOnlyPhaseChanged({ ...editGrain(), loopPhase: 0.1 }, PREVIOUS),
+  ).toBe(false);
 });

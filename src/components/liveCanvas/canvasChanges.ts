@@ -23,3 +23,15 @@ export function findEditedLayerId(
     ? editedLayer.id
     : undefined;
 }
+
+export function hasOnlyPhaseChanged(
+  current: CanvasInputs,
+  previous: CanvasInputs,
+): boolean {
+  'worklet';
+  const { loopPhase } = previous;
+  return (
+    current.loopPhase !== loopPhase &&
+    isSameData({ ...current, loopPhase }, previous)
+  );
+}
