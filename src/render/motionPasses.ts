@@ -5,6 +5,8 @@ import {
 } from '../composition/animate/displacement';
 import { getAmplitude } from '../composition/animate/loop';
 import type { EffectLayer } from '../document/types';
+import { EFFECTS } from '../effects/registry';
+import { resolveEffectParams } from '../effects/resolveEffectParams';
 import { getHalfExtent, getPixelsPerUnit } from '../shader/artworkUnits';
 import type { ShaderPass } from '../shader/shaderPass';
 import { invertTransform } from '../utils/affineTransform';
@@ -25,7 +27,6 @@ import { countUniformVectors } from './uniformCount';
 /** OpenGL ES 3 guarantees 224. The rest is left for the uniforms that every shader has. */
 const MAX_MESH_VECTOR_COUNT = 216;
 
-// The texel's footprint is left as it is, since moving it would triple the pass's cost.
 function buildDisplaceSource(isInputExtended: boolean): string {
   'worklet';
   return `
@@ -35,7 +36,12 @@ uniform float2 planeOrigin;
 float4 getColor(float2 position, float4 inputColor) {
   float2x2 toPlane = artworkToPlane;
   float2 origin = planeOrigin;
-  float2 rest = inverse(toPlane) * (getRestPosition(toPlane * position + origin) - origin);
+  float2x2 toArtwork = inverse(toPlane);
+  float2 plane = toPlane * position + origin;
+  float2x2 pixelAxes = toPlane * footprint;
+  moveToRest(plane, pixelAxes);
+  footprint = toArtwork * pixelAxes;
+  float2 rest = toArtwork * (plane - origin);
   return sampleInput(${isInputExtended ? 'rest' : 'compressOverscan(rest)'});
 }
 `;
@@ -59,7 +65,7 @@ function createDisplacementPass(
   );
   return {
     source:
-      buildDisplacementShader(displacement, false) +
+      buildDisplacementShader(displacement, true) +
       buildDisplaceSource(axis !== undefined),
     uniforms: {
       ...getDisplacementUniforms(displacement),
@@ -74,8 +80,8 @@ function createDisplacementPass(
 }
 
 /**
- * Returns how many of the lowest layers travel with the mesh. A Noise warp over
- * the whole picture makes shapes of its own, so it travels, with all below it.
+ * Returns how many of the lowest layers travel with the mesh. A layer that makes
+ * shapes of its own over the whole picture travels, with all below it.
  * It would carry a pinned fold's edge away from where the plane is held still.
  */
 function countCarriedLayers(
@@ -87,7 +93,10 @@ function countCarriedLayers(
     return 0;
   }
   const warpFlags = layers.map(
-    layer => layer.type === 'warp' && layer.visible && !isBlended(layer),
+    layer =>
+      EFFECTS[layer.type].isCarriedByMotion?.(resolveEffectParams(layer)) &&
+      layer.visible &&
+      !isBlended(layer),
   );
   return warpFlags.lastIndexOf(true) + 1;
 }
