@@ -1,5 +1,6 @@
 import { areColorsEqual } from '../color/equality';
 import type { Color } from '../color/types';
+import { changeAspectRatio } from '../composition/framing';
 import type { AspectRatio } from '../document/aspectRatio';
 import type { Project } from '../document/types';
 
@@ -7,9 +8,7 @@ export function setAspectRatio(
   project: Project,
   aspectRatio: AspectRatio,
 ): Project {
-  return aspectRatio === project.aspectRatio
-    ? project
-    : { ...project, aspectRatio };
+  return changeAspectRatio(project, aspectRatio);
 }
 
 export function setBackgroundColor(

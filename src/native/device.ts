@@ -19,6 +19,7 @@ const FEEDBACK_TYPES = {
   grab: 'impactLight',
   add: 'impactMedium',
   reorder: 'selection',
+  snap: 'selection',
   success: 'notificationSuccess',
 } as const;
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { changeAspectRatio } from '../composition/framing';
 import { createProjectIdentity } from '../document/projectIdentity';
 import { projectSchema } from '../document/schema';
 import type { Project } from '../document/types';
@@ -31,10 +32,9 @@ export function createProjectFromPreset(
   // Parsing makes a deep copy, and Hermes has no `structuredClone`.
   const template = v.parse(projectSchema, preset.projectTemplate);
   return {
-    ...template,
+    ...changeAspectRatio(template, aspectRatio),
     ...createProjectIdentity(),
     name: preset.name,
-    aspectRatio,
     points: template.points.map(point => ({ ...point, id: createId() })),
     folds: template.folds.map(fold => ({ ...fold, id: createId() })),
     effects: template.effects.map(layer => ({ ...layer, id: createId() })),

@@ -17,7 +17,7 @@ export interface DeviceMemory {
   getAvailableByteCount(): number | null;
 }
 
-export type HapticEvent = 'grab' | 'add' | 'reorder' | 'success';
+export type HapticEvent = 'grab' | 'add' | 'reorder' | 'snap' | 'success';
 
 export interface Haptics {
   playFeedback(event: HapticEvent): void;

@@ -156,12 +156,12 @@ test.describe('in the Editor', () => {
     const doneButton = getButton(page, 'Done');
     await getHandle(page, 5).tap();
 
-    for (const [tab, name] of [
-      [null, /^Custom colour/],
-      ['Colours', /^Swatch 1/],
-      ['Canvas', /^Custom/],
+    for (const [tabs, name] of [
+      [[], /^Custom colour/],
+      [['Colours'], /^Swatch 1/],
+      [['Canvas', 'Background'], /^Custom/],
     ]) {
-      if (tab) {
+      for (const tab of tabs) {
         await selectTab(page, tab);
       }
       await page.getByRole('button', { name }).tap();

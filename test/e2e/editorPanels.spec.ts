@@ -188,6 +188,7 @@ test('a transparent fill shows a checkerboard through translucent points', async
 }) => {
   await openEditor(page, createFlatProject('#FF000000'));
   await selectTab(page, 'Canvas');
+  await selectTab(page, 'Background');
   await selectOption(page, 'Transparent');
   await expect(async () => {
     const { data } = await readCanvasPixels(page);

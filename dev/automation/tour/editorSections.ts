@@ -20,8 +20,6 @@ export async function tourMesh(page: Page, visitStop: VisitStop) {
   await pressButton(page, 'Done');
   await selectTab(page, 'Mesh');
   await visitStop('mesh-folded');
-  await selectTab(page, 'Canvas');
-  await visitStop('canvas');
   await leaveEditor(page);
 }
 

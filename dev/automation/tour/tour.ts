@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getButton } from '../app';
+import { tourCanvas } from './canvasSection';
 import { tourColors } from './colorsSection';
 import {
   tourEffects,
@@ -28,6 +29,7 @@ const SECTIONS = {
   folds: tourFolds,
   colors: tourColors,
   motion: tourMotion,
+  canvas: tourCanvas,
   preview: tourPreview,
   export: tourExport,
   unsaved: tourUnsaved,

@@ -13,6 +13,8 @@ export type EditorTool = 'mesh' | 'colors' | 'effects' | 'motion' | 'canvas';
 
 export type MeshSection = 'points' | 'folds' | 'blend';
 
+export type CanvasSection = 'shape' | 'reframe' | 'background';
+
 export interface EditorState extends History {
   /** May name a point that an undo has removed; read it with `getSelectedPoint`. */
   selectedPointId: string | null;
@@ -20,6 +22,7 @@ export interface EditorState extends History {
   selectedFoldId: string | null;
   activeTool: EditorTool;
   meshSection: MeshSection;
+  canvasSection: CanvasSection;
   /** True while a drag on the stage draws a new curve. */
   isDrawingFold: boolean;
   isPlaying: boolean;
@@ -35,6 +38,7 @@ export interface EditorActions {
   selectFold(foldId: string | null): void;
   selectTool(tool: EditorTool): void;
   selectMeshSection(section: MeshSection): void;
+  selectCanvasSection(section: CanvasSection): void;
   setDrawingFold(isDrawingFold: boolean): void;
   setPlaying(isPlaying: boolean): void;
 }
@@ -46,6 +50,7 @@ export function createEditorStore(project: Project): StoreApi<EditorState> {
     selectedFoldId: null,
     activeTool: 'mesh',
     meshSection: 'points',
+    canvasSection: 'shape',
     isDrawingFold: false,
     isPlaying: false,
   }));
@@ -84,6 +89,8 @@ export function createEditorActions(
       updateState(() => ({ activeTool, isDrawingFold: false })),
     selectMeshSection: meshSection =>
       updateState(() => ({ meshSection, isDrawingFold: false })),
+    selectCanvasSection: canvasSection =>
+      updateState(() => ({ canvasSection })),
     setDrawingFold: isDrawingFold =>
       updateState(() => ({ isDrawingFold, selectedFoldId: null })),
     setPlaying: isPlaying => store.setState({ isPlaying }),

@@ -243,6 +243,65 @@ describe('gestures', () => {
   });
 });
 
+describe('reframing', () => {
+  const getFrame = () => editor.store.getState().project.frame;
+  /** Each position is an `[x, y]` tuple of fractions, and its index is the finger's id. */
+  const sendTouches = (callbackName: string, ...positions) =>
+    sendGestureEvent(
+      { type: 'pan' },
+      callbackName,
+      createTouchEvent(
+        ...positions.map(([x, y], id) => ({ ...toTouch(x, y), id })),
+      ),
+    );
+
+  beforeEach(() => {
+    act(() => editor.selectTool('canvas'));
+    act(() => editor.selectCanvasSection('reframe'));
+    sendTouches('onTouchesDown', [0.2, 0.5]);
+    sendTouches('onTouchesMove', [0.4, 0.5]);
+  });
+
+  test('a drag edits only the live project until it is released', () => {
+    expect(editor.liveProject.get().frame.offsetX).toBeCloseTo(0.2);
+    expect(getFrame().offsetX).toBe(0);
+  });
+
+  test('a finger that lands, pinches and lifts is part of the same undo step', () => {
+    sendTouches('onTouchesDown', [0.4, 0.5], [0.6, 0.5]);
+    sendTouches('onTouchesMove', [0.3, 0.5], [0.7, 0.5]);
+    sendTouches('onTouchesUp', [0.3, 0.5], [0.7, 0.5]);
+    sendTouches('onTouchesMove', [0.3, 0.5]);
+    sendTouches('onTouchesMove', [0.3, 0.8]);
+    sendTouches('onFinalize');
+
+    expect(getFrame()).toMatchObject({
+      offsetX: expect.closeTo(0.4),
+      offsetY: expect.closeTo(0.3),
+      scale: expect.closeTo(2),
+    });
+    expect(editor.store.getState().undoStack).toHaveLength(1);
+  });
+
+  test('an undo during a drag reverts it and ignores the rest of it', () => {
+    act(() => editor.undo());
+    sendTouches('onTouchesMove', [0.9, 0.5]);
+    sendTouches('onFinalize');
+    expect(editor.liveProject.get().frame.offsetX).toBe(0);
+  });
+
+  test('leaving the section during a drag commits what was shown', () => {
+    act(() => editor.selectCanvasSection('shape'));
+    expect(getFrame().offsetX).toBeCloseTo(0.2);
+  });
+
+  test('reaching the centre plays a haptic', () => {
+    services.haptics.playFeedback.mockClear();
+    sendTouches('onTouchesMove', [0.21, 0.5]);
+    expect(services.haptics.playFeedback.mock.calls).toEqual([['snap']]);
+  });
+});
+
 describe('playback', () => {
   beforeEach(() => {
     fireEvent.press(screen.getByRole('button', { name: 'Play' }), {

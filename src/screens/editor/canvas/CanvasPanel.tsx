@@ -1,97 +1,38 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { areColorsEqual } from '../../../color/equality';
-import type { Color } from '../../../color/types';
-import { AppText } from '../../../components/AppText';
-import { AspectRatioPicker } from '../../../components/AspectRatioPicker';
-import { Card } from '../../../components/Card';
-import { SectionHeader } from '../../../components/SectionHeader';
-import type { ProjectEdit } from '../../../document/types';
-import { setAspectRatio, setBackgroundColor } from '../../../edits/canvas';
-import { ColorEditor } from '../colors/ColorEditor';
 import { useEditor, useEditorState } from '../editorContext';
-import { PanelScrollView } from '../PanelScrollView';
-import { SwatchChoices } from '../SwatchChoices';
-import { usePanelShape } from '../usePanelShape';
-import { getFillChoices } from './fillChoices';
+import type { CanvasSection } from '../editorStore';
+import { SectionTabs, type SectionTab } from '../SectionTabs';
+import { BackgroundColorPage, BackgroundSection } from './BackgroundSection';
+import { ReframeSection } from './ReframeSection';
+import { ShapeSection } from './ShapeSection';
 
-const FILL_LABEL = 'Background fill';
-
-function createFillEdit(color: Color): ProjectEdit {
-  return project => setBackgroundColor(project, color);
-}
+const TABS: SectionTab<CanvasSection>[] = [
+  { section: 'shape', label: 'Shape' },
+  { section: 'reframe', label: 'Reframe' },
+  { section: 'background', label: 'Background' },
+];
 
 export function CanvasPanel() {
-  const { applyEdit } = useEditor();
-  const aspectRatio = useEditorState(state => state.project.aspectRatio);
-  const fill = useEditorState(state => state.project.backgroundColor);
-  const palette = useEditorState(state => state.project.palette);
-  const { isTall } = usePanelShape();
-  const [isPickingFill, setIsPickingFill] = useState(false);
+  const { selectCanvasSection } = useEditor();
+  const section = useEditorState(state => state.canvasSection);
+  const [isPickingColor, setIsPickingColor] = useState(false);
 
-  if (isPickingFill) {
-    return (
-      <ColorEditor
-        title={FILL_LABEL}
-        initialColor={fill}
-        createEdit={createFillEdit}
-        onClose={() => setIsPickingFill(false)}
-      />
-    );
-  }
-
-  const choices = getFillChoices(palette, fill);
-  const ratioPicker = (
-    <AspectRatioPicker
-      hasTwoRows={isTall}
-      value={aspectRatio}
-      onChange={ratio =>
-        applyEdit('Aspect ratio', project => setAspectRatio(project, ratio))
-      }
-    />
-  );
-  const fillHint = (
-    <AppText variant="caption" color="textMuted">
-      Shows through points that are not fully opaque
-    </AppText>
-  );
-  const fillPicker = (
-    <SwatchChoices
-      label={FILL_LABEL}
-      choices={choices}
-      selectedIndex={choices.findIndex(({ swatch }) =>
-        areColorsEqual(swatch, fill),
-      )}
-      onSelect={swatch => applyEdit(FILL_LABEL, createFillEdit(swatch))}
-      onPickCustom={() => setIsPickingFill(true)}
-    />
-  );
-
-  if (isTall) {
-    return (
-      <PanelScrollView>
-        <Card>
-          <SectionHeader icon="crop" title="Aspect ratio" />
-          {ratioPicker}
-        </Card>
-        <Card>
-          <SectionHeader icon="color-fill" title={FILL_LABEL} />
-          {fillHint}
-          {fillPicker}
-        </Card>
-      </PanelScrollView>
-    );
+  if (isPickingColor) {
+    return <BackgroundColorPage onClose={() => setIsPickingColor(false)} />;
   }
   return (
-    <PanelScrollView>
-      {ratioPicker}
-      <View style={styles.fill}>
-        <AppText variant="label">{FILL_LABEL}</AppText>
-        {fillHint}
-      </View>
-      {fillPicker}
-    </PanelScrollView>
+    <>
+      <SectionTabs
+        label="Canvas sections"
+        tabs={TABS}
+        activeSection={section}
+        onSelect={selectCanvasSection}
+      />
+      {section === 'shape' && <ShapeSection />}
+      {section === 'reframe' && <ReframeSection />}
+      {section === 'background' && (
+        <BackgroundSection onPickColor={() => setIsPickingColor(true)} />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ fill: { gap: 2 } });
