@@ -24,6 +24,14 @@ export function getSquaredError({ mean, bins }: Cluster): number {
   return sumBy(bins, bin => bin.weight * getSquaredDistance(bin, mean));
 }
 
+/** Returns the clusters in descending order of their squared error. */
+export function sortByError(clusters: Cluster[]): Cluster[] {
+  return clusters
+    .map(cluster => ({ cluster, error: getSquaredError(cluster) }))
+    .sort((first, second) => second.error - first.error)
+    .map(({ cluster }) => cluster);
+}
+
 /** Returns a function that measures a bin along the axis of greatest variance. */
 function createAxisProjection({ mean, bins }: Cluster): (bin: Lab) => number {
   let axis = INITIAL_AXIS;

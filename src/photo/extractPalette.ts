@@ -1,26 +1,15 @@
 import type { Color } from '../color/types';
 import { findMaxBy, sumBy } from '../utils/aggregate';
-import {
-  getSquaredError,
-  sliceBins,
-  splitCluster,
-  type Cluster,
-} from './clusters';
+import { sliceBins, sortByError, splitCluster, type Cluster } from './clusters';
 import { collectColorBins } from './colorBins';
 import { MAX_FLAT_COLOR_COUNT } from './flatColors';
 import { runKMeans } from './kMeans';
 import { convertLabToColor, getSquaredDistance, type ColorBin } from './lab';
+import { relocateCluster } from './relocateCluster';
 
-const MIN_CLUSTER_FRACTION = 0.02;
+export const MIN_CLUSTER_FRACTION = 0.02;
 /** Clusters closer than this in Lab would be duplicate swatches. */
 const MIN_SWATCH_DISTANCE = 3;
-
-function sortByError(clusters: Cluster[]): Cluster[] {
-  return clusters
-    .map(cluster => ({ cluster, error: getSquaredError(cluster) }))
-    .sort((first, second) => second.error - first.error)
-    .map(({ cluster }) => cluster);
-}
 
 /** Drops clusters below `minWeight`, and those that duplicate a larger one. */
 function filterClusters(clusters: Cluster[], minWeight: number): Cluster[] {
@@ -73,8 +62,12 @@ function findClusters(
     clusterCount,
     0,
   ).map(({ mean }) => mean);
-  const clusters = filterClusters(runKMeans(bins, seeds), minWeight);
-  return splitUntilCount(clusters, clusterCount, minWeight);
+  const clusters = relocateCluster(bins, runKMeans(bins, seeds));
+  return splitUntilCount(
+    filterClusters(clusters, minWeight),
+    clusterCount,
+    minWeight,
+  );
 }
 
 /**

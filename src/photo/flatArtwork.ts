@@ -2,11 +2,24 @@ import type { PixelBuffer } from '../render/types';
 import type { Size } from '../utils/geometry';
 import { createRandomSource } from '../utils/random';
 import { findFlatColors, matchFlatColor } from './flatColors';
-import { readAlpha, readRgb } from './rgb';
+import {
+  getRgbDistance,
+  isDistinctFrom,
+  readAlpha,
+  readNeighborRgb,
+  readRgb,
+} from './rgb';
 
 const INSPECTED_PIXEL_COUNT = 1024;
 const MAX_ATTEMPT_COUNT = 8 * INSPECTED_PIXEL_COUNT;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+const SOLID_AREA_OFFSETS = [-2, 2];
+const MAX_SOLID_AREA_DISTANCE = 20;
+
+export interface PhotoSample extends PixelBuffer {
+  /** True when marks of a rare colour became transparent. */
+  hasOmittedColors?: boolean;
+}
 
 /** Returns the indices of random visible pixels; the same ones for the same image. */
 function sampleVisiblePixels(image: PixelBuffer): number[] {
@@ -45,6 +58,22 @@ function selectPixelIndices(source: Size, target: Size): number[] {
   return indices;
 }
 
+/** False on an antialiased edge and on a compression artefact. */
+function isInSolidArea(image: PixelBuffer, pixelIndex: number): boolean {
+  const color = readRgb(image, pixelIndex);
+  return SOLID_AREA_OFFSETS.every(rowOffset =>
+    SOLID_AREA_OFFSETS.every(columnOffset => {
+      const neighbor = readNeighborRgb(
+        image,
+        pixelIndex,
+        columnOffset,
+        rowOffset,
+      );
+      return getRgbDistance(color, neighbor) <= MAX_SOLID_AREA_DISTANCE;
+    }),
+  );
+}
+
 /**
  * Downscales flat-colour artwork to `size` without mixing its colours; pixels on
  * antialiased edges become transparent. Returns null for any other image.
@@ -52,7 +81,7 @@ function selectPixelIndices(source: Size, target: Size): number[] {
 export function downscaleFlatArtwork(
   image: PixelBuffer,
   { width, height }: Size,
-): PixelBuffer | null {
+): PhotoSample | null {
   const flatColors = findFlatColors(image, sampleVisiblePixels(image));
   if (!flatColors) {
     return null;
@@ -60,14 +89,17 @@ export function downscaleFlatArtwork(
 
   const indices = selectPixelIndices(image, { width, height });
   const output = new DataView(new ArrayBuffer(indices.length * 4));
+  let hasOmittedColors = false;
   indices.forEach((sourceIndex, outputIndex) => {
-    const color = matchFlatColor(flatColors, readRgb(image, sourceIndex));
-    if (color !== undefined) {
-      output.setUint32(
-        outputIndex * 4,
-        (color << 8) | readAlpha(image, sourceIndex),
-      );
+    const color = readRgb(image, sourceIndex);
+    const alpha = readAlpha(image, sourceIndex);
+    const flatColor = matchFlatColor(flatColors, color);
+    if (flatColor !== undefined) {
+      output.setUint32(outputIndex * 4, (flatColor << 8) | alpha);
+    } else if (alpha === 255 && isDistinctFrom(flatColors.colors, color)) {
+      hasOmittedColors ||= isInSolidArea(image, sourceIndex);
     }
   });
-  return { width, height, pixels: new Uint8Array(output.buffer) };
+  const pixels = new Uint8Array(output.buffer);
+  return { width, height, pixels, hasOmittedColors };
 }

@@ -4,7 +4,7 @@ import type { PhotoService } from '../services/photoService';
 import type { Services } from '../services/services';
 import { UserFacingError } from '../utils/errors';
 import type { Size } from '../utils/geometry';
-import { downscaleFlatArtwork } from './flatArtwork';
+import { downscaleFlatArtwork, type PhotoSample } from './flatArtwork';
 import {
   detectImageFormat,
   SIGNATURE_BYTE_COUNT,
@@ -27,7 +27,7 @@ export interface Photo {
   /** The upright size of the original, in pixels. */
   size: Size;
   /** The downscaled copy that colours are taken from. */
-  sample: PixelBuffer;
+  sample: PhotoSample;
 }
 
 function assertSizeAllowed({ width, height }: Size): void {
@@ -64,7 +64,7 @@ async function decodeSample(
   photos: PhotoService,
   file: ExternalFile,
   { width, height }: Size,
-): Promise<PixelBuffer> {
+): Promise<PhotoSample> {
   const averaged = await photos.decodePhoto(file, SAMPLE_LONG_EDGE);
   const isPossibleArtwork =
     file.byteCount <= MAX_ARTWORK_BYTE_COUNT ||

@@ -1,6 +1,9 @@
 import type { PixelBuffer } from '../render/types';
 import { clamp } from '../utils/math';
 
+/** It exceeds the ringing of a JPEG. */
+const MIN_DISTINCT_DISTANCE = 48;
+
 /** An 8-bit sRGB colour as 0xRRGGBB. */
 export type PackedRgb = number;
 
@@ -38,6 +41,12 @@ export function getRgbDistance(first: PackedRgb, second: PackedRgb): number {
   const g = ((first >> 8) & 255) - ((second >> 8) & 255);
   const b = (first & 255) - (second & 255);
   return Math.sqrt(r * r + g * g + b * b);
+}
+
+export function isDistinctFrom(colors: PackedRgb[], color: PackedRgb): boolean {
+  return colors.every(
+    other => getRgbDistance(other, color) >= MIN_DISTINCT_DISTANCE,
+  );
 }
 
 /** Returns the fraction of pixels that equal the previous one or the one above. */

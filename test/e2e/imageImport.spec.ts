@@ -10,6 +10,7 @@ import {
   STRIPE_HEX_COLORS,
   toSharpImage,
 } from '../support/images';
+import { createLogo } from '../support/logo';
 import { getButton, readStoredProjects, selectOption } from './support/app';
 import { getTapPosition, tapTwice } from './support/doubleTap';
 import { leaveEditor, readSavedProject, waitForEditor } from './support/editor';
@@ -139,6 +140,50 @@ test('a file that cannot be used is refused with its cause', async ({
     await expect(page.getByRole('alert')).toHaveText(expected);
   }
   await expect(getButton(page, 'Create')).toBeHidden();
+});
+
+test('a refusal names its file while the previous photo is shown', async ({
+  page,
+}) => {
+  await openImageImport(page);
+  await pickImage(page, await createStripeFile());
+  await pickImage(page, { ...toFile(Buffer.from('Eggs')), name: 'list.png' });
+
+  await expect(page.getByRole('alert')).toContainText(
+    "“list.png” wasn't opened. This file isn't an image",
+  );
+  await expect(getPaletteColors(page)).toHaveCount(5);
+});
+
+test('a logo with small marks is told that they cover too little', async ({
+  page,
+}) => {
+  await openImageImport(page);
+  await pickImage(page, toFile(await createLogo(0.01).png().toBuffer()));
+
+  await expect(page.getByRole('alert')).toContainText(
+    'The other colours cover too little of this image',
+  );
+});
+
+test('a panorama is shown whole', async ({ page }) => {
+  const panorama = toSharpImage(createStripes(STRIPE_HEX_COLORS, 2000, 400));
+  await openImageImport(page);
+  await pickImage(page, toFile(await panorama.png().toBuffer()));
+
+  const photo = page.getByRole('img', { name: 'Photo', exact: true });
+  const { width, height } = await photo.boundingBox();
+  expect(width / height).toBeCloseTo(5, 1);
+});
+
+test("a photo's palette can be kept", async ({ page }) => {
+  await openImageImport(page);
+  await pickImage(page, await createStripeFile());
+  await getButton(page, 'Keep palette').tap();
+  await page.getByRole('textbox').fill('Stripes');
+  await page.keyboard.press('Enter');
+
+  await expect(getButton(page, 'Kept palette')).toBeVisible();
 });
 
 test('a Display P3 profile is honoured', async ({ page }) => {

@@ -65,7 +65,8 @@ export function ImageImportScreen({
         </View>
         <View style={layout.controls}>
           <PaletteCard
-            palette={project?.palette}
+            photo={photo}
+            palette={project?.palette ?? []}
             swatchCount={swatchCount}
             onChangeSwatchCount={setSwatchCount}
             style={layout.palette}
@@ -73,7 +74,7 @@ export function ImageImportScreen({
           <View style={[styles.actions, layout.actions]}>
             <SourcePicker
               status={status}
-              isPrimary={!photo}
+              hasPhoto={photo !== null}
               onPick={pickImage}
             />
             {project && (

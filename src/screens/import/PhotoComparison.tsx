@@ -6,10 +6,10 @@ import type { Project } from '../../document/types';
 import type { Photo } from '../../photo/loadPhoto';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS } from '../../theme/tokens';
-import { fitAspectInside, type Size } from '../../utils/geometry';
+import type { Size } from '../../utils/geometry';
+import { COMPARISON_GAP, getComparisonLayout } from './comparisonLayout';
 import { GradientPreview } from './GradientPreview';
 
-const GAP = 10;
 const MAX_PREVIEW_LONG_EDGE = 900;
 
 function CaptionedFrame(props: { caption: string; children: ReactNode }) {
@@ -28,23 +28,22 @@ interface PhotoComparisonProps {
   bounds: Size;
 }
 
-/** The photo and its gradient, in a row or a column, whichever shows them larger. */
+/** The whole photo beside its gradient. */
 export function PhotoComparison({
   photo,
   project,
-  bounds: { width, height },
+  bounds,
 }: PhotoComparisonProps) {
   const styles = useStyles();
-  const aspect = ASPECT_RATIO_VALUES[project.aspectRatio];
-  const rowSize = fitAspectInside(aspect, { width: (width - GAP) / 2, height });
-  const columnSize = fitAspectInside(aspect, {
-    width,
-    height: (height - GAP) / 2,
-  });
-  const isRow = rowSize.width >= columnSize.width;
-  const size = isRow ? rowSize : columnSize;
+  const { isRow, photoSize, gradientSize } = getComparisonLayout(
+    photo.size.width / photo.size.height,
+    ASPECT_RATIO_VALUES[project.aspectRatio],
+    bounds,
+  );
   const longEdge = Math.min(
-    PixelRatio.getPixelSizeForLayoutSize(Math.max(size.width, size.height)),
+    PixelRatio.getPixelSizeForLayoutSize(
+      Math.max(gradientSize.width, gradientSize.height),
+    ),
     MAX_PREVIEW_LONG_EDGE,
   );
 
@@ -54,18 +53,23 @@ export function PhotoComparison({
         <Image
           source={{ uri: photo.file.uri }}
           resizeMethod="resize"
-          style={size}
+          resizeMode="contain"
+          style={photoSize}
         />
       </CaptionedFrame>
       <CaptionedFrame caption={`Gradient ${project.aspectRatio}`}>
-        <GradientPreview design={project} longEdge={longEdge} style={size} />
+        <GradientPreview
+          design={project}
+          longEdge={longEdge}
+          style={gradientSize}
+        />
       </CaptionedFrame>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pair: { gap: GAP },
+  pair: { gap: COMPARISON_GAP },
   row: { flexDirection: 'row' },
   frame: {
     borderRadius: RADIUS.control,

@@ -2,17 +2,23 @@ import { Button } from '../../components/Button';
 import { ButtonPair } from '../../components/ButtonPair';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../providers/servicesContext';
-import type { ImportStatus, PhotoSource } from './usePhotoImport';
+import type { FailedStatus, ImportStatus, PhotoSource } from './usePhotoImport';
 
 interface SourcePickerProps {
   status: ImportStatus;
-  /** Emphasises Photos, while choosing an image is the screen's main action. */
-  isPrimary: boolean;
+  /** Until a photo is shown, choosing one is the screen's main action. */
+  hasPhoto: boolean;
   onPick: (source: PhotoSource) => void;
 }
 
+/** Without the file's name, the cause would seem to be about the photo on screen. */
+function describeRefusedFile({ error, fileName }: FailedStatus): string {
+  const subject = fileName ? `“${fileName}”` : 'The new image';
+  return `${subject} wasn't opened. ${error.detail}`;
+}
+
 /** The Photos and Files buttons, below the message about the last attempt. */
-export function SourcePicker({ status, isPrimary, onPick }: SourcePickerProps) {
+export function SourcePicker({ status, hasPhoto, onPick }: SourcePickerProps) {
   const { photos } = useServices();
   return (
     <>
@@ -35,12 +41,12 @@ export function SourcePicker({ status, isPrimary, onPick }: SourcePickerProps) {
         <Notice
           tone="error"
           message={status.error.message}
-          detail={status.error.detail}
+          detail={hasPhoto ? describeRefusedFile(status) : status.error.detail}
         />
       )}
       <ButtonPair minButtonWidth={88}>
         <Button
-          variant={isPrimary ? 'primary' : 'secondary'}
+          variant={hasPhoto ? 'secondary' : 'primary'}
           icon="images-outline"
           label="Photos"
           onPress={() => onPick('photos')}

@@ -11,14 +11,21 @@ import { toUserFacingError, type UserFacingError } from '../../utils/errors';
 
 export type PhotoSource = 'photos' | 'files';
 
-export type ImportStatus =
-  | { kind: 'idle' | 'loading' | 'denied' }
-  | { kind: 'failed'; error: UserFacingError };
+export interface FailedStatus {
+  kind: 'failed';
+  error: UserFacingError;
+  /** Absent when the picker itself failed, and empty when it gave no name. */
+  fileName?: string;
+}
 
-function createFailedStatus(error: unknown): ImportStatus {
+export type ImportStatus =
+  { kind: 'idle' | 'loading' | 'denied' } | FailedStatus;
+
+function createFailedStatus(error: unknown, fileName?: string): FailedStatus {
   return {
     kind: 'failed',
     error: toUserFacingError(error, UNREADABLE_IMAGE_MESSAGE),
+    fileName,
   };
 }
 
@@ -44,7 +51,7 @@ export function usePhotoImport(incomingFile: ExternalFile | undefined) {
         }
       } catch (error) {
         if (latestFile.current === file) {
-          setStatus(createFailedStatus(error));
+          setStatus(createFailedStatus(error, file.name));
         }
       }
     },
