@@ -51,7 +51,7 @@ export function BackgroundSection({
           onPickCustom={onPickColor}
         />
         <SectionHint>
-          The background fill shows through points that are not fully opaque.
+          This fill shows through points that are not fully opaque.
         </SectionHint>
         {isFillHidden && (
           <SectionHint>

@@ -18,15 +18,14 @@ import { usePanelShape } from '../usePanelShape';
 import { FIT_OPTIONS, FITS, getFitExampleRatio } from './fitOptions';
 
 const PICTURE_LONG_EDGE_PX = 280;
-const PICTURE_HEIGHT = { short: 28, regular: 64, tall: 96 };
+const PICTURE_HEIGHT = { compact: 60, tall: 96 };
 
 /** Shows the whole canvas, since a cropped picture would hide what a fit crops. */
 function FitPicture({ design }: { design: Design }) {
   const styles = useStyles();
-  const { isShort, isTall } = usePanelShape();
+  const { isTall } = usePanelShape();
   const [bounds, handleLayout] = useLayoutSize();
-  const compactHeight = isShort ? PICTURE_HEIGHT.short : PICTURE_HEIGHT.regular;
-  const height = isTall ? PICTURE_HEIGHT.tall : compactHeight;
+  const height = isTall ? PICTURE_HEIGHT.tall : PICTURE_HEIGHT.compact;
 
   return (
     <View onLayout={handleLayout} style={[styles.pictureBounds, { height }]}>

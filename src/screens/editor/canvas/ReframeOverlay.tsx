@@ -54,7 +54,7 @@ export function ReframeOverlay() {
       <View ref={wheelRef} collapsable={false} style={styles.surface}>
         <ReframeGuides />
         <Caption top={fitRect.y - CAPTION_GAP - CAPTION_HEIGHT}>
-          Drag, pinch or twist to reframe the design
+          Drag, pinch or twist the design
         </Caption>
         <Caption top={fitRect.y + fitRect.height + CAPTION_GAP}>
           Double-tap to mirror

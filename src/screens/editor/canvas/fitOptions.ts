@@ -22,7 +22,7 @@ export const FIT_OPTIONS: Record<
   },
   contain: {
     label: 'Fit',
-    description: 'Nothing is cropped, and the colours carry on to the edges.',
+    description: 'Circles stay round, and the colours carry on to the edges.',
   },
 };
 
