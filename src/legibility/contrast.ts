@@ -18,7 +18,7 @@ const LINEAR_VALUES = Float32Array.from({ length: 256 }, (_, byte) =>
   decodeGamma(byte / 255),
 );
 
-/** `pixels` is opaque sRGB RGBA. Keep it small: Hermes interprets this loop. */
+/** `pixels` is opaque sRGB RGBA. The loop makes no calls, because Hermes interprets it. */
 export function getWorstContrast(pixels: Uint8Array): WorstContrast {
   let minLuminance = 1;
   let maxLuminance = 0;
@@ -27,8 +27,12 @@ export function getWorstContrast(pixels: Uint8Array): WorstContrast {
       0.2126 * (LINEAR_VALUES[pixels[offset] ?? 0] ?? 0) +
       0.7152 * (LINEAR_VALUES[pixels[offset + 1] ?? 0] ?? 0) +
       0.0722 * (LINEAR_VALUES[pixels[offset + 2] ?? 0] ?? 0);
-    minLuminance = Math.min(minLuminance, luminance);
-    maxLuminance = Math.max(maxLuminance, luminance);
+    if (luminance < minLuminance) {
+      minLuminance = luminance;
+    }
+    if (luminance > maxLuminance) {
+      maxLuminance = luminance;
+    }
   }
   return {
     white: (1 + LUMINANCE_OFFSET) / (maxLuminance + LUMINANCE_OFFSET),

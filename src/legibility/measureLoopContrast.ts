@@ -2,13 +2,16 @@ import { hasMovement } from '../composition/animatePoints';
 import type { Design, Motion } from '../document/types';
 import { getVisibleRegion } from '../render/visibleRegion';
 import type { BackgroundRenderer } from '../services/backgroundRenderer';
+import { findMinBy } from '../utils/aggregate';
 import type { Rect, Size } from '../utils/geometry';
-import { getWorstContrast, type WorstContrast } from './contrast';
+import { getWorstContrast, TEXT_COLORS, type WorstContrast } from './contrast';
 
 /** A peak between two of these samples is missed by about 1% of the amplitude. */
 const LOOP_SAMPLE_COUNT = 24;
-/** Makes a pixel about as wide as a letter's stroke, over which the eye averages grain. */
-const PIXELS_PER_SAMPLE = 3000;
+// Short edges of the whole artwork, in pixels. The first ranks the frames, and
+// the second resolves a fold's lit rim and the edges of Glass.
+const SEARCH_SHORT_EDGE = 360;
+const MEASURE_SHORT_EDGE = 1080;
 
 /** Where text lies on the artwork, both in the same unit. */
 export interface TextPlacement {
@@ -24,38 +27,62 @@ function getSampleTimesSec(motion: Motion): number[] {
   );
 }
 
-/** Renders only the area under the text, one small frame at a time, across the loop. */
-export async function measureLoopContrast(
-  renderer: Pick<BackgroundRenderer, 'renderPixels'>,
-  design: Design,
+/** The eye averages grain, so its brightest and darkest specks do not limit legibility. */
+function removeGrain(design: Design): Design {
+  const effects = design.effects.filter(layer => layer.type !== 'grain');
+  return { ...design, effects };
+}
+
+function getTextArea(
   { artworkSize, textRect }: TextPlacement,
-  signal?: AbortSignal,
-): Promise<WorstContrast> {
+  shortEdge: number,
+) {
   const textArea = getVisibleRegion(
     { ...artworkSize, x: -textRect.x, y: -textRect.y },
     textRect,
-    Math.sqrt(PIXELS_PER_SAMPLE / (textRect.width * textRect.height)),
+    shortEdge / Math.min(artworkSize.width, artworkSize.height),
   );
   if (!textArea) {
     throw new Error('textRect is empty or lies outside artworkSize');
   }
+  return { size: textArea.size, region: textArea.region };
+}
 
-  const worst = { white: Infinity, black: Infinity };
-  for (const timeSec of getSampleTimesSec(design.motion)) {
-    const { pixels } = await renderer.renderPixels(
-      {
-        design,
-        timeSec,
-        size: textArea.size,
-        region: textArea.region,
-        colorSpace: 'srgb',
-        flattenAlpha: true,
-      },
-      { signal },
-    );
-    const frameContrast = getWorstContrast(pixels);
-    worst.white = Math.min(worst.white, frameContrast.white);
-    worst.black = Math.min(worst.black, frameContrast.black);
-  }
-  return worst;
+/** Finds each text colour's worst frame in small renders of the area under the text, then measures it in a large one. */
+export async function measureLoopContrast(
+  renderer: Pick<BackgroundRenderer, 'renderPixels'>,
+  design: Design,
+  placement: TextPlacement,
+  signal?: AbortSignal,
+): Promise<WorstContrast> {
+  const measureFrames = async (timesSec: number[], shortEdge: number) => {
+    const frames = [];
+    for (const timeSec of new Set(timesSec)) {
+      const { pixels } = await renderer.renderPixels(
+        {
+          design: removeGrain(design),
+          timeSec,
+          ...getTextArea(placement, shortEdge),
+          colorSpace: 'srgb',
+          flattenAlpha: true,
+        },
+        { signal },
+      );
+      frames.push({ timeSec, ...getWorstContrast(pixels) });
+    }
+    return frames;
+  };
+
+  const smallFrames = await measureFrames(
+    getSampleTimesSec(design.motion),
+    SEARCH_SHORT_EDGE,
+  );
+  const worstTimesSec = TEXT_COLORS.map(
+    color => findMinBy(smallFrames, frame => frame[color]).timeSec,
+  );
+  const largeFrames = await measureFrames(worstTimesSec, MEASURE_SHORT_EDGE);
+  return {
+    white: Math.min(...largeFrames.map(frame => frame.white)),
+    black: Math.min(...largeFrames.map(frame => frame.black)),
+  };
 }

@@ -1,13 +1,21 @@
 import { wcagLuminance } from 'culori';
+import { updateFrame } from '../../src/edits/frame';
+import { createRamp } from '../render/support/designs';
+import { createRing } from '../support/folds';
 import { createAnimatedProject } from '../support/motion';
-import { createFlatProject, createPoints } from '../support/projects';
-import { getButton, selectTab } from './support/app';
+import {
+  createFlatProject,
+  createPoints,
+  createProject,
+} from '../support/projects';
+import { getButton, selectOption, selectTab } from './support/app';
 import { openEditor } from './support/editor';
 import {
   decodeImage,
   decodeVideoFrames,
   exportFile,
   getMaxDeviation,
+  getMeanDifference,
 } from './support/exportedFiles';
 import { expect, test } from './support/fixtures';
 
@@ -113,6 +121,56 @@ test('sample text takes the better colour, and the other can be tried', async ({
   await preview.getByRole('radio', { name: 'White text' }).tap();
   await expect(headline).toHaveCSS('color', 'rgb(255, 255, 255)');
 });
+
+test('the verdict is for the text colour that is shown', async ({ page }) => {
+  const preview = await openPreview(page, createFlatProject('#FFE9C7'));
+  await selectTab(page, 'Slide');
+  await expect(preview.getByRole('status')).toContainText('Clear at any size');
+
+  await preview.getByRole('radio', { name: 'White text' }).tap();
+  await expect(preview.getByRole('status')).toHaveText(
+    /White reads worse.*1\.1:1 at worst.*Hard to read/,
+  );
+});
+
+test('the text is measured where it is placed', async ({ page }) => {
+  const preview = await openPreview(page, createRamp('#000000', '#FFFFFF'));
+  await selectTab(page, 'Slide');
+  await expect(preview.getByRole('status')).toContainText('White reads better');
+
+  await selectOption(preview, 'Right');
+  await expect(preview.getByRole('status')).toContainText('Black reads better');
+  expect((await readTextEdges(preview)).right).toBeCloseTo(0.92);
+});
+
+for (const [scene, fit] of [
+  ['Wallpaper', 'contain'],
+  ['Slide', 'cover'],
+]) {
+  test(`${scene} shows what an export of its size gives, under ${fit}`, async ({
+    page,
+  }) => {
+    const project = updateFrame(
+      createProject({ folds: [createRing([0.5, 0.5], 0.3, { shadow: 0.6 })] }),
+      { fit, offsetX: 0.2, scale: 0.8, rotation: 30, mirrored: true },
+    );
+    const preview = await openPreview(page, project);
+    await selectTab(page, scene);
+    await preview.getByRole('radiogroup', { name: 'Text colour' }).waitFor();
+    const screenshot = await preview.locator('canvas').screenshot({
+      scale: 'css',
+      style:
+        '[role=dialog] :not(canvas) { visibility: hidden } canvas { visibility: visible }',
+    });
+    const { width, height, pixels } = await decodeImage(screenshot);
+    await getButton(preview, 'Close').tap();
+
+    const size = { width, height };
+    const { path } = await exportFile(page, { format: 'webp', size });
+    const exported = await decodeImage(path);
+    expect(getMeanDifference(pixels, exported.pixels)).toBeLessThan(2);
+  });
+}
 
 test('a failed contrast check can be retried', async ({ page }) => {
   const preview = await openPreview(page, createFlatProject('#101040'));

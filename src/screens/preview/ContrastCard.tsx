@@ -38,18 +38,20 @@ interface ContrastCardProps {
 
 function Verdict({
   contrast,
+  textColor,
   isAnimated,
 }: {
   contrast: WorstContrast;
+  textColor: TextColor;
   isAnimated: boolean;
 }) {
-  const betterColor = getBetterTextColor(contrast);
-  const ratio = contrast[betterColor];
+  const isBetterColor = textColor === getBetterTextColor(contrast);
+  const ratio = contrast[textColor];
   const verdict = VERDICTS[rateLegibility(ratio)];
   return (
     <>
       <AppText maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="strong">
-        {`${TEXT_COLOR_OPTIONS[betterColor].label} reads better`}
+        {`${TEXT_COLOR_OPTIONS[textColor].label} reads ${isBetterColor ? 'better' : 'worse'}`}
       </AppText>
       <AppText
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
@@ -69,7 +71,7 @@ function Verdict({
   );
 }
 
-/** Says which text colour reads better, and lets the user try either. */
+/** Rates the text colour that is shown, and lets the user try the other. */
 export function ContrastCard({
   query,
   isAnimated,
@@ -78,13 +80,17 @@ export function ContrastCard({
 }: ContrastCardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const contrast = query.data;
+  const contrast = query.isPlaceholderData ? undefined : query.data;
 
   return (
     <View style={styles.card}>
       <View accessible role="status" aria-live="polite" style={styles.summary}>
         {contrast ? (
-          <Verdict contrast={contrast} isAnimated={isAnimated} />
+          <Verdict
+            contrast={contrast}
+            textColor={textColor}
+            isAnimated={isAnimated}
+          />
         ) : (
           <AppText
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
@@ -95,7 +101,7 @@ export function ContrastCard({
           </AppText>
         )}
       </View>
-      {query.isPending && (
+      {!contrast && !query.isError && (
         <ActivityIndicator
           aria-hidden
           color={colors.accentText}

@@ -17,6 +17,7 @@ interface PreviewControlsProps {
   /** Null for a still design. */
   isPlaying: boolean | null;
   onPlayingChange: (isPlaying: boolean) => void;
+  alignmentPicker: ReactNode;
   contrastCard: ReactNode;
   onClose: () => void;
 }
@@ -27,6 +28,7 @@ export function PreviewControls({
   onSceneChange,
   isPlaying,
   onPlayingChange,
+  alignmentPicker,
   contrastCard,
   onClose,
 }: PreviewControlsProps) {
@@ -42,6 +44,9 @@ export function PreviewControls({
           onPress={onClose}
           style={styles.cornerButton}
         />
+        <View style={isLandscape ? styles.belowClose : styles.topCenter}>
+          {alignmentPicker}
+        </View>
         {isPlaying !== null && (
           <IconButton
             icon={isPlaying ? 'pause' : 'play'}
@@ -81,6 +86,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
+  },
+  topCenter: {
+    position: 'absolute',
+    left: MIN_TOUCH_SIZE,
+    right: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  belowClose: {
+    marginTop: MIN_TOUCH_SIZE + SPACING.sm,
+    marginLeft: -MIN_TOUCH_SIZE,
+    marginRight: 'auto',
   },
   cornerButton: {
     borderRadius: MIN_TOUCH_SIZE / 2,

@@ -13,10 +13,12 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { getBetterTextColor, type TextColor } from '../../legibility/contrast';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import type { Rect, Size } from '../../utils/geometry';
+import { AlignmentPicker } from './AlignmentPicker';
 import { ContrastCard } from './ContrastCard';
 import { PreviewControls } from './PreviewControls';
 import { getFreeRect, isLandscape } from './previewLayout';
 import { SCENES, type SceneKey } from './scenes/registry';
+import type { TextAlignment } from './scenes/sceneProps';
 import { TEXT_COLOR_OPTIONS } from './textColorOptions';
 import { useLoopContrast } from './useLoopContrast';
 
@@ -42,15 +44,19 @@ function PreviewContent({
   const [hasControls, setHasControls] = useState(true);
   const [sceneKey, setSceneKey] = useState<SceneKey>('plain');
   const [chosenColor, setChosenColor] = useState<TextColor | null>(null);
+  const [chosenAlignment, setChosenAlignment] = useState<TextAlignment | null>(
+    null,
+  );
   const [textRects, setTextRects] = useState<Record<string, Rect>>({});
 
-  const { getArtworkRect, Overlay } = SCENES[sceneKey];
+  const { getArtworkRect, Overlay, defaultAlignment } = SCENES[sceneKey];
+  const alignment = chosenAlignment ?? defaultAlignment;
   const { x, y, ...artworkSize } = getArtworkRect({
     windowSize,
     freeRect: getFreeRect(windowSize, insets),
     designAspect: ASPECT_RATIO_VALUES[design.aspectRatio],
   });
-  const layoutKey = `${sceneKey}:${artworkSize.width}x${artworkSize.height}`;
+  const layoutKey = `${sceneKey}:${alignment}:${artworkSize.width}x${artworkSize.height}`;
   const textRect = textRects[layoutKey];
   const contrastQuery = useLoopContrast(
     design,
@@ -80,6 +86,7 @@ function PreviewContent({
           <View key={layoutKey} style={StyleSheet.absoluteFill}>
             <Overlay
               size={artworkSize}
+              alignment={alignment}
               color={colors[role]}
               inverseColor={colors[inverseRole]}
               onTextLayout={rect =>
@@ -99,6 +106,15 @@ function PreviewContent({
           }}
           isPlaying={isAnimated ? isPlaying : null}
           onPlayingChange={setIsPlaying}
+          alignmentPicker={
+            Overlay && (
+              <AlignmentPicker
+                value={alignment}
+                isVertical={isLandscape(windowSize)}
+                onChange={setChosenAlignment}
+              />
+            )
+          }
           contrastCard={
             Overlay && (
               <ContrastCard

@@ -4,6 +4,8 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import type { Rect, Size } from '../../utils/geometry';
 
 export const CONTRAST_CARD_HEIGHT = 74;
+/** The height of the browser's tool bar above the artwork, and of the page below it. */
+export const BROWSER_EDGE_HEIGHT = 36;
 
 /** In a landscape window the scene bar and the contrast card share one row. */
 export function isLandscape({ width, height }: Size): boolean {

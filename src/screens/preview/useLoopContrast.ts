@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   skipToken,
   useQuery,
   type UseQueryResult,
@@ -11,7 +12,10 @@ import {
 } from '../../legibility/measureLoopContrast';
 import { useServices } from '../../providers/servicesContext';
 
-/** Stays pending while `placement` is null. A new placement aborts the previous measurement. */
+/**
+ * Measures nothing while `placement` is null. A new placement aborts the previous
+ * measurement, and has the last result as its placeholder.
+ */
 export function useLoopContrast(
   design: Design,
   placement: TextPlacement | null,
@@ -22,5 +26,6 @@ export function useLoopContrast(
     queryFn: placement
       ? ({ signal }) => measureLoopContrast(renderer, design, placement, signal)
       : skipToken,
+    placeholderData: keepPreviousData,
   });
 }

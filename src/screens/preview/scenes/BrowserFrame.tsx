@@ -2,10 +2,8 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { RADIUS, SPACING } from '../../../theme/tokens';
+import { BROWSER_EDGE_HEIGHT } from '../previewLayout';
 import { SceneText } from './SceneText';
-
-/** The height of the tool bar above the artwork, and of the page below it. */
-export const BROWSER_EDGE_HEIGHT = 36;
 
 /** Draws a browser window round its parent, outside the parent's bounds. */
 export function BrowserFrame() {

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
 import { createThemedStyles } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
-import { isLandscape } from '../previewLayout';
-import type { SceneOverlayProps } from './sceneProps';
+import { getFreeRect, isLandscape } from '../previewLayout';
+import { FLEX_ALIGNMENTS, type SceneOverlayProps } from './sceneProps';
 import { MeasuredText, SceneText } from './SceneText';
 
 const SHORTCUT_ICONS = ['flashlight', 'camera'] as const;
@@ -23,6 +23,7 @@ function formatClock(date: Date): string {
 
 export function LockScreenOverlay({
   size,
+  alignment,
   color,
   onTextLayout,
 }: SceneOverlayProps) {
@@ -33,13 +34,17 @@ export function LockScreenOverlay({
     MAX_CLOCK_FONT_SIZE,
     0.25 * Math.min(size.width, size.height),
   );
+  const freeRect = getFreeRect(size, insets);
+  const clockStyle = {
+    alignSelf: FLEX_ALIGNMENTS[alignment],
+    alignItems: FLEX_ALIGNMENTS[alignment],
+    marginTop: Math.max(0.13 * size.height, freeRect.y),
+    marginHorizontal: freeRect.x + SPACING.md,
+  };
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <MeasuredText
-        onLayout={onTextLayout}
-        style={[styles.clock, { marginTop: 0.13 * size.height }]}
-      >
+      <MeasuredText onLayout={onTextLayout} style={clockStyle}>
         <SceneText
           variant="strong"
           fontSize={0.2 * clockFontSize}
@@ -70,7 +75,6 @@ export function LockScreenOverlay({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, justifyContent: 'space-between' },
-  clock: { alignSelf: 'center', alignItems: 'center' },
   shortcuts: {
     flexDirection: 'row',
     justifyContent: 'space-between',

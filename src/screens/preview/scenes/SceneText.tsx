@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { FONT_FAMILY } from '../../../theme/tokens';
 import type { Rect } from '../../../utils/geometry';
+import type { TextAlignment } from './sceneProps';
 
 /** Line height and letter spacing are multiples of the font size. */
 const VARIANTS = {
@@ -15,7 +16,7 @@ interface SceneTextProps {
   variant: keyof typeof VARIANTS;
   fontSize: number;
   color: string;
-  isCentered?: boolean;
+  alignment?: TextAlignment;
   children: string;
 }
 
@@ -24,7 +25,7 @@ export function SceneText({
   variant,
   fontSize,
   color,
-  isCentered,
+  alignment = 'left',
   children,
 }: SceneTextProps) {
   const { fontFamily, leading, tracking } = VARIANTS[variant];
@@ -37,7 +38,7 @@ export function SceneText({
         fontSize,
         lineHeight: fontSize * leading,
         letterSpacing: fontSize * tracking,
-        textAlign: isCentered ? 'center' : 'left',
+        textAlign: alignment,
       }}
     >
       {children}

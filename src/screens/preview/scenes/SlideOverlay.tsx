@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import type { SceneOverlayProps } from './sceneProps';
+import { FLEX_ALIGNMENTS, type SceneOverlayProps } from './sceneProps';
 import { MeasuredText, SceneText } from './SceneText';
 
 export function SlideOverlay({
   size,
+  alignment,
   color,
   inverseColor,
   onTextLayout,
 }: SceneOverlayProps) {
   const unit = size.width / 100;
+  const alignItems = FLEX_ALIGNMENTS[alignment];
   const pageNumberStyle = {
     margin: 3.5 * unit,
     paddingHorizontal: 1.8 * unit,
@@ -18,12 +20,20 @@ export function SlideOverlay({
   };
 
   return (
-    <View style={[styles.slide, { paddingLeft: 8 * unit }]}>
-      <MeasuredText onLayout={onTextLayout} style={{ gap: 1.8 * unit }}>
+    <View style={[styles.slide, { alignItems, paddingHorizontal: 8 * unit }]}>
+      <MeasuredText
+        onLayout={onTextLayout}
+        style={{ alignItems, gap: 1.8 * unit }}
+      >
         <SceneText variant="strong" fontSize={2.1 * unit} color={color}>
           YOUR COMPANY
         </SceneText>
-        <SceneText variant="title" fontSize={8.4 * unit} color={color}>
+        <SceneText
+          variant="title"
+          fontSize={8.4 * unit}
+          alignment={alignment}
+          color={color}
+        >
           {'The year\nin review'}
         </SceneText>
         <SceneText variant="body" fontSize={2.6 * unit} color={color}>
@@ -40,6 +50,6 @@ export function SlideOverlay({
 }
 
 const styles = StyleSheet.create({
-  slide: { flex: 1, alignItems: 'flex-start', justifyContent: 'center' },
+  slide: { flex: 1, justifyContent: 'center' },
   pageNumber: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -1,17 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { BrowserFrame } from './BrowserFrame';
-import type { SceneOverlayProps } from './sceneProps';
+import { FLEX_ALIGNMENTS, type SceneOverlayProps } from './sceneProps';
 import { MeasuredText, SceneText } from './SceneText';
 
 const NAVIGATION_LINKS = ['Product', 'Pricing', 'About'];
 
 export function WebOverlay({
   size,
+  alignment,
   color,
   inverseColor,
   onTextLayout,
 }: SceneOverlayProps) {
   const unit = Math.min(size.width, 1.3 * size.height) / 100;
+  const alignItems = FLEX_ALIGNMENTS[alignment];
+  const marginHorizontal = 0.07 * size.width;
   // Text outside `MeasuredText` has a fill of its own, so the figure covers all text on the artwork.
   const pillStyle = {
     paddingHorizontal: 4.5 * unit,
@@ -21,7 +24,12 @@ export function WebOverlay({
   };
 
   return (
-    <View style={[styles.header, { paddingTop: 11 * unit, gap: 4.5 * unit }]}>
+    <View
+      style={[
+        styles.header,
+        { alignItems, paddingTop: 11 * unit, gap: 4.5 * unit },
+      ]}
+    >
       <BrowserFrame />
       <View
         aria-hidden
@@ -47,25 +55,23 @@ export function WebOverlay({
           </SceneText>
         ))}
       </View>
-      <MeasuredText onLayout={onTextLayout} style={{ gap: 2.4 * unit }}>
+      <MeasuredText
+        onLayout={onTextLayout}
+        style={{ alignItems, marginHorizontal, gap: 2.4 * unit }}
+      >
         <SceneText
-          isCentered
+          alignment={alignment}
           variant="title"
           fontSize={10.5 * unit}
           color={color}
         >
           {'Start with a\nbright idea'}
         </SceneText>
-        <SceneText
-          isCentered
-          variant="body"
-          fontSize={3.6 * unit}
-          color={color}
-        >
+        <SceneText variant="body" fontSize={3.6 * unit} color={color}>
           One line about what you offer.
         </SceneText>
       </MeasuredText>
-      <View aria-hidden style={pillStyle}>
+      <View aria-hidden style={[pillStyle, { marginHorizontal }]}>
         <SceneText variant="strong" fontSize={3.4 * unit} color={inverseColor}>
           Get started
         </SceneText>
@@ -75,7 +81,7 @@ export function WebOverlay({
 }
 
 const styles = StyleSheet.create({
-  header: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  header: { flex: 1, justifyContent: 'center' },
   navigation: {
     position: 'absolute',
     top: 0,

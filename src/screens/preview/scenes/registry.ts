@@ -1,11 +1,18 @@
 import type { ComponentType } from 'react';
-import { ASPECT_RATIO_VALUES } from '../../../document/aspectRatio';
 import type { IconName } from '../../../theme/iconName';
-import { fitAspectInside, type Rect } from '../../../utils/geometry';
-import { isLandscape } from '../previewLayout';
-import { BROWSER_EDGE_HEIGHT } from './BrowserFrame';
+import type { Rect } from '../../../utils/geometry';
+import {
+  getPlainRect,
+  getSlideRect,
+  getWebHeaderRect,
+  getWindowRect,
+} from './artworkRects';
 import { LockScreenOverlay } from './LockScreenOverlay';
-import type { SceneOverlayProps, SceneSpace } from './sceneProps';
+import type {
+  SceneOverlayProps,
+  SceneSpace,
+  TextAlignment,
+} from './sceneProps';
 import { SlideOverlay } from './SlideOverlay';
 import { WebOverlay } from './WebOverlay';
 
@@ -14,63 +21,37 @@ interface Scene {
   icon: IconName;
   getArtworkRect: (space: SceneSpace) => Rect;
   Overlay: ComponentType<SceneOverlayProps> | null;
-}
-
-function getWindowRect({ windowSize }: SceneSpace): Rect {
-  return { x: 0, y: 0, ...windowSize };
-}
-
-/** Uses whole points, so that no seam shows between the artwork and its frame. */
-function centerAspect(aspect: number, bounds: Rect, verticalMargin = 0): Rect {
-  const size = fitAspectInside(aspect, {
-    width: bounds.width,
-    height: Math.max(1, bounds.height - 2 * verticalMargin),
-  });
-  return {
-    x: Math.round(bounds.x + (bounds.width - size.width) / 2),
-    y: Math.round(bounds.y + (bounds.height - size.height) / 2),
-    width: Math.round(size.width),
-    height: Math.round(size.height),
-  };
-}
-
-/** The header has the design's shape, unless that would leave a landscape window mostly empty. */
-function getWebHeaderRect({
-  windowSize,
-  freeRect,
-  designAspect,
-}: SceneSpace): Rect {
-  const aspect = isLandscape(windowSize)
-    ? Math.max(designAspect, ASPECT_RATIO_VALUES['16:9'])
-    : designAspect;
-  return centerAspect(aspect, freeRect, BROWSER_EDGE_HEIGHT);
+  defaultAlignment: TextAlignment;
 }
 
 export const SCENES = {
   plain: {
     label: 'Plain',
     icon: 'image',
-    getArtworkRect: getWindowRect,
+    getArtworkRect: getPlainRect,
     Overlay: null,
+    defaultAlignment: 'center',
   },
   lockScreen: {
     label: 'Wallpaper',
     icon: 'phone-portrait',
     getArtworkRect: getWindowRect,
     Overlay: LockScreenOverlay,
+    defaultAlignment: 'center',
   },
   slide: {
     label: 'Slide',
     icon: 'easel',
-    getArtworkRect: ({ freeRect }) =>
-      centerAspect(ASPECT_RATIO_VALUES['16:9'], freeRect),
+    getArtworkRect: getSlideRect,
     Overlay: SlideOverlay,
+    defaultAlignment: 'left',
   },
   web: {
     label: 'Web',
     icon: 'browsers',
     getArtworkRect: getWebHeaderRect,
     Overlay: WebOverlay,
+    defaultAlignment: 'center',
   },
 } satisfies Record<string, Scene>;
 
