@@ -63,12 +63,19 @@ const listInnerColors = (design, ring) =>
   );
 
 describe('a new curve', () => {
+  const curvedDesigns = new Map(
+    designs.map(design => [design, addCurve(design, 'a')]),
+  );
+
   test('has points on both sides', () => {
     expect(
       findFailures(
         design =>
-          countSides(design, addCurve(design, 'a').folds[0], design.points) ===
-          2,
+          countSides(
+            design,
+            curvedDesigns.get(design).folds[0],
+            design.points,
+          ) === 2,
       ),
     ).toEqual([]);
   });
@@ -76,12 +83,14 @@ describe('a new curve', () => {
   test('has its handles on the canvas', () => {
     expect(
       findFailures(design =>
-        addCurve(design, 'a').folds[0].handles.every(handle =>
-          isOnCanvas(
-            design,
-            mapToCanvas(design, getCanvasSize(design), handle),
+        curvedDesigns
+          .get(design)
+          .folds[0].handles.every(handle =>
+            isOnCanvas(
+              design,
+              mapToCanvas(design, getCanvasSize(design), handle),
+            ),
           ),
-        ),
       ),
     ).toEqual([]);
   });
@@ -89,7 +98,7 @@ describe('a new curve', () => {
   test('does not cross the previous one', () => {
     expect(
       findFailures(design => {
-        const [first, second] = addCurve(addCurve(design, 'a'), 'b').folds;
+        const [first, second] = addCurve(curvedDesigns.get(design), 'b').folds;
         return countSides(design, first, second.handles) === 1;
       }),
     ).toEqual([]);

@@ -1,5 +1,7 @@
+import { convertToOklab } from '../../color/conversion';
 import { mapToCanvas } from '../../composition/framing';
 import type { CurveFold, Project } from '../../document/types';
+import { sampleMeshColors } from '../../render/sampleMeshColors';
 import { getItem } from '../../utils/getItem';
 import { clamp } from '../../utils/math';
 import { addVector, getAngle, getUnitVector } from '../../utils/vector';
@@ -7,6 +9,7 @@ import { createCurve } from '../foldDefaults';
 import { addFold } from '../folds';
 import { getCanvasSize, mapFromCanvasUnits } from './canvasUnits';
 import { chooseFold, type FoldCandidate } from './chooseFold';
+import { getMeanDistance } from './colorScore';
 import { findLastCurve, styleCurve } from './styleCurve';
 
 /** In degrees. None is level or upright, which would look mechanical. */
@@ -15,7 +18,8 @@ const FIRST_CURVE_ANGLES = [-72, -42, -14, 14, 42, 72];
 const NEXT_CURVE_TURNS = [-9, 9];
 /** Fractions of the canvas's extent across the curve. */
 const OFFSETS = [-0.32, -0.24, -0.16, -0.08, 0, 0.08, 0.16, 0.24, 0.32];
-const OFFSET_COST = 1.6;
+const OFFSET_COST = 3.2;
+const CROSSING_COST = 2.5;
 /** An S, in fractions of the visible length. */
 const HANDLE_LAYOUT = [
   { along: -0.46, across: 0.25 },
@@ -66,6 +70,26 @@ function getCanvasAngle(project: Project, { handles }: CurveFold): number {
   return getAngle(getPosition(0), getPosition(handles.length - 1));
 }
 
+/** Raises the cost of each candidate by the picture's change along it, so that a curve follows the design's bands. */
+function addCrossingCosts(
+  project: Project,
+  candidates: FoldCandidate<CurveFold>[],
+): FoldCandidate<CurveFold>[] {
+  const colors = sampleMeshColors(
+    project,
+    candidates.flatMap(({ edgePositions }) => edgePositions),
+  ).map(convertToOklab);
+  return candidates.map((candidate, candidateIndex) => {
+    const start = candidateIndex * HANDLE_LAYOUT.length;
+    const edgeColors = colors.slice(start, start + HANDLE_LAYOUT.length);
+    const change = getMeanDistance(edgeColors.slice(1), edgeColors);
+    return {
+      ...candidate,
+      layoutCost: candidate.layoutCost + CROSSING_COST * change,
+    };
+  });
+}
+
 /** Adds an S-shaped curve between contrasting colours. A further curve runs beside the previous one. */
 export function addCurve(project: Project, foldId: string): Project {
   const previous = findLastCurve(project);
@@ -89,5 +113,9 @@ export function addCurve(project: Project, foldId: string): Project {
     )
     .map(createCandidate);
 
-  return addFold(project, styleCurve(project, chooseFold(project, candidates)));
+  const curve = chooseFold(
+    project,
+    previous ? candidates : addCrossingCosts(project, candidates),
+  );
+  return addFold(project, styleCurve(project, curve));
 }

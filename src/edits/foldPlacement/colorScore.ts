@@ -12,7 +12,11 @@ const ALONG_EDGE_WEIGHT = 0.5;
 const PICTURE_CHANGE_WEIGHT = 3;
 const EMPTY_SIDE_SCORE = -0.1;
 
-function getMeanDistance(first: OklabColor[], second: OklabColor[]): number {
+/** Compares each colour of `first` with the one at its index in `second`. */
+export function getMeanDistance(
+  first: OklabColor[],
+  second: OklabColor[],
+): number {
   const distances = first.map((color, index) =>
     getOklabDistance(color, getItem(second, index)),
   );
