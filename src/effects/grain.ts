@@ -18,7 +18,7 @@ import {
 /** In steps per second, at full intensity. */
 const FILM_STEP_RATE = 24;
 
-const FILM_STYLE = 0;
+export const FILM_STYLE = 0;
 const STIPPLE_STYLE = 1;
 const HALFTONE_STYLE = 2;
 const DITHER_STYLE = 3;

@@ -1,5 +1,7 @@
 import { hasMovement } from '../composition/animatePoints';
 import type { Design, Motion } from '../document/types';
+import { FILM_STYLE } from '../effects/grain';
+import { resolveEffectParams } from '../effects/resolveEffectParams';
 import { getVisibleRegion } from '../render/visibleRegion';
 import type { BackgroundRenderer } from '../services/backgroundRenderer';
 import { findMinBy } from '../utils/aggregate';
@@ -27,9 +29,12 @@ function getSampleTimesSec(motion: Motion): number[] {
   );
 }
 
-/** The eye averages grain, so its brightest and darkest specks do not limit legibility. */
-function removeGrain(design: Design): Design {
-  const effects = design.effects.filter(layer => layer.type !== 'grain');
+/** The eye averages the specks of film grain. The inks of a print style are edges, and count. */
+function removeFilmGrain(design: Design): Design {
+  const effects = design.effects.filter(
+    layer =>
+      layer.type !== 'grain' || resolveEffectParams(layer).style !== FILM_STYLE,
+  );
   return { ...design, effects };
 }
 
@@ -60,7 +65,7 @@ export async function measureLoopContrast(
     for (const timeSec of new Set(timesSec)) {
       const { pixels } = await renderer.renderPixels(
         {
-          design: removeGrain(design),
+          design: removeFilmGrain(design),
           timeSec,
           ...getTextArea(placement, shortEdge),
           colorSpace: 'srgb',

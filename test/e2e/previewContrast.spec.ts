@@ -5,7 +5,11 @@ import { projectSchema } from '../../src/document/schema';
 import { getWorstContrast } from '../../src/legibility/contrast';
 import { measureLoopContrast } from '../../src/legibility/measureLoopContrast';
 import { createRing } from '../support/folds';
-import { createFlatProject, createLayers } from '../support/projects';
+import {
+  createFlatProject,
+  createLayers,
+  createProject,
+} from '../support/projects';
 import { expect } from './support/fixtures';
 import { test } from './support/renderFixture';
 
@@ -22,6 +26,11 @@ const THIN_EDGE_DESIGNS = {
   "a ring's lit rim": createFlatProject('#101040', {
     aspectRatio: '16:9',
     folds: [createRing([0.6, 0.5], 0.4, { light: 0.4 })],
+  }),
+  'the dots of Halftone': createProject({
+    effects: createLayers([
+      { type: 'grain', params: { style: 2, amount: 1, size: 1 } },
+    ]),
   }),
 };
 
@@ -45,7 +54,7 @@ for (const [name, design] of Object.entries(THIN_EDGE_DESIGNS)) {
   });
 }
 
-test('specks of grain do not lower the contrast', async ({ render }) => {
+test('specks of film grain do not lower the contrast', async ({ render }) => {
   const design = createFlatProject('#606060');
   const effects = createLayers([{ type: 'grain' }]);
   expect(await measureSlideContrast(render, { ...design, effects })).toEqual(

@@ -19,7 +19,10 @@ export function createSampleProject(
   if (!preset) {
     throw new Error(`No preset has the id "${presetId}"`);
   }
-  return { ...createProjectFromPreset(preset), ...overrides };
+  return {
+    ...createProjectFromPreset(preset, overrides.aspectRatio),
+    ...overrides,
+  };
 }
 
 export function createTourProjects(): Project[] {
