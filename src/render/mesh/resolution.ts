@@ -21,8 +21,8 @@ function getFeatureResolution(
 
 /**
  * A kernel's weight halves within half of its radius, and a crease of the flow
- * squeezes a blend by `stretch` within its own width. Rounding to 8 bits twice
- * leaves a quarter of a level for interpolation.
+ * squeezes a blend by `stretch` within its own width. Rounding to 8 bits
+ * leaves half of a level for interpolation.
  */
 function getFieldResolution(kernels: Kernel[], flow: Flow): number {
   'worklet';
@@ -36,14 +36,14 @@ function getFieldResolution(kernels: Kernel[], flow: Flow): number {
     (2 * blendLength * flow.creaseWidth) / stretch,
   );
   return Math.max(
-    getFeatureResolution(blendLength, FULL_RANGE_LEVELS, 0.25),
+    getFeatureResolution(blendLength, FULL_RANGE_LEVELS, 0.5),
     getFeatureResolution(creaseLength, FULL_RANGE_LEVELS, 1),
   );
 }
 
 /**
  * The sharpest feature beside a saturated point is the gamut's toe, which lifts
- * its weakest channel by about a quarter of the range. The blend crosses the toe
+ * its weakest channel by about an eighth of the range. The blend crosses the toe
  * within `1 / toeSteepness` of a full contrast.
  */
 function getHandleResolution(
@@ -55,7 +55,7 @@ function getHandleResolution(
   const slope = (contrast * kernel.stretch) / Math.sqrt(kernel.radiusSquared);
   return getFeatureResolution(
     1 / (slope * (3 + toeSteepness)),
-    FULL_RANGE_LEVELS / 4,
+    FULL_RANGE_LEVELS / 8,
     1.5,
   );
 }
