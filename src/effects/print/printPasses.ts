@@ -97,7 +97,7 @@ export function createDitherPass(
   const pass = {
     ...createPrintPass(DITHER_SOURCE, frequency, params, context),
     isDisplacing: true,
-    sampleRadius: 0.5 / frequency,
+    sampleRadius: 1 / frequency,
   };
   return addShift(pass, context.loop, loop => {
     const cycleCount = countSteps(

@@ -1,4 +1,5 @@
 import { unrollLoop } from '../../shader/unrollLoop';
+import { getItem } from '../../utils/getItem';
 
 const PAIR_SHADER = `
 // How much the variance of a mix counts against it. Near inks are preferred,
@@ -51,8 +52,15 @@ function listIndexes(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }
 
+/** Nests the calls as a balanced tree, because SkSL limits the depth of an expression. */
 function buildReduction(functionName: string, terms: string[]): string {
-  return terms.reduce((result, term) => `${functionName}(${result}, ${term})`);
+  if (terms.length === 1) {
+    return getItem(terms, 0);
+  }
+  const middleIndex = Math.floor(terms.length / 2);
+  const first = buildReduction(functionName, terms.slice(0, middleIndex));
+  const second = buildReduction(functionName, terms.slice(middleIndex));
+  return `${functionName}(${first}, ${second})`;
 }
 
 /** Returns statements that set `weightN` for each `inkN`, in proportion to its share of `color`. */
