@@ -20,8 +20,7 @@ function getFeatureResolution(
 }
 
 /**
- * A kernel's weight halves within half of its radius, and a crease of the flow
- * squeezes a blend by `stretch` within its own width. Rounding to 8 bits
+ * A kernel's weight halves within half of its radius. Rounding to 8 bits
  * leaves half of a level for interpolation.
  */
 function getFieldResolution(kernels: Kernel[], flow: Flow): number {
@@ -32,8 +31,9 @@ function getFieldResolution(kernels: Kernel[], flow: Flow): number {
   );
   const blendLength = 0.5 * Math.sqrt(kernels.length / inverseSquareSum);
   const stretch = flow.creaseDepth / flow.creaseWidth;
+  // A blend spans about three halving lengths, and a crease changes its slope by `stretch`.
   const creaseLength = Math.sqrt(
-    (2 * blendLength * flow.creaseWidth) / stretch,
+    (3 * blendLength * flow.creaseWidth) / stretch,
   );
   return Math.max(
     getFeatureResolution(blendLength, FULL_RANGE_LEVELS, 0.5),
