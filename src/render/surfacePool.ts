@@ -38,9 +38,9 @@ function releaseSurfaces(released: Partial<PooledSurface>[]): void {
 }
 
 /**
- * Returns a surface of at least `size` that is not in `busySurfaces`. An idle
- * surface is enlarged in preference to adding one, so the pool never holds more
- * surfaces than are in use at once.
+ * Returns the smallest surface of at least `size` that is not in `busySurfaces`.
+ * The largest idle surface is enlarged in preference to adding one, so the pool
+ * never holds more surfaces than are in use at once.
  */
 export function acquireSurface(
   pool: SurfacePool,
@@ -48,9 +48,12 @@ export function acquireSurface(
   busySurfaces: PooledSurface[],
 ): PooledSurface {
   'worklet';
-  const idleSurfaces = pool.surfaces.filter(
-    pooled => !busySurfaces.includes(pooled),
-  );
+  const idleSurfaces = pool.surfaces
+    .filter(pooled => !busySurfaces.includes(pooled))
+    .sort(
+      (first, second) =>
+        first.width * first.height - second.width * second.height,
+    );
   const fitting = idleSurfaces.find(
     pooled => pooled.width >= size.width && pooled.height >= size.height,
   );
@@ -58,7 +61,7 @@ export function acquireSurface(
     return fitting;
   }
 
-  const replaced = idleSurfaces[0];
+  const replaced = idleSurfaces[idleSurfaces.length - 1];
   if (replaced) {
     releaseSurfaces(pool.surfaces.splice(pool.surfaces.indexOf(replaced), 1));
   }

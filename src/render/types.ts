@@ -9,7 +9,7 @@ export interface FrameRequest {
   timeSec: number;
   /**
    * Pixel size of the whole artwork. It sets the shape, whatever
-   * `design.aspectRatio` is: points keep their fractional positions, and no
+   * `design.aspectRatio` is: `design.frame` maps the composition to it, and no
    * effect is stretched.
    */
   size: Size;

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { getPresets } from '../../src/presets/catalog';
+import { listDrawParts } from '../../src/render/drawParts';
 import { createPainter } from '../../src/render/painter';
 import { planFrame } from '../../src/render/planFrame';
 import { getAxisDensity } from '../../src/render/texelGrid';
@@ -42,6 +43,18 @@ describe('the plan of a frame', () => {
     const area = createArea('circle', { size: 0.1 });
     const blur = { type: 'blur', params: { amount: 0.1 }, area };
     expect(measureStoredShare([{ type: 'glass' }, blur])).toBeLessThan(0.25);
+  });
+
+  it('leaves a layer out of the shader of the pixels outside its area', () => {
+    const design = withLayers(GRID, [
+      { type: 'glass', area: createArea('half') },
+    ]);
+    const region = { x: 0, y: 0, width: 900, height: 1080 };
+    const { draws } = planFrame(
+      createRequest(design, { size: FULL_HD, region }),
+    );
+    const passes = listDrawParts(draws.at(-1)).flatMap(part => part.passes);
+    expect(passes.some(pass => pass.isDisplacing)).toBe(false);
   });
 
   it('lowers the density of no preset for a tile at 7680', () => {
