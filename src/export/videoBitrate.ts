@@ -5,11 +5,10 @@ import type { Size } from '../utils/geometry';
 import { clamp } from '../utils/math';
 import type { VideoPlan } from './exportPlan';
 
-// The rates are in bits per second, for this frame and motion. Each is about twice
+// The rates are in bits per second, for this frame size and rate. Each is about twice
 // what OpenH264 spends on such presets at its finest quantiser.
 const BASE_PIXEL_COUNT = 1920 * 1080;
 const BASE_FPS = 30;
-const BASE_INTENSITY_PER_SEC = 6;
 const SMOOTH_RATE = 5e6;
 const EDGED_RATE = 10e6;
 /** Added for grain of amount 1. Animated grain is coded again in every frame. */
@@ -20,6 +19,8 @@ const WEB_RATE = 0.84e6;
 /** With less, grain fades through the loop and returns at each replay. */
 const WEB_GRAIN_FRACTION = 0.1;
 
+/** Intensity 100 in a 10 s loop. Faster motion gets a higher rate. */
+const BASE_INTENSITY_PER_SEC = 10;
 /** A smaller frame holds the same shapes, so it needs more bits per pixel. */
 const PIXEL_COUNT_EXPONENT = 0.75;
 /** The maximum is the limit of common phone encoders. */
@@ -43,27 +44,22 @@ function getGrainRate(design: Design): number {
   });
 }
 
-function getBestQualityRate(design: Design, fps: number): number {
+/** Cost grows as a square root of speed and of frame rate, because frames are mostly predicted. */
+function getBaseRate({ request: { design }, fps, isForWeb }: VideoPlan): number {
   const { intensity, durationSec } = design.motion;
-  const hasEdges =
-    design.folds.length > 0 || listDrawnLayers(design, 'glass').length > 0;
-  // The cost grows more slowly than the speed or the frame rate, because most of
-  // each frame is predicted from the last.
-  const speedRatio = Math.max(
-    1,
-    intensity / durationSec / BASE_INTENSITY_PER_SEC,
-  );
-  const shapeRate =
-    (hasEdges ? EDGED_RATE : SMOOTH_RATE) * Math.sqrt(speedRatio);
-  return (shapeRate + getGrainRate(design)) * Math.sqrt(fps / BASE_FPS);
+  const speedRatio = intensity / durationSec / BASE_INTENSITY_PER_SEC;
+  const speedFactor = Math.sqrt(Math.max(1, speedRatio));
+  const grainRate = getGrainRate(design);
+  if (isForWeb) {
+    return WEB_RATE * speedFactor + WEB_GRAIN_FRACTION * grainRate;
+  }
+  const hasEdges = design.folds.length > 0 || listDrawnLayers(design, 'glass').length > 0;
+  const shapeRate = hasEdges ? EDGED_RATE : SMOOTH_RATE;
+  return (shapeRate * speedFactor + grainRate) * Math.sqrt(fps / BASE_FPS);
 }
 
 export function getBitsPerSecond(plan: VideoPlan, size: Size): number {
-  const { design } = plan.request;
-  const baseRate = plan.isForWeb
-    ? WEB_RATE + WEB_GRAIN_FRACTION * getGrainRate(design)
-    : getBestQualityRate(design, plan.fps);
   const areaRatio = (size.width * size.height) / BASE_PIXEL_COUNT;
-  const rate = Math.round(baseRate * areaRatio ** PIXEL_COUNT_EXPONENT);
+  const rate = Math.round(getBaseRate(plan) * areaRatio ** PIXEL_COUNT_EXPONENT);
   return clamp(rate, RATE_RANGE.min, RATE_RANGE.max);
 }

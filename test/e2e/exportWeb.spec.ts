@@ -25,10 +25,12 @@ const PROJECT = createProject({
   },
 });
 
-test('a Full HD file for the web takes under 120 KB a second, and starts on its poster', async ({
+test('a 10 s Full HD loop for the web takes under 120 KB a second, and starts on its poster', async ({
   page,
 }) => {
-  const { path, posterPath } = await exportInHarness(page, PROJECT, {
+  const motion = { ...PROJECT.motion, intensity: 100, durationSec: 10 };
+  const project = { ...PROJECT, motion };
+  const { path, posterPath } = await exportInHarness(page, project, { frameCount: 60,
     format: 'mp4',
     size: { width: 1920, height: 1080 },
     isForWeb: true,
