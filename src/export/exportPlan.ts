@@ -144,5 +144,6 @@ export function listFrameRequests(plan: VideoPlan, size: Size): FrameRequest[] {
     ...plan.request,
     size,
     timeSec: getFrameTimeSec(plan, frameIndex),
+    isPlayback: true,
   }));
 }

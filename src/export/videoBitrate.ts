@@ -45,7 +45,11 @@ function getGrainRate(design: Design): number {
 }
 
 /** Cost grows as a square root of speed and of frame rate, because frames are mostly predicted. */
-function getBaseRate({ request: { design }, fps, isForWeb }: VideoPlan): number {
+function getBaseRate({
+  request: { design },
+  fps,
+  isForWeb,
+}: VideoPlan): number {
   const { intensity, durationSec } = design.motion;
   const speedRatio = intensity / durationSec / BASE_INTENSITY_PER_SEC;
   const speedFactor = Math.sqrt(Math.max(1, speedRatio));
@@ -53,13 +57,16 @@ function getBaseRate({ request: { design }, fps, isForWeb }: VideoPlan): number 
   if (isForWeb) {
     return WEB_RATE * speedFactor + WEB_GRAIN_FRACTION * grainRate;
   }
-  const hasEdges = design.folds.length > 0 || listDrawnLayers(design, 'glass').length > 0;
+  const hasEdges =
+    design.folds.length > 0 || listDrawnLayers(design, 'glass').length > 0;
   const shapeRate = hasEdges ? EDGED_RATE : SMOOTH_RATE;
   return (shapeRate * speedFactor + grainRate) * Math.sqrt(fps / BASE_FPS);
 }
 
 export function getBitsPerSecond(plan: VideoPlan, size: Size): number {
   const areaRatio = (size.width * size.height) / BASE_PIXEL_COUNT;
-  const rate = Math.round(getBaseRate(plan) * areaRatio ** PIXEL_COUNT_EXPONENT);
+  const rate = Math.round(
+    getBaseRate(plan) * areaRatio ** PIXEL_COUNT_EXPONENT,
+  );
   return clamp(rate, RATE_RANGE.min, RATE_RANGE.max);
 }

@@ -7,6 +7,8 @@ import type { RenderPlatform } from './renderPlatform';
 export interface RenderContext extends Offscreen {
   /** Paints the small copy of a frame in which dark ramps are found. */
   probe: Offscreen;
+  /** The last result of `findDarkRamps`. A thread serves one export, so one design. */
+  darkRamps?: { timeSec: number; mask: PixelBuffer | null };
   debandProgram?: SkRuntimeEffect;
   /** The frame that waits to be appended. */
   videoFrame?: PixelBuffer;

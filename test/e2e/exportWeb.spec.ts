@@ -30,7 +30,8 @@ test('a 10 s Full HD loop for the web takes under 120 KB a second, and starts on
 }) => {
   const motion = { ...PROJECT.motion, intensity: 100, durationSec: 10 };
   const project = { ...PROJECT, motion };
-  const { path, posterPath } = await exportInHarness(page, project, { frameCount: 60,
+  const { path, posterPath } = await exportInHarness(page, project, {
+    frameCount: 60,
     format: 'mp4',
     size: { width: 1920, height: 1080 },
     isForWeb: true,

@@ -123,7 +123,7 @@ describe('file names', () => {
 
   test.each([
     ['png', {}, 'Electric-16x16.png'],
-    ['png', { tone: 'dark' }, 'Electric-dark-16x16.png'],
+    ['png', { appearance: 'dark' }, 'Electric-dark-16x16.png'],
     ['png', { colorSpace: 'srgb' }, 'Electric-16x16-srgb.png'],
     ['webp', { colorSpace: 'srgb' }, 'Electric-16x16.webp'],
   ])('%s with %j is %s', async (format, options, fileName) => {

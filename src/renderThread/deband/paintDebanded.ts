@@ -18,6 +18,9 @@ import type { RenderContext } from '../renderContext';
 import { findDarkRamps, getProbeSize } from './darkRamps';
 import { DEBAND_SHADER, type DebandNoise } from './debandNoise';
 
+/** A mask's cells are a sixteenth of the frame, so it also serves the frames near its own. */
+const MASKS_PER_LOOP = 30;
+
 interface NoiseInputs {
   source: PooledSurface;
   mask: PixelBuffer;
@@ -62,6 +65,28 @@ function drawWithNoise(
   [paint, shader, ...children].forEach(object => object.dispose());
 }
 
+function getDarkRampMask(
+  context: RenderContext,
+  request: FrameRequest,
+): PixelBuffer | null {
+  'worklet';
+  const { design, size, timeSec } = request;
+  const { darkRamps } = context;
+  const intervalSec = design.motion.durationSec / MASKS_PER_LOOP;
+  if (darkRamps && Math.abs(timeSec - darkRamps.timeSec) < intervalSec) {
+    return darkRamps.mask;
+  }
+  const probe = paintPixels(context.probe, {
+    design,
+    timeSec,
+    size: getProbeSize(size),
+    colorSpace: request.colorSpace,
+    flattenAlpha: true,
+  });
+  context.darkRamps = { timeSec, mask: findDarkRamps(probe) };
+  return context.darkRamps.mask;
+}
+
 /** Paints a frame for a lossy encoder, with `noise` on its dark ramps alone. */
 export function paintDebandedPixels(
   context: RenderContext,
@@ -69,13 +94,7 @@ export function paintDebandedPixels(
   noise: DebandNoise,
 ): PixelBuffer {
   'worklet';
-  const probe = paintPixels(context.probe, {
-    ...request,
-    size: getProbeSize(request.size),
-    region: undefined,
-    flattenAlpha: true,
-  });
-  const mask = findDarkRamps(probe);
+  const mask = getDarkRampMask(context, request);
   if (!mask) {
     return paintPixels(context, request);
   }
