@@ -59,7 +59,14 @@ test.each(MOTION_STYLES)(
   'the %s motion style paints the same pixels as on the JS thread',
   async style => {
     const request = createRequest({
-      motion: { enabled: true, intensity: 100, durationSec: 4, style, seed: 1 },
+      motion: {
+        enabled: true,
+        intensity: 100,
+        durationSec: 4,
+        style,
+        seed: 1,
+        colorShift: 0.5,
+      },
     });
     expect(await renderer.renderPixels(request)).toEqual(
       paintPixels(jsThreadContext, request),
