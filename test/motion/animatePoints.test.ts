@@ -1,4 +1,5 @@
 import { MOTION_STYLES } from '../../src/motion/registry';
+import { getSeededCenter } from '../../src/motion/seededValues';
 import { createAnimatedProject } from '../support/motion';
 import { assertForDesigns } from './support/designArbitrary';
 import {
@@ -76,8 +77,16 @@ describe.each(MOTION_STYLES)('%s', style => {
   test('the largest offset reaches intensity / 100 × 0.15 of the canvas', () => {
     assertForDesigns(style, ({ motion, aspectRatio }) => {
       const design = createAnimatedProject(motion, { aspectRatio });
+      const center = getSeededCenter(motion.seed);
+      const edgePositions = [0, 1].flatMap(edge => [
+        { ...center, x: edge },
+        { ...center, y: edge },
+      ]);
       expect(
-        getMaxOffset(design, listCanvasPositions(design, 9)),
+        getMaxOffset(design, [
+          ...listCanvasPositions(design, 7),
+          ...edgePositions,
+        ]),
       ).toBeGreaterThan(0.97 * getAmplitude(design));
     });
   });

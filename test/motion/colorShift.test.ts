@@ -1,6 +1,11 @@
+import fc from 'fast-check';
 import { getColorDistance } from '../../src/color/distance';
-import { parseHexColor } from '../../src/color/hex';
-import { convertToOklch } from '../../src/color/oklch';
+import { formatHexColor, parseHexColor } from '../../src/color/hex';
+import {
+  convertFromOklch,
+  convertToOklch,
+  getHueDifference,
+} from '../../src/color/oklch';
 import { shiftColors } from '../../src/composition/animate/colorShift';
 import { hasMovement } from '../../src/composition/animatePoints';
 import { createAnimatedProject } from '../support/motion';
@@ -90,4 +95,32 @@ test('a point keeps its opacity', () => {
     0.5,
   );
   expect(point.color.a).toBe(0.4);
+});
+
+test('hues stay within 5° of a palette that spans 150°', () => {
+  const toneArbitrary = fc.record({
+    lightness: fc.integer({ min: 30, max: 90 }).map(value => value / 100),
+    chroma: fc.integer({ min: 5, max: 35 }).map(value => value / 100),
+    hueOffset: fc.integer({ min: -75, max: 75 }),
+  });
+  const property = fc.property(
+    fc.nat(359),
+    fc.array(toneArbitrary, { minLength: 2, maxLength: 6 }),
+    (middleHue, tones) => {
+      const hexes = tones.map(tone =>
+        formatHexColor(
+          convertFromOklch(
+            { ...tone, hue: middleHue + tone.hueOffset },
+            'srgb',
+          ),
+        ),
+      );
+      const hueOffsets = listLoopColors(createShiftedDesign(hexes), 0).map(
+        color =>
+          Math.abs(getHueDifference(middleHue, convertToOklch(color).hue)),
+      );
+      expect(Math.max(...hueOffsets)).toBeLessThan(80);
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 40, endOnFailure: true });
 });

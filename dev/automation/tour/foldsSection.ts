@@ -19,6 +19,10 @@ export async function tourFolds(page: Page, visitStop: VisitStop) {
   await page.keyboard.press('Enter');
   await visitStop('folds-typed-value');
   await page.keyboard.press('Escape');
+  await selectTab(page, 'Motion');
+  await pressButton(page, 'Pin fold');
+  await visitStop('motion-pinned-fold');
+  await selectTab(page, 'Mesh');
   await pressButton(page, 'Delete fold');
   await pressButton(page, 'Rename');
   await visitStop('editor-rename');
