@@ -12,7 +12,7 @@ import { useServices } from '../providers/servicesContext';
 import type { FrameRequest } from '../render/types';
 import type { ImageEncoding } from '../services/backgroundRenderer';
 import { createThemedStyles } from '../theme/theme';
-import type { Size } from '../utils/geometry';
+import type { Rect, Size } from '../utils/geometry';
 import { Icon } from './Icon';
 
 const CACHE_TIME_MS = 10_000;
@@ -22,6 +22,8 @@ interface DesignImageProps {
   design: Design;
   /** The render's size in pixels. `style` sets the size on screen. */
   pixelSize: Size;
+  /** The part of `pixelSize` to show. */
+  region?: Rect;
   timeSec?: number;
   /** Keeps a translucent fill translucent instead of flattening it. */
   hasAlpha?: boolean;
@@ -34,6 +36,7 @@ interface DesignImageProps {
 export function DesignImage({
   design,
   pixelSize,
+  region,
   timeSec = 0,
   hasAlpha = false,
   allowsStalePicture = false,
@@ -45,6 +48,7 @@ export function DesignImage({
     design,
     timeSec,
     size: pixelSize,
+    region,
     colorSpace: 'srgb',
     flattenAlpha: !hasAlpha,
   };

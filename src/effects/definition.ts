@@ -21,6 +21,8 @@ export interface ChoiceParameter {
   kind: 'choice';
   label: string;
   options: string[];
+  /** Shows the options as close-ups of the design, each with these values for the other parameters. */
+  pictureParams?: Record<string, number>[];
   defaultValue: number;
 }
 
@@ -78,6 +80,8 @@ export interface EffectDefinition<Key extends string = string> {
   parameters: Record<Key, EffectParameter>;
   /** `createPasses` uses `context.loop`. */
   canAnimate?: boolean;
+  /** A new area starts with no feather. */
+  prefersHardEdge?: boolean;
   /** Each pass samples the output of the one before it. */
   createPasses(params: Record<Key, number>, context: PassContext): EffectPass[];
   /** True if the layer makes shapes of its own, which then travel with the design's motion. */

@@ -21,7 +21,11 @@ const RIB_SLIDE = 0.5;
 const FROST_PATH_RADIUS = 12;
 
 const parameters = {
-  style: createChoiceParameter('Style', ['Fluted', 'Rippled', 'Frosted']),
+  style: createChoiceParameter(
+    'Style',
+    ['Fluted', 'Rippled', 'Frosted'],
+    [{ size: 0.45, light: 0.7 }, { size: 0.45, light: 0.7 }, { size: 0.7 }],
+  ),
   size: createPercentParameter('Size', 0.5),
   angle: {
     ...createAngleParameter(180),
@@ -81,6 +85,7 @@ export const glass: EffectDefinition<Key> = {
   icon: 'prism',
   parameters,
   canAnimate: true,
+  prefersHardEdge: true,
   createPasses,
   isCarriedByMotion,
 };

@@ -24,12 +24,11 @@ const HALFTONE_STYLE = 2;
 const DITHER_STYLE = 3;
 
 const parameters = {
-  style: createChoiceParameter('Style', [
-    'Film',
-    'Stipple',
-    'Halftone',
-    'Dither',
-  ]),
+  style: createChoiceParameter(
+    'Style',
+    ['Film', 'Stipple', 'Halftone', 'Dither'],
+    [{ amount: 0.7, size: 1 }, { size: 0.9 }, { size: 0.7 }, { size: 0.7 }],
+  ),
   shape: {
     ...createChoiceParameter('Shape', ['Dots', 'Lines']),
     appliesWhen: { key: 'style', values: [HALFTONE_STYLE] },
@@ -130,6 +129,7 @@ export const grain: EffectDefinition<Key> = {
   icon: 'film',
   parameters,
   canAnimate: true,
+  prefersHardEdge: true,
   createPasses,
   getMaxInputDensity,
 };

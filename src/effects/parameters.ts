@@ -34,8 +34,9 @@ export function createAngleParameter(
 export function createChoiceParameter(
   label: string,
   options: string[],
+  pictureParams?: ChoiceParameter['pictureParams'],
 ): ChoiceParameter {
-  return { kind: 'choice', label, options, defaultValue: 0 };
+  return { kind: 'choice', label, options, pictureParams, defaultValue: 0 };
 }
 
 /** Returns the unit vector `angleDegrees` clockwise from the positive x axis. */

@@ -1,6 +1,11 @@
-import { createLayers, createProject } from '../support/projects';
+import {
+  createFlatProject,
+  createLayers,
+  createProject,
+} from '../support/projects';
 import { getButton, selectOption, selectTab } from './support/app';
 import {
+  getCanvasPosition,
   openDesign,
   openEditor,
   readCanvasPixels,
@@ -8,7 +13,7 @@ import {
 } from './support/editor';
 import { getMeanDifference } from './support/exportedFiles';
 import { expect, test } from './support/fixtures';
-import { getCenter, startTouch } from '../../dev/automation/touch';
+import { dragFinger, getCenter, startTouch } from '../../dev/automation/touch';
 
 /** Hidden, so that twelve layers cost nothing to draw. */
 const TWELVE_LAYERS = [...Array(11).fill('grain'), 'blur'].map(type => ({
@@ -204,4 +209,83 @@ test('hiding a layer removes it from the canvas until it is shown', async ({
 
   await getButton(page, 'Show Vignette').tap();
   await expect.poll(getCanvasChange).toBeLessThan(0.5);
+});
+
+test('the list keeps its scroll position after a visit to a layer', async ({
+  page,
+}) => {
+  await openEffectsTab(page, TWELVE_LAYERS.toReversed());
+  const bottomRow = getButton(page, 'Adjust Blur');
+  await bottomRow.tap({ trial: true });
+  const { y } = await getCenter(bottomRow);
+
+  await bottomRow.tap();
+  await getButton(page, 'All layers').tap();
+
+  await expect
+    .poll(async () => (await getCenter(bottomRow)).y)
+    .toBeCloseTo(y, 0);
+});
+
+test('Duplicate selects the copy, and its page survives a change of layout', async ({
+  page,
+}) => {
+  const phoneSize = page.viewportSize();
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await openEffectsTab(page, TWELVE_LAYERS.slice(-2));
+
+  await getButton(page, 'Duplicate Grain').tap();
+  await selectTab(page, 'Area');
+  await page.setViewportSize(phoneSize);
+  await expect(getButton(page, 'All layers')).toBeVisible();
+  await selectOption(page, 'Band');
+
+  expect((await readEditedLayers(page)).map(({ area }) => area?.shape)).toEqual(
+    [undefined, 'band', undefined],
+  );
+});
+
+test('each style of Grain has its own picture, and a tap prints with it', async ({
+  page,
+}) => {
+  await openEffectsTab(page, [{ type: 'grain', params: { size: 1 } }]);
+  await getButton(page, 'Adjust Grain').tap();
+  const pictures = page
+    .getByRole('radiogroup', { name: 'Style' })
+    .locator('img');
+  await expect(pictures).toHaveCount(4);
+  const sources = await pictures.evaluateAll(images =>
+    images.map(image => image.src),
+  );
+  expect(new Set(sources).size).toBe(4);
+
+  const getCanvasChange = await watchCanvas(page);
+  await selectOption(page, 'Halftone');
+  await expect.poll(getCanvasChange).toBeGreaterThan(2);
+});
+
+test('an area follows the drag of its handle', async ({ page }) => {
+  const effects = createLayers([{ type: 'vignette', params: { amount: 1 } }]);
+  await openEditor(page, createFlatProject('#FFFFFF', { effects }));
+  await selectTab(page, 'Effects');
+  await getButton(page, 'Adjust Vignette').tap();
+  await selectTab(page, 'Area');
+  await selectOption(page, 'Circle');
+  const handle = getButton(page, 'Area position');
+  await handle.tap({ trial: true });
+
+  const target = { x: 0.25, y: 0.2 };
+  await dragFinger(
+    page,
+    await getCenter(handle),
+    await getCanvasPosition(page, target),
+  );
+  await selectTab(page, 'Vignette');
+
+  await expect
+    .poll(async () => {
+      const { getPixel } = await readCanvasPixels(page);
+      return [getPixel(target)[0], getPixel({ x: 0.55, y: 0.55 })[0]];
+    })
+    .toEqual([0, 255]);
 });

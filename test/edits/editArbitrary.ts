@@ -16,6 +16,8 @@ import { addRing } from '../../src/edits/foldPlacement/addRing';
 import * as ringEdits from '../../src/edits/foldRing';
 import * as foldEdits from '../../src/edits/folds';
 import { addDrawnFold } from '../../src/edits/foldStroke';
+import { mirrorFrame, resetFrame, rotateFrame } from '../../src/edits/frame';
+import { setAreaShape, updateArea } from '../../src/edits/layerAreas';
 import { rerollFlow, setBlendSetting } from '../../src/edits/meshBlend';
 import { resampleGrid, resetMesh } from '../../src/edits/meshGrid';
 import * as pointEdits from '../../src/edits/meshPoints';
@@ -33,6 +35,7 @@ import { createRemix } from '../../src/edits/remix';
 import { shufflePalette } from '../../src/edits/shuffle';
 import { assignPointSwatch } from '../../src/edits/swatches';
 import { createVariation } from '../../src/edits/variation';
+import { AREA_SHAPES } from '../../src/effects/layerArea';
 import { EFFECT_TYPES, EFFECTS } from '../../src/effects/registry';
 import { MOTION_STYLES } from '../../src/motion/registry';
 import { createId } from '../../src/utils/id';
@@ -81,7 +84,7 @@ const parameterKey = fc.constantFrom(
 );
 
 /** Functions of the form `(project, ...parameters) => Project`. */
-const DIRECT_EDITS = [
+const EDITS = [
   [pointEdits.addPoint, position],
   [pointEdits.deletePoint, pointId],
   [pointEdits.movePoint, pointId, position],
@@ -109,6 +112,9 @@ const DIRECT_EDITS = [
   [rerollFlow, fc.nat()],
   [setAspectRatio, fc.constantFrom(...ASPECT_RATIOS)],
   [setBackgroundColor, color],
+  [mirrorFrame],
+  [rotateFrame],
+  [resetFrame],
   [paletteEdits.addSwatch],
   [paletteEdits.removeSwatch, swatchIndex],
   [paletteEdits.setSwatchColor, swatchIndex, color],
@@ -123,10 +129,6 @@ const DIRECT_EDITS = [
   [updateMotion, motion],
   [togglePointPin, pointId],
   [toggleFoldPin, foldId],
-];
-
-/** Functions of the form `(...parameters) => ProjectEdit`. */
-const EDIT_FACTORIES = [
   [layerEdits.addLayer, fc.constantFrom(...EFFECT_TYPES), newId],
   [layerEdits.duplicateLayer, layerId, newId],
   [layerEdits.deleteLayer, layerId],
@@ -135,6 +137,10 @@ const EDIT_FACTORIES = [
   [layerEdits.setLayerOpacity, layerId, unit],
   [layerEdits.setLayerParameter, layerId, parameterKey, unit],
   [layerEdits.resetLayer, layerId],
+  [layerEdits.startLayerAnimation, layerId],
+  [layerEdits.stopLayerAnimation, layerId],
+  [setAreaShape, layerId, fc.constantFrom('whole', ...AREA_SHAPES)],
+  [updateArea, layerId, fc.record({ center: position, size: unclamped })],
 ];
 
 function createCallArbitrary(label, parameterArbitraries, applyEdit) {
@@ -152,12 +158,7 @@ function createCallArbitrary(label, parameterArbitraries, applyEdit) {
 
 /** Generates `{ label, edit }` for every kind of edit that the Editor offers. */
 export const editArbitrary = fc.oneof(
-  ...DIRECT_EDITS.map(([applyEdit, ...parameters]) =>
+  ...EDITS.map(([applyEdit, ...parameters]) =>
     createCallArbitrary(applyEdit.name, parameters, applyEdit),
-  ),
-  ...EDIT_FACTORIES.map(([createEdit, ...parameters]) =>
-    createCallArbitrary(createEdit.name, parameters, (project, ...values) =>
-      createEdit(...values)(project),
-    ),
   ),
 );

@@ -2,12 +2,17 @@ import {
   addLayer,
   deleteLayer,
   duplicateLayer,
+  isLayerMoving,
   moveLayer,
   resetLayer,
   setLayerOpacity,
   setLayerParameter,
+  startLayerAnimation,
+  stopLayerAnimation,
   toggleLayerVisibility,
 } from '../../src/edits/effectLayers';
+import { setAreaShape } from '../../src/edits/layerAreas';
+import { updateMotion } from '../../src/edits/motion';
 import { EFFECTS } from '../../src/effects/registry';
 import { createLayers, createProject } from '../support/projects';
 
@@ -28,7 +33,7 @@ function getStack({ effects }) {
 }
 
 test('a new layer goes on top', () => {
-  expect(getStack(addLayer('warp', 'new')(project))).toEqual([
+  expect(getStack(addLayer(project, 'warp', 'new'))).toEqual([
     '0 blur',
     '1 glass',
     '2 grain',
@@ -40,14 +45,14 @@ test('a new layer goes on top when the stored orders have gaps', () => {
   const sparseProject = createProject({
     effects: createLayers([{ type: 'blur', order: 40 }]),
   });
-  expect(getStack(addLayer('warp', 'new')(sparseProject))).toEqual([
+  expect(getStack(addLayer(sparseProject, 'warp', 'new'))).toEqual([
     '0 blur',
     '1 warp',
   ]);
 });
 
 test('a duplicate lies directly above its original, with its own id', () => {
-  const edited = duplicateLayer('layer-0', 'copy')(project);
+  const edited = duplicateLayer(project, 'layer-0', 'copy');
   expect(getStack(edited)).toEqual(['0 blur', '1 blur', '2 glass', '3 grain']);
   expect(edited.effects[1]).toEqual({
     ...project.effects[0],
@@ -57,7 +62,7 @@ test('a duplicate lies directly above its original, with its own id', () => {
 });
 
 test('deleting a layer renumbers the rest', () => {
-  expect(getStack(deleteLayer('layer-1')(project))).toEqual([
+  expect(getStack(deleteLayer(project, 'layer-1'))).toEqual([
     '0 blur',
     '1 grain',
   ]);
@@ -68,26 +73,27 @@ test.each([
   ['layer-2', 1, ['0 blur', '1 grain', '2 glass']],
   ['layer-1', -1, ['0 glass', '1 blur', '2 grain']],
 ])('%s moves to index %i', (layerId, targetIndex, expected) => {
-  expect(getStack(moveLayer(layerId, targetIndex)(project))).toEqual(expected);
+  expect(getStack(moveLayer(project, layerId, targetIndex))).toEqual(expected);
 });
 
 test('hiding a layer leaves the others visible', () => {
-  const { effects } = toggleLayerVisibility('layer-1')(project);
+  const { effects } = toggleLayerVisibility(project, 'layer-1');
   expect(effects.map(layer => layer.visible)).toEqual([true, false, true]);
 });
 
 test('editing a duplicate leaves its original alone', () => {
-  const duplicated = duplicateLayer('layer-0', 'copy')(project);
+  const duplicated = duplicateLayer(project, 'layer-0', 'copy');
   const [original, copy] = setLayerParameter(
+    duplicated,
     'copy',
     'amount',
     0.3,
-  )(duplicated).effects;
+  ).effects;
   expect([original.params.amount, copy.params.amount]).toEqual([0.2, 0.3]);
 });
 
 test('a reset restores the default opacity and parameters', () => {
-  expect(resetLayer('layer-0')(project).effects[0]).toEqual({
+  expect(resetLayer(project, 'layer-0').effects[0]).toEqual({
     ...project.effects[0],
     opacity: 1,
     params: {},
@@ -95,21 +101,48 @@ test('a reset restores the default opacity and parameters', () => {
 });
 
 test.each([
-  ['added', addLayer('blur', 'new')],
-  ['duplicated', duplicateLayer('layer-0', 'copy')],
-])('a thirteenth layer cannot be %s', (_, edit) => {
-  expect(edit(fullProject)).toBe(fullProject);
+  ['added', addLayer(fullProject, 'blur', 'new')],
+  ['duplicated', duplicateLayer(fullProject, 'layer-0', 'copy')],
+])('a thirteenth layer cannot be %s', (_, edited) => {
+  expect(edited).toBe(fullProject);
 });
 
 test.each([
-  ['moving the top layer up', moveLayer('layer-2', 3)],
-  ['setting the same opacity', setLayerOpacity('layer-0', 0.5)],
+  ['moving the top layer up', moveLayer(project, 'layer-2', 3)],
+  ['setting the same opacity', setLayerOpacity(project, 'layer-0', 0.5)],
   [
     'setting an absent parameter to its default',
-    setLayerParameter('layer-2', 'amount', defaultGrainAmount),
+    setLayerParameter(project, 'layer-2', 'amount', defaultGrainAmount),
   ],
-  ['resetting a default layer', resetLayer('layer-1')],
-  ['deleting an unknown layer', deleteLayer('unknown')],
-])('%s returns the same project', (_, edit) => {
-  expect(edit(project)).toBe(project);
+  ['resetting a default layer', resetLayer(project, 'layer-1')],
+  ['deleting an unknown layer', deleteLayer(project, 'unknown')],
+])('%s returns the same project', (_, edited) => {
+  expect(edited).toBe(project);
+});
+
+test('a reset removes the area and the animation', () => {
+  const edited = startLayerAnimation(
+    setAreaShape(project, 'layer-1', 'half'),
+    'layer-1',
+  );
+  expect(resetLayer(edited, 'layer-1').effects).toEqual(project.effects);
+});
+
+test.each([{ enabled: false }, { enabled: true, intensity: 0 }])(
+  'an animated layer moves even if motion was %j',
+  changes => {
+    const { effects, motion } = startLayerAnimation(
+      updateMotion(project, changes),
+      'layer-1',
+    );
+    expect(isLayerMoving(effects[1], motion)).toBe(true);
+  },
+);
+
+test('stopping the animation of a layer leaves the motion of the design', () => {
+  const started = startLayerAnimation(project, 'layer-1');
+  expect(stopLayerAnimation(started, 'layer-1')).toMatchObject({
+    effects: [{}, { animated: false }, {}],
+    motion: started.motion,
+  });
 });

@@ -23,21 +23,6 @@ export async function tourMesh(page: Page, visitStop: VisitStop) {
   await leaveEditor(page);
 }
 
-export async function tourEffects(page: Page, visitStop: VisitStop) {
-  await openDesign(page, EDITED_DESIGN_NAME);
-  await selectTab(page, 'Effects');
-  await visitStop('effects-empty');
-  await pressButton(page, 'Add Chromatic aberration');
-  await pressButton(page, 'All layers');
-  await pressButton(page, 'Add effect');
-  await pressButton(page, 'Add Glass');
-  await visitStop('effects-settings');
-  await pressButton(page, 'All layers');
-  await pressButton(page, 'Hide Chromatic aberration');
-  await visitStop('effects-layers');
-  await leaveEditor(page);
-}
-
 export async function tourMotion(page: Page, visitStop: VisitStop) {
   await openDesign(page, EDITED_DESIGN_NAME);
   await selectTab(page, 'Motion');

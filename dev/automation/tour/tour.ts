@@ -3,12 +3,12 @@ import { getButton } from '../app';
 import { tourCanvas } from './canvasSection';
 import { tourColors } from './colorsSection';
 import {
-  tourEffects,
   tourMesh,
   tourMotion,
   tourPreview,
   tourUnsaved,
 } from './editorSections';
+import { tourEffects } from './effectsSection';
 import { tourExport } from './exportSection';
 import { tourFolds } from './foldsSection';
 import {

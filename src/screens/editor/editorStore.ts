@@ -15,13 +15,19 @@ export type MeshSection = 'points' | 'folds' | 'blend';
 
 export type CanvasSection = 'shape' | 'reframe' | 'background';
 
+/** `settings` and `area` are those of the selected layer. */
+export type EffectsPage = 'list' | 'picker' | 'settings' | 'area';
+
 export interface EditorState extends History {
   /** May name a point that an undo has removed; read it with `getSelectedPoint`. */
   selectedPointId: string | null;
   /** May name a fold that an undo has removed; read it with `getSelectedFold`. */
   selectedFoldId: string | null;
+  /** May name a layer that an undo has removed; read it with `getSelectedLayer`. */
+  selectedLayerId: string | null;
   activeTool: EditorTool;
   meshSection: MeshSection;
+  effectsPage: EffectsPage;
   canvasSection: CanvasSection;
   /** True while a drag on the stage draws a new curve. */
   isDrawingFold: boolean;
@@ -39,6 +45,8 @@ export interface EditorActions {
   selectTool(tool: EditorTool): void;
   selectMeshSection(section: MeshSection): void;
   selectCanvasSection(section: CanvasSection): void;
+  /** An omitted `layerId` keeps the selection. */
+  selectEffectsPage(page: EffectsPage, layerId?: string): void;
   setDrawingFold(isDrawingFold: boolean): void;
   setPlaying(isPlaying: boolean): void;
 }
@@ -48,8 +56,10 @@ export function createEditorStore(project: Project): StoreApi<EditorState> {
     ...createHistory(project),
     selectedPointId: null,
     selectedFoldId: null,
+    selectedLayerId: null,
     activeTool: 'mesh',
     meshSection: 'points',
+    effectsPage: 'list',
     canvasSection: 'shape',
     isDrawingFold: false,
     isPlaying: false,
@@ -91,6 +101,11 @@ export function createEditorActions(
       updateState(() => ({ meshSection, isDrawingFold: false })),
     selectCanvasSection: canvasSection =>
       updateState(() => ({ canvasSection })),
+    selectEffectsPage: (effectsPage, layerId) =>
+      updateState(state => ({
+        effectsPage,
+        selectedLayerId: layerId ?? state.selectedLayerId,
+      })),
     setDrawingFold: isDrawingFold =>
       updateState(() => ({ isDrawingFold, selectedFoldId: null })),
     setPlaying: isPlaying => store.setState({ isPlaying }),

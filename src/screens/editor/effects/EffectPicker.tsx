@@ -35,7 +35,9 @@ export function EffectPicker({ onAdded, onCancel }: EffectPickerProps) {
 
   const addEffect = (type: EffectType) => {
     const layerId = createId();
-    applyEdit(`Add ${EFFECTS[type].label}`, addLayer(type, layerId));
+    applyEdit(`Add ${EFFECTS[type].label}`, current =>
+      addLayer(current, type, layerId),
+    );
     playHaptic('add');
     onAdded(layerId);
   };

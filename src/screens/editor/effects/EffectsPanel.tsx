@@ -1,58 +1,57 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { canAddLayer } from '../../../edits/effectLayers';
-import { useEditorState } from '../editorContext';
+import { useEditor, useEditorState } from '../editorContext';
 import { usePanelShape } from '../usePanelShape';
 import { EffectPicker } from './EffectPicker';
+import { getEffectsPage, getSelectedLayer } from './effectsState';
 import { LayerList } from './LayerList';
-import { LayerSettings } from './LayerSettings';
+import { LayerPage } from './LayerPage';
 
-/** A short panel shows the list or one layer's settings; a tall inspector shows both. */
+/** A short panel shows the list or one layer; a tall inspector shows both. */
 export function EffectsPanel() {
-  const layers = useEditorState(state => state.project.effects);
-  const canAdd = useEditorState(state => canAddLayer(state.project));
+  const { selectEffectsPage } = useEditor();
+  const page = useEditorState(getEffectsPage);
+  const selectedLayer = useEditorState(getSelectedLayer);
+  const topLayer = useEditorState(state => state.project.effects.at(-1));
   const { isTall } = usePanelShape();
-  const [isAdding, setIsAdding] = useState(false);
-  const [selectedLayerId, setSelectedLayerId] = useState<string | null>(null);
-  const selectedLayer = layers.find(({ id }) => id === selectedLayerId);
-  const topLayer = layers.at(-1);
+  const listOffsetRef = useRef(0);
 
-  if (!topLayer || (isAdding && canAdd)) {
+  if (page === 'picker') {
     return (
       <EffectPicker
         onAdded={layerId => {
-          setIsAdding(false);
-          setSelectedLayerId(layerId);
+          listOffsetRef.current = 0;
+          selectEffectsPage('settings', layerId);
         }}
-        onCancel={() => setIsAdding(false)}
+        onCancel={() => selectEffectsPage('list')}
       />
     );
   }
 
-  const listProps = {
-    onSelect: setSelectedLayerId,
-    onAdd: () => setIsAdding(true),
-  };
-  if (!isTall) {
-    return selectedLayer ? (
-      <LayerSettings
-        layer={selectedLayer}
-        onBack={() => setSelectedLayerId(null)}
-      />
-    ) : (
-      <LayerList {...listProps} selectedLayerId={null} />
-    );
-  }
-
-  const shownLayer = selectedLayer ?? topLayer;
+  const layer = isTall ? (selectedLayer ?? topLayer) : selectedLayer;
   return (
     <>
-      <View style={styles.list}>
-        <LayerList {...listProps} selectedLayerId={shownLayer.id} />
-      </View>
-      <LayerSettings key={shownLayer.id} layer={shownLayer} />
+      {(isTall || page === 'list') && (
+        <View style={isTall ? styles.inspectorList : styles.list}>
+          <LayerList
+            selectedLayerId={layer?.id}
+            scrollOffsetRef={listOffsetRef}
+          />
+        </View>
+      )}
+      {layer && (isTall || page !== 'list') && (
+        <LayerPage
+          key={layer.id}
+          layer={layer}
+          section={page === 'area' ? 'area' : 'settings'}
+          onBack={isTall ? undefined : () => selectEffectsPage('list')}
+        />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ list: { maxHeight: '52%', paddingTop: 6 } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  inspectorList: { maxHeight: '40%', paddingTop: 6 },
+});

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, {
@@ -16,6 +16,7 @@ import { formatCount } from '../../../utils/format';
 import { useEditor, useEditorState } from '../editorContext';
 import { LayerRow } from './LayerRow';
 import { PanelHeader } from './PanelHeader';
+import { useScrollRestoration } from './useScrollRestoration';
 
 const ROW_GAP = 5;
 /** The library's defaults suit a full-screen list; a phone's panel shows three rows. */
@@ -23,35 +24,33 @@ const AUTO_SCROLL_EDGE_SIZE = 36;
 const AUTO_SCROLL_POINTS_PER_SEC = 320;
 
 interface LayerListProps {
-  selectedLayerId: string | null;
-  onSelect: (layerId: string) => void;
-  onAdd: () => void;
+  selectedLayerId: string | undefined;
+  /** Outlives the list, which a phone replaces with a layer's page. */
+  scrollOffsetRef: RefObject<number>;
 }
 
 /** The layers, top first. */
 export function LayerList({
   selectedLayerId,
-  onSelect,
-  onAdd,
+  scrollOffsetRef,
 }: LayerListProps) {
-  const { applyEdit } = useEditor();
+  const { applyEdit, selectEffectsPage } = useEditor();
   const playHaptic = useHaptics();
   const layers = useEditorState(state => state.project.effects);
   const canAdd = useEditorState(state => canAddLayer(state.project));
   const rows = useMemo(() => [...layers].reverse(), [layers]);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollProps = useScrollRestoration(scrollOffsetRef, y =>
+    scrollViewRef.current?.scrollTo({ y, animated: false }),
+  );
   // While enabled, auto-scroll runs a callback on every frame.
   const [isDragging, setIsDragging] = useState(false);
 
   const renderRow = useCallback<SortableGridRenderItem<EffectLayer>>(
     ({ item }) => (
-      <LayerRow
-        layer={item}
-        isSelected={item.id === selectedLayerId}
-        onSelect={onSelect}
-      />
+      <LayerRow layer={item} isSelected={item.id === selectedLayerId} />
     ),
-    [selectedLayerId, onSelect],
+    [selectedLayerId],
   );
   const handleDragStart = () => {
     setIsDragging(true);
@@ -62,7 +61,9 @@ export function LayerList({
     toIndex,
   }: SortableGridDragEndParams<EffectLayer>) => {
     setIsDragging(false);
-    applyEdit('Move layer', moveLayer(key, rows.length - 1 - toIndex));
+    applyEdit('Move layer', project =>
+      moveLayer(project, key, rows.length - 1 - toIndex),
+    );
   };
 
   return (
@@ -73,7 +74,7 @@ export function LayerList({
             label="Add effect"
             icon="add"
             variant="primary"
-            onPress={onAdd}
+            onPress={() => selectEffectsPage('picker')}
           />
         ) : (
           <AppText
@@ -89,6 +90,7 @@ export function LayerList({
       </PanelHeader>
       <Animated.ScrollView
         ref={scrollViewRef}
+        {...scrollProps}
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >

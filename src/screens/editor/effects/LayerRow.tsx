@@ -42,7 +42,9 @@ function ReorderHandle({ layer }: { layer: EffectLayer }) {
           range: { min: 0, max: layerCount - 1 },
           step: 1,
           onAdjust: targetIndex =>
-            applyEdit('Move layer', moveLayer(layer.id, targetIndex)),
+            applyEdit('Move layer', project =>
+              moveLayer(project, layer.id, targetIndex),
+            ),
         })}
         style={styles.handle}
       >
@@ -56,19 +58,22 @@ function ReorderHandle({ layer }: { layer: EffectLayer }) {
 interface LayerRowProps {
   layer: EffectLayer;
   isSelected: boolean;
-  onSelect: (layerId: string) => void;
 }
 
-export function LayerRow({ layer, isSelected, onSelect }: LayerRowProps) {
+export function LayerRow({ layer, isSelected }: LayerRowProps) {
   const styles = useStyles();
-  const { applyEdit } = useEditor();
+  const { applyEdit, selectEffectsPage } = useEditor();
   const playHaptic = useHaptics();
   const canDuplicate = useEditorState(state => canAddLayer(state.project));
   const { label } = EFFECTS[layer.type];
   const summary = summarizeLayer(layer);
 
   const handleDuplicate = () => {
-    applyEdit(`Duplicate ${label}`, duplicateLayer(layer.id, createId()));
+    const copyId = createId();
+    applyEdit(`Duplicate ${label}`, project =>
+      duplicateLayer(project, layer.id, copyId),
+    );
+    selectEffectsPage('list', copyId);
     playHaptic('add');
   };
 
@@ -77,7 +82,7 @@ export function LayerRow({ layer, isSelected, onSelect }: LayerRowProps) {
       <ReorderHandle layer={layer} />
       <PressableScale
         aria-label={`Adjust ${label}, ${summary}`}
-        onPress={() => onSelect(layer.id)}
+        onPress={() => selectEffectsPage('settings', layer.id)}
         style={styles.title}
       >
         <AppText
@@ -111,7 +116,11 @@ export function LayerRow({ layer, isSelected, onSelect }: LayerRowProps) {
         icon="trash-outline"
         label={`Delete ${label}`}
         color="textMuted"
-        onPress={() => applyEdit(`Delete ${label}`, deleteLayer(layer.id))}
+        onPress={() =>
+          applyEdit(`Delete ${label}`, project =>
+            deleteLayer(project, layer.id),
+          )
+        }
       />
     </View>
   );

@@ -9,7 +9,8 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
 import { usePanelShape } from '../usePanelShape';
 
 interface PanelHeaderProps {
-  title: string;
+  /** Omitted where `children` start with tabs. */
+  title?: string;
   /** Shown in a tablet's inspector. */
   icon: IconName;
   /** Shows a button that returns to the layer list. */
@@ -27,7 +28,7 @@ export function PanelHeader({
   const { isTall } = usePanelShape();
   useAndroidBack(onBack);
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !title && !isTall && styles.tabHeader]}>
       {isTall && !onBack && (
         <View style={styles.badge}>
           <IconBadge icon={icon} />
@@ -41,14 +42,16 @@ export function PanelHeader({
           style={styles.backButton}
         />
       )}
-      <AppText
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+      {title && (
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
       {children}
     </View>
   );
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.md,
     marginTop: SPACING.sm,
   },
+  tabHeader: { marginTop: 0 },
   badge: { marginRight: SPACING.sm },
   backButton: { marginLeft: -12, marginRight: -SPACING.xs },
   title: { flex: 1 },

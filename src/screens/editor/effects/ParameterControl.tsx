@@ -1,27 +1,30 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import type { ProjectEdit } from '../../../document/types';
 import { setLayerParameter } from '../../../edits/effectLayers';
 import { createDifferentSeed } from '../../../utils/random';
 import { useEditor } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
+import { useCellStyle } from './LayerControls';
 import { formatRangeValue, type LayerParameter } from './layerParameters';
+import { PictureChoice } from './PictureChoice';
 
 interface ParameterControlProps {
   layerId: string;
   parameter: LayerParameter;
-  /** Sizes a slider or button in its wrapping row. A choice takes a whole row. */
-  cellStyle: StyleProp<ViewStyle>;
 }
 
 export function ParameterControl({
   layerId,
   parameter: { key, definition, value },
-  cellStyle,
 }: ParameterControlProps) {
   const { applyEdit } = useEditor();
-  const createEdit = (newValue: number) =>
-    setLayerParameter(layerId, key, newValue);
+  const cellStyle = useCellStyle();
+  const createEdit =
+    (newValue: number): ProjectEdit =>
+    project =>
+      setLayerParameter(project, layerId, key, newValue);
   const commitValue = (newValue: number) =>
     applyEdit(definition.label, createEdit(newValue));
 
@@ -39,8 +42,23 @@ export function ParameterControl({
         />
       );
     case 'choice':
-      return (
-        <View style={styles.choice}>
+      return definition.pictureParams ? (
+        <View style={[styles.fullRow, styles.choice]}>
+          <PictureChoice
+            layerId={layerId}
+            parameterKey={key}
+            definition={definition}
+            value={value}
+            onChange={commitValue}
+          />
+        </View>
+      ) : (
+        <View
+          style={[
+            definition.appliesWhen ? cellStyle : styles.fullRow,
+            styles.choice,
+          ]}
+        >
           <SegmentedControl
             label={definition.label}
             options={definition.options.map((label, index) => ({
@@ -66,6 +84,7 @@ export function ParameterControl({
 }
 
 const styles = StyleSheet.create({
-  choice: { width: '100%', marginBottom: 7 },
+  fullRow: { width: '100%' },
+  choice: { marginBottom: 6 },
   seed: { marginBottom: 10 },
 });

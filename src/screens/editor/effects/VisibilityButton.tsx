@@ -13,7 +13,9 @@ export function VisibilityButton({ layer }: { layer: EffectLayer }) {
       label={label}
       color={layer.visible ? 'textMuted' : 'accentText'}
       isRepeatable
-      onPress={() => applyEdit(label, toggleLayerVisibility(layer.id))}
+      onPress={() =>
+        applyEdit(label, project => toggleLayerVisibility(project, layer.id))
+      }
     />
   );
 }

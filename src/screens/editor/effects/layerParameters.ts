@@ -5,7 +5,8 @@ import type {
 } from '../../../effects/definition';
 import { EFFECTS } from '../../../effects/registry';
 import { resolveEffectParams } from '../../../effects/resolveEffectParams';
-import { formatPercent } from '../../../utils/format';
+import { formatDegrees, formatPercent } from '../../../utils/format';
+import { AREA_LABELS } from './area/areaShapes';
 
 export interface LayerParameter {
   key: string;
@@ -19,7 +20,7 @@ export function formatRangeValue(
 ): string {
   return definition.unit === 'percent'
     ? formatPercent(value)
-    : `${Math.round(value)}°`;
+    : formatDegrees(value);
 }
 
 /** Returns the parameters that apply in the layer's current mode, in display order. */
@@ -31,10 +32,11 @@ export function getLayerParameters(layer: EffectLayer): LayerParameter[] {
       ([, { appliesWhen }]) =>
         !appliesWhen || appliesWhen.values.includes(getValue(appliesWhen.key)),
     )
+    .filter(([, { isReplacedByArea }]) => !(isReplacedByArea && layer.area))
     .map(([key, definition]) => ({ key, definition, value: getValue(key) }));
 }
 
-/** Returns the layer's mode, then its opacity if reduced, or else its first slider. */
+/** Returns the layer's mode, then its area, or its opacity if reduced, or else its first slider. */
 export function summarizeLayer(layer: EffectLayer): string {
   if (!layer.visible) {
     return 'Hidden';
@@ -50,5 +52,6 @@ export function summarizeLayer(layer: EffectLayer): string {
   );
   const setting =
     layer.opacity < 1 ? `Opacity ${formatPercent(layer.opacity)}` : firstSlider;
-  return [mode, setting].filter(Boolean).join(' · ');
+  const detail = layer.area ? AREA_LABELS[layer.area.shape] : setting;
+  return [mode, detail].filter(Boolean).join(' · ');
 }

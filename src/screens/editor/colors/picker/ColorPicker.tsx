@@ -13,7 +13,7 @@ import { UNIT_RANGE } from '../../../../document/limits';
 import { useFontScale } from '../../../../hooks/useFontScale';
 import { createThemedStyles } from '../../../../theme/theme';
 import { SPACING } from '../../../../theme/tokens';
-import { formatPercent } from '../../../../utils/format';
+import { formatDegrees, formatPercent } from '../../../../utils/format';
 import { usePanelShape } from '../../usePanelShape';
 import { ColorSpaceControl } from './ColorSpaceControl';
 import { ColorTextField } from './ColorTextField';
@@ -112,7 +112,7 @@ export function ColorPicker({
             value={value.hsv.hue}
             range={HUE_RANGE}
             step={1}
-            formatValue={hue => `${Math.round(hue)}°`}
+            formatValue={formatDegrees}
             onChange={hue => previewValue(changeHsv(value, { hue }))}
             onCommit={hue => commitValue(changeHsv(value, { hue }))}
             trackContent={<HueTrack />}

@@ -1,11 +1,6 @@
-import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
-import { DURATION_MS } from '../../../../theme/tokens';
 import type { Position } from '../../../../utils/geometry';
 import { useEditor, useEditorState } from '../../editorContext';
+import { GuideFade } from '../../stage/GuideFade';
 import { useHandles } from '../../stage/useHandles';
 import { ZoomableSurface } from '../../stage/ZoomableSurface';
 import type { FoldTarget } from './foldHandleLayout';
@@ -15,8 +10,6 @@ import { findFoldTarget, moveFoldTarget } from './foldTargets';
 import { PointMarkers } from './PointMarkers';
 import { useFoldActions } from './useFoldActions';
 
-const FADE_TIMING = { duration: DURATION_MS.press };
-
 interface FoldOverlayProps {
   /** Called for a double tap that is not on a curve. */
   onAddPoint: (position: Position) => void;
@@ -24,7 +17,7 @@ interface FoldOverlayProps {
 
 /** Selects, moves and shapes the folds. */
 export function FoldOverlay({ onAddPoint }: FoldOverlayProps) {
-  const { selectFold, isPreviewing } = useEditor();
+  const { selectFold } = useEditor();
   const { addHandle, deleteHandle } = useFoldActions();
   const folds = useEditorState(state => state.project.folds);
   const selectedFoldId = useEditorState(state => state.selectedFoldId);
@@ -50,19 +43,14 @@ export function FoldOverlay({ onAddPoint }: FoldOverlayProps) {
     onDoubleTap: handleDoubleTap,
   });
 
-  // The guides lie on the edge that the sliders change, so they fade during a slide.
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isPreviewing.get() ? 0 : 1, FADE_TIMING),
-  }));
-
   return (
     <ZoomableSurface gesture={handles.gesture}>
       {folds.length > 0 && (
-        <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+        <GuideFade>
           <FoldLines />
           <PointMarkers />
           <FoldHandles handles={handles} />
-        </Animated.View>
+        </GuideFade>
       )}
     </ZoomableSurface>
   );
