@@ -65,6 +65,18 @@ test('a decoded MP4 frame matches the still at the same time', async () => {
   expect(matching).toBeLessThan(Math.min(1.5, earlier, later));
 });
 
+test('--web writes a poster beside the video and prints HTML for both', async () => {
+  const bytes = await writeDocument(createProject({ motion: MOTION }), null);
+
+  const { stdout } = runRenderTool(bytes, 'hero.mp4', '--size 96x54 --web');
+
+  expect(stdout).toContain('src="hero.mp4"');
+  expect(stdout).toContain('poster="hero-poster.webp"');
+  expect(
+    await decodeImage(test.info().outputPath('hero-poster.webp')),
+  ).toMatchObject({ width: 96, height: 54 });
+});
+
 test('a corrupt document fails with the message that the app shows', () => {
   const { status, stderr, outputPath } = runRenderTool('not a zip', 'out.png');
 
