@@ -5,6 +5,7 @@ import { hasMovement } from '../../src/composition/animatePoints';
 import { ASPECT_RATIOS } from '../../src/document/aspectRatio';
 import { projectSchema } from '../../src/document/schema';
 import { upgradeProject } from '../../src/document/upgradeProject';
+import { getCounterpartAppearance } from '../../src/edits/counterpart/createCounterpart';
 import { EFFECTS } from '../../src/effects/registry';
 import { getPresets } from '../../src/presets/catalog';
 import { PRESET_CATEGORIES } from '../../src/presets/categories';
@@ -127,6 +128,19 @@ describe('the catalogue', () => {
   ])('at least %i %s', (minCount, _description, predicate) => {
     expect(templates.filter(predicate).length).toBeGreaterThanOrEqual(minCount);
   });
+
+  // test/e2e/calmPresets.spec.ts measures their contrast on WebGL.
+  test.each(['light', 'dark'])(
+    'has at least 8 calm %s backgrounds',
+    appearance => {
+      const matches = presets.filter(
+        ({ tags, projectTemplate }) =>
+          tags?.includes('calm') &&
+          getCounterpartAppearance(projectTemplate) !== appearance,
+      );
+      expect(matches.length).toBeGreaterThanOrEqual(8);
+    },
+  );
 
   test('tags every preset', () => {
     expect(getNames(presets.filter(({ tags }) => !tags?.length))).toEqual([]);
