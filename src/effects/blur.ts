@@ -9,14 +9,15 @@ import {
   createChoiceParameter,
   createPercentParameter,
   getDirection,
+  lerpExponential,
 } from './parameters';
 
 const DIRECTIONAL_STYLE = 1;
 const MAX_SIGMA = 0.2;
-/** Two blurs whose sizes differ by at most this factor blend without a double image. */
+/** Two blurs whose sizes differ by about this factor blend without a double image. */
 const LEVEL_RATIO = 2.5;
-/** A blur up to this size blends with the sharp picture without a double image. */
-const FINEST_LEVEL_SIGMA = 0.006;
+/** A blur of about this size blends with the sharp picture without a double image. */
+const FINEST_LEVEL_SIGMA = 0.007;
 
 const parameters = {
   style: createChoiceParameter('Style', ['Even', 'Directional']),
@@ -44,12 +45,15 @@ function getMaxInputDensity({ style, amount }: Record<Key, number>): number {
 /** Returns ascending blur sizes up to `sigma`, for a feathered area to blend through. */
 function listLevelSigmas(sigma: number, inputDensity: number): number[] {
   'worklet';
-  const finestSigma = Math.max(FINEST_LEVEL_SIGMA, 3 / inputDensity);
-  const sigmas = [sigma];
-  for (let level = sigma; level > finestSigma; level /= LEVEL_RATIO) {
-    sigmas.unshift(level / LEVEL_RATIO);
-  }
-  return sigmas;
+  const finestSigma = Math.max(FINEST_LEVEL_SIGMA, 1.5 / inputDensity);
+  const stepCount = Math.round(
+    Math.log(sigma / finestSigma) / Math.log(LEVEL_RATIO),
+  );
+  const partialSigmas = Array.from(
+    { length: Math.max(stepCount, 0) },
+    (_, step) => lerpExponential(finestSigma, sigma, step / stepCount),
+  );
+  return [...partialSigmas, sigma];
 }
 
 function createPasses(

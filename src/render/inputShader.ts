@@ -9,6 +9,9 @@ function buildSupersampledRead(image: string): string {
   return `
   float2 lengths = float2(length(footprint[0]), length(footprint[1])) + 1e-7;
   float2 spread = clamp(lengths - 1 / density, 0, ${2 * MAX_SUPERSAMPLING_RADIUS}) / lengths;
+  if (spread == float2(0)) {
+    return decodeResidual(${image}.eval(position));
+  }
   float2 first = footprint * (spread * float2(0.375, 0.125));
   float2 second = footprint * (spread * float2(0.125, -0.375));
   float2 limit = max(halfExtent + OVERSCAN, abs(position));

@@ -3,7 +3,7 @@ export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
   'worklet';
   const item = items[index];
   if (item === undefined) {
-    throw new RangeError(`index ${index} is outside 0–${items.length - 1}`);
+    throw new Error(`index ${index} is outside 0–${items.length - 1}`);
   }
   return item;
 }

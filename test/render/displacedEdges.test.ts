@@ -26,7 +26,7 @@ it('glass leaves no stairs on a fold that it compresses', () => {
     levels => Math.abs(levels[0] - levels.at(-1)) > 200,
   );
   expect(crossedColumns).not.toHaveLength(0);
-  // The edge takes about 40 rows to cross a pixel. One sample would cross in 15.
+  // With one sample a pixel, neighbouring rows differ by 16 levels.
   for (const levels of crossedColumns) {
     expect(getMaxMagnitude(getSteps(levels))).toBeLessThan(15);
   }
