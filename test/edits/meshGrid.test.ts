@@ -1,6 +1,8 @@
 import { getColorDistance } from '../../src/color/distance';
 import { parseHexColor } from '../../src/color/hex';
-import { resampleGrid, resetMesh } from '../../src/edits/meshGrid';
+import { getPointsInsideRing } from '../../src/composition/foldEdge';
+import { addRing } from '../../src/edits/foldPlacement/addRing';
+import { isFreeForm, resampleGrid, resetMesh } from '../../src/edits/meshGrid';
 import {
   addPoint,
   deletePoint,
@@ -116,5 +118,40 @@ describe('the grid', () => {
   ])('%s keeps the folds', (_name, applyEdit) => {
     const folds = [createRing([0.5, 0.5], 0.3)];
     expect(applyEdit({ ...project, folds }).folds).toBe(folds);
+  });
+});
+
+describe('the grid around a ring', () => {
+  const orb = addRing(project, 'orb');
+  const getRingPoints = ({ folds, points }) =>
+    getPointsInsideRing(folds[0], points, 4 / 5);
+
+  test.each([
+    ['reset', mesh => resetMesh(movePoint(mesh, point.id, { x: 0 }))],
+    ['a coarser size', mesh => resampleGrid(mesh, 2, 2)],
+    ['a finer size', mesh => resampleGrid(mesh, 6, 6)],
+  ])("%s keeps an orb's points", (_name, applyEdit) => {
+    expect(getRingPoints(orb)).toHaveLength(3);
+    expect(getRingPoints(applyEdit(orb))).toEqual(getRingPoints(orb));
+  });
+
+  test('a horizon below every cell keeps its points', () => {
+    const horizon = {
+      ...addPoint(project, { x: 0.5, y: 1 }),
+      folds: [createRing([0.5, 1.75], 1)],
+    };
+    expect(getRingPoints(resetMesh(horizon))).toEqual([horizon.points[9]]);
+  });
+
+  test('a new size is not free-form', () => {
+    expect(isFreeForm(resampleGrid(orb, 4, 4))).toBe(false);
+  });
+
+  test.each([
+    [36, 6, createRing([0.5, 0.5], 0.05)],
+    [4, 2, createRing([0.1, 0.1], 0.05)],
+  ])('the mesh has %i points at size %i', (expectedCount, size, ring) => {
+    const mesh = { ...deletePoint(project, point.id), folds: [ring] };
+    expect(resampleGrid(mesh, size, size).points).toHaveLength(expectedCount);
   });
 });
