@@ -1,13 +1,14 @@
+import { isOnAreaEdge } from '../composition/areaEdge';
 import { createFoldEdge, getEdgeDistance } from '../composition/foldEdge';
 import { getCompositionAspect } from '../composition/framing';
 import { mapToPlane } from '../composition/planeUnits';
-import type { Fold, Project } from '../document/types';
+import type { EffectLayer, Fold, Project } from '../document/types';
 import type { Position } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
-import { clamp } from '../utils/math';
 import { addVector } from '../utils/vector';
 import { clampFoldPosition } from './folds';
 import { interpolateSamples } from './interpolateSamples';
+import { clampToComposition } from './meshPoints';
 
 /** A point nearer to a fold than this, in short edges, colours both of its sides. */
 const FOLD_CLEARANCE = 0.05;
@@ -15,20 +16,27 @@ const FOLD_CLEARANCE = 0.05;
 const MIN_DISTANCE_FRACTION = 0.5;
 const SHIFT_SCALES = [1, 0.7, 0.45, 0.25, 0.1];
 
+type PositionMap = (position: Position) => Position;
+
 function shiftPoint(point: Position, shift: Position): Position {
-  const { x, y } = addVector(point, shift);
-  return { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
+  return clampToComposition(addVector(point, shift));
 }
 
-function moveFold(
-  fold: Fold,
-  getShift: (position: Position) => Position,
-): Fold {
-  const movePosition = (position: Position) =>
-    clampFoldPosition(addVector(position, getShift(position)));
+function moveFold(fold: Fold, movePosition: PositionMap): Fold {
   return fold.shape === 'ring'
     ? { ...fold, center: movePosition(fold.center) }
     : { ...fold, handles: fold.handles.map(movePosition) };
+}
+
+/** A Circle moves as a ring does, so one that lies on a ring stays on it. */
+function moveCircleArea(
+  layer: EffectLayer,
+  movePosition: PositionMap,
+): EffectLayer {
+  const { area } = layer;
+  return area?.shape === 'circle'
+    ? { ...layer, area: { ...area, center: movePosition(area.center) } }
+    : layer;
 }
 
 /** Returns a function that gives a position's signed distance from each of `folds`. */
@@ -51,7 +59,14 @@ function applyShifts(project: Project, shifts: Position[]) {
     x: interpolateSamples(position, xSamples),
     y: interpolateSamples(position, ySamples),
   });
-  const folds = project.folds.map(fold => moveFold(fold, getSharedShift));
+  const movePosition = (position: Position) =>
+    clampFoldPosition(addVector(position, getSharedShift(position)));
+  const folds = project.folds.map(fold =>
+    isOnAreaEdge(project, fold) ? fold : moveFold(fold, movePosition),
+  );
+  const effects = project.effects.map(layer =>
+    moveCircleArea(layer, movePosition),
+  );
   const aspect = getCompositionAspect(project);
   const getOldDistances = createDistanceReader(project.folds, aspect);
   const getNewDistances = createDistanceReader(folds, aspect);
@@ -73,12 +88,12 @@ function applyShifts(project: Project, shifts: Position[]) {
   const keepsSides = points.every((point, index) =>
     isOnSameSides(getItem(project.points, index), point),
   );
-  return { points, folds, keepsSides };
+  return { displaced: { ...project, points, folds, effects }, keepsSides };
 }
 
 /**
- * Moves each point by the shift at its index, and each fold with the points
- * around it. Shifts are reduced as needed to keep every point on its side of every fold.
+ * Moves each point by the shift at its index, and each fold and Circle area with the
+ * points around it. Shifts are reduced as needed to keep every point on its side of every fold.
  */
 export function displacePoints(project: Project, shifts: Position[]): Project {
   for (const scale of SHIFT_SCALES) {
@@ -86,9 +101,9 @@ export function displacePoints(project: Project, shifts: Position[]): Project {
       x: x * scale,
       y: y * scale,
     }));
-    const { points, folds, keepsSides } = applyShifts(project, scaledShifts);
+    const { displaced, keepsSides } = applyShifts(project, scaledShifts);
     if (keepsSides) {
-      return { ...project, points, folds };
+      return displaced;
     }
   }
   return project;

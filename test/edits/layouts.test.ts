@@ -9,7 +9,11 @@ import { createRandomSource } from '../../src/utils/random';
 import { renderDesign } from '../render/support/cpuRenderer';
 import { projectArbitrary } from '../support/colors';
 import { createCurve, createRing } from '../support/folds';
-import { createFlatProject, createProject } from '../support/projects';
+import {
+  createFlatProject,
+  createLayers,
+  createProject,
+} from '../support/projects';
 
 const folded = createProject({
   folds: [
@@ -47,6 +51,48 @@ test('a fold moves with the points around it', () => {
   expect(folds[1].center).toEqual({
     x: expect.closeTo(0.55),
     y: expect.closeTo(0.41),
+  });
+});
+
+describe.each(['variation', 'layout'])('in a %s', kind => {
+  const createGlassProject = (fold, area) =>
+    createProject({
+      folds: [fold],
+      effects: createLayers([
+        { type: 'glass', area: { feather: 0, inverted: false, ...area } },
+      ]),
+    });
+
+  test('a Circle area stays on its ring', () => {
+    const ring = createRing([0.5, 0.45], 0.15);
+    const area = { shape: 'circle', center: ring.center, angle: 0, size: 0.15 };
+
+    for (const { folds, effects } of createPages(
+      createGlassProject(ring, area),
+      kind,
+    )) {
+      expect(effects[0].area.center).toEqual(folds[0].center);
+    }
+  });
+
+  test('a curve stays on the edge of a Half area', () => {
+    const curve = createCurve([
+      [0.3, 0],
+      [0.3, 1],
+    ]);
+    const area = {
+      shape: 'half',
+      center: { x: 0.3, y: 0.5 },
+      angle: 0,
+      size: 0.25,
+    };
+
+    for (const { folds } of createPages(
+      createGlassProject(curve, area),
+      kind,
+    )) {
+      expect(folds).toEqual([curve]);
+    }
   });
 });
 

@@ -1,9 +1,7 @@
-import type { Design, Fold } from '../../document/types';
-import type { LayerArea } from '../../effects/layerArea';
-import { getDirection } from '../../effects/parameters';
+import type { Design } from '../../document/types';
 import { getDistance, type Position } from '../../utils/geometry';
 import { lerp } from '../../utils/math';
-import { getVector } from '../../utils/vector';
+import { isOnAreaEdge } from '../areaEdge';
 import {
   createFoldEdge,
   projectOnAxis,
@@ -15,8 +13,6 @@ import { mapToPlane } from '../planeUnits';
 import { evaluateSpline, type Spline } from '../spline';
 
 const SLOPE_SAMPLE_COUNT = 12;
-/** A curve whose handles are all this near to an area's edge, in plane units, lies on it. */
-const AREA_EDGE_TOLERANCE = 0.02;
 
 interface PinnedCurve extends CurveEdge {
   /** Scales a height above the spline to a lower bound of the distance from it. */
@@ -41,30 +37,6 @@ function getHeightScale(spline: Spline): number {
   return 1 / Math.hypot(1, Math.max(...slopes));
 }
 
-/** A straight area cannot bend, so a curve along its edge would part from it. */
-function isOnStraightEdge(
-  fold: Fold,
-  area: LayerArea,
-  aspect: number,
-): boolean {
-  'worklet';
-  if (fold.shape !== 'curve' || area.shape === 'circle') {
-    return false;
-  }
-  const center = mapToPlane(area.center, aspect);
-  const normal = getDirection(area.angle);
-  const distances = fold.handles.map(handle => {
-    const { x, y } = getVector(center, mapToPlane(handle, aspect));
-    return x * normal.x + y * normal.y;
-  });
-  const edgeDistances = area.shape === 'band' ? [-area.size, area.size] : [0];
-  return edgeDistances.some(edgeDistance =>
-    distances.every(
-      distance => Math.abs(distance - edgeDistance) < AREA_EDGE_TOLERANCE,
-    ),
-  );
-}
-
 export function getPins(design: Design): Pins {
   'worklet';
   const aspect = getCompositionAspect(design);
@@ -73,13 +45,7 @@ export function getPins(design: Design): Pins {
     .map(point => mapToPlane(point, aspect));
   const pins: Pins = { points, curves: [], rings: [] };
   design.folds.forEach(fold => {
-    const isPinned =
-      fold.pinned ||
-      design.effects.some(
-        ({ visible, area }) =>
-          visible && area && isOnStraightEdge(fold, area, aspect),
-      );
-    if (!isPinned) {
+    if (!fold.pinned && !isOnAreaEdge(design, fold)) {
       return;
     }
     const edge = createFoldEdge(fold, aspect);
