@@ -106,6 +106,64 @@ describe('overlays', () => {
     );
   });
 
+  describe("the screen reader's focus", () => {
+    function renderLabels(labels) {
+      return (
+        <>
+          <GuardedPressable testID="opener" />
+          {labels.map(label => (
+            <Modal key={label} label={label} />
+          ))}
+        </>
+      );
+    }
+    function showOverlays(labels, currentTarget = {}) {
+      fireEvent.press(
+        screen.getByTestId('opener', { includeHiddenElements: true }),
+        { nativeEvent: {}, currentTarget },
+      );
+      screen.rerender(renderLabels(labels));
+    }
+    const getFocusedView = () =>
+      AccessibilityInfo.sendAccessibilityEvent.mock.lastCall[0];
+    const opener = { isConnected: true };
+
+    beforeEach(() => {
+      renderInHost(renderLabels([]));
+    });
+
+    test('returns to the opener of a sheet that closes', () => {
+      showOverlays(['Sheet'], opener);
+      showOverlays([]);
+
+      expect(getFocusedView()).toBe(opener);
+    });
+
+    test('returns to the opener of a dialog above a sheet', () => {
+      showOverlays(['Sheet']);
+      showOverlays(['Sheet', 'Dialog'], opener);
+      showOverlays(['Sheet']);
+
+      expect(getFocusedView()).toBe(opener);
+    });
+
+    test('returns to the first opener after one sheet replaced another', () => {
+      showOverlays(['Palettes'], opener);
+      showOverlays(['Paste']);
+      showOverlays([]);
+
+      expect(getFocusedView()).toBe(opener);
+    });
+
+    test('skips an opener that has unmounted', () => {
+      const unmountedOpener = { isConnected: false };
+      showOverlays(['Sheet'], unmountedOpener);
+      showOverlays([]);
+
+      expect(getFocusedView()).not.toBe(unmountedOpener);
+    });
+  });
+
   test('a toast is drawn above them', () => {
     renderInHost(<Modal />);
 

@@ -43,6 +43,7 @@ export function GuardedPressable({
     }
     usePressStore.setState({
       lastPressPosition: position,
+      lastPressedView: event.currentTarget,
       shieldPosition: isRepeatable ? null : position,
     });
     onPress?.(event);

@@ -12,6 +12,7 @@ import { useServices } from '../../providers/servicesContext';
 import { DoubleTapShield } from '../doubleTap/DoubleTapShield';
 import { ToastHost } from '../Toast';
 import { closeTopOverlay, useOverlayStore, type Overlay } from './overlayStore';
+import { useFocusRestoration } from './useFocusRestoration';
 
 /** Fills the window. While covered it is hidden from screen readers, Tab and Android's Back. */
 function Layer({
@@ -74,6 +75,7 @@ function OverlayLayer({
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const overlays = useOverlayStore(state => state.overlays);
+  useFocusRestoration(overlays.length);
   return (
     <>
       <Layer isCovered={overlays.length > 0}>{children}</Layer>
