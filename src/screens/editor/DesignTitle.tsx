@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { NameText } from '../../components/NameText';
-import { Notice } from '../../components/Notice';
 import { PressableScale } from '../../components/PressableScale';
 import { Sheet } from '../../components/Sheet';
 import { getDisplayName } from '../../document/projectName';
@@ -12,6 +11,7 @@ import {
   SPACING,
 } from '../../theme/tokens';
 import { RenameForm } from '../gallery/RenameForm';
+import { useRenameDraft } from '../gallery/useRenameDraft';
 import { useEditor, useEditorState } from './editorContext';
 
 interface RenameSheetProps {
@@ -21,13 +21,8 @@ interface RenameSheetProps {
 
 function RenameSheet({ currentName, onClose }: RenameSheetProps) {
   const { applyEdit } = useEditor();
-  const [typedName, setTypedName] = useState(currentName);
-  const [wasCloseRequested, setWasCloseRequested] = useState(false);
+  const { formProps, requestClose } = useRenameDraft(currentName, onClose);
 
-  const requestClose = () =>
-    typedName === currentName || wasCloseRequested
-      ? onClose()
-      : setWasCloseRequested(true);
   const saveName = (name: string) => {
     applyEdit('Rename', project =>
       name === project.name ? project : { ...project, name },
@@ -37,19 +32,7 @@ function RenameSheet({ currentName, onClose }: RenameSheetProps) {
 
   return (
     <Sheet title="Rename" onClose={requestClose}>
-      {wasCloseRequested && (
-        <Notice tone="warning" message="Save the new name first?" />
-      )}
-      <RenameForm
-        name={typedName}
-        isBusy={false}
-        onChange={name => {
-          setTypedName(name);
-          setWasCloseRequested(false);
-        }}
-        onSave={saveName}
-        onCancel={onClose}
-      />
+      <RenameForm {...formProps} onSave={saveName} onCancel={onClose} />
     </Sheet>
   );
 }

@@ -20,10 +20,11 @@ import { SPACING } from '../../theme/tokens';
 import { ExportDocumentPanel } from '../document/ExportDocumentPanel';
 import { RenameForm } from './RenameForm';
 import { useRefreshProjectList } from './useProjectList';
+import { useRenameDraft } from './useRenameDraft';
 
 type MenuStep =
   | { kind: 'actions' }
-  | { kind: 'rename'; name: string; wasCloseRequested?: boolean }
+  | { kind: 'rename' }
   | { kind: 'export'; project: Project }
   | { kind: 'delete' };
 
@@ -38,6 +39,7 @@ export function ProjectMenu({ summary, onClose }: ProjectMenuProps) {
   const { runAction, isBusy, failure, clearFailure } = useExclusiveAction();
   const [step, setStep] = useState<MenuStep>({ kind: 'actions' });
   const displayName = getDisplayName(summary.name);
+  const { formProps, requestClose } = useRenameDraft(displayName, onClose);
 
   const showStep = (nextStep: MenuStep) => {
     clearFailure();
@@ -69,17 +71,6 @@ export function ProjectMenu({ summary, onClose }: ProjectMenuProps) {
         project: await loadProject(services, summary.id),
       }),
     );
-  const requestClose = () => {
-    if (
-      step.kind === 'rename' &&
-      step.name !== displayName &&
-      !step.wasCloseRequested
-    ) {
-      setStep({ ...step, wasCloseRequested: true });
-    } else {
-      onClose();
-    }
-  };
 
   if (step.kind === 'delete') {
     return (
@@ -118,7 +109,7 @@ export function ProjectMenu({ summary, onClose }: ProjectMenuProps) {
           <MenuItem
             icon="pencil"
             label="Rename"
-            onPress={() => showStep({ kind: 'rename', name: displayName })}
+            onPress={() => showStep({ kind: 'rename' })}
           />
           <MenuItem icon="copy" label="Duplicate" onPress={duplicateProject} />
           <MenuItem
@@ -134,14 +125,10 @@ export function ProjectMenu({ summary, onClose }: ProjectMenuProps) {
           />
         </View>
       )}
-      {step.kind === 'rename' && step.wasCloseRequested && (
-        <Notice tone="warning" message="Save the new name first?" />
-      )}
       {step.kind === 'rename' && (
         <RenameForm
-          name={step.name}
+          {...formProps}
           isBusy={isBusy}
-          onChange={name => setStep({ kind: 'rename', name })}
           onSave={renameProject}
           onCancel={onClose}
         />

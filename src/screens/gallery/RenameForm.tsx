@@ -1,11 +1,13 @@
 import { Button } from '../../components/Button';
 import { ButtonPair } from '../../components/ButtonPair';
+import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { isBlankName } from '../../document/projectName';
 
 interface RenameFormProps {
   name: string;
-  isBusy: boolean;
+  isBusy?: boolean;
+  hasUnsavedWarning?: boolean;
   onChange: (name: string) => void;
   onSave: (name: string) => void;
   onCancel: () => void;
@@ -14,6 +16,7 @@ interface RenameFormProps {
 export function RenameForm({
   name,
   isBusy,
+  hasUnsavedWarning,
   onChange,
   onSave,
   onCancel,
@@ -27,6 +30,9 @@ export function RenameForm({
 
   return (
     <>
+      {hasUnsavedWarning && (
+        <Notice tone="warning" message="Save the new name first?" />
+      )}
       <TextField
         label="Name"
         value={name}

@@ -7,6 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { abbreviateName } from '../../document/projectName';
 import { deletePalette, renamePalette } from '../../storage/paletteStore';
 import { RenameForm } from '../gallery/RenameForm';
+import { useRenameDraft } from '../gallery/useRenameDraft';
 import { useWritePalettes } from './useSavedPalettes';
 
 interface EditPaletteSheetProps {
@@ -18,8 +19,14 @@ interface EditPaletteSheetProps {
 export function EditPaletteSheet({ palette, onClose }: EditPaletteSheetProps) {
   const writePalettes = useWritePalettes();
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
-  const [typedName, setTypedName] = useState(palette.name);
-  const showMenu = () => setStep('menu');
+  const { formProps, discardDraft, requestClose } = useRenameDraft(
+    palette.name,
+    onClose,
+  );
+  const showMenu = () => {
+    discardDraft();
+    setStep('menu');
+  };
 
   const handleRename = (name: string) => {
     if (
@@ -43,13 +50,11 @@ export function EditPaletteSheet({ palette, onClose }: EditPaletteSheetProps) {
 
   return (
     <>
-      <Sheet title={palette.name} onClose={onClose}>
+      <Sheet title={palette.name} onClose={requestClose}>
         <PaletteBar colors={palette.colors} />
         {step === 'rename' ? (
           <RenameForm
-            name={typedName}
-            isBusy={false}
-            onChange={setTypedName}
+            {...formProps}
             onSave={handleRename}
             onCancel={showMenu}
           />
