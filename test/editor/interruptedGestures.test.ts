@@ -89,6 +89,24 @@ describe('an interrupted drag', () => {
     },
   );
 
+  test.each([
+    ['another fold is selected', () => workspace.editor.selectFold('curve')],
+    ['the selection clears', () => workspace.editor.selectFold(null)],
+    ['the device turns', () => resizeWindow(TABLET_SIZE)],
+  ])('gives Shadow to its own fold when %s', (_name, interrupt) => {
+    act(() => workspace.editor.selectMeshSection('folds'));
+    act(() => workspace.editor.selectFold('ring'));
+    const touch = touchSlider('Shadow');
+    touch.moveBy(80);
+    settle();
+    act(interrupt);
+    touch.moveBy(10);
+    touch.release();
+    settle();
+    const { folds } = workspace.editor.store.getState().project;
+    expect(folds.map(({ shadow }) => shadow)).toEqual([0.8, 0]);
+  });
+
   test('moves nothing when it was only the start of a pinch', () => {
     const touch = workspace.touchStage(firstPoint);
     touch.moveBy(8);
