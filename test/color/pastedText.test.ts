@@ -127,6 +127,13 @@ test.each([
   expect(parseColorList(text).skippedTexts).toEqual(expected);
 });
 
+test.each(['1.0E+01,37,64', '10,37,6.4E+01', 'RGB 1.0e-01 37 64'])(
+  'reads no part of an exponent in %j as a channel',
+  text => {
+    expect(parseColorList(text).colors).toEqual([]);
+  },
+);
+
 test('counts the codes that restate a colour', () => {
   expect(parseColorList('#f4a261 #F4A261 hsl(27,87%,67%)').repeatCount).toBe(2);
 });
