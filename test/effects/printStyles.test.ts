@@ -152,6 +152,16 @@ it.each([
   ).toBeLessThan(14);
 });
 
+it('large Dither cells have no blended border', () => {
+  const design = createPrint(createFlatProject('#666666'), BLACK_AND_WHITE, {
+    style: 3,
+    size: 0.7,
+  });
+  expect(new Set(getChannel(renderCrop(design, 1080), 0))).toEqual(
+    new Set([0, 255]),
+  );
+});
+
 it('a colour far from every swatch keeps its hue', () => {
   const design = createPrint(
     createFlatProject('#20C040'),

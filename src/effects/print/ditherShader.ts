@@ -31,7 +31,10 @@ void displaceTexel(inout float2 position, inout float2x2 edges) {
   float2 cellsPerTexel = cellsPerUnit * sqrt(footprint[0] * footprint[0] + footprint[1] * footprint[1]);
   float2 cell = position * cellsPerUnit + shift;
   float2 corner = floor(cell + 0.5);
-  float2 after = saturate(0.5 + (cell - corner) / clamp(cellsPerTexel, 1e-4, 1));
+  // Upright cells of 8 texels or more are cleaner with their edges on whole texels.
+  float isRotated = sign(abs(footprint[0].y) + abs(footprint[1].x));
+  float2 filterWidth = cellsPerTexel * max(smoothstep(1.0 / 8, 1.0 / 5, cellsPerTexel), isRotated);
+  float2 after = saturate(0.5 + (cell - corner) / clamp(filterWidth, 1e-4, 1));
   float2 before = 1 - after;
   float3 left = getLowBits(corner.x - 1);
   float3 right = getLowBits(corner.x);

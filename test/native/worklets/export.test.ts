@@ -9,6 +9,7 @@ import {
   createOffscreen,
   paintPixels,
 } from '../../../src/renderThread/offscreen';
+import { createAnimatedProject } from '../../support/motion';
 import { createLayers, createProject } from '../../support/projects';
 import { createRampProject } from '../../support/ramps';
 import { shareByReference } from '../support/isolatedRuntime';
@@ -39,6 +40,23 @@ test.each(EFFECT_TYPES)(
   'the %s effect paints the same pixels as on the JS thread',
   async type => {
     const request = createRequest({ effects: createLayers([{ type }]) });
+    expect(await renderer.renderPixels(request)).toEqual(
+      paintPixels(jsThreadContext, request),
+    );
+  },
+);
+
+test.each([
+  { type: 'warp' },
+  ...[0, 2].map(style => ({ type: 'glass', params: { style } })),
+  ...[0, 1, 2, 3].map(style => ({ type: 'grain', params: { style } })),
+])(
+  'the animated layer %j paints the same pixels as on the JS thread',
+  async layer => {
+    const request = createRequest({
+      effects: createLayers([{ ...layer, animated: true }]),
+      motion: createAnimatedProject().motion,
+    });
     expect(await renderer.renderPixels(request)).toEqual(
       paintPixels(jsThreadContext, request),
     );
