@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Services } from '../../src/services/services';
+import { getButton } from './app';
 import { waitForEditor } from './editor';
 
 declare global {
@@ -36,6 +37,33 @@ export function getPresetCard(page: Page, name: string): Locator {
 
 export function searchLibrary(page: Page, query: string): Promise<void> {
   return page.getByRole('textbox', { name: 'Search presets' }).fill(query);
+}
+
+export async function selectLibraryShape(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await getButton(page, 'Shape').click();
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** `name` is that of a saved or bundled palette, or "As designed". */
+export async function selectLibraryPalette(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await getButton(page, 'Colours').click();
+  await getButton(page.getByRole('dialog'), name).click();
+}
+
+export async function pasteLibraryColors(
+  page: Page,
+  text: string,
+): Promise<void> {
+  await getButton(page, 'Colours').click();
+  await getButton(page, 'Paste').click();
+  await page.getByRole('textbox', { name: 'Colour list' }).fill(text);
+  await getButton(page, 'Show presets').click();
 }
 
 export async function openPreset(page: Page, name: string): Promise<void> {

@@ -13,7 +13,7 @@ let presets: readonly Preset[] | undefined;
 
 /**
  * Returns every bundled preset. Metro's inline requires defer this module, so
- * the JSON is evaluated and validated on the first call, not at launch.
+ * the JSON is evaluated on the first call, not at launch.
  */
 export function getPresets(): readonly Preset[] {
   presets ??= v.parse(

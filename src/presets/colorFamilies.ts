@@ -1,20 +1,19 @@
-import { convertToOklch } from '../color/oklch';
-import type { Color } from '../color/types';
+import type { Oklch } from '../color/oklch';
 
-/** The words that find each colour family in a search. */
+/** The words that find a whole colour family in a search. */
 export const COLOR_FAMILY_TERMS = {
-  red: ['red', 'crimson', 'scarlet'],
-  orange: ['orange', 'peach', 'amber'],
-  yellow: ['yellow', 'gold'],
-  green: ['green', 'lime', 'mint'],
-  teal: ['teal', 'cyan', 'turquoise', 'aqua'],
-  blue: ['blue', 'navy'],
-  purple: ['purple', 'violet', 'lilac', 'lavender'],
-  pink: ['pink', 'magenta'],
+  red: ['red'],
+  orange: ['orange'],
+  yellow: ['yellow'],
+  green: ['green'],
+  teal: ['teal'],
+  blue: ['blue'],
+  purple: ['purple'],
+  pink: ['pink'],
   brown: ['brown'],
-  beige: ['beige', 'cream'],
+  beige: ['beige'],
   white: ['white'],
-  gray: ['grey', 'gray', 'silver'],
+  gray: ['grey', 'gray'],
   black: ['black'],
 };
 
@@ -27,7 +26,7 @@ const HUE_LIMITS: [number, ColorFamily][] = [
   [78, 'orange'],
   [116, 'yellow'],
   [172, 'green'],
-  [220, 'teal'],
+  [215, 'teal'],
   [282, 'blue'],
   [326, 'purple'],
 ];
@@ -40,8 +39,7 @@ const MAX_BEIGE_CHROMA = 0.07;
 const MAX_RED_LIGHTNESS = 0.74;
 const MIN_PINK_LIGHTNESS = 0.45;
 
-export function getColorFamily(color: Color): ColorFamily {
-  const { lightness, chroma, hue } = convertToOklch(color);
+export function getColorFamily({ lightness, chroma, hue }: Oklch): ColorFamily {
   if (lightness < MAX_BLACK_LIGHTNESS) {
     return 'black';
   }

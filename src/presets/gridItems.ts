@@ -1,66 +1,74 @@
-import { ASPECT_RATIO_VALUES } from '../document/aspectRatio';
+import { ASPECT_RATIO_VALUES, type AspectRatio } from '../document/aspectRatio';
+import type { Size } from '../utils/geometry';
+import { getItem } from '../utils/getItem';
+import { justifyRows, type RowMetrics } from './justifiedRows';
 import type { Preset } from './preset';
 import type { PresetSection } from './sections';
 
 interface HeaderItem {
   kind: 'header';
+  key: string;
   section: PresetSection;
-  columnSpan: number;
 }
 
-interface CardItem {
-  kind: 'card';
-  preset: Preset;
-  columnSpan: number;
+interface RowItem {
+  kind: 'row';
+  key: string;
+  cards: { preset: Preset; pictureSize: Size }[];
 }
 
-export type GridItem = HeaderItem | CardItem;
+export type GridItem = HeaderItem | RowItem;
 
-const MAX_WIDE_CARD_FRACTION = 1 / 3;
-
-function getAspect(preset: Preset): number {
-  return ASPECT_RATIO_VALUES[preset.projectTemplate.aspectRatio];
-}
-
-/** The `wideCount` widest designs of the row span two columns. */
-function createRow(presets: readonly Preset[], wideCount: number): CardItem[] {
-  const widePresets = [...presets]
-    .sort((first, second) => getAspect(second) - getAspect(first))
-    .slice(0, wideCount);
-  return presets.map(preset => ({
-    kind: 'card',
-    preset,
-    columnSpan: widePresets.includes(preset) ? 2 : 1,
-  }));
-}
-
-/** Spreads the cells that the last row would leave empty over wide cards. */
-function createCards(
+/**
+ * Presets of similar shapes share a row. Rows follow the order of their first
+ * presets, except that a later row which leaves a gap goes last.
+ */
+function createRows(
   presets: readonly Preset[],
-  columnCount: number,
-): CardItem[] {
-  const rowCount = Math.ceil(presets.length / columnCount);
-  let emptyCellCount = rowCount * columnCount - presets.length;
-  if (emptyCellCount > presets.length * MAX_WIDE_CARD_FRACTION) {
-    return createRow(presets, 0);
-  }
+  aspectRatio: AspectRatio | null,
+  metrics: RowMetrics,
+): RowItem[] {
+  const entries = presets
+    .map((preset, index) => ({
+      preset,
+      index,
+      aspect: ASPECT_RATIO_VALUES[aspectRatio ?? preset.aspectRatio],
+    }))
+    .sort(
+      (first, second) =>
+        first.aspect - second.aspect || first.index - second.index,
+    );
+  const aspects = entries.map(entry => entry.aspect);
 
-  const cards: CardItem[] = [];
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-    const wideCount = Math.ceil(emptyCellCount / (rowCount - rowIndex));
-    const endIndex = cards.length + columnCount - wideCount;
-    cards.push(...createRow(presets.slice(cards.length, endIndex), wideCount));
-    emptyCellCount -= wideCount;
-  }
-  return cards;
+  return justifyRows(aspects, metrics)
+    .map(({ startIndex, endIndex, height, fillsWidth }) => {
+      const members = entries
+        .slice(startIndex, endIndex)
+        .sort((first, second) => first.index - second.index);
+      const firstIndex = getItem(members, 0).index;
+      const order =
+        fillsWidth || firstIndex === 0 ? firstIndex : presets.length;
+      return { members, height, order };
+    })
+    .sort((first, second) => first.order - second.order)
+    .map(({ members, height }) => ({
+      kind: 'row',
+      key: getItem(members, 0).preset.id,
+      cards: members.map(({ preset, aspect }) => ({
+        preset,
+        pictureSize: { width: height * aspect, height },
+      })),
+    }));
 }
 
+/** Lays every picture out whole, in `aspectRatio` or, when that is null, in its own. */
 export function createGridItems(
   sections: PresetSection[],
-  columnCount: number,
+  aspectRatio: AspectRatio | null,
+  metrics: RowMetrics,
 ): GridItem[] {
   return sections.flatMap<GridItem>(section => [
-    { kind: 'header', section, columnSpan: columnCount },
-    ...createCards(section.presets, columnCount),
+    { kind: 'header', key: section.title, section },
+    ...createRows(section.presets, aspectRatio, metrics),
   ]);
 }

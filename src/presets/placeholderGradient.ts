@@ -28,10 +28,21 @@ function getNearestColor(points: MeshPoint[], position: Position): Color {
   return findMinBy(points, point => getDistance(point, position)).color;
 }
 
-/** Approximates `design` without solving its mesh, to show until its render loads. */
-export function createPlaceholderGradient({
-  points,
-}: Design): LinearGradientProps {
+function findClosestInLightness(palette: Color[], color: Color): Color {
+  const lightness = convertToOklab(color).l;
+  return findMinBy(palette, swatch =>
+    Math.abs(convertToOklab(swatch).l - lightness),
+  );
+}
+
+/**
+ * Approximates `design`, in `palette` if one is given, without solving or
+ * recolouring its mesh. It shows until the render loads.
+ */
+export function createPlaceholderGradient(
+  { points }: Design,
+  palette: Color[] | null = null,
+): LinearGradientProps {
   const direction = getLightDirection(points);
   const start = { x: 0.5 - direction.x / 2, y: 0.5 - direction.y / 2 };
   const end = { x: 1 - start.x, y: 1 - start.y };
@@ -40,6 +51,6 @@ export function createPlaceholderGradient({
       x: lerp(start.x, end.x, fraction),
       y: lerp(start.y, end.y, fraction),
     }),
-  );
+  ).map(color => (palette ? findClosestInLightness(palette, color) : color));
   return { colors: colors.map(formatViewColor), start, end };
 }

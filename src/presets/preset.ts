@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { changeAspectRatio } from '../composition/framing';
+import { ASPECT_RATIOS, type AspectRatio } from '../document/aspectRatio';
 import { createProjectIdentity } from '../document/projectIdentity';
 import { projectSchema } from '../document/schema';
 import type { Project } from '../document/types';
@@ -13,16 +14,36 @@ export interface Preset {
   category: PresetCategory;
   /** Lower-case search words that cannot be derived from `projectTemplate`. */
   tags?: string[];
-  projectTemplate: Project;
+  /** That of `projectTemplate`, for layout without parsing it. */
+  aspectRatio: AspectRatio;
+  readonly projectTemplate: Project;
 }
 
-export const presetSchema = v.object({
+const entrySchema = v.object({
   id: v.pipe(v.string(), v.slug()),
   name: v.pipe(v.string(), v.nonEmpty()),
   category: v.picklist(PRESET_CATEGORIES),
   tags: v.optional(v.array(v.pipe(v.string(), v.regex(/^[a-z0-9 ]+$/)))),
-  projectTemplate: projectSchema,
-}) satisfies v.GenericSchema<unknown, Preset>;
+  projectTemplate: v.looseObject({ aspectRatio: v.picklist(ASPECT_RATIOS) }),
+});
+
+function createLazyPreset(entry: v.InferOutput<typeof entrySchema>): Preset {
+  const { id, name, category, tags, projectTemplate: json } = entry;
+  let template: Project | undefined;
+  return {
+    id,
+    name,
+    category,
+    tags,
+    aspectRatio: json.aspectRatio,
+    get projectTemplate() {
+      return (template ??= v.parse(projectSchema, json));
+    },
+  };
+}
+
+/** Parses `projectTemplate` on its first read, so a screen pays only for its own cards. */
+export const presetSchema = v.pipe(entrySchema, v.transform(createLazyPreset));
 
 /** Returns an unsaved project with new ids that shares no object with `preset`. */
 export function createProjectFromPreset(

@@ -1,20 +1,21 @@
-import type { Design } from '../document/types';
 import {
   createThumbnailPath,
   type Thumbnail,
 } from '../storage/thumbnails/thumbnailCache';
 import { createThumbnailRequest } from '../storage/thumbnails/thumbnailRequest';
+import { applyLibraryView, type LibraryView } from './libraryView';
 import type { Preset } from './preset';
 
-/** The height of a card's picture on a large phone at 3x, in pixels. */
-const SHORT_EDGE = 576;
+/** In pixels. They are few, so that most changes of layout keep a card's file. */
+const SHORT_EDGES = [384, 576, 768, 1080];
+const MAX_UPSCALE = 1.2;
 
 /** Keys, at any depth, that differ between two copies of one design. */
 const IDENTITY_KEYS = new Set(['id', 'name', 'createdAt', 'updatedAt']);
 
-/** 32-bit FNV-1a of the design's JSON. */
-function hashDesign(design: Design): string {
-  const text = JSON.stringify(design, (key, value: unknown) =>
+/** 32-bit FNV-1a of the JSON of `content`. */
+function hashContent(content: unknown): string {
+  const text = JSON.stringify(content, (key, value: unknown) =>
     IDENTITY_KEYS.has(key) ? undefined : value,
   );
   let hash = 0x811c9dc5;
@@ -24,17 +25,37 @@ function hashDesign(design: Design): string {
   return (hash >>> 0).toString(16);
 }
 
-/** Each shape or palette of `projectTemplate` has a file of its own. */
-export function createPresetThumbnail({
-  id,
-  projectTemplate,
-}: Preset): Thumbnail {
+/** Returns the short edge to render for a picture whose own is `displayedEdge` pixels. */
+export function selectShortEdge(displayedEdge: number): number {
+  return (
+    SHORT_EDGES.find(edge => edge * MAX_UPSCALE >= displayedEdge) ??
+    Math.max(...SHORT_EDGES)
+  );
+}
+
+/**
+ * Each shape, palette and size has a file of its own. The path depends on the
+ * recolouring's inputs, so only a render that starts recolours the preset.
+ */
+export function createPresetThumbnail(
+  preset: Preset,
+  view: LibraryView,
+  shortEdge: number,
+): Thumbnail {
+  const hash = hashContent([
+    preset.projectTemplate,
+    view.aspectRatio ?? preset.aspectRatio,
+    view.colors?.map(({ r, g, b, a, space }) => [r, g, b, a, space]),
+  ]);
   return {
     path: createThumbnailPath(
       'presetThumbnails',
-      `${id}-${hashDesign(projectTemplate)}`,
+      `${preset.id}-${hash}-${shortEdge}`,
     ),
     loadRequest: async () =>
-      createThumbnailRequest(projectTemplate, SHORT_EDGE),
+      createThumbnailRequest(
+        applyLibraryView(preset, view).projectTemplate,
+        shortEdge,
+      ),
   };
 }

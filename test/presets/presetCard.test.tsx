@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { DEFAULT_LIBRARY_VIEW } from '../../src/presets/libraryView';
 import { AppProviders } from '../../src/providers/AppProviders';
 import { PresetCard } from '../../src/screens/presets/PresetCard';
 import { createPreset } from './samplePresets';
@@ -31,7 +32,9 @@ test('a screen reader opens the preview through a named action', () => {
     <AppProviders services={services}>
       <PresetCard
         preset={preset}
-        pictureAspect={1}
+        view={DEFAULT_LIBRARY_VIEW}
+        pictureSize={{ width: 175, height: 175 }}
+        rowKey={preset.id}
         isItemVisible={() => true}
         onOpen={jest.fn()}
         onPreview={onPreview}

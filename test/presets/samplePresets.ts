@@ -1,18 +1,41 @@
 import { parseHexColor } from '../../src/color/hex';
-import { createProject } from '../support/projects';
+import { createPoints, createProject } from '../support/projects';
 
+const CORNERS = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 1],
+];
+
+/** `hexColors` repeat over four points, one in each corner. */
 export function createPreset(
   name,
-  { category = 'Soft', hexColors = ['#808080'], ...templateOverrides } = {},
+  {
+    category = 'Soft',
+    tags = [],
+    hexColors = ['#808080'],
+    ...templateOverrides
+  } = {},
 ) {
+  const projectTemplate = createProject({
+    palette: hexColors.map(hex => parseHexColor(hex)),
+    points: createPoints(
+      CORNERS.map(([x, y], index) => [
+        x,
+        y,
+        hexColors[index % hexColors.length],
+      ]),
+    ),
+    ...templateOverrides,
+  });
   return {
     id: name.toLowerCase().replaceAll(' ', '-'),
     name,
     category,
-    projectTemplate: createProject({
-      palette: hexColors.map(hex => parseHexColor(hex)),
-      ...templateOverrides,
-    }),
+    tags,
+    aspectRatio: projectTemplate.aspectRatio,
+    projectTemplate,
   };
 }
 

@@ -2,7 +2,11 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { getButton, selectOption, selectTab } from '../app';
 import { pickImage } from '../imageImport';
-import { getPresetCard, searchLibrary } from '../presetLibrary';
+import {
+  getPresetCard,
+  pasteLibraryColors,
+  searchLibrary,
+} from '../presetLibrary';
 import { createNewerDocument, LONG_DESIGN_NAME } from './samples';
 import { closeModal, pressButton, type VisitStop } from './stop';
 
@@ -60,6 +64,19 @@ export async function tourGallery(page: Page, visitStop: VisitStop) {
   await pressButton(page, 'Back');
 }
 
+async function tourLibraryViews(page: Page, visitStop: VisitStop) {
+  await pressButton(page, 'Shape');
+  await visitStop('presets-shape');
+  await selectOption(page, 'Phone');
+  await pasteLibraryColors(page, '#0A2540, #635BFF, #00D4FF');
+  await visitStop('presets-recolored');
+  await pressButton(page, 'Colours');
+  await visitStop('presets-colors');
+  await pressButton(page, 'Paste');
+  await visitStop('presets-paste');
+  await closeModal(page);
+}
+
 export async function tourPresets(page: Page, visitStop: VisitStop) {
   await selectTab(page, 'Presets');
   await getButton(page, 'Surprise me').waitFor();
@@ -77,6 +94,9 @@ export async function tourPresets(page: Page, visitStop: VisitStop) {
   await getButton(page, 'Use preset').waitFor();
   await visitStop('presets-preview');
   await closeModal(page);
+
+  await searchLibrary(page, '');
+  await tourLibraryViews(page, visitStop);
   await selectTab(page, 'Gallery');
 }
 

@@ -1,63 +1,81 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import bannerImage from '../../assets/banners/presets.webp';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { GRID_GUTTER, useCardGrid } from '../../components/useCardGrid';
 import { PRESET_CATEGORIES } from '../../presets/categories';
+import type { LibraryView } from '../../presets/libraryView';
 import type { PresetFilter } from '../../presets/sections';
-import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import { ColorControl } from './ColorControl';
+import { ShapeControl } from './ShapeControl';
+import { SurpriseButton } from './SurpriseButton';
 
 const FILTERS: PresetFilter[] = ['All', 'Favourites', ...PRESET_CATEGORIES];
 
-/** In a narrower window, the Surprise me label would squeeze the search field. */
-const MIN_LABELED_BUTTON_WINDOW_WIDTH = 360;
+/** The window widths at which the controls' labels leave room for the search field. */
+const MIN_LABELED_WIDTH = { emptyQuery: 360, typedQuery: 540 };
 
 interface LibraryHeaderProps {
   query: string;
   filter: PresetFilter;
+  view: LibraryView;
   onQueryChange: (query: string) => void;
   onFilterChange: (filter: PresetFilter) => void;
+  onViewChange: (view: LibraryView) => void;
   onSurprise: () => void;
 }
 
 export function LibraryHeader({
   query,
   filter,
+  view,
   onQueryChange,
   onFilterChange,
+  onViewChange,
   onSurprise,
 }: LibraryHeaderProps) {
-  const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_LABELED_BUTTON_WINDOW_WIDTH;
-  const SurpriseButton = isCompact ? IconButton : Button;
+  const scaledWidth = width / fontScale;
+  const isRowWide = scaledWidth >= MIN_LABELED_WIDTH.typedQuery;
+  const hasControlLabels =
+    isRowWide || (query === '' && scaledWidth >= MIN_LABELED_WIDTH.emptyQuery);
   const pageInset =
     useCardGrid().contentPadding.paddingHorizontal + GRID_GUTTER / 2;
 
   return (
     <View style={styles.header}>
-      <Banner
-        title="Presets"
-        subtitle="Tap to use, hold to preview"
-        image={bannerImage}
-      />
+      <View>
+        <Banner
+          title="Presets"
+          subtitle="Tap to use, hold to preview"
+          image={bannerImage}
+        />
+        <SurpriseButton onPress={onSurprise} />
+      </View>
       <View style={styles.searchRow}>
         <SearchField
           label="Search presets"
-          placeholder="Name or colour"
+          placeholder={isRowWide ? 'Name, colour, look or use' : 'Search'}
           query={query}
           onChange={onQueryChange}
           style={styles.searchField}
         />
-        <SurpriseButton
-          label="Surprise me"
-          icon="dice-outline"
-          onPress={onSurprise}
-          style={styles.surpriseButton}
+        <ShapeControl
+          aspectRatio={view.aspectRatio}
+          hasLabel={hasControlLabels}
+          onChange={aspectRatio => onViewChange({ ...view, aspectRatio })}
+        />
+        <ColorControl
+          colors={view.colors}
+          hasLabel={hasControlLabels}
+          onChange={colors => onViewChange({ ...view, colors })}
         />
       </View>
       <ScrollView
@@ -83,10 +101,9 @@ export function LibraryHeader({
   );
 }
 
-const useStyles = createThemedStyles(({ surfaces }) => ({
+const styles = StyleSheet.create({
   header: { gap: GRID_GUTTER, paddingHorizontal: GRID_GUTTER / 2 },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   searchField: { flex: 1 },
-  surpriseButton: surfaces.control,
   chips: { flexDirection: 'row', gap: SPACING.sm },
-}));
+});

@@ -18,7 +18,7 @@ export function NoPresets({ filter, query, onShowAll }: NoPresetsProps) {
       title={
         filter === 'All' ? 'No presets found' : `Nothing found in ${filter}`
       }
-      message="Try a name, a category such as Glass, or a colour such as blue."
+      message="Try a colour such as light blue, a look such as silk, or a use such as wallpaper."
       action={action}
     />
   ) : (

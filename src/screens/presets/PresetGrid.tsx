@@ -4,36 +4,34 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../components/SectionHeader';
 import { GRID_GUTTER, useCardGrid } from '../../components/useCardGrid';
 import { useVisibleItems } from '../../hooks/useVisibleItems';
 import { createGridItems, type GridItem } from '../../presets/gridItems';
+import type { LibraryView } from '../../presets/libraryView';
 import type { Preset } from '../../presets/preset';
 import type { PresetSection } from '../../presets/sections';
 import { SPACING } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 import { PresetCard } from './PresetCard';
+import { useRowMetrics } from './useRowMetrics';
 
 // Anchoring on a card would scroll the search field away when the results change.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 function getItemKey(item: GridItem): string {
-  return item.kind === 'header' ? item.section.title : item.preset.id;
+  return item.key;
 }
 
-function getItemType({ kind, columnSpan }: GridItem): string {
-  return `${kind}-${columnSpan}`;
-}
-
-function setItemSpan(layout: { span?: number }, item: GridItem): void {
-  layout.span = item.columnSpan;
+function getItemType(item: GridItem): string {
+  return item.kind === 'header' ? 'header' : `row-${item.cards.length}`;
 }
 
 interface PresetGridProps {
   sections: PresetSection[];
+  view: LibraryView;
   header: ReactElement;
   emptyState: ReactElement;
   onOpen: (preset: Preset) => void;
@@ -42,26 +40,25 @@ interface PresetGridProps {
 
 export function PresetGrid({
   sections,
+  view,
   header,
   emptyState,
   onOpen,
   onPreview,
 }: PresetGridProps) {
-  const { columnCount, contentPadding } = useCardGrid();
-  const { left, right } = useSafeAreaInsets();
-  const gridWidth =
-    useWindowDimensions().width -
-    left -
-    right -
-    2 * contentPadding.paddingHorizontal;
-  const columnWidth = gridWidth / columnCount;
+  const { contentPadding } = useCardGrid();
+  const metrics = useRowMetrics();
   const { isItemVisible, viewabilityProps } = useVisibleItems();
   const items = useMemo(
-    () => createGridItems(sections, columnCount),
-    [sections, columnCount],
+    () => createGridItems(sections, view.aspectRatio, metrics),
+    [sections, view.aspectRatio, metrics],
   );
   const listRef = useRef<FlashListRef<GridItem>>(null);
   useScrollToTop(listRef);
+  // The list reports a change of the visible indices, but not of the items at them.
+  useEffect(() => {
+    listRef.current?.recomputeViewableItems();
+  }, [items]);
 
   const renderItem: ListRenderItem<GridItem> = ({ item }) =>
     item.kind === 'header' ? (
@@ -72,16 +69,21 @@ export function PresetGrid({
         style={styles.sectionHeader}
       />
     ) : (
-      <PresetCard
-        preset={item.preset}
-        pictureAspect={
-          (item.columnSpan * columnWidth - GRID_GUTTER) /
-          (columnWidth - GRID_GUTTER)
-        }
-        isItemVisible={isItemVisible}
-        onOpen={onOpen}
-        onPreview={onPreview}
-      />
+      <View style={styles.row}>
+        {item.cards.map(({ preset, pictureSize }, index) => (
+          <PresetCard
+            // An index key lets a recycled row reuse its cards.
+            key={index}
+            preset={preset}
+            view={view}
+            pictureSize={pictureSize}
+            rowKey={item.key}
+            isItemVisible={isItemVisible}
+            onOpen={onOpen}
+            onPreview={onPreview}
+          />
+        ))}
+      </View>
     );
 
   return (
@@ -91,8 +93,6 @@ export function PresetGrid({
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      numColumns={columnCount}
-      overrideItemLayout={setItemSpan}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       contentContainerStyle={contentPadding}
@@ -106,6 +106,7 @@ export function PresetGrid({
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   sectionHeader: {
     paddingHorizontal: GRID_GUTTER / 2,
     paddingTop: SPACING.md,

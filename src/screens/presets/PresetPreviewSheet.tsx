@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import type { AspectRatio } from '../../document/aspectRatio';
 import { EFFECTS } from '../../effects/registry';
+import { applyLibraryView, type LibraryView } from '../../presets/libraryView';
 import type { Preset } from '../../presets/preset';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
@@ -40,6 +41,7 @@ function formatSummary({ category, projectTemplate }: Preset): string {
 
 interface PresetPreviewSheetProps {
   preset: Preset;
+  view: LibraryView;
   onOpen: (preset: Preset, aspectRatio: AspectRatio) => void;
   onSurprise: () => void;
   onClose: () => void;
@@ -47,6 +49,7 @@ interface PresetPreviewSheetProps {
 
 export function PresetPreviewSheet({
   preset,
+  view,
   onOpen,
   onSurprise,
   onClose,
@@ -63,12 +66,16 @@ export function PresetPreviewSheet({
     ARTWORK_HEIGHT_RANGE.min,
     ARTWORK_HEIGHT_RANGE.max,
   );
+  const shownPreset = useMemo(
+    () => applyLibraryView(preset, view),
+    [preset, view],
+  );
   // A chosen ratio also applies to the presets that "Another preset" shows.
   const [chosenRatio, setChosenRatio] = useState<AspectRatio | null>(null);
-  const aspectRatio = chosenRatio ?? preset.projectTemplate.aspectRatio;
+  const aspectRatio = chosenRatio ?? shownPreset.aspectRatio;
   const isMotionReduced = useReducedMotion();
   const [isPlaying, setIsPlaying] = useState(!isMotionReduced);
-  const { palette, motion } = preset.projectTemplate;
+  const { palette, motion } = shownPreset.projectTemplate;
 
   return (
     <Sheet
@@ -106,7 +113,7 @@ export function PresetPreviewSheet({
     >
       <View style={[styles.content, isSideBySide && styles.sideBySide]}>
         <PreviewStage
-          preset={preset}
+          preset={shownPreset}
           aspectRatio={aspectRatio}
           maxArtworkHeight={maxArtworkHeight}
           isPlaying={isPlaying}
@@ -138,7 +145,12 @@ const useStyles = createThemedStyles(({ surfaces }) => ({
   content: { gap: SPACING.md },
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
   details: { gap: 10, minWidth: MIN_DETAILS_WIDTH },
-  palette: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
+  palette: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 6,
+  },
   summary: { textAlign: 'center' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   iconAction: surfaces.control,

@@ -4,6 +4,7 @@ import Animated, {
   type CSSTransitionProperties,
 } from 'react-native-reanimated';
 import { useThumbnail } from '../../hooks/useThumbnail';
+import type { LibraryView } from '../../presets/libraryView';
 import { createPlaceholderGradient } from '../../presets/placeholderGradient';
 import type { Preset } from '../../presets/preset';
 import { createPresetThumbnail } from '../../presets/presetThumbnail';
@@ -18,17 +19,28 @@ const FADE_TRANSITION: CSSTransitionProperties = {
 
 interface PresetThumbnailProps {
   preset: Preset;
+  view: LibraryView;
+  /** Of the render, in pixels. */
+  shortEdge: number;
   isVisible: () => boolean;
 }
 
 /** A gradient of the preset's colours, with its cached render fading in over it. */
-export function PresetThumbnail({ preset, isVisible }: PresetThumbnailProps) {
+export function PresetThumbnail({
+  preset,
+  view,
+  shortEdge,
+  isVisible,
+}: PresetThumbnailProps) {
   const { LinearGradient } = useServices().views;
   const gradient = useMemo(
-    () => createPlaceholderGradient(preset.projectTemplate),
-    [preset],
+    () => createPlaceholderGradient(preset.projectTemplate, view.colors),
+    [preset, view.colors],
   );
-  const thumbnail = useMemo(() => createPresetThumbnail(preset), [preset]);
+  const thumbnail = useMemo(
+    () => createPresetThumbnail(preset, view, shortEdge),
+    [preset, view, shortEdge],
+  );
 
   return (
     <>

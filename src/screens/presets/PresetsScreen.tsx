@@ -3,6 +3,10 @@ import { Keyboard } from 'react-native';
 import { PageBackground } from '../../components/PageBackground';
 import type { AspectRatio } from '../../document/aspectRatio';
 import { getPresets } from '../../presets/catalog';
+import {
+  applyLibraryView,
+  DEFAULT_LIBRARY_VIEW,
+} from '../../presets/libraryView';
 import { createProjectFromPreset, type Preset } from '../../presets/preset';
 import { pickRandomPreset } from '../../presets/search';
 import { selectSections, type PresetFilter } from '../../presets/sections';
@@ -16,6 +20,7 @@ import { PresetPreviewSheet } from './PresetPreviewSheet';
 export function PresetsScreen() {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<PresetFilter>('All');
+  const [view, setView] = useState(DEFAULT_LIBRARY_VIEW);
   const [previewedPreset, setPreviewedPreset] = useState<Preset | null>(null);
   const favoriteIds = useSettings(settings => settings.favoritePresetIds);
   const openNewProject = useOpenNewProject();
@@ -29,9 +34,11 @@ export function PresetsScreen() {
     (preset: Preset, aspectRatio?: AspectRatio) => {
       Keyboard.dismiss();
       setPreviewedPreset(null);
-      openNewProject(createProjectFromPreset(preset, aspectRatio));
+      openNewProject(
+        createProjectFromPreset(applyLibraryView(preset, view), aspectRatio),
+      );
     },
-    [openNewProject],
+    [openNewProject, view],
   );
   const previewPreset = useCallback((preset: Preset | null) => {
     Keyboard.dismiss();
@@ -51,12 +58,15 @@ export function PresetsScreen() {
     <PageBackground>
       <PresetGrid
         sections={sections}
+        view={view}
         header={
           <LibraryHeader
             query={query}
             filter={filter}
+            view={view}
             onQueryChange={setQuery}
             onFilterChange={setFilter}
+            onViewChange={setView}
             onSurprise={previewRandomPreset}
           />
         }
@@ -69,6 +79,7 @@ export function PresetsScreen() {
       {previewedPreset && (
         <PresetPreviewSheet
           preset={previewedPreset}
+          view={view}
           onOpen={openPreset}
           onSurprise={previewRandomPreset}
           onClose={() => setPreviewedPreset(null)}

@@ -1,3 +1,4 @@
+import { DEFAULT_LIBRARY_VIEW } from '../../../src/presets/libraryView';
 import { createPresetThumbnail } from '../../../src/presets/presetThumbnail';
 import {
   createThumbnailCache,
@@ -15,11 +16,14 @@ function createPresets(count) {
 
 const [FIRST, SECOND, THIRD] = createPresets(3);
 
+const createThumbnail = preset =>
+  createPresetThumbnail(preset, DEFAULT_LIBRARY_VIEW, 576);
+
 function createFixture(files = createMemoryFileStore()) {
   const renderImage = jest.fn(async () => Uint8Array.of(1));
   const cache = createThumbnailCache({ files, renderer: { renderImage } });
   const loadUri = (preset, options?) =>
-    cache.loadUri(createPresetThumbnail(preset), options);
+    cache.loadUri(createThumbnail(preset), options);
   return {
     files,
     renderImage,
@@ -30,7 +34,7 @@ function createFixture(files = createMemoryFileStore()) {
   };
 }
 
-const getPath = preset => createPresetThumbnail(preset).path;
+const getPath = preset => createThumbnail(preset).path;
 
 test('a later launch renders nothing, at ten times the catalogue', async () => {
   const presets = createPresets(960);
