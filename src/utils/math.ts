@@ -12,3 +12,8 @@ export function lerp(start: number, end: number, fraction: number): number {
   'worklet';
   return start + (end - start) * fraction;
 }
+
+export function convertToRadians(degrees: number): number {
+  'worklet';
+  return (degrees * Math.PI) / 180;
+}

@@ -104,6 +104,23 @@ describe('a new curve', () => {
     ).toEqual([]);
   });
 
+  test('runs along a thin streak of light', () => {
+    const points = createPoints(
+      [0.1, 0.5, 0.9].flatMap(x => [
+        [x, 0.1, '#012'],
+        [x, 0.4, '#012'],
+        [x, 0.5, x === 0.5 ? '#FFF' : '#07C'],
+        [x, 0.6, '#012'],
+        [x, 0.9, '#012'],
+      ]),
+    );
+    const [{ handles }] = addCurve(
+      createProject({ aspectRatio: '21:9', flow: 0, points }),
+      'a',
+    ).folds;
+    expect(handles.at(-1).x - handles[0].x).toBeGreaterThan(0.7);
+  });
+
   test('separates light from dark, and lights the light side', () => {
     const points = createPoints([
       [0.1, 0.1, '#FFF'],

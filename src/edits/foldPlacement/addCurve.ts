@@ -3,10 +3,11 @@ import { mapToCanvas } from '../../composition/framing';
 import type { CurveFold, Project } from '../../document/types';
 import { sampleMeshColors } from '../../render/sampleMeshColors';
 import { getItem } from '../../utils/getItem';
-import { clamp } from '../../utils/math';
+import { clamp, convertToRadians } from '../../utils/math';
 import { addVector, getAngle, getUnitVector } from '../../utils/vector';
 import { createCurve } from '../foldDefaults';
 import { addFold } from '../folds';
+import { filterBandAngles } from './bandAngles';
 import { getCanvasSize, mapFromCanvasUnits } from './canvasUnits';
 import { chooseFold, type FoldCandidate } from './chooseFold';
 import { getMeanDistance } from './colorScore';
@@ -70,7 +71,7 @@ function getCanvasAngle(project: Project, { handles }: CurveFold): number {
   return getAngle(getPosition(0), getPosition(handles.length - 1));
 }
 
-/** Raises the cost of each candidate by the picture's change along it, so that a curve follows the design's bands. */
+/** Raises the cost of each candidate by the picture's change along it. */
 function addCrossingCosts(
   project: Project,
   candidates: FoldCandidate<CurveFold>[],
@@ -93,7 +94,11 @@ function addCrossingCosts(
 /** Adds an S-shaped curve between contrasting colours. A further curve runs beside the previous one. */
 export function addCurve(project: Project, foldId: string): Project {
   const previous = findLastCurve(project);
-  const baseAngle = previous ? getCanvasAngle(project, previous) : 0;
+  const angles = previous
+    ? NEXT_CURVE_TURNS.map(
+        turn => getCanvasAngle(project, previous) + convertToRadians(turn),
+      )
+    : filterBandAngles(project, FIRST_CURVE_ANGLES.map(convertToRadians));
   const createCandidate = (layout: CurveLayout): FoldCandidate<CurveFold> => {
     const handles = layOutHandles(project, layout).map(handle =>
       mapFromCanvasUnits(project, handle),
@@ -104,8 +109,7 @@ export function addCurve(project: Project, foldId: string): Project {
       layoutCost: OFFSET_COST * layout.offset ** 2,
     };
   };
-  const candidates = (previous ? NEXT_CURVE_TURNS : FIRST_CURVE_ANGLES)
-    .map(degrees => baseAngle + (degrees * Math.PI) / 180)
+  const candidates = angles
     .flatMap(angle =>
       OFFSETS.flatMap(offset =>
         BEND_DEPTHS.map(bendDepth => ({ angle, offset, bendDepth })),
