@@ -108,3 +108,10 @@ export function getPointsInsideRing<Point extends Position>(
   'worklet';
   return points.filter(point => getFoldDistance(ring, point, aspect) > 0);
 }
+
+/** Returns a function that gives a position's signed distance from each of `folds`. */
+export function createDistanceReader(folds: Fold[], aspect: number) {
+  const edges = folds.map(fold => createFoldEdge(fold, aspect));
+  return (position: Position) =>
+    edges.map(edge => getEdgeDistance(edge, mapToPlane(position, aspect)));
+}

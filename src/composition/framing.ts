@@ -6,6 +6,7 @@ import {
   type AffineTransform,
 } from '../utils/affineTransform';
 import { fitAspectInside, type Position, type Size } from '../utils/geometry';
+import { convertToRadians } from '../utils/math';
 
 /** The fields of a design that place its composition on a canvas. */
 export type Framing = Pick<Design, 'aspectRatio' | 'frame'>;
@@ -46,8 +47,8 @@ export function getFrameTransform(
   const fittedSize = getFittedSize(framing, canvasSize);
   const width = fittedSize.width * (mirrored ? -scale : scale);
   const height = fittedSize.height * scale;
-  const cosine = Math.cos((rotation * Math.PI) / 180);
-  const sine = Math.sin((rotation * Math.PI) / 180);
+  const cosine = Math.cos(convertToRadians(rotation));
+  const sine = Math.sin(convertToRadians(rotation));
   const xAxis = { x: width * cosine, y: width * sine };
   const yAxis = { x: -height * sine, y: height * cosine };
   return {

@@ -1,7 +1,6 @@
 import { isOnAreaEdge } from '../composition/areaEdge';
-import { createFoldEdge, getEdgeDistance } from '../composition/foldEdge';
+import { createDistanceReader } from '../composition/foldEdge';
 import { getCompositionAspect } from '../composition/framing';
-import { mapToPlane } from '../composition/planeUnits';
 import type { EffectLayer, Fold, Project } from '../document/types';
 import type { Position } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
@@ -37,13 +36,6 @@ function moveCircleArea(
   return area?.shape === 'circle'
     ? { ...layer, area: { ...area, center: movePosition(area.center) } }
     : layer;
-}
-
-/** Returns a function that gives a position's signed distance from each of `folds`. */
-export function createDistanceReader(folds: Fold[], aspect: number) {
-  const edges = folds.map(fold => createFoldEdge(fold, aspect));
-  return (position: Position) =>
-    edges.map(edge => getEdgeDistance(edge, mapToPlane(position, aspect)));
 }
 
 /** `keepsSides` is false when a point has to cross a fold, or crowd it. */

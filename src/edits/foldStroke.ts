@@ -7,6 +7,7 @@ import { findMinBy, sumBy } from '../utils/aggregate';
 import { getDistance, type Position } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
 import { getPolylineLength, resamplePolyline } from '../utils/polyline';
+import { getCentroid } from '../utils/vector';
 import { createCurve, createRing } from './foldDefaults';
 import { fillRing } from './foldPlacement/fillRing';
 import { styleCurve } from './foldPlacement/styleCurve';
@@ -21,13 +22,6 @@ const HANDLE_COST = 0.0025;
 const HANDLE_SEARCH_STEPS = [4, 2, 1];
 /** A stroke whose ends are closer than this fraction of its length is a loop. */
 const MAX_LOOP_GAP = 0.2;
-
-function getCentroid(positions: Position[]): Position {
-  return {
-    x: sumBy(positions, ({ x }) => x) / positions.length,
-    y: sumBy(positions, ({ y }) => y) / positions.length,
-  };
-}
 
 /** Returns evenly spaced positions in plane units, each the mean of its neighbours. */
 function smoothStroke(stroke: Position[], aspect: number): Position[] {

@@ -1,7 +1,7 @@
 import { FRAME_OFFSET_RANGE, FRAME_SCALE_RANGE } from '../document/limits';
 import type { Frame } from '../document/types';
 import { getDistance, type Position, type Rect } from '../utils/geometry';
-import { clamp } from '../utils/math';
+import { clamp, convertToRadians } from '../utils/math';
 import { addVector, getAngle, getUnitVector } from '../utils/vector';
 import { normalizeRotation, RIGHT_ANGLE } from './frame';
 
@@ -43,7 +43,7 @@ function anchorPlacement(
     x: x + (0.5 + initial.offsetX) * width,
     y: y + (0.5 + initial.offsetY) * height,
   };
-  const addedAngle = ((target.rotation - initial.rotation) * Math.PI) / 180;
+  const addedAngle = convertToRadians(target.rotation - initial.rotation);
   const center = addVector(
     end,
     getUnitVector(getAngle(start, initialCenter) + addedAngle),

@@ -1,11 +1,13 @@
-import { getPointsInsideRing } from '../composition/foldEdge';
+import {
+  createDistanceReader,
+  getPointsInsideRing,
+} from '../composition/foldEdge';
 import { getCompositionAspect } from '../composition/framing';
 import { POINT_COUNT_RANGE } from '../document/limits';
 import { getGridPositions } from '../document/meshGrid';
 import type { MeshPoint, Project } from '../document/types';
 import type { Position } from '../utils/geometry';
 import { clamp } from '../utils/math';
-import { createDistanceReader } from './displacement';
 import { isOrb } from './folds';
 
 interface GridLayout {

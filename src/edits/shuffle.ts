@@ -13,6 +13,7 @@ import type { Position } from '../utils/geometry';
 import { findMinBy, sumBy } from '../utils/aggregate';
 import { getItem } from '../utils/getItem';
 import type { RandomSource } from '../utils/random';
+import { getCentroid } from '../utils/vector';
 import { recolorFill, recolorPoints } from './recolor/recolorDesign';
 import { getSwatchIndex } from './swatches';
 
@@ -33,12 +34,7 @@ function getSwatchCentroids({ palette, points }: Project): Position[] {
     const members = points.filter(
       (_point, index) => swatchIndices[index] === swatchIndex,
     );
-    return members.length === 0
-      ? { x: 0.5, y: 0.5 }
-      : {
-          x: sumBy(members, point => point.x) / members.length,
-          y: sumBy(members, point => point.y) / members.length,
-        };
+    return members.length === 0 ? { x: 0.5, y: 0.5 } : getCentroid(members);
   });
 }
 

@@ -39,3 +39,11 @@ export function lerpPosition(
     y: lerp(start.y, end.y, fraction),
   };
 }
+
+export function getCentroid(positions: Position[]): Position {
+  'worklet';
+  return positions.reduce(
+    (sum, position) => addVector(sum, position, 1 / positions.length),
+    { x: 0, y: 0 },
+  );
+}

@@ -1,12 +1,11 @@
 import type { EffectLayer } from '../../document/types';
 import type { LayerArea } from '../../effects/layerArea';
 import { getDistance } from '../../utils/geometry';
-import { addVector, getUnitVector } from '../../utils/vector';
+import { addVector, getCentroid, getUnitVector } from '../../utils/vector';
 import { getCompositionAspect, type Framing } from '../framing';
 import { mapFromPlane, mapToPlane } from '../planeUnits';
 import type { Displacement } from './displacement';
 import { getMovedPosition } from './movedPosition';
-import { getCentroid } from './similarity';
 
 const OUTLINE_SAMPLE_COUNT = 6;
 

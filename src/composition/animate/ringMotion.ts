@@ -1,12 +1,16 @@
 import { MOTION_DEFINITIONS } from '../../motion/registry';
 import { getDistance, type Position } from '../../utils/geometry';
-import { addVector, getAngle, getUnitVector } from '../../utils/vector';
+import {
+  addVector,
+  getAngle,
+  getCentroid,
+  getUnitVector,
+} from '../../utils/vector';
 import type { RingEdge } from '../foldEdge';
 import { getPinGap, getRimGap, type Pins } from './pins';
 import { getFreeOffset, type PlacedField } from './placedField';
 import {
   fitStrain,
-  getCentroid,
   getSimilarityOffset,
   IDENTITY,
   lerpSimilarity,

@@ -1,5 +1,10 @@
 import type { Position } from '../../utils/geometry';
-import { addVector, getVector, lerpPosition } from '../../utils/vector';
+import {
+  addVector,
+  getCentroid,
+  getVector,
+  lerpPosition,
+} from '../../utils/vector';
 
 /**
  * A move, turn and uniform scale, which keeps circles round. As complex numbers,
@@ -41,14 +46,6 @@ export function lerpSimilarity(
     translation: lerpPosition(start.translation, end.translation, fraction),
     strain: lerpPosition(start.strain, end.strain, fraction),
   };
-}
-
-export function getCentroid(positions: Position[]): Position {
-  'worklet';
-  return positions.reduce(
-    (sum, position) => addVector(sum, position, 1 / positions.length),
-    { x: 0, y: 0 },
-  );
 }
 
 /** Returns the strain of the least-squares similarity from `sources` to `targets`. */

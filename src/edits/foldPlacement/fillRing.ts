@@ -7,6 +7,7 @@ import type { Project } from '../../document/types';
 import { findMaxBy } from '../../utils/aggregate';
 import { getDistance } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
+import { convertToRadians } from '../../utils/math';
 import { addVector, getUnitVector } from '../../utils/vector';
 import { findFold } from '../folds';
 import { estimateColor, getPlanePoints, splitPoints } from './planePoints';
@@ -18,7 +19,7 @@ const MIN_POINT_COUNT = 3;
 const POINT_DISTANCE = 0.75;
 /** Upper left, right and lower left. */
 const POINT_DIRECTIONS = [-125, -5, 115].map(degrees =>
-  getUnitVector((degrees * Math.PI) / 180),
+  getUnitVector(convertToRadians(degrees)),
 );
 /** The OKLab distance between an orb's colours that is distinct, yet blends cleanly. */
 const COLOR_STEP = 0.2;

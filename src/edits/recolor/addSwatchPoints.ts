@@ -1,13 +1,13 @@
 import { convertToOklab } from '../../color/conversion';
 import { getOklabDistance } from '../../color/distance';
 import { areColorsEqual } from '../../color/equality';
+import { createDistanceReader } from '../../composition/foldEdge';
 import { getCompositionAspect } from '../../composition/framing';
 import { POINT_COUNT_RANGE } from '../../document/limits';
 import { getGridPositions } from '../../document/meshGrid';
 import type { MeshPoint, Project, Swatch } from '../../document/types';
 import { findMinBy } from '../../utils/aggregate';
 import { getDistance, type Position } from '../../utils/geometry';
-import { createDistanceReader } from '../displacement';
 import { interpolateSamples } from '../interpolateSamples';
 import { getSwatchColor } from '../swatches';
 import { findColorGroups } from './colorGroups';

@@ -10,6 +10,7 @@ import type { Design, MeshPoint } from '../../document/types';
 import { findMinBy, sumBy } from '../../utils/aggregate';
 import { getDistance, type Position } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
+import { getCentroid } from '../../utils/vector';
 import { getSwatchIndex } from '../swatches';
 
 const AREA_SAMPLE_POSITIONS = getGridPositions(7, 7);
@@ -63,10 +64,7 @@ function findTones(design: Design, points: MeshPoint[]): Tone[] {
       color,
       swatchIndex: getSwatchIndex(design.palette, firstPoint),
       points: members,
-      centroid: {
-        x: sumBy(members, point => point.x) / members.length,
-        y: sumBy(members, point => point.y) / members.length,
-      },
+      centroid: getCentroid(members),
       area: sumBy(members, point => areas.get(point) ?? 0),
     });
   }

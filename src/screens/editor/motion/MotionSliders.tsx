@@ -1,12 +1,14 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import { DURATION_SEC_RANGE, INTENSITY_RANGE } from '../../../document/limits';
+import {
+  DURATION_SEC_RANGE,
+  INTENSITY_RANGE,
+  UNIT_RANGE,
+} from '../../../document/limits';
 import type { Motion, ProjectEdit } from '../../../document/types';
 import { updateMotion } from '../../../edits/motion';
 import { formatPercent, formatSeconds } from '../../../utils/format';
 import { useEditorState } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
-
-const COLOR_SHIFT_RANGE = { min: 0, max: 1 };
 
 function createMotionEdit(changes: Partial<Motion>): ProjectEdit {
   return project => updateMotion(project, { enabled: true, ...changes });
@@ -38,7 +40,7 @@ export function MotionSliders({ style }: { style?: StyleProp<ViewStyle> }) {
       <EditSliderRow
         label="Colour shift"
         value={motion.colorShift}
-        range={COLOR_SHIFT_RANGE}
+        range={UNIT_RANGE}
         step={0.01}
         formatValue={formatPercent}
         createEdit={colorShift => createMotionEdit({ colorShift })}
