@@ -57,6 +57,7 @@ float getAreaCoverage(float2 position) {
 export function buildBlendSource(
   { shape, baseIndex }: LayerBlend,
   inputExpression: string,
+  canReadBaseOnce: boolean,
 ): string {
   'worklet';
   // A cross-fade of a displaced picture is a double image, so a feather weakens
@@ -67,7 +68,7 @@ uniform float2 coverageRange;
 uniform float minStrength;
 
 float4 getBlendedColor(float2 position) {
-  float4 base = getOutput${baseIndex}(position, footprint);
+  float4 base = ${canReadBaseOnce ? `readOnce${baseIndex}(position)` : `getOutput${baseIndex}(position, footprint)`};
   float areaCoverage = getAreaCoverage(position);
   if (areaCoverage == 0) {
     return base;

@@ -1,5 +1,6 @@
 import type { Uniforms } from '@shopify/react-native-skia';
 import type { Position } from '../utils/geometry';
+import type { FramePass } from './framePasses';
 import { buildInputSource } from './inputShader';
 import {
   OPAQUE_LEVELS_SHADER,
@@ -67,6 +68,18 @@ half4 main(float2 texel) {
 `;
 }
 
+/** Returns whether the base of the pass's blend is stored, and no later pass can compress it. */
+function canReadBaseOnce(
+  { index, blend }: FramePass,
+  { passes, inputs }: Draw,
+): boolean {
+  'worklet';
+  return (
+    inputs.some(input => input.index === blend?.baseIndex) &&
+    !passes.some(pass => pass.index > index && pass.isDisplacing)
+  );
+}
+
 export function buildDrawShader(draw: Draw, isOpaque: boolean): string {
   'worklet';
   const isDirect = hasDirectInputs(draw);
@@ -74,7 +87,9 @@ export function buildDrawShader(draw: Draw, isOpaque: boolean): string {
     SHARED_DECLARATIONS,
     isOpaque ? OPAQUE_LEVELS_SHADER : TRANSLUCENT_LEVELS_SHADER,
     ...draw.inputs.map(input => buildInputSource(input, isDirect)),
-    ...draw.passes.map(buildPassSource),
+    ...draw.passes.map(pass =>
+      buildPassSource(pass, canReadBaseOnce(pass, draw)),
+    ),
     draw.isFinal ? buildFinalMain(draw) : buildStoringMain(draw),
   ].join('');
 }

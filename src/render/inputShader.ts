@@ -42,6 +42,11 @@ export function buildInputSource(input: DrawInput, isDirect: boolean): string {
 uniform shader image${input.index};
 float4 directTexel${input.index};
 
+float4 readOnce${input.index}(float2 position) {
+  ${buildRead({ ...input, isSupersampled: false }, isDirect)}
+  return decodeResidual(texel);
+}
+
 float4 getOutput${input.index}(float2 position, float2x2 footprint) {
   ${buildRead(input, isDirect)}
   return decodeResidual(texel);

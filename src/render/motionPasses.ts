@@ -64,8 +64,9 @@ function createDisplacementPass(
     getArtworkTransform(request.design, request.size),
   );
   return {
+    // Moving the footprint triples the displacement's cost, so only a still does.
     source:
-      buildDisplacementShader(displacement, true) +
+      buildDisplacementShader(displacement, !request.isPlayback) +
       buildDisplaceSource(axis !== undefined),
     uniforms: {
       ...getDisplacementUniforms(displacement),

@@ -88,7 +88,10 @@ function scopeDeclarations(source: string, passIndex: number): string {
 }
 
 /** Returns SkSL that defines `getOutputN` for the pass at index N, from those of the passes it reads. */
-export function buildPassSource(pass: FramePass): string {
+export function buildPassSource(
+  pass: FramePass,
+  canReadBaseOnce: boolean,
+): string {
   'worklet';
   const { index, source, isDisplacing, blend } = pass;
   const inputExpression = getInputExpression(pass);
@@ -99,7 +102,7 @@ float4 sampleInput(float2 position) {
 }
 ${source}
 ${isDisplacing ? buildDisplacementSource(index - 1) : ''}
-${blend ? buildBlendSource(blend, inputExpression) : ''}
+${blend ? buildBlendSource(blend, inputExpression, canReadBaseOnce) : ''}
 float4 getPassColor(float2 position, float2x2 outputFootprint) {
   footprint = outputFootprint;
   return ${blend ? 'getBlendedColor(position)' : `getColor(position, ${inputExpression})`};
