@@ -12,6 +12,7 @@ import { createRing } from '../support/folds';
 import {
   createFlatProject,
   createLayers,
+  createPoints,
   createProject,
 } from '../support/projects';
 import { getHueError, getLightness, PRESET_PROJECTS } from '../support/shades';
@@ -113,4 +114,18 @@ test('the counterpart of any design is a valid project', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('a small white orb on black is a dark design', () => {
+  const project = createProject({
+    points: createPoints([
+      [0, 0, '#000'],
+      [1, 1, '#000'],
+      [0.45, 0.5, '#FFF'],
+      [0.55, 0.5, '#FFF'],
+    ]),
+    folds: [createRing([0.5, 0.5], 0.15)],
+  });
+
+  expect(getCounterpartAppearance(project)).toBe('light');
 });

@@ -5,6 +5,8 @@ import {
   type Oklch,
 } from '../../color/oklch';
 import type { Color } from '../../color/types';
+import { createDistanceReader } from '../../composition/foldEdge';
+import { getCompositionAspect } from '../../composition/framing';
 import { getGridPositions } from '../../document/meshGrid';
 import type { Design, MeshPoint } from '../../document/types';
 import { findMinBy, sumBy } from '../../utils/aggregate';
@@ -38,12 +40,30 @@ export interface ColorGroup {
   area: number;
 }
 
-/** Counts the samples nearest to each point, plus one so that no area is zero. */
-function estimateAreas(points: MeshPoint[]): Map<MeshPoint, number> {
+/**
+ * Counts the samples nearest to each point, plus one so that no area is zero. A
+ * sample prefers the points on its own side of every fold.
+ */
+function estimateAreas(design: Design): Map<MeshPoint, number> {
+  const { points, folds } = design;
+  const getDistances = createDistanceReader(
+    folds,
+    getCompositionAspect(design),
+  );
+  const getSides = (position: Position) =>
+    getDistances(position).map(Math.sign).join();
+  const pointSides = points.map(getSides);
   const sampleArea = 1 / (AREA_SAMPLE_POSITIONS.length + points.length);
   const areas = new Map(points.map(point => [point, sampleArea]));
   for (const position of AREA_SAMPLE_POSITIONS) {
-    const nearest = findMinBy(points, point => getDistance(point, position));
+    const sides = getSides(position);
+    const visiblePoints = points.filter(
+      (_, index) => pointSides[index] === sides,
+    );
+    const nearest = findMinBy(
+      visiblePoints.length > 0 ? visiblePoints : points,
+      point => getDistance(point, position),
+    );
     areas.set(nearest, (areas.get(nearest) ?? 0) + sampleArea);
   }
   return areas;
@@ -51,7 +71,7 @@ function estimateAreas(points: MeshPoint[]): Map<MeshPoint, number> {
 
 /** Returns the tones of `points`, from dark to light. */
 function findTones(design: Design, points: MeshPoint[]): Tone[] {
-  const areas = estimateAreas(design.points);
+  const areas = estimateAreas(design);
   const tones: Tone[] = [];
   for (const firstPoint of points) {
     const { color } = firstPoint;
