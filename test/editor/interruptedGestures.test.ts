@@ -107,6 +107,20 @@ describe('an interrupted drag', () => {
     expect(folds.map(({ shadow }) => shadow)).toEqual([0.8, 0]);
   });
 
+  test("is committed before a screen reader's press reads the project", () => {
+    act(() => workspace.editor.selectTool('colors'));
+    workspace.touchStage(firstPoint).moveBy(60, 60);
+    settle();
+    const { x, y } = workspace.readShownProject().points[0];
+    fireEvent.press(screen.getByLabelText('Shuffle palette'), {
+      nativeEvent: {},
+    });
+    expect(workspace.editor.store.getState().project.points[0]).toMatchObject({
+      x,
+      y,
+    });
+  });
+
   test('moves nothing when it was only the start of a pinch', () => {
     const touch = workspace.touchStage(firstPoint);
     touch.moveBy(8);

@@ -3,6 +3,7 @@ import {
   type GestureResponderEvent,
   type PressableProps,
 } from 'react-native';
+import { finishActiveInput } from '../../hooks/activeInput';
 import { useIsCovered } from '../../providers/coveredContext';
 import { getDistance, type Position } from '../../utils/geometry';
 import { DOUBLE_TAP_RADIUS } from './doubleTapLimits';
@@ -46,6 +47,7 @@ export function GuardedPressable({
       lastPressedView: event.currentTarget,
       shieldPosition: isRepeatable ? null : position,
     });
+    finishActiveInput();
     onPress?.(event);
   };
 

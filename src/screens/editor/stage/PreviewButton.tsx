@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { Design } from '../../../document/types';
-import { finishActiveInput } from '../../../hooks/activeInput';
 import { PreviewInPlace } from '../../preview/PreviewInPlace';
 import { useEditor } from '../editorContext';
 import { usePausedPlayback } from '../usePausedPlayback';
@@ -17,7 +16,6 @@ export function PreviewButton() {
   usePausedPlayback(preview !== null);
 
   const openPreview = () => {
-    finishActiveInput();
     setPreview({
       design: store.getState().project,
       initialPhase: loopPhase.get(),
