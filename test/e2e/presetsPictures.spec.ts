@@ -34,14 +34,6 @@ async function readThumbnail(page, name) {
   return Buffer.from(bytes);
 }
 
-async function captureCanvas(page) {
-  return downsampleImage(
-    await getCanvas(page).screenshot({
-      style: '[aria-label="Mesh points"] { visibility: hidden }',
-    }),
-  );
-}
-
 /** Returns the RGB values of a small square render at `loopPhase` (0–1). */
 async function renderSample(page, { projectTemplate: design }, loopPhase = 0) {
   const { pixels } = await page.evaluate(
@@ -85,7 +77,11 @@ for (const name of ['Flamingo', 'Slot Canyon']) {
     await searchLibrary(page, name);
     const thumbnail = await downsampleImage(await readThumbnail(page, name));
     await openPreset(page, name);
-    const canvas = await captureCanvas(page);
+    const canvas = await downsampleImage(
+      await getCanvas(page).screenshot({
+        style: '[aria-label="Mesh points"] { visibility: hidden }',
+      }),
+    );
     const { path } = await exportFile(page, { format: 'webp', size: 1080 });
 
     expect(getMeanDifference(thumbnail, canvas)).toBeLessThan(2);
@@ -106,10 +102,11 @@ test('a card in another shape and palette shows the picture that it creates', as
   await selectLibraryPalette(page, 'Fern');
   const thumbnail = await downsampleImage(await readThumbnail(page, name));
   await openPreset(page, name);
+  const { path } = await exportFile(page, { format: 'webp', size: 1080 });
 
-  expect(getMeanDifference(thumbnail, await captureCanvas(page))).toBeLessThan(
-    2,
-  );
+  expect(
+    getMeanDifference(thumbnail, await downsampleImage(path)),
+  ).toBeLessThan(2);
 });
 
 test('no preset looks like another, or is another recoloured', async ({
