@@ -9,7 +9,7 @@ import {
   rotateFrame,
   updateFrame,
 } from '../../../edits/frame';
-import { formatPercent } from '../../../utils/format';
+import { formatDegrees, formatPercent } from '../../../utils/format';
 import { ActionRow, type Action } from '../ActionRow';
 import { useEditor, useEditorState } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
@@ -103,7 +103,7 @@ export function ReframeSection() {
             value={normalizeRotation(frame.rotation)}
             range={ROTATION_RANGE}
             step={1}
-            formatValue={degrees => `${Math.round(degrees)}°`}
+            formatValue={formatDegrees}
             createEdit={rotation => project =>
               updateFrame(project, { rotation })
             }
