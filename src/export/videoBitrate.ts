@@ -5,7 +5,7 @@ import type { Size } from '../utils/geometry';
 import { clamp } from '../utils/math';
 import type { VideoPlan } from './exportPlan';
 
-// The rates are in bits per second, for this frame size and rate. Each is about twice
+// The rates are in bits per second, for this frame size and rate. Each is 2–5 times
 // what OpenH264 spends on such presets at its finest quantiser.
 const BASE_PIXEL_COUNT = 1920 * 1080;
 const BASE_FPS = 30;

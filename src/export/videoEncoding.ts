@@ -6,8 +6,8 @@ import { getBitsPerSecond, hasGrain } from './videoBitrate';
 /** Keeps 90% of grain of amount 0.1, of which QP 22 keeps 18%. */
 const GRAIN_MAX_QUANTIZER = 14;
 
-/** An encoder that stops at its finest quantiser spends half of the rate, and others all of it. */
-const BEST_QUALITY_SPENT_FRACTION = 0.7;
+/** An encoder that stops at its finest quantiser spends about a quarter of the rate, and others all of it. */
+const BEST_QUALITY_SPENT_FRACTION = 0.5;
 
 export function getEncoderOptions(
   plan: VideoPlan,
