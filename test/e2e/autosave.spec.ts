@@ -174,12 +174,17 @@ test.describe('when writes fail', () => {
     await expect(page.getByText('Changes not saved')).toBeHidden();
   });
 
-  test('leaving offers a retry, which saves and leaves', async ({ page }) => {
+  test('leaving offers a retry, which leaves after a slow write too', async ({
+    page,
+  }) => {
     await getButton(page, 'Back').tap();
     await expect(page.getByText('out of storage')).toBeVisible();
     // The automatic retry must not close the dialog before the button is pressed.
     await getButton(page, 'Try again').evaluate(button => {
-      window.services.projects.put = window.writeBehaviors.succeed;
+      window.services.projects.put = async project => {
+        await new Promise(resolve => setTimeout(resolve, 400));
+        return window.writeBehaviors.succeed(project);
+      };
       button.click();
     });
     await expect(getStage(page)).toBeHidden();

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { updateMotion } from '../../edits/motion';
 import type { ExportSession } from '../../export/exportSession';
-import { finishActiveInput } from '../../hooks/activeInput';
 import { createThemedStyles } from '../../theme/theme';
 import { ExportSheet } from '../export/ExportSheet';
 import { useExportSession } from '../export/useExportSession';
 import { useEditor, useEditorState } from './editorContext';
+import { enableMotion } from './motion/togglePlayback';
 import { usePausedPlayback } from './usePausedPlayback';
 
 interface EditorExportSheetProps {
@@ -21,18 +20,14 @@ function EditorExportSheet({
   loopPhase,
   onClose,
 }: EditorExportSheetProps) {
-  const { applyEdit } = useEditor();
+  const editor = useEditor();
   const project = useEditorState(state => state.project);
   return (
     <ExportSheet
       session={session}
       project={project}
       timeSec={loopPhase * project.motion.durationSec}
-      onEnableMotion={() =>
-        applyEdit('Motion on', current =>
-          updateMotion(current, { enabled: true }),
-        )
-      }
+      onEnableMotion={() => enableMotion(editor)}
       onClose={onClose}
     />
   );
@@ -47,7 +42,6 @@ export function ExportButton({ isCompact }: { isCompact: boolean }) {
   usePausedPlayback(exportPhase !== null);
 
   function openSheet() {
-    finishActiveInput();
     session.discardStaleResult(store.getState().project);
     setExportPhase(loopPhase.get());
   }

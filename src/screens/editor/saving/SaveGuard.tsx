@@ -13,24 +13,20 @@ import { useLeaveGuard } from './useLeaveGuard';
 export function SaveGuard({ isInitiallySaved }: { isInitiallySaved: boolean }) {
   const { store } = useEditor();
   const autosave = useAutosave(isInitiallySaved);
-  const { blockedAction, saveAndLeave, discardAndLeave, cancelLeaving } =
+  const { blockedAction, retryAndLeave, discardAndLeave, cancelLeaving } =
     useLeaveGuard(autosave);
   const errorMessage = useStore(autosave.status, status => status.errorMessage);
   // Exporting frees storage, so a retry can succeed while the sheet is open.
   const [exportedProject, setExportedProject] = useState<Project | null>(null);
   usePausedPlayback(blockedAction !== null || exportedProject !== null);
 
-  if (errorMessage === null && blockedAction) {
-    // An automatic retry succeeded while the dialog was open.
-    cancelLeaving();
-  }
   return (
     <>
       {errorMessage !== null && <UnsavedBanner onRetry={autosave.flush} />}
       {errorMessage !== null && blockedAction && !exportedProject && (
         <LeaveDialog
           errorMessage={errorMessage}
-          onRetry={() => saveAndLeave(blockedAction)}
+          onRetry={() => retryAndLeave(blockedAction)}
           onExport={() => setExportedProject(store.getState().project)}
           onDiscard={() => discardAndLeave(blockedAction)}
           onDismiss={cancelLeaving}

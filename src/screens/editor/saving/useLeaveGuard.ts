@@ -18,6 +18,7 @@ export function useLeaveGuard(autosave: Autosave) {
     null,
   );
   const isSaving = useRef(false);
+  const isAwaitingRetry = useRef(false);
 
   const saveAndLeave = useCallback(
     async (action: NavigationAction) => {
@@ -52,13 +53,30 @@ export function useLeaveGuard(autosave: Autosave) {
     [autosave, navigation, saveAndLeave],
   );
 
+  function cancelLeaving(): void {
+    isAwaitingRetry.current = false;
+    setBlockedAction(null);
+  }
+
+  if (!hasFailed && blockedAction) {
+    // A write succeeded while the dialog was open.
+    setBlockedAction(null);
+  }
   return {
     blockedAction,
-    saveAndLeave,
-    cancelLeaving: () => setBlockedAction(null),
+    cancelLeaving,
+    /** Waits for the write with no timeout, since the dialog can cancel leaving. */
+    async retryAndLeave(action: NavigationAction) {
+      isAwaitingRetry.current = true;
+      const isSaved = await autosave.flush();
+      if (isSaved && isAwaitingRetry.current) {
+        navigation.dispatch(action);
+      }
+      isAwaitingRetry.current = false;
+    },
     discardAndLeave(action: NavigationAction) {
       autosave.discardChanges();
-      setBlockedAction(null);
+      cancelLeaving();
       navigation.dispatch(action);
     },
   };
