@@ -8,6 +8,7 @@ import {
 import { expect, test } from './support/fixtures';
 
 const getListField = page => page.getByRole('textbox', { name: 'Colour list' });
+const getPaletteSheet = page => page.getByRole('dialog', { name: 'Brand' });
 
 async function saveName(page, name) {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
@@ -43,7 +44,7 @@ test('a kept palette can be renamed and deleted', async ({ page }) => {
   await saveName(page, 'Brand');
 
   await getButton(page, 'Edit Brand').tap();
-  await getButton(page, 'Rename').tap();
+  await getButton(getPaletteSheet(page), 'Rename').tap();
   await saveName(page, 'Launch');
   await getButton(page, 'Edit Launch').tap();
   await getButton(page, 'Delete').tap();
@@ -51,6 +52,20 @@ test('a kept palette can be renamed and deleted', async ({ page }) => {
 
   await expect(getButton(page, 'Keep palette')).toBeVisible();
   await expect(getButton(page, 'Launch')).toBeHidden();
+});
+
+test("closing a palette's sheet asks before discarding a typed name", async ({
+  page,
+}) => {
+  await getButton(page, 'Keep palette').tap();
+  await saveName(page, 'Brand');
+  await getButton(page, 'Edit Brand').tap();
+  await getButton(getPaletteSheet(page), 'Rename').tap();
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Launch');
+  await getButton(getPaletteSheet(page), 'Close').tap();
+
+  await expect(page.getByText('Save the new name first?')).toBeVisible();
 });
 
 test('a palette that cannot be stored says so, and keeps its typed name', async ({
