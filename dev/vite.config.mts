@@ -120,6 +120,8 @@ export default defineConfig(({ mode }) => {
       },
     },
     server: { watch: { ignored: ['**/{android,ios,build,test-results}/**'] } },
+    // Without this header the bundle is compressed again for each page load.
+    preview: { headers: { 'Content-Encoding': 'identity' } },
     worker: {
       format: 'es',
       rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
