@@ -24,6 +24,17 @@ function limitTextureSize(maxTextureSize) {
   };
 }
 
+/** The app starts its workers from script blobs. */
+function prependToWorkers(source) {
+  const { createObjectURL } = URL;
+  URL.createObjectURL = blob =>
+    createObjectURL(
+      blob.type === 'text/javascript'
+        ? new Blob([source, blob], { type: blob.type })
+        : blob,
+    );
+}
+
 test('acceptance 10: a 16:9 PNG at 7680 is 7680×4320 with a Display P3 profile', async ({
   page,
 }) => {
@@ -59,17 +70,7 @@ for (const [name, color, format, expectedPixel, tolerance] of [
 test('7680×7680 is whole and seamless where textures stop at 4096', async ({
   page,
 }) => {
-  await page.route('**/backgroundRenderer.worker.ts*', async route => {
-    const response = await route.fetch();
-    const prelude = JSON.stringify(`(${limitTextureSize})(4096);`);
-    await route.fulfill({
-      response,
-      body: (await response.text()).replace(
-        'export default',
-        `export default ${prelude} +`,
-      ),
-    });
-  });
+  await page.addInitScript(prependToWorkers, `(${limitTextureSize})(4096);`);
   const points = createPoints([
     [0, 0, '#303030'],
     [1, 0, '#707070'],
