@@ -4,16 +4,15 @@ import { parseArgs } from 'node:util';
 import sharp, { type OverlayOptions } from 'sharp';
 import * as v from 'valibot';
 import { parseColorList } from '../../src/color/list/colorList';
-import { changeAspectRatio } from '../../src/composition/framing';
 import {
   ASPECT_RATIO_VALUES,
   ASPECT_RATIOS,
 } from '../../src/document/aspectRatio';
 import { SWATCH_COUNT_RANGE } from '../../src/document/limits';
 import type { Project } from '../../src/document/types';
-import { recolorDesign } from '../../src/edits/recolor/recolorDesign';
 import { getPresets } from '../../src/presets/catalog';
 import { PRESET_CATEGORIES } from '../../src/presets/categories';
+import { applyLibraryView } from '../../src/presets/libraryView';
 import type { Preset } from '../../src/presets/preset';
 import type { FrameRequest } from '../../src/render/types';
 import { LIGHT_COLORS } from '../../src/theme/colors';
@@ -98,15 +97,14 @@ function parseOptions(): SheetOptions {
 
 /** Motion is switched on for `frames`. It does not change the frame at 0 s. */
 function createDesign(
-  { name, projectTemplate }: Preset,
-  { ratio = projectTemplate.aspectRatio, palette }: SheetOptions,
+  preset: Preset,
+  { ratio, palette }: SheetOptions,
 ): Project {
-  const design = palette
-    ? recolorDesign(projectTemplate, palette)
-    : projectTemplate;
+  const view = { aspectRatio: ratio ?? null, colors: palette ?? null };
+  const design = applyLibraryView(preset, view).projectTemplate;
   return {
-    ...changeAspectRatio(design, ratio),
-    name,
+    ...design,
+    name: preset.name,
     motion: { ...design.motion, enabled: true },
   };
 }

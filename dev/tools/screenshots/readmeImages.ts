@@ -2,7 +2,11 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { getButton, selectOption, selectTab } from '../../automation/app';
-import { getHandle, leaveEditor, openDesign } from '../../automation/editor';
+import {
+  getFoldHandle,
+  leaveEditor,
+  openDesign,
+} from '../../automation/editor';
 import {
   createSampleProject,
   storeProjects,
@@ -73,7 +77,8 @@ async function capturePhoneScreens({ page, captureScreen }: EmulatedDevice) {
 
   await selectTab(page, 'Gallery');
   await openDesign(page, 'Site header');
-  await getHandle(page, 5).press('Enter');
+  await selectTab(page, 'Folds');
+  await getFoldHandle(page, 'Curve 2').press('Enter');
   const mesh = await captureScreen();
   await leaveEditor(page);
 
@@ -96,6 +101,7 @@ async function captureTabletScreen(device: EmulatedDevice) {
   }
   await getButton(device.page, 'Hide Chromatic aberration').first().tap();
   await getButton(device.page, 'Adjust Glass').tap();
+  await selectTab(device.page, 'Area');
   return device.captureScreen();
 }
 
@@ -103,10 +109,16 @@ export async function writeReadmeImages(host: BrowserHost): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const device = await openEmulatedDevice(host, DEVICE_SCALE);
   await storeProjects(device.page, [
-    createSampleProject('lagoon', { name: 'Launch slide', aspectRatio: '1:1' }),
+    createSampleProject('sundown', {
+      name: 'Launch slide',
+      aspectRatio: '1:1',
+    }),
     createSampleProject('ember', { name: 'Lock screen' }),
-    createSampleProject('poppy', { name: 'Site header', aspectRatio: '1:1' }),
-    createSampleProject('oil-slick', {
+    createSampleProject('spectrum', {
+      name: 'Site header',
+      aspectRatio: '1:1',
+    }),
+    createSampleProject('eclipse', {
       name: 'Story loop',
       aspectRatio: '1:1',
     }),
