@@ -2,7 +2,7 @@ import type { Uniforms } from '@shopify/react-native-skia';
 import type { Position } from '../utils/geometry';
 
 // Lengths are in short edges of the canvas. The origin is the motion's focus,
-// which lies near the middle of the canvas or on its main ring.
+// which lies near the middle of the canvas or at its main ring.
 
 export interface FieldInput {
   seed: number;
@@ -25,6 +25,8 @@ export interface MotionDefinition {
   description: string;
   /** Rings grow and shrink with the field. Otherwise they only travel and turn. */
   resizesRings: boolean;
+  /** The distance from a ring's centre up to the focus, as a fraction of the canvas. Absent means 0. */
+  ringPivotOffset?: number;
   /**
    * A worklet. The offset is smooth and periodic in `loopAngle`, zero at 0 and no
    * longer than `amplitude`. Its slope along any direction stays under 0.7, so

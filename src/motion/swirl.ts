@@ -45,6 +45,8 @@ export const swirl: MotionDefinition = {
   label: 'Swirl',
   description: 'The middle turns first and the edges follow.',
   resizesRings: false,
+  // A ring that turned about its own centre would look still.
+  ringPivotOffset: 0.2,
   createField: createSwirlField,
   source: SOURCE,
 };

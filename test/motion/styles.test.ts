@@ -101,11 +101,19 @@ describe.each([1, 2, 77])('seed %i', seed => {
     expect(Math.max(...getRadialOffsets(0.75))).toBeLessThan(0);
   });
 
-  test.each(['swirl', 'pulse'])('%s is centred on an orb', style => {
+  function getOrbTravel(style) {
     const ring = createRing([0.35, 0.6], 0.2);
     const [moved] = movePositions(createSquareDesign(style, [ring]), 0.25, [
       ring.center,
     ]);
-    expect(getDistance(moved, ring.center)).toBeLessThan(0.01);
+    return getDistance(moved, ring.center);
+  }
+
+  test('pulse is centred on an orb', () => {
+    expect(getOrbTravel('pulse')).toBeLessThan(0.01);
+  });
+
+  test('swirl swings an orb', () => {
+    expect(getOrbTravel('swirl')).toBeGreaterThan(0.06);
   });
 });

@@ -1,4 +1,4 @@
-import type { Design } from '../../document/types';
+import type { Design, Motion } from '../../document/types';
 import type { MotionField } from '../../motion/definition';
 import { MOTION_DEFINITIONS, type MotionStyle } from '../../motion/registry';
 import { getSeededCenter } from '../../motion/seededValues';
@@ -49,9 +49,10 @@ function getMaxScale({ xAxis, yAxis }: AffineTransform): number {
   return (conformalPart + mirroredPart) / 2;
 }
 
-/** Returns a mean of the seeded centre and the `ringCenters` on the canvas, all in fractions of it. */
-function getFocus(seed: number, ringCenters: Position[]): Position {
+/** Returns a mean of the seeded centre and the pivots of the `ringCenters` on the canvas, all in fractions of it. */
+function getFocus({ style, seed }: Motion, ringCenters: Position[]): Position {
   'worklet';
+  const { ringPivotOffset = 0 } = MOTION_DEFINITIONS[style];
   let focus = getSeededCenter(seed);
   let weightSum = SEEDED_CENTER_WEIGHT;
   for (const center of ringCenters) {
@@ -59,7 +60,8 @@ function getFocus(seed: number, ringCenters: Position[]): Position {
       Math.max(4 * center.x * (1 - center.x), 0) *
       Math.max(4 * center.y * (1 - center.y), 0);
     weightSum += weight;
-    focus = lerpPosition(focus, center, weight / weightSum);
+    const pivot = { x: center.x, y: center.y - ringPivotOffset };
+    focus = lerpPosition(focus, pivot, weight / weightSum);
   }
   return focus;
 }
@@ -76,7 +78,7 @@ export function placeField(
   const toFraction = getFractionTransform(design, canvasSize);
   const unit = 1 / getMaxScale(toFraction);
   const focus = getFocus(
-    seed,
+    design.motion,
     rings.map(({ center }) => applyTransform(toFraction, center)),
   );
   return {
