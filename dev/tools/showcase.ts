@@ -8,8 +8,8 @@ const IMAGE_SIZE = { width: 600, height: 800 };
 /** The empty Gallery's pictures. As files, they appear before the renderer has started. */
 const PRESET_IDS_BY_FILE_NAME = {
   'left.webp': 'lagoon',
-  'center.webp': 'poppy',
-  'right.webp': 'oil-slick',
+  'center.webp': 'spectrum',
+  'right.webp': 'eclipse',
 };
 
 async function renderShowcase(renderFrame: RenderFrame): Promise<void> {
