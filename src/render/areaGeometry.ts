@@ -1,4 +1,8 @@
-import { mapToCanvas, mapToComposition, type Framing } from '../composition/framing';
+import {
+  mapToCanvas,
+  mapToComposition,
+  type Framing,
+} from '../composition/framing';
 import { getPlaneTransform } from '../composition/planeUnits';
 import type { LayerArea } from '../effects/layerArea';
 import { getDirection } from '../effects/parameters';
