@@ -140,13 +140,17 @@ describe.each(EFFECT_TYPES)('%s in an area', type => {
     ).toBeLessThan(1);
   });
 
-  it('keeps a uniform alpha across its edge', () => {
-    const design = createFlatProject('#FF880080', {
-      backgroundColor: parseHexColor('#00000000'),
-    });
-    const alphas = getChannel(renderDesign(withLayers(design, [layer])), 3);
-    expect(new Set(alphas)).toEqual(new Set([128]));
-  });
+  it.each(AREA_SHAPES)(
+    'keeps a uniform alpha across the edge of a %s',
+    shape => {
+      const design = createFlatProject('#FF880080', {
+        backgroundColor: parseHexColor('#00000000'),
+      });
+      const layers = [{ ...layer, area: createArea(shape) }];
+      const alphas = getChannel(renderDesign(withLayers(design, layers)), 3);
+      expect(new Set(alphas)).toEqual(new Set([128]));
+    },
+  );
 });
 
 describe('across a feather', () => {
