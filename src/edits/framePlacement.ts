@@ -1,7 +1,7 @@
 import { FRAME_OFFSET_RANGE, FRAME_SCALE_RANGE } from '../document/limits';
 import type { Frame } from '../document/types';
 import { getDistance, type Position, type Rect } from '../utils/geometry';
-import { clamp, convertToRadians } from '../utils/math';
+import { clamp, convertToRadians, snapValue } from '../utils/math';
 import { addVector, getAngle, getUnitVector } from '../utils/vector';
 import { normalizeRotation, RIGHT_ANGLE } from './frame';
 
@@ -57,11 +57,6 @@ function anchorPlacement(
   };
 }
 
-function snapValue(value: number, target: number, tolerance: number): number {
-  'worklet';
-  return Math.abs(value - target) <= tolerance ? target : value;
-}
-
 /** Applies `change` within the frame's limits. Its positions are in the space of `canvasRect`. */
 export function changePlacement(
   initial: Placement,
@@ -90,15 +85,15 @@ export function changePlacementWithSnapping(
   const target = isTranslation
     ? initial
     : {
-        scale: snapValue(scale, 1, SCALE_SNAP_DISTANCE),
-        rotation: snapValue(rotation, rightAngle, ROTATION_SNAP_DEGREES),
+        scale: snapValue(scale, [1], SCALE_SNAP_DISTANCE),
+        rotation: snapValue(rotation, [rightAngle], ROTATION_SNAP_DEGREES),
       };
   const placement = anchorPlacement(initial, target, change, canvasRect);
   const { width, height } = canvasRect;
   return {
     ...placement,
-    offsetX: snapValue(placement.offsetX, 0, CENTER_SNAP_DISTANCE / width),
-    offsetY: snapValue(placement.offsetY, 0, CENTER_SNAP_DISTANCE / height),
+    offsetX: snapValue(placement.offsetX, [0], CENTER_SNAP_DISTANCE / width),
+    offsetY: snapValue(placement.offsetY, [0], CENTER_SNAP_DISTANCE / height),
   };
 }
 

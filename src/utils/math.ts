@@ -17,3 +17,15 @@ export function convertToRadians(degrees: number): number {
   'worklet';
   return (degrees * Math.PI) / 180;
 }
+
+/** Returns the first of `snapValues` within `tolerance` of `value`, or else `value`. */
+export function snapValue(
+  value: number,
+  snapValues: number[],
+  tolerance: number,
+): number {
+  'worklet';
+  return (
+    snapValues.find(other => Math.abs(other - value) <= tolerance) ?? value
+  );
+}

@@ -1,5 +1,6 @@
 import type { Project } from '../../../../document/types';
 import type { Position } from '../../../../utils/geometry';
+import { snapValue } from '../../../../utils/math';
 import { toStagePosition, type StageMapping } from '../../stage/stageMapping';
 
 /** In stage points. */
@@ -7,18 +8,6 @@ const POSITION_TOLERANCE = 6;
 // In radians.
 const ANGLE_STEP = Math.PI / 4;
 const ANGLE_TOLERANCE = 0.07;
-
-/** Returns the first of `snapValues` within `tolerance` of `value`, or else `value`. */
-function snapValue(
-  value: number,
-  snapValues: number[],
-  tolerance: number,
-): number {
-  'worklet';
-  return (
-    snapValues.find(other => Math.abs(other - value) <= tolerance) ?? value
-  );
-}
 
 /** Aligns `center`, in stage points, with that of a ring or of the canvas, on each axis. */
 export function snapCenter(
