@@ -1,11 +1,12 @@
 import type { Design, Fold } from '../document/types';
 import type { LayerArea } from '../effects/layerArea';
 import { getDirection } from '../effects/parameters';
+import { getDistance } from '../utils/geometry';
 import { getVector } from '../utils/vector';
 import { getCompositionAspect } from './framing';
 import { mapToPlane } from './planeUnits';
 
-/** A curve whose handles are all this near to an area's edge, in plane units, lies on it. */
+/** In plane units. Handles this near to an area's edge lie on it, and centres this near coincide. */
 const AREA_EDGE_TOLERANCE = 0.02;
 
 function isOnStraightEdge(
@@ -29,6 +30,23 @@ function isOnStraightEdge(
       distance => Math.abs(distance - edgeDistance) < AREA_EDGE_TOLERANCE,
     ),
   );
+}
+
+/** True for a Circle centred on a ring, and for a Half or Band with an edge along a curve. */
+export function isAreaOnFold(
+  area: LayerArea,
+  fold: Fold,
+  aspect: number,
+): boolean {
+  'worklet';
+  if (fold.shape !== 'ring' || area.shape !== 'circle') {
+    return isOnStraightEdge(fold, area, aspect);
+  }
+  const centerDistance = getDistance(
+    mapToPlane(fold.center, aspect),
+    mapToPlane(area.center, aspect),
+  );
+  return centerDistance < AREA_EDGE_TOLERANCE;
 }
 
 /** True for a curve along a visible Half or Band. The area cannot bend, so moving the curve would separate them. */

@@ -10,7 +10,8 @@ import { CURVE_HANDLE_COUNT_RANGE } from '../document/limits';
 import type { CurveFold, Project } from '../document/types';
 import type { Position } from '../utils/geometry';
 import { addVector } from '../utils/vector';
-import { clampFoldPosition, findFold, replaceFold } from './folds';
+import { replaceFoldAndAreas } from './foldAreas';
+import { clampFoldPosition, findFold } from './folds';
 
 /** Returns the position on the edge of `curve` that is as far along its axis as `position`. */
 export function projectOnCurve(
@@ -42,7 +43,7 @@ function updateHandles(
   const { min, max } = CURVE_HANDLE_COUNT_RANGE;
   return handles.length < min || handles.length > max
     ? project
-    : replaceFold(project, { ...curve, handles });
+    : replaceFoldAndAreas(project, { ...curve, handles });
 }
 
 export function moveCurve(

@@ -11,7 +11,8 @@ import {
   getVector,
   lerpPosition,
 } from '../utils/vector';
-import { clampFoldPosition, findFold, replaceFold } from './folds';
+import { replaceFoldAndAreas } from './foldAreas';
+import { clampFoldPosition, findFold } from './folds';
 import { clampToComposition } from './meshPoints';
 
 // Lengths are in plane units.
@@ -93,7 +94,7 @@ function changeRing(
       ? point
       : { ...point, ...confinePosition(position, change, false, aspect) };
   });
-  return replaceFold(
+  return replaceFoldAndAreas(
     { ...project, points },
     {
       ...ring,

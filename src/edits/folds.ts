@@ -1,9 +1,10 @@
-import type { FoldEdge } from '../composition/foldEdge';
-import { leaveStretch } from '../composition/framing';
+import { getPointsInsideRing, type FoldEdge } from '../composition/foldEdge';
+import { getCompositionAspect, leaveStretch } from '../composition/framing';
 import { MAX_FOLD_COUNT, PLANE_COORDINATE_RANGE } from '../document/limits';
 import type { Fold, Project } from '../document/types';
 import type { Position } from '../utils/geometry';
 import { clamp } from '../utils/math';
+import { deletePoint } from './meshPoints';
 
 export type FoldAmount = 'sharpness' | 'fade' | 'shadow' | 'light';
 
@@ -11,6 +12,7 @@ const MAX_ORB_RADIUS = 0.5;
 
 /** True for a ring that fits inside the composition. A larger one is a horizon. */
 export function isOrb(fold: Fold | FoldEdge): boolean {
+  'worklet';
   return fold.shape === 'ring' && fold.radius <= MAX_ORB_RADIUS;
 }
 
@@ -55,10 +57,26 @@ export function addFold(project: Project, fold: Fold): Project {
   return { ...project, folds, frame: { ...leaveStretch(project).frame, fit } };
 }
 
+/** Starts the id of each point that is added together with a ring. */
+export function getRingPointIdPrefix(foldId: string): string {
+  return `${foldId}-`;
+}
+
+/** Also deletes the points that were added with a ring and are still inside it. */
 export function deleteFold(project: Project, foldId: string): Project {
-  return findFold(project, foldId)
-    ? { ...project, folds: project.folds.filter(({ id }) => id !== foldId) }
-    : project;
+  const fold = findFold(project, foldId);
+  if (!fold) {
+    return project;
+  }
+  const innerPoints =
+    fold.shape === 'ring'
+      ? getPointsInsideRing(fold, project.points, getCompositionAspect(project))
+      : [];
+  const folds = project.folds.filter(other => other !== fold);
+  return innerPoints
+    .map(({ id }) => id)
+    .filter(id => id.startsWith(getRingPointIdPrefix(foldId)))
+    .reduce(deletePoint, { ...project, folds });
 }
 
 export function setFoldAmount(

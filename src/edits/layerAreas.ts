@@ -11,7 +11,7 @@ import { updateLayer } from './effectLayers';
 const NEW_AREA_RADIUS = 0.3;
 const SOFT_FEATHER = 0.5;
 
-function clampArea(area: LayerArea): LayerArea {
+export function clampArea(area: LayerArea): LayerArea {
   'worklet';
   const { min, max } = PLANE_COORDINATE_RANGE;
   return {

@@ -18,6 +18,11 @@ export function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
+export function convertToDegrees(radians: number): number {
+  'worklet';
+  return (radians * 180) / Math.PI;
+}
+
 /** Returns the first of `snapValues` within `tolerance` of `value`, or else `value`. */
 export function snapValue(
   value: number,

@@ -9,7 +9,7 @@ import { getDistance } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
 import { convertToRadians } from '../../utils/math';
 import { addVector, getUnitVector } from '../../utils/vector';
-import { findFold } from '../folds';
+import { findFold, getRingPointIdPrefix } from '../folds';
 import { estimateColor, getPlanePoints, splitPoints } from './planePoints';
 import { canAddPoint, clampToComposition } from '../meshPoints';
 import { getSwatchColor } from '../swatches';
@@ -79,7 +79,8 @@ export function fillRing(project: Project, foldId: string): Project {
     return project;
   }
   return POINT_DIRECTIONS.reduce(
-    (filled, _, index) => addRingPoint(filled, edge, `${foldId}-${index}`),
+    (filled, _, index) =>
+      addRingPoint(filled, edge, `${getRingPointIdPrefix(foldId)}${index}`),
     project,
   );
 }

@@ -1,5 +1,6 @@
 import type { PlacementChange } from '../../../edits/framePlacement';
 import type { Position } from '../../../utils/geometry';
+import { convertToDegrees } from '../../../utils/math';
 import { getAngle } from '../../../utils/vector';
 import { measurePinch } from '../stage/pointerMath';
 
@@ -36,6 +37,6 @@ export function measureTouchChange(
     start: initial.center,
     end: current.center,
     scaleFactor: current.span / initial.span,
-    rotation: ((current.angle - initial.angle) * 180) / Math.PI,
+    rotation: convertToDegrees(current.angle - initial.angle),
   };
 }
