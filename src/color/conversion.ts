@@ -59,9 +59,17 @@ export const OKLAB_TO_LMS: Matrix3 = [
   [1, -0.08948417753, -1.291485548019],
 ];
 
-function multiplyVector(matrix: Matrix3, [x, y, z]: Vector3): Vector3 {
+// Vectors are indexed, since an interpreter destructures an array through its iterator.
+function multiplyVector(
+  matrix: Matrix3,
+  x: number,
+  y: number,
+  z: number,
+): Vector3 {
   'worklet';
-  const [first, second, third] = matrix;
+  const first = matrix[0];
+  const second = matrix[1];
+  const third = matrix[2];
   return [
     first[0] * x + first[1] * y + first[2] * z,
     second[0] * x + second[1] * y + second[2] * z,
@@ -84,48 +92,47 @@ function encodeGamma(linear: number): number {
     : 1.055 * Math.pow(linear, 1 / 2.4) - 0.055;
 }
 
+export function convertToLinear({ r, g, b }: Color): Vector3 {
+  'worklet';
+  return [decodeGamma(r), decodeGamma(g), decodeGamma(b)];
+}
+
 export function convertLinearToOklab(
   linear: Vector3,
   space: ColorSpace,
-): Vector3 {
+  alpha: number,
+): OklabColor {
   'worklet';
-  const [long, medium, short] = multiplyVector(
-    LINEAR_RGB_TO_LMS[space],
-    linear,
+  const matrix = LINEAR_RGB_TO_LMS[space];
+  const lms = multiplyVector(matrix, linear[0], linear[1], linear[2]);
+  const oklab = multiplyVector(
+    LMS_TO_OKLAB,
+    Math.cbrt(lms[0]),
+    Math.cbrt(lms[1]),
+    Math.cbrt(lms[2]),
   );
-  return multiplyVector(LMS_TO_OKLAB, [
-    Math.cbrt(long),
-    Math.cbrt(medium),
-    Math.cbrt(short),
-  ]);
+  return { l: oklab[0], a: oklab[1], b: oklab[2], alpha };
 }
 
 export function convertToOklab(color: Color): OklabColor {
   'worklet';
-  const [l, a, b] = convertLinearToOklab(
-    [decodeGamma(color.r), decodeGamma(color.g), decodeGamma(color.b)],
-    color.space,
-  );
-  return { l, a, b, alpha: color.a };
+  return convertLinearToOklab(convertToLinear(color), color.space, color.a);
 }
 
 /** Channels outside the gamut of `space` are clipped. */
 export function convertFromOklab(oklab: OklabColor, space: ColorSpace): Color {
   'worklet';
-  const [long, medium, short] = multiplyVector(OKLAB_TO_LMS, [
-    oklab.l,
-    oklab.a,
-    oklab.b,
-  ]);
-  const [red, green, blue] = multiplyVector(LMS_TO_LINEAR_RGB[space], [
-    Math.pow(long, 3),
-    Math.pow(medium, 3),
-    Math.pow(short, 3),
-  ]);
+  const roots = multiplyVector(OKLAB_TO_LMS, oklab.l, oklab.a, oklab.b);
+  const linear = multiplyVector(
+    LMS_TO_LINEAR_RGB[space],
+    Math.pow(roots[0], 3),
+    Math.pow(roots[1], 3),
+    Math.pow(roots[2], 3),
+  );
   return {
-    r: clamp(encodeGamma(red), 0, 1),
-    g: clamp(encodeGamma(green), 0, 1),
-    b: clamp(encodeGamma(blue), 0, 1),
+    r: clamp(encodeGamma(linear[0]), 0, 1),
+    g: clamp(encodeGamma(linear[1]), 0, 1),
+    b: clamp(encodeGamma(linear[2]), 0, 1),
     a: clamp(oklab.alpha, 0, 1),
     space,
   };

@@ -78,7 +78,8 @@ export function getEdgeDistance(
   const sample = evaluateSpline(edge.spline, x);
   const height = y - sample.y;
   const distance = height / Math.sqrt(1 + sample.slope * sample.slope);
-  const remoteness = distance ** 2 / (distance ** 2 + TANGENT_REACH ** 2);
+  const squared = distance * distance;
+  const remoteness = squared / (squared + TANGENT_REACH * TANGENT_REACH);
   const remoteSlope = REMOTE_SLOPE_SCALE * sample.slope;
   const remoteDistance = height / Math.sqrt(1 + remoteSlope * remoteSlope);
   return lerp(distance, remoteDistance, remoteness);

@@ -75,13 +75,13 @@ describe('a painter that has drawn a frame', () => {
   it('does not solve the mesh again for another view or layer', () => {
     const painter = createPainter(createCpuSurface);
     renderDesign(GRID, {}, painter);
-    const { mesh } = painter.meshCache.entry;
+    const mesh = painter.meshCache.mesh.result;
     renderDesign(
       withLayers(GRID, [{ type: 'grain' }]),
       { size: { width: 20, height: 20 } },
       painter,
     );
-    expect(painter.meshCache.entry.mesh).toBe(mesh);
+    expect(painter.meshCache.mesh.result).toBe(mesh);
   });
 
   it('draws nothing below the edited layer', () => {

@@ -46,12 +46,6 @@ float2 retractHue(float2 mean, float4 moments, float3 plainMix) {
 }
 `;
 
-/** Returns a², ab, b² and the chroma. */
-export function getChromaMoments({ a, b }: OklabColor): number[] {
-  'worklet';
-  return [a * a, a * b, b * b, Math.hypot(a, b)];
-}
-
 /**
  * Returns a bias vector toward the side of grey that pairs of opposite hues mostly pass
  * on. It depends on no position, so moving a point never flips an arc.

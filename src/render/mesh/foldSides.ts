@@ -14,6 +14,9 @@ const CROSSING_DISTANCE = 0.018;
 /** A point's coverage changes over at least this half width, so that the solve is continuous. */
 const MIN_SOLVED_HALF_WIDTH = 0.01;
 
+/** Past this many crossing distances, `1 − exp(−depth²)` rounds to 1 and the coverage is 0 or 1. */
+const MAX_CROSSING_DEPTH = 6;
+
 /** Where each point lies relative to one fold. */
 export interface FoldSides {
   /** Near 1 for a point hidden from the negative side, near -1 for the reverse, 0 on the edge. */
@@ -70,6 +73,11 @@ export function getFoldSides(
     const distance = getEdgeDistance(edge, position);
     const halfWidth = getHalfWidth(profile, position);
     const depth = distance / (scale * CROSSING_DISTANCE + halfWidth / 3);
+    if (Math.abs(depth) > MAX_CROSSING_DEPTH) {
+      sides.push(depth > 0 ? 1 - MIN_VISIBILITY : MIN_VISIBILITY - 1);
+      coverages.push(depth > 0 ? 1 : 0);
+      return;
+    }
     sides.push(
       Math.sign(depth) * (1 - MIN_VISIBILITY) * (1 - Math.exp(-depth * depth)),
     );

@@ -42,9 +42,13 @@ function expandShoulder(value: number): number {
         2 * Math.sqrt(SHOULDER_WIDTH * Math.max(0, 1 - value));
 }
 
-function getToe([red, green, blue]: Vector3): number {
+function getToe(linear: Vector3): number {
   'worklet';
-  return red * TOE_WEIGHTS[0] + green * TOE_WEIGHTS[1] + blue * TOE_WEIGHTS[2];
+  return (
+    linear[0] * TOE_WEIGHTS[0] +
+    linear[1] * TOE_WEIGHTS[1] +
+    linear[2] * TOE_WEIGHTS[2]
+  );
 }
 
 /** Measures how fast a blend leaving `linear` lifts its weakest channel. Pure blue is highest. */
@@ -66,8 +70,13 @@ export function expandGamut(linear: Vector3): Vector3 {
   const blue = expandShoulder(linear[2]);
   // The toe depends on the expanded colour, so it is found by fixed-point iteration.
   let expanded: Vector3 = [red, green, blue];
+  let previousToe: number | undefined;
   for (let iteration = 0; iteration < TOE_ITERATION_COUNT; iteration++) {
     const toe = getToe(expanded);
+    if (toe === previousToe) {
+      break;
+    }
+    previousToe = toe;
     expanded = [
       expandToe(red, toe * RED_TOE_SCALE),
       expandToe(green, toe),

@@ -11,6 +11,8 @@ const HIDDEN_DISTANCE = 0.9;
 const MIN_RADIUS_RATIO = 0.66;
 const MAX_RADIUS_RATIO = 1.62;
 
+export type PointPlacement = Pick<MeshPoint, 'x' | 'y' | 'influence'>;
+
 /** The weight function `(gain / (distance² + radiusSquared))³` of one point, in the bent plane. */
 export interface Kernel extends BentPosition {
   gain: number;
@@ -23,8 +25,9 @@ export function getKernelWeights(
   { x, y }: Position,
 ): number[] {
   'worklet';
-  const weights: number[] = [];
-  for (let index = 0; index < kernels.length; index++) {
+  const kernelCount = kernels.length;
+  const weights = new Array<number>(kernelCount);
+  for (let index = 0; index < kernelCount; index++) {
     const kernel = kernels[index] as Kernel;
     const deltaX = x - kernel.x;
     const deltaY = y - kernel.y;
@@ -70,7 +73,7 @@ function getSpacing(
  * because solving for the point colours would cancel a wider kernel.
  */
 export function createKernels(
-  points: MeshPoint[],
+  points: PointPlacement[],
   flow: Flow,
   softness: number,
   visibilities: number[][],

@@ -1,13 +1,12 @@
 import {
   convertLinearToOklab,
-  convertToOklab,
+  convertToLinear,
   convertToSpace,
-  decodeGamma,
   type OklabColor,
-  type Vector3,
 } from '../../color/conversion';
 import type { Color, ColorSpace } from '../../color/types';
-import type { Position } from '../../utils/geometry';
+import { getDistance, type Position } from '../../utils/geometry';
+import { getItem } from '../../utils/getItem';
 import { lerp } from '../../utils/math';
 import { expandGamut, getToeSteepness } from './gamut';
 import type { MeshScene } from './meshScene';
@@ -15,7 +14,7 @@ import type { MeshScene } from './meshScene';
 /** Below this alpha a point's colour fades into that of its neighbours. */
 const FAINT_ALPHA = 0.2;
 
-export interface PointColor extends OklabColor, Position {
+export interface PointColor extends OklabColor {
   toeSteepness: number;
   /** The colour after gamut compression. */
   displayed: OklabColor;
@@ -52,54 +51,59 @@ function compositeColors(top: Color, bottom: Color): Color {
 }
 
 /** Alpha is blended unpremultiplied, so an invisible point must not tint its surroundings. */
-function replaceFaintColor(color: PointColor, all: PointColor[]): PointColor {
+export function replaceFaintColors(
+  colors: PointColor[],
+  positions: Position[],
+): PointColor[] {
   'worklet';
-  if (color.alpha >= FAINT_ALPHA) {
-    return color;
-  }
-  const sum = { l: 0, a: 0, b: 0, weight: Number.MIN_VALUE };
-  all.forEach(other => {
-    const distance = Math.hypot(other.x - color.x, other.y - color.y);
-    const weight = other.alpha / Math.pow(distance + 0.2, 4);
-    sum.l += other.l * weight;
-    sum.a += other.a * weight;
-    sum.b += other.b * weight;
-    sum.weight += weight;
+  return colors.map((color, index) => {
+    if (color.alpha >= FAINT_ALPHA) {
+      return color;
+    }
+    const position = getItem(positions, index);
+    const sum = { l: 0, a: 0, b: 0, weight: Number.MIN_VALUE };
+    colors.forEach((other, otherIndex) => {
+      const distance = getDistance(positions[otherIndex] as Position, position);
+      const weight = other.alpha / Math.pow(distance + 0.2, 4);
+      sum.l += other.l * weight;
+      sum.a += other.a * weight;
+      sum.b += other.b * weight;
+      sum.weight += weight;
+    });
+    const ownWeight = color.alpha / FAINT_ALPHA;
+    return {
+      ...color,
+      l: lerp(sum.l / sum.weight, color.l, ownWeight),
+      a: lerp(sum.a / sum.weight, color.a, ownWeight),
+      b: lerp(sum.b / sum.weight, color.b, ownWeight),
+    };
   });
-  const ownWeight = color.alpha / FAINT_ALPHA;
-  return {
-    ...color,
-    l: lerp(sum.l / sum.weight, color.l, ownWeight),
-    a: lerp(sum.a / sum.weight, color.a, ownWeight),
-    b: lerp(sum.b / sum.weight, color.b, ownWeight),
-  };
 }
 
-/** Returns the colour that the blend must reach at each point, before gamut compression. */
+/** Returns the colour that the blend must reach for each of `colors`, before gamut compression. */
 export function getPointColors(
-  scene: MeshScene,
+  colors: Color[],
+  backgroundColor: Color,
   blendSpace: ColorSpace,
 ): PointColor[] {
   'worklet';
-  const fill = convertToSpace(scene.backgroundColor, blendSpace);
-  const colors = scene.points.map(({ x, y, color }) => {
-    const filled = compositeColors(convertToSpace(color, blendSpace), fill);
-    const linear: Vector3 = [
-      decodeGamma(filled.r),
-      decodeGamma(filled.g),
-      decodeGamma(filled.b),
-    ];
-    const [l, a, b] = convertLinearToOklab(expandGamut(linear), blendSpace);
+  const fill = convertToSpace(backgroundColor, blendSpace);
+  return colors.map(color => {
+    const converted = convertToSpace(color, blendSpace);
+    const filled = color.a < 1 ? compositeColors(converted, fill) : converted;
+    const linear = convertToLinear(filled);
+    const { l, a, b, alpha } = convertLinearToOklab(
+      expandGamut(linear),
+      blendSpace,
+      filled.a,
+    );
     return {
-      x,
-      y,
       l,
       a,
       b,
-      alpha: filled.a,
+      alpha,
       toeSteepness: getToeSteepness(linear),
-      displayed: convertToOklab(filled),
+      displayed: convertLinearToOklab(linear, blendSpace, alpha),
     };
   });
-  return colors.map(color => replaceFaintColor(color, colors));
 }

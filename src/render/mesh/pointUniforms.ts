@@ -3,6 +3,7 @@ import { POINT_COUNT_RANGE } from '../../document/limits';
 import type { Kernel } from './kernels';
 import { getPackingRange, packPairs } from './packedPairs';
 import type { PointColor } from './pointColors';
+import type { Channels } from './solveCoefficients';
 
 /** With few capacities, adding a point seldom compiles a shader. */
 const CAPACITIES = [4, 8, 12, 16, 20, 28, POINT_COUNT_RANGE.max];
@@ -28,44 +29,42 @@ export function padToCapacity(values: number[], filler = 0): number[] {
 
 export function getKernelUniforms(kernels: Kernel[]): Uniforms {
   'worklet';
-  const getValues = (key: keyof Kernel) => kernels.map(kernel => kernel[key]);
   return {
-    kernelX: padToCapacity(getValues('x')),
-    kernelY: padToCapacity(getValues('y')),
-    kernelGain: padToCapacity(getValues('gain')),
-    kernelRadiusSquared: padToCapacity(getValues('radiusSquared'), 1),
+    kernelX: padToCapacity(kernels.map(({ x }) => x)),
+    kernelY: padToCapacity(kernels.map(({ y }) => y)),
+    kernelGain: padToCapacity(kernels.map(({ gain }) => gain)),
+    kernelRadiusSquared: padToCapacity(
+      kernels.map(({ radiusSquared }) => radiusSquared),
+      1,
+    ),
   };
 }
 
-/** `solvedChannels` are L, a, b, alpha and the four chroma moments, each with a value per point. */
-export function getChannelUniforms(
-  colors: PointColor[],
-  solvedChannels: number[][],
-): Uniforms {
+export function getChannelUniforms(coefficients: Channels[]): Uniforms {
   'worklet';
-  const [
-    l = [],
-    a = [],
-    b = [],
-    alpha = [],
-    aa = [],
-    ab = [],
-    bb = [],
-    chroma = [],
-  ] = solvedChannels.map(values => padToCapacity(values));
+  const aa = padToCapacity(coefficients.map(channels => channels.aa));
+  const ab = padToCapacity(coefficients.map(channels => channels.ab));
+  const bb = padToCapacity(coefficients.map(channels => channels.bb));
+  const chroma = padToCapacity(coefficients.map(channels => channels.chroma));
   const momentRange = getPackingRange(aa.concat(ab, bb));
   const chromaRange = getPackingRange(chroma);
+  return {
+    solvedL: padToCapacity(coefficients.map(({ l }) => l)),
+    solvedA: padToCapacity(coefficients.map(({ a }) => a)),
+    solvedB: padToCapacity(coefficients.map(({ b }) => b)),
+    solvedAlpha: padToCapacity(coefficients.map(({ alpha }) => alpha)),
+    momentsXY: packPairs(aa, ab, momentRange, momentRange),
+    momentsZW: packPairs(bb, chroma, momentRange, chromaRange),
+    momentRanges: [momentRange, chromaRange],
+  };
+}
+
+export function getPointHueUniforms(colors: PointColor[]): Uniforms {
+  'worklet';
   const pointA = padToCapacity(colors.map(color => color.a));
   const pointB = padToCapacity(colors.map(color => color.b));
   const pointHueRange = getPackingRange(pointA.concat(pointB));
   return {
-    solvedL: l,
-    solvedA: a,
-    solvedB: b,
-    solvedAlpha: alpha,
-    momentsXY: packPairs(aa, ab, momentRange, momentRange),
-    momentsZW: packPairs(bb, chroma, momentRange, chromaRange),
-    momentRanges: [momentRange, chromaRange],
     pointHues: packPairs(pointA, pointB, pointHueRange, pointHueRange),
     pointHueRange,
   };

@@ -1,5 +1,6 @@
 import { getItem } from '../../utils/getItem';
 import { getDotProduct } from '../../utils/solveLinearSystem';
+import type { WeightRow } from './factorizeWeights';
 import type { FoldSides } from './foldSides';
 
 /** A region with less than this share of a point's colour changes it by a quarter of a level at most. */
@@ -35,22 +36,26 @@ function getRegionVisibilities(
 /** Splits the colour at one point between the two sides of each edge that the point lies within. */
 function splitByCoverage(folds: FoldSides[], pointIndex: number) {
   'worklet';
-  const regions = [{ share: 1, bits: 0 }];
-  folds.forEach(({ coverages }, foldIndex) => {
+  let ownBits = 0;
+  // Bit k of `farBits` is set for a region across fold k from the point.
+  const regions = [{ share: 1, farBits: 0 }];
+  for (let foldIndex = 0; foldIndex < folds.length; foldIndex++) {
+    const { coverages } = folds[foldIndex] as FoldSides;
     const coverage = coverages[pointIndex] as number;
     const foldBit = 1 << foldIndex;
-    const regionCount = regions.length;
-    for (let index = 0; index < regionCount; index++) {
+    const farCoverage = coverage > 0.5 ? 1 - coverage : coverage;
+    ownBits |= coverage > 0.5 ? foldBit : 0;
+    const splitCount = farCoverage > 0 ? regions.length : 0;
+    for (let index = 0; index < splitCount; index++) {
       const region = getItem(regions, index);
-      const farShare = region.share * Math.min(coverage, 1 - coverage);
-      region.bits |= coverage > 0.5 ? foldBit : 0;
+      const farShare = region.share * farCoverage;
       if (farShare >= MIN_REGION_SHARE) {
         region.share -= farShare;
-        regions.push({ share: farShare, bits: region.bits ^ foldBit });
+        regions.push({ share: farShare, farBits: region.farBits | foldBit });
       }
     }
-  });
-  return regions;
+  }
+  return { ownBits, regions };
 }
 
 /** Returns, for each point, the regions that make up the colour there. */
@@ -60,22 +65,29 @@ export function listPointRegions(
 ): RegionShare[][] {
   'worklet';
   const visibilitiesByRegion: number[][] = [];
-  return Array.from({ length: pointCount }, (_, pointIndex) =>
-    splitByCoverage(folds, pointIndex).map(({ share, bits }) => ({
+  const getVisibilities = (bits: number) =>
+    (visibilitiesByRegion[bits] ??= getRegionVisibilities(
+      folds,
+      bits,
+      pointCount,
+    ));
+  return Array.from({ length: pointCount }, (_, pointIndex) => {
+    const { ownBits, regions } = splitByCoverage(folds, pointIndex);
+    return regions.map(({ share, farBits }) => ({
       share,
-      visibilities: (visibilitiesByRegion[bits] ??= getRegionVisibilities(
-        folds,
-        bits,
-        pointCount,
-      )),
-    })),
-  );
+      visibilities: getVisibilities(ownBits ^ farBits),
+    }));
+  });
 }
 
-/** Returns the sum of the regions' visibilities, each scaled by its share. */
+/** Returns the visibilities of a lone region, or else their sum with each scaled by its share. */
 export function mixVisibilities(regions: RegionShare[]): number[] {
   'worklet';
-  const pointCount = getItem(regions, 0).visibilities.length;
+  const firstRegion = getItem(regions, 0);
+  if (regions.length === 1) {
+    return firstRegion.visibilities;
+  }
+  const pointCount = firstRegion.visibilities.length;
   const sums = new Array<number>(pointCount).fill(0);
   for (const { share, visibilities } of regions) {
     for (let index = 0; index < pointCount; index++) {
@@ -86,23 +98,28 @@ export function mixVisibilities(regions: RegionShare[]): number[] {
 }
 
 /**
- * Returns each point's share of the colour at a position, from the kernels'
- * weights there. Must match the loop over regions in the mesh shader.
+ * Returns each point's weight in the colour at a position, and overwrites the
+ * kernels' `weights` there. Must match the loop over regions in the mesh shader.
  */
 export function mixRegionWeights(
   regions: RegionShare[],
-  kernelWeights: number[],
-): number[] {
+  weights: number[],
+): WeightRow {
   'worklet';
-  const pointCount = kernelWeights.length;
-  const weights = mixVisibilities(
-    regions.map(({ share, visibilities }) => ({
-      share: share / getDotProduct(kernelWeights, visibilities, 0, pointCount),
-      visibilities,
-    })),
-  );
+  const pointCount = weights.length;
+  const normalizedRegions =
+    regions.length === 1
+      ? regions
+      : regions.map(({ share, visibilities }) => ({
+          share: share / getDotProduct(weights, visibilities, 0, pointCount),
+          visibilities,
+        }));
+  const scales = mixVisibilities(normalizedRegions);
+  let weightSum = 0;
   for (let index = 0; index < pointCount; index++) {
-    (weights[index] as number) *= kernelWeights[index] as number;
+    const weight = (weights[index] as number) * (scales[index] as number);
+    weights[index] = weight;
+    weightSum += weight;
   }
-  return weights;
+  return { weights, weightSum };
 }

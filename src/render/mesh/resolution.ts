@@ -2,6 +2,7 @@ import { getItem } from '../../utils/getItem';
 import type { Flow } from './flow';
 import type { Kernel } from './kernels';
 import type { PointColor } from './pointColors';
+import type { Channels } from './solveCoefficients';
 
 // Bilinear interpolation errs by h² · |f″| / 8 for texels of size h. A feature
 // that changes a channel by `levels` within `length` has f″ near levels / length².
@@ -64,17 +65,14 @@ function getHandleResolution(
 export function estimateResolution(
   kernels: Kernel[],
   colors: PointColor[],
-  [solvedL = [], solvedA = [], solvedB = []]: number[][],
+  coefficients: Channels[],
   flow: Flow,
 ): number {
   'worklet';
   const handleResolutions = colors.map(({ l, a, b, toeSteepness }, index) => {
     // The solved colour departs from the point's own by as much as its neighbours contrast with it.
-    const contrast = Math.hypot(
-      getItem(solvedL, index) - l,
-      getItem(solvedA, index) - a,
-      getItem(solvedB, index) - b,
-    );
+    const solved = getItem(coefficients, index);
+    const contrast = Math.hypot(solved.l - l, solved.a - a, solved.b - b);
     return getHandleResolution(getItem(kernels, index), toeSteepness, contrast);
   });
   return Math.max(

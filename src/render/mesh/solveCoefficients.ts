@@ -1,79 +1,77 @@
-import type { Position } from '../../utils/geometry';
-import { solveLinearSystem } from '../../utils/solveLinearSystem';
-import { getKernelWeights, type Kernel } from './kernels';
-import { mixRegionWeights, type RegionShare } from './regions';
+import type { OklabColor } from '../../color/conversion';
+import type { FactorRow, SparseRow } from './factorizeWeights';
+import { expandAlpha } from './gamut';
 
-/** Points closer than this fraction of the composition are approximated, not interpolated. */
-const DAMPING_DISTANCE = 0.1;
-
-/** What determines the weight of each point at each other point. */
-interface MeshGeometry {
-  positions: Position[];
-  kernels: Kernel[];
-  pointRegions: RegionShare[][];
-  visibilities: number[][];
+/** What the shader blends: a colour, and the moments that `getArcShift` reads. */
+export interface Channels extends OklabColor {
+  aa: number;
+  ab: number;
+  bb: number;
+  chroma: number;
 }
 
-/** Returns 0 for an isolated position, rising smoothly to 1 per coincident one. */
-function getDamping(
-  positions: Position[],
-  centerIndex: number,
-  visibilities: number[],
-): number {
+function getChannels({ l, a, b, alpha }: OklabColor, scale: number): Channels {
   'worklet';
-  const { x, y } = positions[centerIndex] as Position;
-  let damping = 0;
-  for (let index = 0; index < positions.length; index++) {
-    const position = positions[index] as Position;
-    const deltaX = position.x - x;
-    const deltaY = position.y - y;
-    const distanceSquared = deltaX * deltaX + deltaY * deltaY;
-    if (
-      distanceSquared < DAMPING_DISTANCE * DAMPING_DISTANCE &&
-      index !== centerIndex
-    ) {
-      const proximity = 1 - Math.sqrt(distanceSquared) / DAMPING_DISTANCE;
-      damping += proximity * proximity * (visibilities[index] as number);
-    }
+  return {
+    l: scale * l,
+    a: scale * a,
+    b: scale * b,
+    alpha: scale * expandAlpha(alpha),
+    aa: scale * a * a,
+    ab: scale * a * b,
+    bb: scale * b * b,
+    chroma: scale * Math.sqrt(a * a + b * b),
+  };
+}
+
+/** Returns `(rightSide − row · unknowns) / diagonal`, for all channels in one pass over `row`. */
+function substituteRow(
+  rightSide: Channels,
+  { columns, values }: SparseRow,
+  unknowns: Channels[],
+  diagonal: number,
+): Channels {
+  'worklet';
+  let { l, a, b, alpha, aa, ab, bb, chroma } = rightSide;
+  for (let index = 0; index < columns.length; index++) {
+    const known = unknowns[columns[index] as number] as Channels;
+    const value = values[index] as number;
+    l -= value * known.l;
+    a -= value * known.a;
+    b -= value * known.b;
+    alpha -= value * known.alpha;
+    aa -= value * known.aa;
+    ab -= value * known.ab;
+    bb -= value * known.bb;
+    chroma -= value * known.chroma;
   }
-  return damping;
+  return {
+    l: l / diagonal,
+    a: a / diagonal,
+    b: b / diagonal,
+    alpha: alpha / diagonal,
+    aa: aa / diagonal,
+    ab: ab / diagonal,
+    bb: bb / diagonal,
+    chroma: chroma / diagonal,
+  };
 }
 
-/** Returns the weights of all kernels at kernel `rowIndex`, followed by the scaled `target`. */
-function createAugmentedRow(
-  geometry: MeshGeometry,
-  rowIndex: number,
-  target: number[],
-): number[] {
-  'worklet';
-  const { positions, kernels, pointRegions } = geometry;
-  const kernelWeights = getKernelWeights(kernels, kernels[rowIndex] as Kernel);
-  const row = mixRegionWeights(
-    pointRegions[rowIndex] as RegionShare[],
-    kernelWeights,
-  );
-  const damping = getDamping(
-    positions,
-    rowIndex,
-    geometry.visibilities[rowIndex] as number[],
-  );
-  (row[rowIndex] as number) += damping;
-  return row.concat(target.map(value => value * (1 + damping)));
-}
-
-/**
- * Returns, for each channel, the values to give the kernels so that their
- * weighted mean equals `targets[i]` at kernel i. Where positions are close,
- * damping pulls the values toward the targets instead of letting them overshoot.
- */
+/** Returns the channels to give the kernels, so that their weighted mean at point i is `colors[i]`. */
 export function solveCoefficients(
-  geometry: MeshGeometry,
-  targets: number[][],
-): number[][] {
+  factorRows: FactorRow[],
+  colors: OklabColor[],
+): Channels[] {
   'worklet';
-  return solveLinearSystem(
-    targets.map((target, rowIndex) =>
-      createAugmentedRow(geometry, rowIndex, target),
-    ),
-  );
+  const unknowns: Channels[] = [];
+  factorRows.forEach(({ lower, weightSum }, index) => {
+    const rightSide = getChannels(colors[index] as OklabColor, weightSum);
+    unknowns[index] = substituteRow(rightSide, lower, unknowns, 1);
+  });
+  for (let index = factorRows.length - 1; index >= 0; index--) {
+    const { upper, diagonal } = factorRows[index] as FactorRow;
+    const rightSide = unknowns[index] as Channels;
+    unknowns[index] = substituteRow(rightSide, upper, unknowns, diagonal);
+  }
+  return unknowns;
 }

@@ -1,25 +1,32 @@
 import type { Uniforms } from '@shopify/react-native-skia';
 import type { ColorSpace } from '../../color/types';
 import { getPlaneSize, mapToPlane } from '../../composition/planeUnits';
+import type { Fold } from '../../document/types';
+import type { Position } from '../../utils/geometry';
+import { callMemoized, type MemoCache } from '../../utils/memoCache';
 import { buildBlendShader } from './blendShader';
-import { getChromaMoments, getChromaUniforms } from './chroma';
+import { getChromaUniforms } from './chroma';
 import { createFlow, getFlowUniforms } from './flow';
 import { createFoldProfile, type FoldProfile } from './foldProfile';
 import { getFoldUniform } from './foldShader';
 import { getFoldSides } from './foldSides';
-import { expandAlpha } from './gamut';
 import { getHueRange, getHueRangeUniforms } from './hueRange';
-import { createKernels } from './kernels';
+import { createMeshGeometry } from './meshGeometry';
 import type { MeshScene } from './meshScene';
 import { buildMeshShader } from './meshShader';
-import { getBlendSpace, getPointColors, type PointColor } from './pointColors';
+import {
+  getBlendSpace,
+  getPointColors,
+  replaceFaintColors,
+  type PointColor,
+} from './pointColors';
 import {
   getChannelUniforms,
   getKernelUniforms,
   getPointCapacity,
+  getPointHueUniforms,
   padToCapacity,
 } from './pointUniforms';
-import { listPointRegions, mixVisibilities } from './regions';
 import { estimateResolution } from './resolution';
 import { solveCoefficients } from './solveCoefficients';
 
@@ -42,45 +49,91 @@ function getBlendUniforms(colors: PointColor[]): Uniforms {
   return {
     ...getChromaUniforms(colors, hueRange),
     ...getHueRangeUniforms(hueRange, displayedColors),
+    ...getPointHueUniforms(colors),
     minOklab: channels.map(values => Math.min(...values)),
     maxOklab: channels.map(values => Math.max(...values)),
   };
 }
 
+function mapPointsToPlane(points: Position[], aspect: number): Position[] {
+  'worklet';
+  return points.map(point => mapToPlane(point, aspect));
+}
+
+function solveFolds(
+  folds: Fold[],
+  points: Position[],
+  aspect: number,
+  cache: MemoCache,
+) {
+  'worklet';
+  const foldProfiles = folds.map((fold, index) =>
+    callMemoized(cache, `profile${index}`, createFoldProfile, fold, aspect),
+  );
+  const positions = callMemoized(
+    cache,
+    'positions',
+    mapPointsToPlane,
+    points,
+    aspect,
+  );
+  const foldSides = foldProfiles.map((profile, index) =>
+    callMemoized(cache, `sides${index}`, getFoldSides, profile, positions),
+  );
+  return { foldProfiles, foldSides };
+}
+
+/** Each step whose inputs equal those of the last solve with `cache` is skipped. */
 export function solveMesh(
   scene: MeshScene,
   outputSpace: ColorSpace,
+  cache: MemoCache = {},
 ): SolvedMesh {
   'worklet';
   const { points, folds, aspect } = scene;
-  const foldProfiles = folds.map(fold => createFoldProfile(fold, aspect));
-  const planePositions = points.map(point => mapToPlane(point, aspect));
-  const foldSides = foldProfiles.map(profile =>
-    getFoldSides(profile, planePositions),
+  const placements = points.map(({ x, y, influence }) => ({ x, y, influence }));
+  const { foldProfiles, foldSides } = solveFolds(
+    folds,
+    placements,
+    aspect,
+    cache,
   );
-  const pointRegions = listPointRegions(foldSides, points.length);
-  const visibilities = pointRegions.map(mixVisibilities);
-  const flow = createFlow(scene.flow, scene.flowSeed);
-  const kernels = createKernels(points, flow, scene.softness, visibilities);
+  const flow = callMemoized(
+    cache,
+    'flow',
+    createFlow,
+    scene.flow,
+    scene.flowSeed,
+  );
+  const { kernels, factorRows } = callMemoized(
+    cache,
+    'geometry',
+    createMeshGeometry,
+    placements,
+    foldSides,
+    flow,
+    scene.softness,
+  );
 
   const blendSpace = getBlendSpace(scene, outputSpace);
-  const colors = getPointColors(scene, blendSpace);
-  const coefficients = solveCoefficients(
-    { positions: points, kernels, pointRegions, visibilities },
-    colors.map(color =>
-      [color.l, color.a, color.b, expandAlpha(color.alpha)].concat(
-        getChromaMoments(color),
-      ),
-    ),
+  const filledColors = callMemoized(
+    cache,
+    'colors',
+    getPointColors,
+    points.map(point => point.color),
+    scene.backgroundColor,
+    blendSpace,
   );
+  const colors = replaceFaintColors(filledColors, points);
+  const coefficients = solveCoefficients(factorRows, colors);
 
   const planeSize = getPlaneSize(aspect);
   const uniforms: Uniforms = {
     planeSize: [planeSize.width, planeSize.height],
     ...getFlowUniforms(flow),
     ...getKernelUniforms(kernels),
-    ...getChannelUniforms(colors, coefficients),
-    ...getBlendUniforms(colors),
+    ...getChannelUniforms(coefficients),
+    ...callMemoized(cache, 'blend', getBlendUniforms, colors),
   };
   foldProfiles.forEach((profile, index) => {
     uniforms[`fold${index}`] = getFoldUniform(profile);
