@@ -5,6 +5,8 @@ import { getDistance, type Position } from '../utils/geometry';
 
 /** A position on a fold's edge, in plane units. */
 export interface EdgeSample extends Position {
+  /** Plane units along a curve's axis, or radians round a ring. */
+  parameter: number;
   /** A unit vector toward the positive side. */
   normal: Position;
   /** A move by this vector gains at least one unit of distance from the edge. */
@@ -34,6 +36,7 @@ function moveSample(
   return {
     x: position.x,
     y: position.y,
+    parameter: sample.parameter,
     normal: { x: normalX / lengthScale, y: normalY / lengthScale },
     offset: {
       x: (xAxis.x * offset.x + yAxis.x * offset.y) / widthScale,

@@ -16,7 +16,8 @@ import {
 } from './displacementShader';
 import { listFramePasses, type FramePass } from './framePasses';
 import { isBlended } from './layerBlend';
-import { createMeshPass, getArtworkTransform } from './mesh/meshPass';
+import { createMeshPass } from './mesh/meshPass';
+import { getArtworkTransform } from './mesh/meshPlacement';
 import type { SolvedMesh } from './mesh/solveMesh';
 import { MAX_SURFACE_EDGE } from './passBounds';
 import { OVERSCAN } from './passShader';
@@ -135,7 +136,7 @@ export function listMovedPasses(
   const { design, size, timeSec } = request;
   const displacement = createDisplacement(design, size, timeSec);
   if (!displacement) {
-    return listFramePasses(createMeshPass(mesh, design, size), request);
+    return listFramePasses(createMeshPass(mesh, request), request);
   }
   const carriedCount = countCarriedLayers(design.effects, displacement);
   const effects = design.effects.map((layer, index) =>
@@ -146,8 +147,8 @@ export function listMovedPasses(
   const hasStaticInput = canStoreRestingPicture(request, carriedCount);
 
   // Inside the mesh's own pass the displacement resamples no edge.
-  if (carriedCount === 0 && !hasStaticInput) {
-    const meshPass = createMeshPass(mesh, design, size, displacement);
+  if (carriedCount === 0 && (!hasStaticInput || design.folds.length > 0)) {
+    const meshPass = createMeshPass(mesh, request, displacement);
     if (countUniformVectors(meshPass) <= MAX_MESH_VECTOR_COUNT) {
       return listFramePasses(meshPass, movedRequest);
     }
@@ -155,7 +156,7 @@ export function listMovedPasses(
   // An `axis` extends the mesh past the overscan, as far as the displacement reads.
   const axis = carriedCount === 0 ? X_AXIS : undefined;
   return listFramePasses(
-    { ...createMeshPass(mesh, design, size), axis },
+    { ...createMeshPass(mesh, request), axis },
     movedRequest,
     (layerId, input) =>
       layerId === effects[carriedCount - 1]?.id

@@ -1,10 +1,12 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { isSameData } from '../utils/isSameData';
+import type { AtlasCache } from './atlasCache';
+import type { DrawOutput } from './drawPaint';
 import { createMeshCache, type MeshCache } from './mesh/meshCache';
 import type { Draw } from './planDraws';
 import { planFrame, type FramePlan } from './planFrame';
 import { disposePrograms, type ProgramCache } from './programCache';
-import { runDraw, type DrawOutput } from './runDraw';
+import { runDraw } from './runDraw';
 import {
   acquireSurface,
   disposeSurfaces,
@@ -16,6 +18,7 @@ export interface Painter {
   pool: SurfacePool;
   programs: ProgramCache;
   meshCache: MeshCache;
+  atlasCache: AtlasCache;
   /** The last plan painted, and those of its outputs that are still on a surface. */
   lastFrame: { plan: FramePlan; outputs: DrawOutput[] } | null;
 }
@@ -27,6 +30,7 @@ export function createPainter(createSurface: SurfaceFactory): Painter {
     pool: { createSurface, surfaces: [] },
     programs: new Map(),
     meshCache: createMeshCache(),
+    atlasCache: { pool: { createSurface, surfaces: [] }, entry: null },
     lastFrame: null,
   };
 }
@@ -59,7 +63,7 @@ export function paintPlan(
   plan: FramePlan,
 ): void {
   'worklet';
-  const { pool, programs, lastFrame } = painter;
+  const { pool, programs, atlasCache, lastFrame } = painter;
   // A draw that throws leaves the surfaces with unknown contents.
   painter.lastFrame = null;
   const unchangedCount = countUnchangedDraws(plan, lastFrame?.plan);
@@ -77,8 +81,9 @@ export function paintPlan(
   let outputs = canSkip ? storedOutputs : [];
   draws.forEach((draw, index) => {
     const inputs = outputs.filter(output => isReadBy(output.draw, [draw]));
+    const context = { programs, atlasCache, plan, inputs };
     if (draw.isFinal) {
-      runDraw(canvas, draw, { programs, plan, inputs });
+      runDraw(canvas, draw, context);
       return;
     }
     outputs = outputs.filter(
@@ -86,7 +91,7 @@ export function paintPlan(
     );
     const busySurfaces = outputs.map(output => output.pooled);
     const pooled = acquireSurface(pool, draw.bounds, busySurfaces);
-    runDraw(pooled.canvas, draw, { programs, plan, inputs });
+    runDraw(pooled.canvas, draw, context);
     outputs.push({ draw, pooled });
   });
   painter.lastFrame = { plan, outputs };
@@ -105,6 +110,8 @@ export function paintFrame(
 export function disposePainter(painter: Painter): void {
   'worklet';
   painter.lastFrame = null;
+  painter.atlasCache.entry = null;
   disposeSurfaces(painter.pool);
+  disposeSurfaces(painter.atlasCache.pool);
   disposePrograms(painter.programs);
 }

@@ -1,13 +1,43 @@
 import type { Uniforms } from '@shopify/react-native-skia';
-import type { Position } from '../utils/geometry';
+import type { Position, Rect } from '../utils/geometry';
+
+export type PassProgram = Pick<ShaderPass, 'source' | 'uniforms'>;
+
+/** The draw that enlarges a small pass. */
+export interface DetailTarget {
+  /** The longer edge of a texel of the small pass. */
+  texelSize: number;
+  /** The two edges of a texel of the draw. */
+  pixelAxes: { xAxis: Position; yAxis: Position };
+  /** Those of the part that is drawn. */
+  corners: Position[];
+}
+
+/**
+ * Detail on texels that follow its shape, which are far fewer than its pixels.
+ * The position of an atlas texel is its coordinates less `halfExtent`.
+ */
+export interface DetailAtlas {
+  writer: PassProgram;
+  /** The texels to write. */
+  rects: Rect[];
+  /** Their input is the atlas. */
+  readers: { program: PassProgram; strips: Position[][] }[];
+}
+
+/** Triangle strips that cover what a small pass cannot resolve. */
+export interface DetailPlan {
+  atlas?: DetailAtlas;
+  /** Drawn last, by the detail's own source. */
+  directStrips: Position[][];
+}
 
 /** Thin parts of a pass that need more texels than the rest of it. */
 export interface PassDetail {
   /** Replaces the pass's own source, if that leaves the detail out. */
   source?: string;
   density: number;
-  /** Returns triangle strips that cover what texels of `texelSize` cannot resolve. */
-  getStrips(texelSize: number): Position[][];
+  createPlan(target: DetailTarget): DetailPlan;
 }
 
 /** One step of a frame. Lengths are in the units of `artworkUnits.ts`. */

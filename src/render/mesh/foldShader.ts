@@ -12,9 +12,21 @@ import { FOLD_SIDES_SHADER } from './foldSides';
 /** The half width, in pixels, at which coverage rises from 10% to 90% over one pixel. */
 const PIXEL_HALF_WIDTH = 0.95;
 
+export const SPLINE_SHADER = `
+// line: intercept, slope. Returns y and the slope.
+float2 evaluateSpline(float x, float2 line, float lastKnot, float4 knots, float4 weights) {
+  float curvedX = min(x, lastKnot);
+  float4 spans = max(curvedX - knots, 0);
+  float4 terms = weights * spans * spans;
+  float slope = line.y + dot(terms, float4(3));
+  return float2(line.x + line.y * curvedX + dot(terms, spans) + slope * (x - curvedX), slope);
+}
+`;
+
 // `sampleCurve` and `sampleRing` return the positive side's coverage, the shadow
 // and the light. Their distances must match `getEdgeDistance`.
 export const FOLD_SHADER = `
+${SPLINE_SHADER}
 ${FOLD_PROFILE_SHADER}
 ${FOLD_SIDES_SHADER}
 ${FOLD_SHADING_SHADER}
@@ -31,13 +43,9 @@ float3 sampleEdge(float coverage, float2 shading, float4 style) {
 float3 sampleCurve(float2 plane, float2x2 pixelAxes, float4 style, float4 fade,
                    float4 line, float4 extra, float4 knots, float4 weights) {
   float2 across = float2(-line.y, line.x);
-  float x = dot(plane, line.xy);
-  float curvedX = min(x, extra.z);
-  float4 spans = max(curvedX - knots, 0);
-  float4 terms = weights * spans * spans;
-  float slope = line.w + dot(terms, float4(3));
-  float y = line.z + line.w * curvedX + dot(terms, spans) + slope * (x - curvedX);
-  float height = dot(plane, across) - y;
+  float2 spline = evaluateSpline(dot(plane, line.xy), line.zw, extra.z, knots, weights);
+  float slope = spline.y;
+  float height = dot(plane, across) - spline.x;
   float cosine = inversesqrt(1 + slope * slope);
   float distance = height * cosine;
   float squared = distance * distance;

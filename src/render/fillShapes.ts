@@ -1,0 +1,64 @@
+import {
+  BlendMode,
+  ClipOp,
+  Skia,
+  VertexMode,
+  type SkCanvas,
+} from '@shopify/react-native-skia';
+import { applyTransform, invertTransform } from '../utils/affineTransform';
+import type { Position, Rect } from '../utils/geometry';
+import { createPaint, type DrawContext } from './drawPaint';
+import type { Draw } from './planDraws';
+import { getGridTransform } from './texelGrid';
+
+/** A GPU snaps vertices to at least this many steps a texel, and would shift the shader's coordinates with them. */
+const SUBTEXEL_STEP_COUNT = 16;
+
+function snapCoordinate(coordinate: number): number {
+  'worklet';
+  return Math.round(coordinate * SUBTEXEL_STEP_COUNT) / SUBTEXEL_STEP_COUNT;
+}
+
+export function fillRects(
+  canvas: SkCanvas,
+  draw: Draw,
+  context: DrawContext,
+  rects: Rect[],
+): void {
+  'worklet';
+  const paint = createPaint(draw, context);
+  rects.forEach(rect => canvas.drawRect(rect, paint));
+  paint.dispose();
+}
+
+/** Fills the parts of triangle `strips`, in artwork units, that lie inside `rects`. */
+export function fillStrips(
+  canvas: SkCanvas,
+  draw: Draw,
+  context: DrawContext,
+  rects: Rect[],
+  strips: Position[][],
+): void {
+  'worklet';
+  if (strips.length === 0) {
+    return;
+  }
+  const paint = createPaint(draw, context);
+  const toTexels = invertTransform(
+    getGridTransform(draw.grid, context.plan.halfExtent),
+  );
+  const getVertex = (position: Position) => {
+    const { x, y } = applyTransform(toTexels, position);
+    return { x: snapCoordinate(x), y: snapCoordinate(y) };
+  };
+  const meshes = strips.map(strip =>
+    Skia.MakeVertices(VertexMode.TriangleStrip, strip.map(getVertex)),
+  );
+  rects.forEach(rect => {
+    canvas.save();
+    canvas.clipRect(rect, ClipOp.Intersect, false);
+    meshes.forEach(mesh => canvas.drawVertices(mesh, BlendMode.Src, paint));
+    canvas.restore();
+  });
+  [paint, ...meshes].forEach(object => object.dispose());
+}

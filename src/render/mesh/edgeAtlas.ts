@@ -1,0 +1,134 @@
+import { getDistance, type Rect } from '../../utils/geometry';
+import { getItem } from '../../utils/getItem';
+import { MAX_SURFACE_EDGE } from '../passBounds';
+import { getTexelSize, type FieldGrid } from './edgeReach';
+import { getEdgeSpan, type EdgeSpan } from './edgeSpan';
+import type { StripSection } from './edgeStrips';
+import type { FoldProfile } from './foldProfile';
+
+// The mesh is sharp across a fold, but as smooth along it as anywhere else. The
+// atlas holds each edge straightened into a band: a column for each texel of the
+// small pass, and rows whose spacing grows with their distance from the edge.
+// Lengths are in plane units.
+
+/** The rows over which their spacing grows by a factor of e. It keeps the lit rim within two levels. */
+export const ROW_GROWTH_COUNT = 5;
+/** In pixels: four rows to a pixel resolve the antialiasing of the sharpest edge. */
+const MIN_ROW_SPACING = 0.25;
+/** In texels of the small pass. A strip reaches 6 texel diagonals at rest, and further where motion compresses it. */
+const MAX_REACH_TEXELS = 16;
+/** Columns lie further apart on a steep part of a curve. Twice as far quadruples an error of a quarter of a level. */
+const MAX_COLUMN_LENGTH_TEXELS = 2;
+/** In radians. It resolves the shading round the smallest ring. */
+const MAX_COLUMN_ANGLE = 0.1;
+
+/** The position of `EdgeSample.parameter` on the atlas's x axis is `1 + (parameter - start) * density`. */
+interface AtlasColumns extends EdgeSpan {
+  density: number;
+}
+
+export interface AtlasLayout {
+  /** One for each fold. */
+  columns: AtlasColumns[];
+  /** The rows on each side of an edge. */
+  sideRowCount: number;
+  /** The distance from an edge at which the rows' spacing has doubled. */
+  rowScale: number;
+  texelSize: number;
+}
+
+/** Must match `getRowOffset` in the reader's shader. */
+function getRowOffset(distance: number, rowScale: number): number {
+  'worklet';
+  return ROW_GROWTH_COUNT * Math.log(1 + distance / rowScale);
+}
+
+function getColumn(
+  { start, density }: AtlasColumns,
+  { rest }: StripSection,
+): number {
+  'worklet';
+  return 1 + (rest.parameter - start) * density;
+}
+
+/** It does not depend on the part being drawn, so tiles join without seams. */
+export function createAtlasLayout(
+  profiles: FoldProfile[],
+  grid: FieldGrid,
+  pixelSize: number,
+): AtlasLayout {
+  'worklet';
+  const texelSize = getTexelSize(grid);
+  const rowScale = ROW_GROWTH_COUNT * MIN_ROW_SPACING * pixelSize;
+  return {
+    columns: profiles.map(({ edge }) => ({
+      ...getEdgeSpan(edge, grid.corners),
+      density:
+        edge.shape === 'ring'
+          ? Math.max(edge.radius / texelSize, 1 / MAX_COLUMN_ANGLE)
+          : 1 / texelSize,
+    })),
+    sideRowCount:
+      Math.ceil(getRowOffset(MAX_REACH_TEXELS * texelSize, rowScale)) + 1,
+    rowScale,
+    texelSize,
+  };
+}
+
+/** Returns whether the band of the fold at `foldIndex` covers and resolves the segment between two sections. */
+export function canHoldSegment(
+  { columns, texelSize }: AtlasLayout,
+  foldIndex: number,
+  first: StripSection,
+  second: StripSection,
+): boolean {
+  'worklet';
+  const foldColumns = getItem(columns, foldIndex);
+  const endColumn = getColumn(foldColumns, second);
+  const columnCount = endColumn - getColumn(foldColumns, first);
+  return (
+    endColumn < MAX_SURFACE_EDGE &&
+    Math.max(first.restReach, second.restReach) <
+      MAX_REACH_TEXELS * texelSize &&
+    getDistance(first.rest, second.rest) <
+      MAX_COLUMN_LENGTH_TEXELS * texelSize * columnCount
+  );
+}
+
+/** Returns the texels that the strip through `sections` reads. */
+export function getAtlasRect(
+  { columns, sideRowCount, rowScale, texelSize }: AtlasLayout,
+  foldIndex: number,
+  sections: StripSection[],
+): Rect {
+  'worklet';
+  const foldColumns = getItem(columns, foldIndex);
+  const reach = Math.max(...sections.map(({ restReach }) => restReach));
+  const rowCount = Math.ceil(getRowOffset(reach, rowScale)) + 1;
+  // Motion bends the ends of a strip away from their columns.
+  const margin = 1 + reach / texelSize;
+  const start = getColumn(foldColumns, getItem(sections, 0));
+  const end = getColumn(foldColumns, getItem(sections, sections.length - 1));
+  const x = Math.max(Math.floor(start - margin), 0);
+  return {
+    x,
+    y: (2 * foldIndex + 1) * sideRowCount - rowCount,
+    width: Math.min(Math.ceil(end + margin), MAX_SURFACE_EDGE + 1) - x,
+    height: 2 * rowCount,
+  };
+}
+
+/** Returns all texels of the band of one fold. */
+export function getBandRect(
+  { columns, sideRowCount }: AtlasLayout,
+  foldIndex: number,
+): Rect {
+  'worklet';
+  const { length, density } = getItem(columns, foldIndex);
+  return {
+    x: 0,
+    y: 2 * foldIndex * sideRowCount,
+    width: Math.min(Math.ceil(length * density) + 2, MAX_SURFACE_EDGE + 1),
+    height: 2 * sideRowCount,
+  };
+}
