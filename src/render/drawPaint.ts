@@ -82,10 +82,7 @@ export function createPaint(
   const children = inputs.map(input =>
     createInputShader(input, draw, plan.halfExtent),
   );
-  const shader = program.makeShaderWithChildren(
-    uniformValues,
-    children,
-  );
+  const shader = program.makeShaderWithChildren(uniformValues, children);
   const paint = Skia.Paint();
   paint.setAntiAlias(false);
   paint.setBlendMode(BlendMode.Src);

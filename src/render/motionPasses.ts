@@ -16,7 +16,7 @@ import {
 } from './displacementShader';
 import { listFramePasses, type FramePass } from './framePasses';
 import { isBlended } from './layerBlend';
-import { createMeshPass } from './mesh/meshPass';
+import { createMeshPass, hasEdgeAtlas } from './mesh/meshPass';
 import { getArtworkTransform } from './mesh/meshPlacement';
 import type { SolvedMesh } from './mesh/solveMesh';
 import { MAX_SURFACE_EDGE } from './passBounds';
@@ -147,9 +147,12 @@ export function listMovedPasses(
   const hasStaticInput = canStoreRestingPicture(request, carriedCount);
 
   // Inside the mesh's own pass the displacement resamples no edge.
-  if (carriedCount === 0 && (!hasStaticInput || design.folds.length > 0)) {
+  if (carriedCount === 0) {
     const meshPass = createMeshPass(mesh, request, displacement);
-    if (countUniformVectors(meshPass) <= MAX_MESH_VECTOR_COUNT) {
+    if (
+      (!hasStaticInput || hasEdgeAtlas(meshPass, size)) &&
+      countUniformVectors(meshPass) <= MAX_MESH_VECTOR_COUNT
+    ) {
       return listFramePasses(meshPass, movedRequest);
     }
   }

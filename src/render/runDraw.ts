@@ -56,7 +56,10 @@ function prepareDetail(
 ) {
   'worklet';
   const atlasInputs = atlas
-    ? [getAtlasOutput(context.atlasCache, atlas, context), ...context.inputs.slice(1)]
+    ? [
+        getAtlasOutput(context.atlasCache, atlas, context),
+        ...context.inputs.slice(1),
+      ]
     : [];
   return (draw: Draw, rects: Rect[]) => {
     fillRects(canvas, replaceDetailPass(draw, COPY_PASS), context, rects);

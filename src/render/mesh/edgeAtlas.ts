@@ -12,15 +12,18 @@ import type { FoldProfile } from './foldProfile';
 // Lengths are in plane units.
 
 /** The rows over which their spacing grows by a factor of e. It keeps the lit rim within two levels. */
-export const ROW_GROWTH_COUNT = 5;
-/** In pixels: four rows to a pixel resolve the antialiasing of the sharpest edge. */
-const MIN_ROW_SPACING = 0.25;
+export const ROW_GROWTH_COUNT = 4.5;
+/** In pixels: six rows to a pixel resolve the antialiasing of the sharpest edge. */
+const MIN_ROW_SPACING = 1 / 6;
 /** In texels of the small pass. A strip reaches 6 texel diagonals at rest, and further where motion compresses it. */
 const MAX_REACH_TEXELS = 16;
 /** Columns lie further apart on a steep part of a curve. Twice as far quadruples an error of a quarter of a level. */
 const MAX_COLUMN_LENGTH_TEXELS = 2;
 /** In radians. It resolves the shading round the smallest ring. */
 const MAX_COLUMN_ANGLE = 0.1;
+
+/** With fewer pixels across a texel of the small pass, the atlas has over half as many texels as its strips have pixels. */
+export const MIN_PIXELS_PER_TEXEL = 4;
 
 /** The position of `EdgeSample.parameter` on the atlas's x axis is `1 + (parameter - start) * density`. */
 interface AtlasColumns extends EdgeSpan {
@@ -32,7 +35,7 @@ export interface AtlasLayout {
   columns: AtlasColumns[];
   /** The rows on each side of an edge. */
   sideRowCount: number;
-  /** The distance from an edge at which the rows' spacing has doubled. */
+  /** The rows are evenly spaced up to about this distance from an edge. */
   rowScale: number;
   texelSize: number;
 }
@@ -40,7 +43,7 @@ export interface AtlasLayout {
 /** Must match `getRowOffset` in the reader's shader. */
 function getRowOffset(distance: number, rowScale: number): number {
   'worklet';
-  return ROW_GROWTH_COUNT * Math.log(1 + distance / rowScale);
+  return ROW_GROWTH_COUNT * Math.asinh(distance / rowScale);
 }
 
 function getColumn(

@@ -27,8 +27,10 @@ float2 mapFromRing(float2 coordinates, float4 ring) {
   return ring.xy + (ring.z - coordinates.y) * direction;
 }
 
+// A hyperbolic sine, which SkSL lacks.
 float getRowDistance(float rowOffset) {
-  return sign(rowOffset) * atlasRows.y * (exp(abs(rowOffset) / ${ROW_GROWTH_COUNT}) - 1);
+  float growth = exp(rowOffset / ${ROW_GROWTH_COUNT});
+  return atlasRows.y * 0.5 * (growth - 1 / growth);
 }
 `;
 
@@ -61,8 +63,10 @@ float2 getEdgeOffsets(float2 plane, float start) {
 const READER_SHADER = `
 uniform float4 band;  // start, columns per parameter, row of the edge, rowScale
 
+// The inverse of the writer's getRowDistance.
 float getRowOffset(float distance, float rowScale) {
-  return sign(distance) * ${ROW_GROWTH_COUNT} * log(1 + abs(distance) / rowScale);
+  float ratio = abs(distance) / rowScale;
+  return sign(distance) * ${ROW_GROWTH_COUNT} * log(ratio + sqrt(1 + ratio * ratio));
 }
 
 float4 getMeshColor(float2 plane, float2x2 pixelAxes) {

@@ -9,6 +9,7 @@ import {
   createAtlasLayout,
   getAtlasRect,
   getBandRect,
+  MIN_PIXELS_PER_TEXEL,
   type AtlasLayout,
 } from './edgeAtlas';
 import { createAtlasReader, createAtlasWriter } from './edgeAtlasShaders';
@@ -18,9 +19,6 @@ import { appendSegment, listStripRuns, type StripSection } from './edgeStrips';
 import type { FoldProfile } from './foldProfile';
 import { placeMeshProgram, type MeshPlacement } from './meshPlacement';
 import type { SolvedMesh } from './solveMesh';
-
-/** With fewer pixels across a texel of the small pass, the atlas has over half as many texels as its strips have pixels. */
-const MIN_PIXELS_PER_TEXEL = 3.5;
 
 interface EdgeOptions {
   /** That of the small pass. */
@@ -129,7 +127,9 @@ export function planEdgeDetail(
     splitRuns(runs, foldIndex, foldProfiles, grid, layout),
   );
   const rects = splits.flatMap(({ atlasRuns }, foldIndex) =>
-    isStatic ? [getBandRect(layout, foldIndex)] : atlasRuns.map(sections => getAtlasRect(layout, foldIndex, sections)),
+    isStatic
+      ? [getBandRect(layout, foldIndex)]
+      : atlasRuns.map(sections => getAtlasRect(layout, foldIndex, sections)),
   );
   const readers = splits.map(({ atlasRuns }, foldIndex) => {
     const profile = getItem(foldProfiles, foldIndex);

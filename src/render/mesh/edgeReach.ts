@@ -21,7 +21,10 @@ export interface FieldGrid {
 }
 
 /** Returns the edge of a square with the area of a texel. */
-export function getTexelSize({ texelX, texelY }: Pick<FieldGrid, 'texelX' | 'texelY'>): number {
+export function getTexelSize({
+  texelX,
+  texelY,
+}: Pick<FieldGrid, 'texelX' | 'texelY'>): number {
   'worklet';
   return Math.sqrt(Math.abs(texelX.x * texelY.y - texelX.y * texelY.x));
 }

@@ -5,7 +5,9 @@ import { getHalfExtent, getPixelsPerUnit } from '../../shader/artworkUnits';
 import type { DetailTarget, ShaderPass } from '../../shader/shaderPass';
 import { invertTransform } from '../../utils/affineTransform';
 import type { Position, Size } from '../../utils/geometry';
+import { getAxisDensity } from '../texelGrid';
 import type { FrameRequest } from '../types';
+import { MIN_PIXELS_PER_TEXEL } from './edgeAtlas';
 import { planEdgeDetail } from './edgeDetail';
 import { buildRimConstant, MIN_FALLOFF_LENGTH } from './foldShading';
 import { getArtworkTransform, placeMeshProgram } from './meshPlacement';
@@ -82,4 +84,14 @@ export function createMeshPass(
     maxAxisDensity: { x: densityX, y: densityY },
     detail: mesh.foldProfiles.length > 0 ? detail : undefined,
   };
+}
+
+/** Returns whether an artwork of `size` is large enough to draw the folds of `meshPass` from an atlas. */
+export function hasEdgeAtlas(meshPass: ShaderPass, size: Size): boolean {
+  'worklet';
+  const { x, y } = getAxisDensity(meshPass);
+  return (
+    meshPass.detail !== undefined &&
+    getPixelsPerUnit(size) >= MIN_PIXELS_PER_TEXEL * Math.sqrt(x * y)
+  );
 }
