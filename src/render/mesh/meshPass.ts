@@ -17,7 +17,7 @@ import type { SolvedMesh } from './solveMesh';
 const TEXELS_PER_FALLOFF = 3;
 
 /** Returns the texels per artwork unit that `mesh` needs along `axis`, given in plane units. */
-function getAxisDensity(
+function getMeshDensity(
   mesh: SolvedMesh,
   planeSize: Size,
   axis: Position,
@@ -49,11 +49,11 @@ export function createMeshPass(
   const minResolution = 5 * Math.sqrt(Math.min(size.width, size.height));
   const minScale = minResolution * getPixelsPerUnit(size);
   const densityX = Math.max(
-    getAxisDensity(mesh, planeSize, xAxis),
+    getMeshDensity(mesh, planeSize, xAxis),
     minScale / size.width,
   );
   const densityY = Math.max(
-    getAxisDensity(mesh, planeSize, yAxis),
+    getMeshDensity(mesh, planeSize, yAxis),
     minScale / size.height,
   );
   const halfExtent = getHalfExtent(size);
