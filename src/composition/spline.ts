@@ -51,7 +51,7 @@ export function fitSpline(nodes: Position[]): Spline {
     knots.map(() => 1).concat([0, 0, 0]),
     knots.concat([0, -SLOPE_DAMPING, 0]),
   ];
-  const solution = solveLinearSystem(nodeRows.concat(straightEndRows)).flat();
+  const solution = solveLinearSystem(nodeRows.concat(straightEndRows));
   const [intercept = 0, slope = 0] = solution.slice(knots.length);
   return { intercept, slope, knots, weights: solution.slice(0, knots.length) };
 }

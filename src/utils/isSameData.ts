@@ -10,11 +10,22 @@ export function isSameData(first: unknown, second: unknown): boolean {
   if (!first || !second) {
     return false;
   }
+  if (Array.isArray(first) && Array.isArray(second)) {
+    return (
+      first.length === second.length &&
+      first.every(
+        (item, index) =>
+          item === second[index] || isSameData(item, second[index]),
+      )
+    );
+  }
+  const firstValues = first as Record<string, unknown>;
+  const secondValues = second as Record<string, unknown>;
   const keys = Object.keys(first);
   return (
     keys.length === Object.keys(second).length &&
-    keys.every(key =>
-      isSameData(Reflect.get(first, key), Reflect.get(second, key)),
+    keys.every(
+      key => key in second && isSameData(firstValues[key], secondValues[key]),
     )
   );
 }

@@ -25,3 +25,25 @@ export function callMemoized<Inputs extends unknown[], Result>(
   cache[name] = { inputs, result };
   return result;
 }
+
+/** Returns `compute(item, context)` for each of `items`, memoised separately for each index. */
+export function mapMemoized<Item, Context, Result>(
+  cache: MemoCache,
+  name: string,
+  compute: (item: Item, context: Context) => Result,
+  items: Item[],
+  context: Context,
+): Result[] {
+  'worklet';
+  const entry = cache[name];
+  const hasSameContext = entry && isSameData(entry.inputs[1], context);
+  const lastItems = hasSameContext ? (entry.inputs[0] as Item[]) : [];
+  const lastResults = entry?.result as Result[];
+  const results = items.map((item, index) =>
+    index < lastItems.length && isSameData(lastItems[index], item)
+      ? (lastResults[index] as Result)
+      : compute(item, context),
+  );
+  cache[name] = { inputs: [items, context], result: results };
+  return results;
+}

@@ -1,6 +1,3 @@
-// This runs for every frame in an interpreter. LU decomposition by columns keeps
-// nearly all of the work in `getDotProduct`, whose loop writes to no array.
-
 export function getDotProduct(
   first: number[],
   second: number[],
@@ -15,70 +12,43 @@ export function getDotProduct(
   return sum;
 }
 
-/** Eliminates the earlier columns from column `columnIndex` of `rows`, and returns a copy of it. */
-function reduceColumn(rows: number[][], columnIndex: number): number[] {
+/** Moves the row with the largest value in `column`, of those not yet eliminated, to the diagonal. */
+function selectPivotRow(rows: number[][], column: number): number[] {
   'worklet';
-  const column: number[] = [];
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+  let pivotRow = rows[column] as number[];
+  for (let rowIndex = column + 1; rowIndex < rows.length; rowIndex++) {
     const row = rows[rowIndex] as number[];
-    const termCount = rowIndex < columnIndex ? rowIndex : columnIndex;
-    const value =
-      (row[columnIndex] as number) - getDotProduct(row, column, 0, termCount);
-    row[columnIndex] = value;
-    column[rowIndex] = value;
-  }
-  return column;
-}
-
-/** Moves the row with the largest remaining value to the diagonal, and divides those below by it. */
-function pivotColumn(
-  rows: number[][],
-  column: number[],
-  columnIndex: number,
-): void {
-  'worklet';
-  let pivotIndex = columnIndex;
-  let pivot = 0;
-  for (let index = columnIndex; index < rows.length; index++) {
-    const value = column[index] as number;
-    if (value * value > pivot * pivot) {
-      pivotIndex = index;
-      pivot = value;
+    if (
+      Math.abs(row[column] as number) > Math.abs(pivotRow[column] as number)
+    ) {
+      rows[rowIndex] = pivotRow;
+      pivotRow = row;
     }
   }
-  const [pivotRow] = rows.splice(pivotIndex, 1);
-  rows.splice(columnIndex, 0, pivotRow as number[]);
-  for (let index = columnIndex + 1; index < rows.length; index++) {
-    ((rows[index] as number[])[columnIndex] as number) /= pivot;
-  }
+  rows[column] = pivotRow;
+  return pivotRow;
 }
 
-/** Turns a reduced right-hand side into its solution, in place. */
-function substituteBackward(rows: number[][], column: number[]): number[] {
+/** Solves a square system by Gaussian elimination. Overwrites `rows`, which end with the right-hand side. */
+export function solveLinearSystem(rows: number[][]): number[] {
   'worklet';
-  for (let index = rows.length - 1; index >= 0; index--) {
+  const size = rows.length;
+  for (let column = 0; column < size; column++) {
+    const pivotRow = selectPivotRow(rows, column);
+    for (let rowIndex = column + 1; rowIndex < size; rowIndex++) {
+      const row = rows[rowIndex] as number[];
+      const factor = (row[column] as number) / (pivotRow[column] as number);
+      for (let index = column + 1; index <= size; index++) {
+        (row[index] as number) -= factor * (pivotRow[index] as number);
+      }
+    }
+  }
+  const solution = new Array<number>(size).fill(0);
+  for (let index = size - 1; index >= 0; index--) {
     const row = rows[index] as number[];
-    const knownSum = getDotProduct(row, column, index + 1, rows.length);
-    column[index] = ((column[index] ?? 0) - knownSum) / (row[index] ?? 1);
+    const knownSum = getDotProduct(row, solution, index + 1, size);
+    solution[index] =
+      ((row[size] as number) - knownSum) / (row[index] as number);
   }
-  return column;
-}
-
-/**
- * Solves a square system whose rows end with any number of right-hand sides,
- * and returns the solution for each of them. Overwrites `rows`.
- */
-export function solveLinearSystem(rows: number[][]): number[][] {
-  'worklet';
-  const columnCount = rows[0]?.length ?? 0;
-  const solutions: number[][] = [];
-  for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
-    const column = reduceColumn(rows, columnIndex);
-    if (columnIndex < rows.length) {
-      pivotColumn(rows, column, columnIndex);
-    } else {
-      solutions.push(substituteBackward(rows, column));
-    }
-  }
-  return solutions;
+  return solution;
 }

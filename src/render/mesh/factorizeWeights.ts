@@ -5,9 +5,9 @@
 
 /**
  * An entry under this share of its row's sum is moved to the diagonal. That
- * changes a point's colour by about 0.01 levels, and a flat colour not at all.
+ * changes a point's colour by under 0.1 levels in all, and a flat colour not at all.
  */
-const DROP_TOLERANCE = 4e-5;
+const DROP_TOLERANCE = 1e-5;
 
 /** The weight of every kernel at one point. */
 export interface WeightRow {

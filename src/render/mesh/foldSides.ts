@@ -56,10 +56,8 @@ function getCoverage(distance: number, halfWidth: number): number {
   return x * x * x * (10 + x * (6 * x - 15));
 }
 
-export function getFoldSides(
-  profile: FoldProfile,
-  planePositions: Position[],
-): FoldSides {
+/** Returns one point's values in `FoldSides`. */
+export function getPointSide(planePosition: Position, profile: FoldProfile) {
   'worklet';
   const { edge } = profile;
   // Both lengths must fit inside the smallest ring.
@@ -67,23 +65,17 @@ export function getFoldSides(
     edge.shape === 'ring'
       ? Math.min(1, edge.radius / (5 * CROSSING_DISTANCE))
       : 1;
-  const sides: number[] = [];
-  const coverages: number[] = [];
-  planePositions.forEach(position => {
-    const distance = getEdgeDistance(edge, position);
-    const halfWidth = getHalfWidth(profile, position);
-    const depth = distance / (scale * CROSSING_DISTANCE + halfWidth / 3);
-    if (Math.abs(depth) > MAX_CROSSING_DEPTH) {
-      sides.push(depth > 0 ? 1 - MIN_VISIBILITY : MIN_VISIBILITY - 1);
-      coverages.push(depth > 0 ? 1 : 0);
-      return;
-    }
-    sides.push(
-      Math.sign(depth) * (1 - MIN_VISIBILITY) * (1 - Math.exp(-depth * depth)),
-    );
-    const limit = Math.abs(distance) / (2 * scale * MIN_SOLVED_HALF_WIDTH);
-    const coverage = getCoverage(distance, halfWidth + Number.EPSILON);
-    coverages.push(clamp(coverage, 0.5 - limit, 0.5 + limit));
-  });
-  return { sides, coverages };
+  const distance = getEdgeDistance(edge, planePosition);
+  const halfWidth = getHalfWidth(profile, planePosition);
+  const depth = distance / (scale * CROSSING_DISTANCE + halfWidth / 3);
+  const fullSide = depth > 0 ? 1 - MIN_VISIBILITY : MIN_VISIBILITY - 1;
+  if (Math.abs(depth) > MAX_CROSSING_DEPTH) {
+    return { side: fullSide, coverage: depth > 0 ? 1 : 0 };
+  }
+  const limit = Math.abs(distance) / (2 * scale * MIN_SOLVED_HALF_WIDTH);
+  const coverage = getCoverage(distance, halfWidth + Number.EPSILON);
+  return {
+    side: fullSide * (1 - Math.exp(-depth * depth)),
+    coverage: clamp(coverage, 0.5 - limit, 0.5 + limit),
+  };
 }

@@ -1,7 +1,6 @@
-import type { MeshPoint } from '../../document/types';
-import type { Position } from '../../utils/geometry';
 import { lerp } from '../../utils/math';
-import { bendPosition, type BentPosition, type Flow } from './flow';
+import type { BentPosition } from './flow';
+import type { PointLayout } from './pointLayout';
 
 /** Keeps the radii of coincident points above zero. */
 const MIN_SPACING = 0.06;
@@ -10,8 +9,6 @@ const HIDDEN_DISTANCE = 0.9;
 /** Kernel radius over neighbour spacing, at softness 0 and 1. */
 const MIN_RADIUS_RATIO = 0.66;
 const MAX_RADIUS_RATIO = 1.62;
-
-export type PointPlacement = Pick<MeshPoint, 'x' | 'y' | 'influence'>;
 
 /** The weight function `(gain / (distance² + radiusSquared))³` of one point, in the bent plane. */
 export interface Kernel extends BentPosition {
@@ -22,44 +19,40 @@ export interface Kernel extends BentPosition {
 /** Must match `getKernelWeights` in the mesh shader. */
 export function getKernelWeights(
   kernels: Kernel[],
-  { x, y }: Position,
+  squaredDistances: number[],
 ): number[] {
   'worklet';
-  const kernelCount = kernels.length;
-  const weights = new Array<number>(kernelCount);
-  for (let index = 0; index < kernelCount; index++) {
-    const kernel = kernels[index] as Kernel;
-    const deltaX = x - kernel.x;
-    const deltaY = y - kernel.y;
-    const root =
-      kernel.gain / (deltaX * deltaX + deltaY * deltaY + kernel.radiusSquared);
+  const weights = squaredDistances.slice();
+  for (let index = kernels.length - 1; index >= 0; index--) {
+    const { gain, radiusSquared } = kernels[index] as Kernel;
+    const root = gain / ((squaredDistances[index] as number) + radiusSquared);
     weights[index] = root * root * root;
   }
   return weights;
 }
 
-/** Returns a smooth minimum of the distances from `center` to the other kernels. */
+/** Returns a smooth minimum of the distances from point `centerIndex` to the others. */
 function getSpacing(
-  kernels: Kernel[],
-  center: Kernel,
+  centerIndex: number,
+  squaredDistances: number[],
+  gains: number[],
   visibilities: number[],
 ): number {
   'worklet';
-  const { x, y } = center;
+  const minFalloff = MIN_SPACING * MIN_SPACING;
+  const hiddenSquared = HIDDEN_DISTANCE * HIDDEN_DISTANCE;
   let weightSum = 0;
-  for (let index = 0; index < kernels.length; index++) {
-    const kernel = kernels[index] as Kernel;
-    if (kernel !== center) {
-      const deltaX = x - kernel.x;
-      const deltaY = y - kernel.y;
-      const falloff = deltaX * deltaX + deltaY * deltaY + kernel.radiusSquared;
-      const visible = kernel.gain / falloff;
-      const hidden =
-        kernel.gain / (falloff + HIDDEN_DISTANCE * HIDDEN_DISTANCE);
-      const visibility = visibilities[index] as number;
-      weightSum +=
-        visibility * visible * visible * visible +
-        (1 - visibility) * hidden * hidden * hidden;
+  for (let index = gains.length - 1; index >= 0; index--) {
+    if (index === centerIndex) {
+      continue;
+    }
+    const gain = gains[index] as number;
+    const visibility = visibilities[index] as number;
+    const falloff = (squaredDistances[index] as number) / gain + minFalloff;
+    weightSum += visibility / (falloff * falloff * falloff);
+    if (visibility < 1) {
+      const hidden = falloff + hiddenSquared / gain;
+      weightSum += (1 - visibility) / (hidden * hidden * hidden);
     }
   }
   return Math.pow(weightSum, -1 / 6);
@@ -73,40 +66,34 @@ function getSpacing(
  * because solving for the point colours would cancel a wider kernel.
  */
 export function createKernels(
-  points: PointPlacement[],
-  flow: Flow,
+  { influences, bentPositions, squaredDistances }: PointLayout,
   softness: number,
   visibilities: number[][],
 ): Kernel[] {
   'worklet';
-  const narrowKernels = points.map(point => {
-    const { x, y, stretch } = bendPosition(flow, point);
-    const gain = Math.min(point.influence, 1);
-    const boost = Math.max(point.influence, 1);
-    return {
-      x,
-      y,
-      stretch,
-      gain,
-      radiusSquared: gain * MIN_SPACING ** 2,
-      boost,
-    };
-  });
+  const gains = influences.map(influence => Math.min(influence, 1));
   const radiusRatio = lerp(
     MIN_RADIUS_RATIO,
     MAX_RADIUS_RATIO,
     softness * (0.4 + 0.6 * softness),
   );
-  return narrowKernels.map((kernel, index) => {
+  return bentPositions.map(({ x, y, stretch }, index) => {
+    const gain = gains[index] as number;
+    const boost = Math.max(influences[index] as number, 1);
     const radius =
       radiusRatio *
-      getSpacing(narrowKernels, kernel, visibilities[index] as number[]);
+      getSpacing(
+        index,
+        squaredDistances[index] as number[],
+        gains,
+        visibilities[index] as number[],
+      );
     return {
-      x: kernel.x,
-      y: kernel.y,
-      stretch: kernel.stretch,
-      gain: kernel.gain * Math.pow(radius * kernel.boost, 0.7),
-      radiusSquared: kernel.gain * radius * radius,
+      x,
+      y,
+      stretch,
+      gain: gain * Math.pow(radius * boost, 0.7),
+      radiusSquared: gain * radius * radius,
     };
   });
 }

@@ -22,11 +22,11 @@ function getRegionVisibilities(
   'worklet';
   const visibilities = new Array<number>(pointCount).fill(1);
   folds.forEach(({ sides }, foldIndex) => {
-    const sign = regionBits & (1 << foldIndex) ? 1 : -1;
+    const isPositive = (regionBits & (1 << foldIndex)) !== 0;
     for (let index = 0; index < pointCount; index++) {
-      const side = sign * (sides[index] as number);
-      if (side < 0) {
-        (visibilities[index] as number) *= 1 + side;
+      const side = sides[index] as number;
+      if (isPositive ? side < 0 : side > 0) {
+        (visibilities[index] as number) *= isPositive ? 1 + side : 1 - side;
       }
     }
   });

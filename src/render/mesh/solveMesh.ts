@@ -3,13 +3,17 @@ import type { ColorSpace } from '../../color/types';
 import { getPlaneSize, mapToPlane } from '../../composition/planeUnits';
 import type { Fold } from '../../document/types';
 import type { Position } from '../../utils/geometry';
-import { callMemoized, type MemoCache } from '../../utils/memoCache';
+import {
+  callMemoized,
+  mapMemoized,
+  type MemoCache,
+} from '../../utils/memoCache';
 import { buildBlendShader } from './blendShader';
 import { getChromaUniforms } from './chroma';
 import { createFlow, getFlowUniforms } from './flow';
 import { createFoldProfile, type FoldProfile } from './foldProfile';
 import { getFoldUniform } from './foldShader';
-import { getFoldSides } from './foldSides';
+import { getPointSide } from './foldSides';
 import { getHueRange, getHueRangeUniforms } from './hueRange';
 import { createMeshGeometry } from './meshGeometry';
 import type { MeshScene } from './meshScene';
@@ -20,6 +24,7 @@ import {
   replaceFaintColors,
   type PointColor,
 } from './pointColors';
+import { createPointLayout } from './pointLayout';
 import {
   getChannelUniforms,
   getKernelUniforms,
@@ -55,11 +60,6 @@ function getBlendUniforms(colors: PointColor[]): Uniforms {
   };
 }
 
-function mapPointsToPlane(points: Position[], aspect: number): Position[] {
-  'worklet';
-  return points.map(point => mapToPlane(point, aspect));
-}
-
 function solveFolds(
   folds: Fold[],
   points: Position[],
@@ -70,16 +70,20 @@ function solveFolds(
   const foldProfiles = folds.map((fold, index) =>
     callMemoized(cache, `profile${index}`, createFoldProfile, fold, aspect),
   );
-  const positions = callMemoized(
-    cache,
-    'positions',
-    mapPointsToPlane,
-    points,
-    aspect,
-  );
-  const foldSides = foldProfiles.map((profile, index) =>
-    callMemoized(cache, `sides${index}`, getFoldSides, profile, positions),
-  );
+  const positions = mapMemoized(cache, 'positions', mapToPlane, points, aspect);
+  const foldSides = foldProfiles.map((profile, index) => {
+    const pointSides = mapMemoized(
+      cache,
+      `sides${index}`,
+      getPointSide,
+      positions,
+      profile,
+    );
+    return {
+      sides: pointSides.map(({ side }) => side),
+      coverages: pointSides.map(({ coverage }) => coverage),
+    };
+  });
   return { foldProfiles, foldSides };
 }
 
@@ -105,13 +109,19 @@ export function solveMesh(
     scene.flow,
     scene.flowSeed,
   );
+  const layout = callMemoized(
+    cache,
+    'layout',
+    createPointLayout,
+    placements,
+    flow,
+  );
   const { kernels, factorRows } = callMemoized(
     cache,
     'geometry',
     createMeshGeometry,
-    placements,
+    layout,
     foldSides,
-    flow,
     scene.softness,
   );
 
@@ -127,6 +137,7 @@ export function solveMesh(
   const colors = replaceFaintColors(filledColors, points);
   const coefficients = solveCoefficients(factorRows, colors);
 
+  const capacity = getPointCapacity(points.length);
   const planeSize = getPlaneSize(aspect);
   const uniforms: Uniforms = {
     planeSize: [planeSize.width, planeSize.height],
@@ -144,7 +155,7 @@ export function solveMesh(
   return {
     source:
       buildBlendShader(blendSpace, outputSpace) +
-      buildMeshShader(getPointCapacity(points.length), folds),
+      callMemoized(cache, 'source', buildMeshShader, capacity, folds),
     uniforms,
     foldProfiles,
     resolution: estimateResolution(kernels, colors, coefficients, flow),
