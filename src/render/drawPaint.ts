@@ -15,6 +15,7 @@ import {
 } from '../utils/affineTransform';
 import type { Position } from '../utils/geometry';
 import { getDrawUniforms, hasDirectInputs } from './drawShader';
+import { isGenericDraw, normalizeGenericDraw } from './genericDraw';
 import type { Draw } from './planDraws';
 import type { FramePlan } from './planFrame';
 import { getProgram, type ProgramCache } from './programCache';
@@ -74,14 +75,16 @@ export function createPaint(
   { programs, plan, inputs }: DrawContext,
 ): SkPaint {
   'worklet';
-  const program = getProgram(programs, draw, plan.isOpaque);
+  const isGeneric = isGenericDraw(draw);
+  const shaderDraw = isGeneric ? normalizeGenericDraw(draw) : draw;
+  const program = getProgram(programs, shaderDraw, plan.isOpaque);
   const uniformValues = processUniforms(
     program,
-    getDrawUniforms(draw, plan.halfExtent),
+    getDrawUniforms(shaderDraw, plan.halfExtent),
   );
-  const children = inputs.map(input =>
-    createInputShader(input, draw, plan.halfExtent),
-  );
+  const children = isGeneric
+    ? []
+    : inputs.map(input => createInputShader(input, draw, plan.halfExtent));
   const shader = program.makeShaderWithChildren(uniformValues, children);
   const paint = Skia.Paint();
   paint.setAntiAlias(false);

@@ -4,10 +4,12 @@ import {
   Skia,
   VertexMode,
   type SkCanvas,
+  type SkPaint,
 } from '@shopify/react-native-skia';
 import { applyTransform, invertTransform } from '../utils/affineTransform';
-import type { Position, Rect } from '../utils/geometry';
+import { getCorners, type Position, type Rect } from '../utils/geometry';
 import { createPaint, type DrawContext } from './drawPaint';
+import { isGenericDraw } from './genericDraw';
 import type { Draw } from './planDraws';
 import { getGridTransform } from './texelGrid';
 
@@ -19,6 +21,13 @@ function snapCoordinate(coordinate: number): number {
   return Math.round(coordinate * SUBTEXEL_STEP_COUNT) / SUBTEXEL_STEP_COUNT;
 }
 
+function drawRectAsStrip(canvas: SkCanvas, rect: Rect, paint: SkPaint): void {
+  'worklet';
+  const mesh = Skia.MakeVertices(VertexMode.TriangleStrip, getCorners(rect));
+  canvas.drawVertices(mesh, BlendMode.Src, paint);
+  mesh.dispose();
+}
+
 export function fillRects(
   canvas: SkCanvas,
   draw: Draw,
@@ -27,7 +36,12 @@ export function fillRects(
 ): void {
   'worklet';
   const paint = createPaint(draw, context);
-  rects.forEach(rect => canvas.drawRect(rect, paint));
+  // Skia compiles a shader once for rectangles, and again for strips.
+  rects.forEach(rect =>
+    isGenericDraw(draw)
+      ? drawRectAsStrip(canvas, rect, paint)
+      : canvas.drawRect(rect, paint),
+  );
   paint.dispose();
 }
 

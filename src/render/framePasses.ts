@@ -55,7 +55,7 @@ function splitDetail(
   const density = Math.min(detail.density, densityLimit);
   const detailPass = {
     ...pass,
-    source: detail.source ?? pass.source,
+    ...detail.program,
     density,
     maxAxisDensity: undefined,
   };

@@ -93,6 +93,7 @@ function shouldInline(pass: FramePass, extent: Extent, usage: Usage): boolean {
   }
   if (
     usage.isStatic ||
+    pass.isGeneric ||
     isWorthStoring(density, usage.grid.density) ||
     (pass.detail && usage.isDisplaced)
   ) {

@@ -2,6 +2,7 @@ import { shiftColors } from '../composition/animate/colorShift';
 import type { Design } from '../document/types';
 import { getHalfExtent } from '../shader/artworkUnits';
 import type { Position } from '../utils/geometry';
+import { createGenericMesh } from './mesh/genericMesh';
 import {
   createMeshCache,
   getSolvedMesh,
@@ -50,14 +51,14 @@ export function planFrame(
   meshCache?: MeshCache,
 ): FramePlan {
   'worklet';
-  const { size } = request;
+  const { size, colorSpace, isDrawnOnce } = request;
   const region = request.region ?? { x: 0, y: 0, ...size };
-  const mesh = getSolvedMesh(
-    meshCache ?? createMeshCache(),
-    getMeshScene(request),
-    request.colorSpace,
+  const scene = getMeshScene(request);
+  const mesh = getSolvedMesh(meshCache ?? createMeshCache(), scene, colorSpace);
+  const passes = listMovedPasses(
+    isDrawnOnce ? createGenericMesh(mesh, scene, colorSpace) : mesh,
+    request,
   );
-  const passes = listMovedPasses(mesh, request);
   return {
     draws: planDraws(passes, size, region),
     halfExtent: getHalfExtent(size),

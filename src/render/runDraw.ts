@@ -5,7 +5,7 @@ import {
   type ShaderPass,
 } from '../shader/shaderPass';
 import { applyTransform } from '../utils/affineTransform';
-import type { Rect } from '../utils/geometry';
+import { getCorners, type Rect } from '../utils/geometry';
 import { getAtlasOutput, type AtlasCache } from './atlasCache';
 import type { DrawContext } from './drawPaint';
 import { listDrawParts } from './drawParts';
@@ -32,10 +32,8 @@ function planDetail(
   return detail.createPlan({
     texelSize: 1 / Math.min(inputDensity.x, inputDensity.y),
     pixelAxes: gridTransform,
-    corners: [bounds.x, bounds.x + bounds.width].flatMap(x =>
-      [bounds.y, bounds.y + bounds.height].map(y =>
-        applyTransform(gridTransform, { x, y }),
-      ),
+    corners: getCorners(bounds).map(corner =>
+      applyTransform(gridTransform, corner),
     ),
   });
 }

@@ -28,6 +28,11 @@ export interface FrameRequest {
    * surface and displaced, which widens a hard edge by up to a pixel.
    */
   isPlayback?: boolean;
+  /**
+   * The frame is small and no other shows its design, so compiling shaders costs
+   * more than running them. The mesh uses a slower one that most designs share.
+   */
+  isDrawnOnce?: boolean;
 }
 
 /**

@@ -28,14 +28,14 @@ export interface DetailAtlas {
 /** Triangle strips that cover what a small pass cannot resolve. */
 export interface DetailPlan {
   atlas?: DetailAtlas;
-  /** Drawn last, by the detail's own source. */
+  /** Drawn last, by the detail's own program. */
   directStrips: Position[][];
 }
 
 /** Thin parts of a pass that need more texels than the rest of it. */
 export interface PassDetail {
-  /** Replaces the pass's own source, if that leaves the detail out. */
-  source?: string;
+  /** Replaces the pass's own, which leaves the detail out. */
+  program: PassProgram;
   density: number;
   createPlan(target: DetailTarget): DetailPlan;
 }
@@ -73,6 +73,8 @@ export interface ShaderPass {
   axis?: Position;
   /** Only for a pass that ignores its input. */
   detail?: PassDetail;
+  /** Many designs have this source, so it is stored rather than inlined. It must ignore its input. */
+  isGeneric?: boolean;
 }
 
 /** Returns its input. */

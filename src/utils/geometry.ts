@@ -15,6 +15,17 @@ export function getDistance(first: Position, second: Position): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
+/** Returns the corners in the order of a triangle strip. */
+export function getCorners({ x, y, width, height }: Rect): Position[] {
+  'worklet';
+  return [
+    { x, y },
+    { x, y: y + height },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+  ];
+}
+
 /** Returns the largest size with `aspect` (width / height) inside `bounds`. */
 export function fitAspectInside(aspect: number, bounds: Size): Size {
   'worklet';

@@ -76,16 +76,33 @@ float3 sampleRing(float2 plane, float2x2 pixelAxes, float4 style, float4 fade,
 }
 `;
 
+/** A fold in the shader. One of any shape reads it from the uniform `ringFlags`. */
+export interface FoldSlot {
+  shape: Fold['shape'] | 'any';
+}
+
+export const FOLD_VECTOR_COUNTS = { ring: 4, curve: 6, any: 6 };
+
 /** Declares the uniform `fold<index>`, and `sampleFold<index>(plane, pixelAxes)`. */
-export function buildFoldSampler(shape: Fold['shape'], index: number): string {
+export function buildFoldSampler(
+  shape: FoldSlot['shape'],
+  index: number,
+): string {
   'worklet';
   const name = `fold${index}`;
   const shared = `plane, pixelAxes, ${name}[0], ${name}[1], ${name}[2], ${name}[3]`;
-  const isRing = shape === 'ring';
+  const ring = `sampleRing(${shared})`;
+  const curve = `sampleCurve(${shared}, ${name}[4], ${name}[5])`;
+  const statements = {
+    ring: `return ${ring};`,
+    curve: `return ${curve};`,
+    any: `pixelAxes *= max(detailScale, 1e-4);
+  return ringFlags[${Math.floor(index / 4)}][${index % 4}] > 0 ? ${ring} : ${curve};`,
+  };
   return `
-uniform float4 ${name}[${isRing ? 4 : 6}];
+uniform float4 ${name}[${FOLD_VECTOR_COUNTS[shape]}];
 float3 sampleFold${index}(float2 plane, float2x2 pixelAxes) {
-  return ${isRing ? `sampleRing(${shared})` : `sampleCurve(${shared}, ${name}[4], ${name}[5])`};
+  ${statements[shape]}
 }`;
 }
 

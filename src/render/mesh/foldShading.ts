@@ -5,10 +5,10 @@ const FALLOFF_LENGTH = 0.2;
 /** The narrowest shading is the eighth power of the broadest. */
 export const MIN_FALLOFF_LENGTH = FALLOFF_LENGTH / 8;
 
-/** Returns the SkSL constant that `FOLD_SHADING_SHADER` needs before it. */
-export function buildRimConstant(hasRim: boolean): string {
+/** Returns the SkSL constant that `FOLD_SHADING_SHADER` needs before it. At 0 a fold has no rim. */
+export function buildDetailConstant(hasDetail: boolean): string {
   'worklet';
-  return `\nconst float RIM_STRENGTH = ${hasRim ? 0.9 : 0};`;
+  return `\nconst float detailScale = ${hasDetail ? 1 : 0};`;
 }
 
 // Shading is a float2 of shadow and light. `facing` runs from -1 to 1 as the
@@ -27,7 +27,7 @@ float2 getFalloff(float depth, float scale) {
   float rim = max(1 - depth * ${1 / RIM_WIDTH}, 0);
   return float2(
     0.85 * broad + 0.5 * medium + 0.25 * contact,
-    0.3 * medium + 0.25 * narrow + 0.3 * contact + RIM_STRENGTH * rim * rim * rim);
+    0.3 * medium + 0.25 * narrow + 0.3 * contact + 0.9 * detailScale * rim * rim * rim);
 }
 
 float2 getCurveShading(float depth, float facing) {

@@ -9,7 +9,8 @@ import { getAxisDensity } from '../texelGrid';
 import type { FrameRequest } from '../types';
 import { MIN_PIXELS_PER_TEXEL } from './edgeAtlas';
 import { planEdgeDetail } from './edgeDetail';
-import { buildRimConstant, MIN_FALLOFF_LENGTH } from './foldShading';
+import { buildDetailConstant, MIN_FALLOFF_LENGTH } from './foldShading';
+import { addDetailUniform } from './genericMesh';
 import { getArtworkTransform, placeMeshProgram } from './meshPlacement';
 import type { SolvedMesh } from './solveMesh';
 
@@ -38,7 +39,7 @@ function getMeshDensity(
 /** Returns the pass that draws `mesh` on the artwork of a request. */
 export function createMeshPass(
   mesh: SolvedMesh,
-  { design, size, isPlayback = false }: FrameRequest,
+  { design, size, isPlayback = false, isDrawnOnce = false }: FrameRequest,
   displacement?: Displacement,
 ): ShaderPass {
   'worklet';
@@ -61,18 +62,20 @@ export function createMeshPass(
   // Without detail, a fold has no rim and no antialiasing, so that as few texels
   // as possible differ from the smooth picture on their side of it.
   const createProgram = (hasDetail: boolean) =>
-    placeMeshProgram(
-      { ...mesh, source: buildRimConstant(hasDetail) + mesh.source },
-      placement,
-      hasDetail,
-    );
+    isDrawnOnce
+      ? placeMeshProgram(addDetailUniform(mesh, hasDetail), placement, true)
+      : placeMeshProgram(
+          { ...mesh, source: buildDetailConstant(hasDetail) + mesh.source },
+          placement,
+          hasDetail,
+        );
   const edgeOptions = {
     density: { x: densityX, y: densityY },
-    canUseAtlas: isPlayback || !displacement,
+    canUseAtlas: !isDrawnOnce && (isPlayback || !displacement),
     isStatic: isPlayback && design.motion.colorShift === 0,
   };
   const detail = {
-    source: createProgram(true).source,
+    program: createProgram(true),
     density: Infinity,
     createPlan: (target: DetailTarget) =>
       planEdgeDetail(mesh, placement, edgeOptions, target),
@@ -80,6 +83,7 @@ export function createMeshPass(
   return {
     ...createProgram(false),
     sampleRadius: 0,
+    isGeneric: isDrawnOnce,
     density: Math.max(densityX, densityY),
     maxAxisDensity: { x: densityX, y: densityY },
     detail: mesh.foldProfiles.length > 0 ? detail : undefined,

@@ -1,13 +1,27 @@
-import type { Fold } from '../../document/types';
 import { unrollLoop } from '../../shader/unrollLoop';
 import { FLOW_SHADER } from './flow';
-import { buildFoldSampler, FOLD_SHADER } from './foldShader';
+import { buildFoldSampler, FOLD_SHADER, type FoldSlot } from './foldShader';
 import { PACKED_PAIRS_SHADER } from './packedPairs';
 
 // The sums over points are unrolled, since SkSL has no uniform loop bounds.
 // Each float4 holds one value for each of a group of four points.
 
 const GROUP_SIZE = 4;
+
+/** The uniforms that hold one value per point, besides each fold's `sides`. */
+export const POINT_UNIFORM_NAMES = [
+  'kernelX',
+  'kernelY',
+  'kernelGain',
+  'kernelRadiusSquared',
+  'solvedL',
+  'solvedA',
+  'solvedB',
+  'solvedAlpha',
+  'pointHues',
+  'momentsXY',
+  'momentsZW',
+];
 
 const KERNEL_SHADER = `
 float4 getKernelWeights(float2 bent, float4 x, float4 y, float4 gain, float4 radiusSquared) {
@@ -66,9 +80,9 @@ const SHADED_COLOR = 'applyShading(oklab, ambient.xy / ambient.w, shading)';
 /**
  * Returns SkSL that defines `getMeshColor`, from a position and the edges of a
  * pixel in plane units to a premultiplied colour. It must follow the source from
- * `buildRimConstant` and `buildBlendShader`.
+ * `buildDetailConstant` and `buildBlendShader`.
  */
-export function buildMeshShader(capacity: number, folds: Fold[]): string {
+export function buildMeshShader(capacity: number, folds: FoldSlot[]): string {
   'worklet';
   const groupCount = capacity / GROUP_SIZE;
   const hasFolds = folds.length > 0;
@@ -88,17 +102,7 @@ ${hasFolds ? FOLD_SHADER : ''}
 ${folds.map(({ shape }, index) => buildFoldSampler(shape, index)).join('')}
 ${unrollLoop(folds.length, fold => `uniform float4 sides${fold}[${groupCount}];`)}
 uniform float2 planeSize;
-uniform float4 kernelX[${groupCount}];
-uniform float4 kernelY[${groupCount}];
-uniform float4 kernelGain[${groupCount}];
-uniform float4 kernelRadiusSquared[${groupCount}];
-uniform float4 solvedL[${groupCount}];
-uniform float4 solvedA[${groupCount}];
-uniform float4 solvedB[${groupCount}];
-uniform float4 solvedAlpha[${groupCount}];
-uniform float4 pointHues[${groupCount}];
-uniform float4 momentsXY[${groupCount}];
-uniform float4 momentsZW[${groupCount}];
+${POINT_UNIFORM_NAMES.map(name => `uniform float4 ${name}[${groupCount}];`).join('\n')}
 uniform float2 momentRanges;
 
 float4 getMeshColor(float2 plane, float2x2 pixelAxes) {
