@@ -51,23 +51,11 @@ export function createThumbnailCache({
     maxFileCount: MAX_PRESET_THUMBNAIL_COUNT,
     isObsolete: path => !path.endsWith(FILE_SUFFIX),
   });
-
-  async function renderFile({ path, loadRequest, onWrite }: Thumbnail) {
-    const request = await loadRequest();
-    if (!request) {
-      return null;
-    }
-    // Evicting alongside the render frees storage before the write, and delays nothing.
-    const [bytes] = await Promise.all([
-      renderer.renderImage(request, ENCODING),
-      eviction.reserveFile(path),
-    ]);
-    await files.writeFile(path, bytes);
-    await onWrite?.();
-    return files.getImageUri(path);
-  }
+  // By path. A read waits for its entry, which never rejects.
+  const pendingWrites = new Map<string, Promise<unknown>>();
 
   async function readUri(path: string) {
+    await pendingWrites.get(path);
     const uri = await files.getImageUri(path);
     if (uri !== null) {
       eviction.recordUse(path);
@@ -75,13 +63,42 @@ export function createThumbnailCache({
     return uri;
   }
 
+  function startWrite({ path, onWrite }: Thumbnail, bytes: Uint8Array) {
+    const write = files.writeFile(path, bytes).then(onWrite);
+    const removeEntry = () => pendingWrites.delete(path);
+    pendingWrites.set(path, write.then(removeEntry, removeEntry));
+    return write;
+  }
+
+  /** Resolves before `write` does, so the next render runs while the file is written. */
+  async function renderIfAbsent(
+    thumbnail: Thumbnail,
+  ): Promise<{ write?: Promise<void> }> {
+    // An earlier task for the same path may have written the file.
+    const isAbsent = (await readUri(thumbnail.path)) === null;
+    const request = isAbsent ? await thumbnail.loadRequest() : null;
+    if (!request) {
+      return {};
+    }
+    // Evicting alongside the render frees storage before the write, and delays nothing.
+    const [bytes] = await Promise.all([
+      renderer.renderImage(request, ENCODING),
+      eviction.reserveFile(thumbnail.path),
+    ]);
+    return { write: startWrite(thumbnail, bytes) };
+  }
+
+  async function renderUri(thumbnail: Thumbnail, options?: TaskOptions) {
+    const { write } = await enqueueTask(
+      () => renderIfAbsent(thumbnail),
+      options,
+    );
+    await write;
+    return readUri(thumbnail.path);
+  }
+
   return {
     loadUri: async (thumbnail, options) =>
-      (await readUri(thumbnail.path)) ??
-      enqueueTask(
-        // An earlier task for the same path may have written the file.
-        async () => (await readUri(thumbnail.path)) ?? renderFile(thumbnail),
-        options,
-      ),
+      (await readUri(thumbnail.path)) ?? renderUri(thumbnail, options),
   };
 }
