@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { FloatingBar, type FloatingBarItem } from '../components/FloatingBar';
+import { useRenderThreadPreparation } from '../hooks/useRenderThreadPreparation';
 import { GalleryScreen } from '../screens/gallery/GalleryScreen';
 import { PresetsScreen } from '../screens/presets/PresetsScreen';
 import type { HomeTabParams } from '../screens/routes';
@@ -45,6 +46,7 @@ function renderTabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function HomeTabs() {
+  useRenderThreadPreparation();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

@@ -1,7 +1,7 @@
 import { isFrameOpaque } from '../render/planFrame';
 import type { FrameRequest, PixelBuffer } from '../render/types';
 import { createRasterImage, encodeAndDisposeImage } from './imageCodec';
-import { paintPixels } from './offscreen';
+import { createGpuContext, paintPixels } from './offscreen';
 import type { RenderContext } from './renderContext';
 import {
   encodeStill,
@@ -20,6 +20,7 @@ interface Task<Input, Output> {
 }
 
 interface RenderTaskTypes {
+  createGpuContext: Task<undefined, void>;
   paintPixels: Task<FrameRequest, PixelBuffer>;
   paintImage: Task<EncodeInput, Uint8Array>;
   paintStillTile: Task<TileInput, void>;
@@ -43,7 +44,7 @@ function paintImage(
   { request, encoding }: EncodeInput,
 ): Uint8Array {
   'worklet';
-  const frame = paintPixels(context, request);
+  const frame = paintPixels(context, { ...request, isDrawnOnce: true });
   const image = createRasterImage(frame, isFrameOpaque(request));
   return encodeAndDisposeImage(image, encoding);
 }
@@ -54,6 +55,7 @@ const RENDER_TASKS: {
     input: TaskInput<Name>,
   ) => TaskResult<Name>;
 } = {
+  createGpuContext,
   paintPixels,
   paintImage,
   paintStillTile,

@@ -61,6 +61,8 @@ export function createThreadedRenderer(
   }
 
   return {
+    prepareThread: () => enqueueGpuTask('createGpuContext', undefined),
+
     renderPixels: (request, options) =>
       enqueueGpuTask('paintPixels', request, options),
 

@@ -26,11 +26,13 @@ export interface VideoRenderOptions {
  * in the background.
  */
 export interface BackgroundRenderer {
+  /** Starts the thread and its GPU context, which the first render otherwise waits for. */
+  prepareThread(): Promise<void>;
   renderPixels(
     request: FrameRequest,
     options?: TaskOptions,
   ): Promise<PixelBuffer>;
-  /** Returns an encoded file, with no colour profile, of a frame that fits in one texture. */
+  /** Returns an encoded file, with no colour profile, of a small frame. It implies `isDrawnOnce`. */
   renderImage(
     request: FrameRequest,
     encoding: ImageEncoding,
