@@ -4,38 +4,16 @@ import {
   type DetailPlan,
   type ShaderPass,
 } from '../shader/shaderPass';
-import { applyTransform } from '../utils/affineTransform';
-import { getCorners, type Rect } from '../utils/geometry';
+import type { Rect } from '../utils/geometry';
 import { getAtlasOutput, type AtlasCache } from './atlasCache';
 import type { DrawContext } from './drawPaint';
 import { listDrawParts } from './drawParts';
 import { fillRects, fillStrips } from './fillShapes';
+import { planDetail } from './planDetail';
 import type { Draw } from './planDraws';
-import { getGridTransform } from './texelGrid';
 
 interface RunContext extends DrawContext {
   atlasCache: AtlasCache;
-}
-
-/** Returns the plan of the draw's detail pass, whose input is the same picture at a lower density. */
-function planDetail(
-  { passes, grid, bounds }: Draw,
-  { inputs, plan }: DrawContext,
-): DetailPlan | undefined {
-  'worklet';
-  const detail = passes[0]?.detail;
-  const inputDensity = inputs[0]?.draw.grid.density;
-  if (!detail || !inputDensity) {
-    return undefined;
-  }
-  const gridTransform = getGridTransform(grid, plan.halfExtent);
-  return detail.createPlan({
-    texelSize: 1 / Math.min(inputDensity.x, inputDensity.y),
-    pixelAxes: gridTransform,
-    corners: getCorners(bounds).map(corner =>
-      applyTransform(gridTransform, corner),
-    ),
-  });
 }
 
 function replaceDetailPass(draw: Draw, replacement: ShaderPass): Draw {
@@ -81,7 +59,7 @@ export function runDraw(
   context: RunContext,
 ): void {
   'worklet';
-  const detail = planDetail(draw, context);
+  const detail = planDetail(draw, context.plan);
   const fillWithDetail = detail && prepareDetail(canvas, detail, context);
   const saveCount = canvas.save();
   try {

@@ -120,7 +120,7 @@ describe('a solve with a cache', () => {
           edited = { ...edited, ...getChanges(edited) };
           mesh = solveMesh(edited, 'p3', cache);
         }
-        expect(mesh).toEqual(solveMesh(edited, 'p3'));
+        expect(mesh).toEqual({ ...solveMesh(edited, 'p3'), cache });
       }),
       PROPERTY_OPTIONS,
     );

@@ -70,6 +70,9 @@ function getWeight(distance: number): number {
 /** A soft maximum, so that a group of pins reaches little further than one. */
 function getPinWeight(pins: Pins, position: Position): number {
   'worklet';
+  if (pins.points.length + pins.curves.length + pins.rings.length === 0) {
+    return 0;
+  }
   const { x, y } = position;
   let squaredSum = 0;
   for (const point of pins.points) {

@@ -26,7 +26,7 @@ const MAX_COLUMN_ANGLE = 0.1;
 export const MIN_PIXELS_PER_TEXEL = 4;
 
 /** The position of `EdgeSample.parameter` on the atlas's x axis is `1 + (parameter - start) * density`. */
-interface AtlasColumns extends EdgeSpan {
+export interface AtlasColumns extends EdgeSpan {
   density: number;
 }
 
@@ -78,15 +78,14 @@ export function createAtlasLayout(
   };
 }
 
-/** Returns whether the band of the fold at `foldIndex` covers and resolves the segment between two sections. */
+/** Returns whether a band with `foldColumns` covers and resolves the segment between two sections. */
 export function canHoldSegment(
-  { columns, texelSize }: AtlasLayout,
-  foldIndex: number,
+  foldColumns: AtlasColumns,
+  texelSize: number,
   first: StripSection,
   second: StripSection,
 ): boolean {
   'worklet';
-  const foldColumns = getItem(columns, foldIndex);
   const endColumn = getColumn(foldColumns, second);
   const columnCount = endColumn - getColumn(foldColumns, first);
   return (

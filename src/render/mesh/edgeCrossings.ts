@@ -1,69 +1,67 @@
-import { getEdgeDistance } from '../../composition/foldEdge';
-import { getDistance } from '../../utils/geometry';
-import { getItem } from '../../utils/getItem';
-import {
-  getShadingReach,
-  getSmoothHalfWidth,
-  getTexelSize,
-  type FieldGrid,
-} from './edgeReach';
+import { getEdgeDistance, type FoldEdge } from '../../composition/foldEdge';
+import type { EdgeSample } from '../edgeSamples';
+import { getShadingReach, getSmoothHalfWidth } from './edgeReach';
 import type { StripSection } from './edgeStrips';
 import { getHalfWidth, type FoldProfile } from './foldProfile';
 
 /** How far a bilinear sample of the atlas reads, in texels of the small pass. */
 const ATLAS_FILTER_RADIUS_TEXELS = 1.2;
 
-/** Returns the least distance that an edge can have from a segment of `length`, given those from its ends. */
-function getMinDistance(first: number, second: number, length: number): number {
+/** Returns the least distance that `edge` can have from each segment between `samples`. */
+export function getSegmentDistances(
+  edge: FoldEdge,
+  samples: EdgeSample[],
+): number[] {
   'worklet';
-  const squared =
-    Math.min(first * first, second * second) - (length * length) / 4;
-  return first * second > 0 && squared > 0 ? Math.sqrt(squared) : 0;
+  const distances = samples.map(sample => getEdgeDistance(edge, sample));
+  return samples.slice(1).map((end, index) => {
+    const start = samples[index] as EdgeSample;
+    const first = distances[index] as number;
+    const second = distances[index + 1] as number;
+    const spanX = end.x - start.x;
+    const spanY = end.y - start.y;
+    const squared =
+      Math.min(first * first, second * second) -
+      (spanX * spanX + spanY * spanY) / 4;
+    return first * second > 0 && squared > 0 ? Math.sqrt(squared) : 0;
+  });
 }
 
-/** Returns the indexes of the segments between `sections` that come within the reach of one of `otherProfiles`. */
+/**
+ * Returns whether each segment between `sections` comes within the reach of one
+ * of `otherProfiles`. `distances` has a row from `getSegmentDistances` for each.
+ */
 export function findCrossedSegments(
   sections: StripSection[],
   otherProfiles: FoldProfile[],
-  grid: FieldGrid,
-): Set<number> {
+  distances: number[][],
+  texelSize: number,
+): boolean[] {
   'worklet';
-  const texelSize = getTexelSize(grid);
   const smoothHalfWidth = getSmoothHalfWidth(texelSize);
-  const segments = sections.slice(1).map((second, index) => {
+  return sections.slice(1).map((second, index) => {
     const first = sections[index] as StripSection;
-    return {
-      start: first.rest,
-      end: second.rest,
-      length: getDistance(first.rest, second.rest),
-      reach:
-        Math.max(first.restReach, second.restReach) +
-        ATLAS_FILTER_RADIUS_TEXELS * texelSize,
-    };
-  });
-  const crossedIndexes = new Set<number>();
-  for (const profile of otherProfiles) {
-    const shadingReach = Math.max(
-      getShadingReach(profile, true, texelSize),
-      getShadingReach(profile, false, texelSize),
-    );
-    let distance = getEdgeDistance(profile.edge, getItem(sections, 0).rest);
-    segments.forEach(({ start, end, length, reach }, index) => {
-      const startDistance = distance;
-      distance = getEdgeDistance(profile.edge, end);
-      const clearance = getMinDistance(startDistance, distance, length) - reach;
+    const reach =
+      Math.max(first.restReach, second.restReach) +
+      ATLAS_FILTER_RADIUS_TEXELS * texelSize;
+    return distances.some((row, profileIndex) => {
+      const clearance = (row[index] as number) - reach;
       if (clearance > smoothHalfWidth) {
-        return;
+        return false;
       }
-      const startWidth = getHalfWidth(profile, start);
-      const endWidth = getHalfWidth(profile, end);
-      if (
+      const profile = otherProfiles[profileIndex] as FoldProfile;
+      const startWidth = getHalfWidth(profile, first.rest);
+      const endWidth = getHalfWidth(profile, second.rest);
+      const otherReach = Math.max(
+        startWidth,
+        endWidth,
+        getShadingReach(profile, true, texelSize),
+        getShadingReach(profile, false, texelSize),
+      );
+      return (
         Math.min(startWidth, endWidth) <= smoothHalfWidth &&
-        clearance < Math.max(startWidth, endWidth, shadingReach)
-      ) {
-        crossedIndexes.add(index);
-      }
+        clearance < otherReach
+      );
     });
-  }
-  return crossedIndexes;
+  });
 }

@@ -1,22 +1,19 @@
 import { MAX_AMPLITUDE } from '../../composition/animate/loop';
 import type { DetailPlan, DetailTarget } from '../../shader/shaderPass';
 import { applyTransform, invertTransform } from '../../utils/affineTransform';
-import type { Position, Rect } from '../../utils/geometry';
+import { getCorners, type Position, type Rect } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
+import { callMemoized } from '../../utils/memoCache';
 import { OVERSCAN } from '../passShader';
 import {
-  canHoldSegment,
   createAtlasLayout,
   getAtlasRect,
   getBandRect,
   MIN_PIXELS_PER_TEXEL,
-  type AtlasLayout,
 } from './edgeAtlas';
 import { createAtlasReader, createAtlasWriter } from './edgeAtlasShaders';
-import { findCrossedSegments } from './edgeCrossings';
 import { getTexelSize, type FieldGrid } from './edgeReach';
-import { appendSegment, listStripRuns, type StripSection } from './edgeStrips';
-import type { FoldProfile } from './foldProfile';
+import { planFoldStrips } from './foldStrips';
 import { placeMeshProgram, type MeshPlacement } from './meshPlacement';
 import type { SolvedMesh } from './solveMesh';
 
@@ -38,10 +35,20 @@ function getBoundingBox(positions: Position[]): Rect {
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
 }
 
+function expandRect({ x, y, width, height }: Rect, margin: number): Rect {
+  'worklet';
+  return {
+    x: x - margin,
+    y: y - margin,
+    width: width + 2 * margin,
+    height: height + 2 * margin,
+  };
+}
+
 /** `density` gives the proportions of the small pass's texels. */
 function createFieldGrid(
-  { artworkToPlane, halfExtent }: MeshPlacement,
-  density: Position,
+  { artworkToPlane, halfExtent, displacement }: MeshPlacement,
+  { density, canUseAtlas }: EdgeOptions,
   target: DetailTarget,
 ): FieldGrid {
   'worklet';
@@ -53,97 +60,85 @@ function createFieldGrid(
   const texelHeight = scale / density.y;
   // Motion brings in parts of a fold that rest outside the artwork.
   const extentScale = 1 + 2 * MAX_AMPLITUDE;
-  return {
-    corners: [-1, 1].flatMap(signX =>
-      [-1, 1].map(signY =>
-        toPlane({
-          x: signX * (halfExtent.x * extentScale + OVERSCAN),
-          y: signY * (halfExtent.y * extentScale + OVERSCAN),
-        }),
-      ),
+  const corners = [-1, 1].flatMap(signX =>
+    [-1, 1].map(signY =>
+      toPlane({
+        x: signX * (halfExtent.x * extentScale + OVERSCAN),
+        y: signY * (halfExtent.y * extentScale + OVERSCAN),
+      }),
     ),
-    drawnBounds: getBoundingBox(target.corners.map(toPlane)),
+  );
+  const drawnBounds = getBoundingBox(target.corners.map(toPlane));
+  // Each moved sample is refined from the one before, so the tiles of a moving still all sample whole edges.
+  const isMovingStill = !canUseAtlas;
+  return {
+    corners,
+    restCorners: isMovingStill
+      ? corners
+      : getCorners(expandRect(drawnBounds, displacement?.field.amplitude ?? 0)),
+    drawnBounds,
     texelX: { x: xAxis.x * texelWidth, y: xAxis.y * texelWidth },
     texelY: { x: yAxis.x * texelHeight, y: yAxis.y * texelHeight },
   };
-}
-
-/** Separates the segments of one fold's `runs` that the atlas can hold from the others. */
-function splitRuns(
-  runs: StripSection[][],
-  foldIndex: number,
-  profiles: FoldProfile[],
-  grid: FieldGrid,
-  layout: AtlasLayout,
-) {
-  'worklet';
-  const otherProfiles = profiles.filter((_, index) => index !== foldIndex);
-  const atlasRuns: StripSection[][] = [];
-  const directRuns: StripSection[][] = [];
-  for (const sections of runs) {
-    const crossedIndexes = findCrossedSegments(sections, otherProfiles, grid);
-    sections.slice(1).forEach((second, index) => {
-      const first = getItem(sections, index);
-      const isInAtlas =
-        !crossedIndexes.has(index) &&
-        canHoldSegment(layout, foldIndex, first, second);
-      appendSegment(isInAtlas ? atlasRuns : directRuns, first, second);
-    });
-  }
-  return { atlasRuns, directRuns };
 }
 
 /** Returns the strips that redraw the folds of `mesh` over its small pass. */
 export function planEdgeDetail(
   mesh: SolvedMesh,
   placement: MeshPlacement,
-  { density, canUseAtlas, isStatic }: EdgeOptions,
+  options: EdgeOptions,
   target: DetailTarget,
 ): DetailPlan {
   'worklet';
-  const { foldProfiles } = mesh;
+  const { foldProfiles, cache } = mesh;
+  const { canUseAtlas, isStatic } = options;
   const { artworkToPlane, displacement } = placement;
-  const grid = createFieldGrid(placement, density, target);
-  const foldRuns = foldProfiles.map(profile =>
-    listStripRuns(profile, grid, displacement),
+  // An unchanged grid keeps its reference, by which each fold's steps then compare it.
+  const grid = callMemoized(
+    cache,
+    'fieldGrid',
+    newGrid => newGrid,
+    createFieldGrid(placement, options, target),
   );
-  const planeToArtwork = invertTransform(artworkToPlane);
-  const getVertices = (sections: StripSection[]) =>
-    sections.flatMap(({ positive, negative }) => [
-      applyTransform(planeToArtwork, positive),
-      applyTransform(planeToArtwork, negative),
-    ]);
-
   const linearPart = { ...artworkToPlane, origin: { x: 0, y: 0 } };
   const pixelX = applyTransform(linearPart, target.pixelAxes.xAxis);
   const pixelY = applyTransform(linearPart, target.pixelAxes.yAxis);
   const pixelSize = getTexelSize({ texelX: pixelX, texelY: pixelY });
-  if (!canUseAtlas || getTexelSize(grid) < MIN_PIXELS_PER_TEXEL * pixelSize) {
-    return { directStrips: foldRuns.flat().map(getVertices) };
+  const hasAtlas =
+    canUseAtlas && getTexelSize(grid) >= MIN_PIXELS_PER_TEXEL * pixelSize;
+  const layout = hasAtlas
+    ? createAtlasLayout(foldProfiles, grid, pixelSize)
+    : undefined;
+  const planeToArtwork = invertTransform(artworkToPlane);
+  const foldStrips = foldProfiles.map((_, foldIndex) =>
+    planFoldStrips(mesh, foldIndex, {
+      grid,
+      columns: layout?.columns[foldIndex],
+      planeToArtwork,
+      displacement,
+    }),
+  );
+  const directStrips = foldStrips.flatMap(strips => strips.directStrips);
+  if (!layout) {
+    return { directStrips };
   }
 
-  const layout = createAtlasLayout(foldProfiles, grid, pixelSize);
-  const splits = foldRuns.map((runs, foldIndex) =>
-    splitRuns(runs, foldIndex, foldProfiles, grid, layout),
-  );
-  const rects = splits.flatMap(({ atlasRuns }, foldIndex) =>
+  const rects = foldStrips.flatMap(({ atlasRuns }, foldIndex) =>
     isStatic
       ? [getBandRect(layout, foldIndex)]
       : atlasRuns.map(sections => getAtlasRect(layout, foldIndex, sections)),
   );
-  const readers = splits.map(({ atlasRuns }, foldIndex) => {
+  const readers = foldStrips.map(({ atlasStrips }, foldIndex) => {
     const profile = getItem(foldProfiles, foldIndex);
     const reader = createAtlasReader(profile, foldIndex, layout);
     return {
       program: placeMeshProgram(reader, placement, false),
-      strips: atlasRuns.map(getVertices),
+      strips: atlasStrips,
     };
   });
   const writer = createAtlasWriter(mesh, layout, [pixelX, pixelY]);
   return {
     atlas: rects.length > 0 ? { writer, rects, readers } : undefined,
-    directStrips: splits.flatMap(({ directRuns }) =>
-      directRuns.map(getVertices),
-    ),
+    directStrips,
   };
 }

@@ -13,6 +13,8 @@ const SMOOTH_HALF_WIDTH_TEXELS = 5;
 export interface FieldGrid {
   /** The corners of everything that can be drawn. */
   corners: Position[];
+  /** The corners of where everything being drawn rests. */
+  restCorners: Position[];
   /** The bounding box of what is being drawn. */
   drawnBounds: Rect;
   /** The two edges of a texel. */

@@ -16,15 +16,19 @@ export interface EdgeSpan {
   length: number;
 }
 
+/** Returns the signed shortest rotation, in radians, between angles that differ by at most two turns. */
+function getTurn(startAngle: number, endAngle: number): number {
+  'worklet';
+  return ((endAngle - startAngle + 5 * Math.PI) % (2 * Math.PI)) - Math.PI;
+}
+
 function getRingSpan({ center }: RingEdge, corners: Position[]): EdgeSpan {
   'worklet';
   const angles = corners.map(({ x, y }) =>
     Math.atan2(y - center.y, x - center.x),
   );
   const [firstAngle = 0] = angles;
-  const turns = angles.map(
-    angle => ((angle - firstAngle + 3 * Math.PI) % (2 * Math.PI)) - Math.PI,
-  );
+  const turns = angles.map(angle => getTurn(firstAngle, angle));
   // Seen from a centre outside them, the corners span less than half a turn.
   const cornerSpan = Math.max(...turns) - Math.min(...turns);
   return {
@@ -47,16 +51,23 @@ export function getEdgeSpan(edge: FoldEdge, corners: Position[]): EdgeSpan {
 function sampleCurve(
   { axis, spline }: CurveEdge,
   { start, length }: EdgeSpan,
+  part: EdgeSpan,
   step: number,
 ): EdgeSample[] {
   'worklet';
-  const end = start + length + step;
+  const partStart = part.start - start;
+  const firstIndex = Math.floor(Math.max(partStart, 0) / step);
+  const lastIndex = Math.ceil(Math.min(partStart + part.length, length) / step);
   const samples: EdgeSample[] = [];
-  let current = evaluateSpline(spline, start);
-  let previousSlope = current.slope;
-  for (let x = start; x < end; x += step) {
+  let current = evaluateSpline(spline, start + firstIndex * step);
+  let previousSlope = evaluateSpline(
+    spline,
+    start + (firstIndex - 1) * step,
+  ).slope;
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    const x = start + index * step;
     const { y, slope } = current;
-    current = evaluateSpline(spline, x + step);
+    current = evaluateSpline(spline, start + (index + 1) * step);
     const slopeChange = Math.max(
       Math.abs(current.slope - slope),
       Math.abs(previousSlope - slope),
@@ -82,6 +93,7 @@ function sampleCurve(
 function sampleRing(
   { center, radius }: RingEdge,
   { start, length }: EdgeSpan,
+  part: EdgeSpan,
   step: number,
 ): EdgeSample[] {
   'worklet';
@@ -90,8 +102,14 @@ function sampleRing(
     Math.ceil((length * radius) / step),
   );
   const angleStep = length / segmentCount;
-  return Array.from({ length: segmentCount + 1 }, (_, index) => {
-    const angle = start + index * angleStep;
+  // A part of a whole ring may contain both ends of its span, so only an arc is trimmed.
+  const isArc = length < Math.PI && part.length < Math.PI;
+  const partStart = isArc ? getTurn(start, part.start) : 0;
+  const partEnd = isArc ? partStart + part.length : length;
+  const firstIndex = Math.max(Math.floor(partStart / angleStep), 0);
+  const lastIndex = Math.min(Math.ceil(partEnd / angleStep), segmentCount);
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) => {
+    const angle = start + (firstIndex + index) * angleStep;
     const normal = { x: -Math.cos(angle), y: -Math.sin(angle) };
     return {
       x: center.x - radius * normal.x,
@@ -104,14 +122,20 @@ function sampleRing(
   });
 }
 
-/** Returns samples over `span`, at most `step` plane units apart along a curve's axis or round a ring. */
+/**
+ * Divides the span between `corners` into steps of at most `step` plane units along
+ * a curve's axis or round a ring, and samples those that can meet `partCorners`.
+ */
 export function sampleEdge(
   edge: FoldEdge,
-  span: EdgeSpan,
+  corners: Position[],
+  partCorners: Position[],
   step: number,
 ): EdgeSample[] {
   'worklet';
+  const span = getEdgeSpan(edge, corners);
+  const part = getEdgeSpan(edge, partCorners);
   return edge.shape === 'ring'
-    ? sampleRing(edge, span, step)
-    : sampleCurve(edge, span, step);
+    ? sampleRing(edge, span, part, step)
+    : sampleCurve(edge, span, part, step);
 }

@@ -1,4 +1,5 @@
 import type { Displacement } from '../../composition/animate/displacement';
+import type { FoldEdge } from '../../composition/foldEdge';
 import type { Position, Rect } from '../../utils/geometry';
 import { moveEdgeSamples, type EdgeSample } from '../edgeSamples';
 import {
@@ -8,7 +9,7 @@ import {
   getTexelSize,
   type FieldGrid,
 } from './edgeReach';
-import { getEdgeSpan, sampleEdge } from './edgeSpan';
+import { sampleEdge } from './edgeSpan';
 import { getHalfWidth, type FoldProfile } from './foldProfile';
 
 const SEGMENT_LENGTH_TEXELS = 7;
@@ -22,19 +23,21 @@ export interface StripSection {
   restReach: number;
 }
 
-function listStripSections(
+export function listRestSamples(edge: FoldEdge, grid: FieldGrid): EdgeSample[] {
+  'worklet';
+  const step = SEGMENT_LENGTH_TEXELS * getTexelSize(grid);
+  return sampleEdge(edge, grid.corners, grid.restCorners, step);
+}
+
+export function listStripSections(
+  restSamples: EdgeSample[],
   profile: FoldProfile,
   grid: FieldGrid,
   displacement?: Displacement,
 ): StripSection[] {
   'worklet';
-  const { edge, fold } = profile;
+  const { fold } = profile;
   const texelSize = getTexelSize(grid);
-  const restSamples = sampleEdge(
-    edge,
-    getEdgeSpan(edge, grid.corners),
-    SEGMENT_LENGTH_TEXELS * texelSize,
-  );
   const samples = displacement
     ? moveEdgeSamples(restSamples, displacement)
     : restSamples;
@@ -63,7 +66,7 @@ function listStripSections(
 }
 
 /** Returns whether the segment between two sections has an area, and its bounding box meets `bounds`. */
-function isSegmentDrawn(
+export function isSegmentDrawn(
   first: StripSection,
   second: StripSection,
   { x, y, width, height }: Rect,
@@ -93,22 +96,4 @@ export function appendSegment(
   } else {
     runs.push([first, second]);
   }
-}
-
-/** Returns the unbroken parts of the strip along a fold that are being drawn. */
-export function listStripRuns(
-  profile: FoldProfile,
-  grid: FieldGrid,
-  displacement?: Displacement,
-): StripSection[][] {
-  'worklet';
-  const sections = listStripSections(profile, grid, displacement);
-  const runs: StripSection[][] = [];
-  sections.slice(1).forEach((second, index) => {
-    const first = sections[index] as StripSection;
-    if (isSegmentDrawn(first, second, grid.drawnBounds)) {
-      appendSegment(runs, first, second);
-    }
-  });
-  return runs;
 }

@@ -139,9 +139,14 @@ export function getFoldUniform(profile: FoldProfile): number[] {
           ],
         ]
       : getCurveVectors(edge, profile);
-  return [
-    [profile.minHalfWidth, fold.shadow, fold.light, fold.flipped ? -1 : 1],
+  const style = [
+    profile.minHalfWidth,
+    fold.shadow,
+    fold.light,
+    fold.flipped ? -1 : 1,
+  ];
+  return style.concat(
     [fadeGradient.x, fadeGradient.y, profile.fadeOffset, profile.fadeHalfWidth],
     ...shapeVectors,
-  ].flat();
+  );
 }

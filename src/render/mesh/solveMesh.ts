@@ -42,6 +42,8 @@ export interface SolvedMesh {
   foldProfiles: FoldProfile[];
   /** Texels along an edge of the composition that the blend needs, away from folds. */
   resolution: number;
+  /** That of the solve. It also keeps the steps of the edge strips between frames. */
+  cache: MemoCache;
 }
 
 function getBlendUniforms(colors: PointColor[]): Uniforms {
@@ -159,5 +161,6 @@ export function solveMesh(
     uniforms,
     foldProfiles,
     resolution: estimateResolution(kernels, colors, coefficients, flow),
+    cache,
   };
 }
