@@ -1,5 +1,5 @@
 import type { OklabColor } from '../../color/conversion';
-import type { FactorRow, SparseRow } from './factorizeWeights';
+import type { FactorEntry, FactorRow } from './factorizeWeights';
 import { expandAlpha } from './gamut';
 
 /** What the shader blends: a colour, and the moments that `getArcShift` reads. */
@@ -27,15 +27,15 @@ function getChannels({ l, a, b, alpha }: OklabColor, scale: number): Channels {
 /** Returns `(rightSide − row · unknowns) / diagonal`, for all channels in one pass over `row`. */
 function substituteRow(
   rightSide: Channels,
-  { columns, values }: SparseRow,
+  row: FactorEntry[],
   unknowns: Channels[],
   diagonal: number,
 ): Channels {
   'worklet';
   let { l, a, b, alpha, aa, ab, bb, chroma } = rightSide;
-  for (let index = 0; index < columns.length; index++) {
-    const known = unknowns[columns[index] as number] as Channels;
-    const value = values[index] as number;
+  for (let index = 0; index < row.length; index++) {
+    const { column, value } = row[index] as FactorEntry;
+    const known = unknowns[column] as Channels;
     l -= value * known.l;
     a -= value * known.a;
     b -= value * known.b;
