@@ -1,5 +1,6 @@
 import {
   createFoldEdge,
+  getFoldDistance,
   getPointsInsideRing,
   type CurveEdge,
 } from '../composition/foldEdge';
@@ -20,6 +21,7 @@ import {
   isOrb,
 } from './folds';
 import { clampToComposition } from './meshPoints';
+import { getOffsetScale } from './ringCore';
 
 // In plane units.
 const CURVE_COPY_DISTANCES = [0.3, -0.3, 0.45, -0.45, 0.18, -0.18];
@@ -83,11 +85,17 @@ function addOrbCopy(project: Project, copy: RingFold): Project {
       cost: ORB_SHRINK_COST * (1 - scale),
     })),
   );
+  const getScale = (point: Position) =>
+    getOffsetScale(
+      copy.radius - getFoldDistance(copy, point, aspect),
+      copy.radius,
+      radius,
+    );
   const copiedPoints = getPointsInsideRing(copy, project.points, aspect).map(
     (point, index) => ({
       ...point,
       ...clampToComposition(
-        addVector(center, getVector(copy.center, point), radius / copy.radius),
+        addVector(center, getVector(copy.center, point), getScale(point)),
       ),
       id: `${copy.id}-${index}`,
     }),

@@ -13,54 +13,15 @@ import {
 } from '../utils/vector';
 import { replaceFoldAndAreas } from './foldAreas';
 import { clampFoldPosition, findFold } from './folds';
-import { clampToComposition } from './meshPoints';
+import { confineInside, pushOutside, type Circle } from './ringConfinement';
+import { getOffsetScale } from './ringCore';
 
-// Lengths are in plane units.
-/** A smaller ring would be hidden by its own handles. */
+/** In plane units. A smaller ring would be hidden by its own handles. */
 const MIN_DRAGGED_RADIUS = 0.04;
-/** How far from the edge a point is put when the edge would pass over it. */
-const EDGE_CLEARANCE = 0.06;
-/** Turns about a ring's centre, in radians, that are tried in order. */
-const SEARCH_ANGLES = Array.from(
-  { length: 49 },
-  (_, index) => Math.PI * (Math.ceil(index / 2) / 24) ** 2 * (-1) ** index,
-);
-
-interface Circle {
-  center: Position;
-  radius: number;
-}
 
 interface RingChange extends Circle {
   /** Maps a position inside the old ring to its new one. */
   carryPosition: (position: Position) => Position;
-}
-
-/**
- * Returns `position` if it is in the composition and on the given side of
- * `circle`, or else a position beside the edge that is, where one exists.
- */
-function confinePosition(
-  position: Position,
-  { center, radius }: Circle,
-  isInside: boolean,
-  aspect: number,
-): Position {
-  'worklet';
-  const clampPosition = (unclamped: Position) =>
-    clampToComposition(mapFromPlane(unclamped, aspect));
-  const isOnSide = (candidate: Position) =>
-    getDistance(mapToPlane(candidate, aspect), center) < radius === isInside;
-  const clamped = clampPosition(position);
-  if (isOnSide(clamped)) {
-    return clamped;
-  }
-  const angle = getAngle(center, mapToPlane(clamped, aspect));
-  const distance = radius + (isInside ? -EDGE_CLEARANCE : EDGE_CLEARANCE);
-  const candidates = SEARCH_ANGLES.map(turn =>
-    clampPosition(addVector(center, getUnitVector(angle + turn), distance)),
-  );
-  return candidates.find(isOnSide) ?? clamped;
 }
 
 /**
@@ -83,16 +44,17 @@ function changeRing(
   const isInsideOldRing = (point: Position) =>
     getDistance(mapToPlane(point, aspect), center) < ring.radius;
   const isEmpty = !project.points.some(isInsideOldRing);
+  const otherFolds = project.folds.filter(fold => fold !== ring);
 
   const points = project.points.map(point => {
     const position = mapToPlane(point, aspect);
     if (isInsideOldRing(point)) {
       const carried = change.carryPosition(position);
-      return { ...point, ...confinePosition(carried, change, true, aspect) };
+      return { ...point, ...confineInside(carried, change, aspect) };
     }
     return isEmpty || getDistance(position, change.center) >= change.radius
       ? point
-      : { ...point, ...confinePosition(position, change, false, aspect) };
+      : { ...point, ...pushOutside(point, change, otherFolds, aspect) };
   });
   return replaceFoldAndAreas(
     { ...project, points },
@@ -138,7 +100,11 @@ export function resizeRing(
       center,
       radius,
       carryPosition: inner =>
-        lerpPosition(center, inner, radius / circle.radius),
+        lerpPosition(
+          center,
+          inner,
+          getOffsetScale(getDistance(center, inner), circle.radius, radius),
+        ),
     };
   });
 }

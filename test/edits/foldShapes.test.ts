@@ -81,7 +81,9 @@ describe('a ring', () => {
   test('scales its points when it is resized', () => {
     const resized = resizeRing(project, 'ring', { x: 0.8, y: 0.5 });
     expect(resized.folds[0].radius).toBeCloseTo(0.3);
-    expect(resized.points[0]).toMatchObject(closeToPosition(0.35, 0.5));
+    // The core's radius grows from 0.14 to 0.24.
+    const expectedX = 0.5 - (0.1 * 0.24) / 0.14;
+    expect(resized.points[0]).toMatchObject(closeToPosition(expectedX, 0.5));
   });
 
   test('holds the same points wherever its centre goes on the canvas', () => {

@@ -12,6 +12,7 @@ import { addVector, getUnitVector } from '../../utils/vector';
 import { findFold, getRingPointIdPrefix } from '../folds';
 import { estimateColor, getPlanePoints, splitPoints } from './planePoints';
 import { canAddPoint, clampToComposition } from '../meshPoints';
+import { getCoreRadius } from '../ringCore';
 import { getSwatchColor } from '../swatches';
 
 const MIN_POINT_COUNT = 3;
@@ -44,9 +45,13 @@ function addRingPoint(project: Project, edge: RingEdge, id: string): Project {
   if (inner.length >= MIN_POINT_COUNT || !canAddPoint(project)) {
     return project;
   }
+  const distance = Math.min(
+    POINT_DISTANCE * edge.radius,
+    getCoreRadius(edge.radius),
+  );
   const position = findMaxBy(
     POINT_DIRECTIONS.map(direction =>
-      addVector(edge.center, direction, POINT_DISTANCE * edge.radius),
+      addVector(edge.center, direction, distance),
     ),
     candidate => Math.min(...inner.map(point => getDistance(point, candidate))),
   );
