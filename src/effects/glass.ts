@@ -32,7 +32,7 @@ const parameters = {
     appliesWhen: { key: 'style', values: [FLUTED_STYLE, RIPPLED_STYLE] },
   },
   strength: createPercentParameter('Strength', 0.5),
-  light: createPercentParameter('Edge light', 0.5),
+  light: createPercentParameter('Light', 0.5),
 };
 type Key = keyof typeof parameters;
 

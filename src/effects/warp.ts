@@ -36,9 +36,7 @@ void applyWave(inout float2 position, inout float2x2 edges, float4 wave) {
 
 void displaceTexel(inout float2 position, inout float2x2 edges) {
   ${unrollLoop(WAVE_COUNT, index => `applyWave(position, edges, waves[${index}]);`)}
-  float2 slopes = getOverscanSlopes(position);
-  edges = float2x2(edges[0] * slopes, edges[1] * slopes);
-  position = compressOverscan(position);
+  compressTexel(position, edges);
 }
 
 float4 getColor(float2 position, float4 inputColor) {

@@ -20,25 +20,25 @@ float getEdgeCoverage(float depth, float2 normal) {
 `;
 
 /** Each defines `getAreaCoverage`: 1 inside the area and 0 outside. */
-const COVERAGE_SOURCES: Record<LayerBlend['shape'], string> = {
+const COVERAGE_SOURCES: Record<
+  Exclude<LayerBlend['shape'], 'empty'>,
+  string
+> = {
   whole: `
 float getAreaCoverage(float2 position) {
   return 1;
 }
 `,
-  empty: `
-float getAreaCoverage(float2 position) {
-  return 0;
-}
-`,
   half: `${AREA_DECLARATIONS}
 float getAreaCoverage(float2 position) {
-  return getEdgeCoverage(dot(position - areaCenter, areaNormal), areaNormal);
+  float2 normal = areaNormal;
+  return getEdgeCoverage(dot(position - areaCenter, normal), normal);
 }
 `,
   band: `${AREA_DECLARATIONS}
 float getAreaCoverage(float2 position) {
-  return getEdgeCoverage(areaRadius - abs(dot(position - areaCenter, areaNormal)), areaNormal);
+  float2 normal = areaNormal;
+  return getEdgeCoverage(areaRadius - abs(dot(position - areaCenter, normal)), normal);
 }
 `,
   circle: `${AREA_DECLARATIONS}
@@ -51,15 +51,25 @@ float getAreaCoverage(float2 position) {
 };
 
 /**
- * Defines `getBlendedColor`. `inputExpression` gives the pass's `inputColor`,
- * and may use `position`, `base` and `strength`.
+ * Defines `getBlendedColor`. `inputExpression` gives the pass's `inputColor`, and
+ * may use `position` and `strength`. Without it, the input is the base.
  */
 export function buildBlendSource(
   { shape, baseIndex }: LayerBlend,
-  inputExpression: string,
+  inputExpression: string | undefined,
   canReadBaseOnce: boolean,
 ): string {
   'worklet';
+  const readBase = canReadBaseOnce
+    ? `readOnce${baseIndex}(position)`
+    : `getOutput${baseIndex}(position, footprint)`;
+  if (shape === 'empty') {
+    return `
+float4 getBlendedColor(float2 position) {
+  return ${readBase};
+}
+`;
+  }
   // A cross-fade of a displaced picture is a double image, so a feather weakens
   // the effect itself, down to `minStrength`.
   return `${COVERAGE_SOURCES[shape]}
@@ -68,16 +78,19 @@ uniform float2 coverageRange;
 uniform float minStrength;
 
 float4 getBlendedColor(float2 position) {
-  float4 base = ${canReadBaseOnce ? `readOnce${baseIndex}(position)` : `getOutput${baseIndex}(position, footprint)`};
-  float areaCoverage = getAreaCoverage(position);
-  if (areaCoverage == 0) {
-    return base;
-  }
-  float coverage = saturate((areaCoverage - coverageRange.x) / (coverageRange.y - coverageRange.x));
+  float2 range = coverageRange;
+  float coverage = saturate((getAreaCoverage(position) - range.x) / (range.y - range.x));
   float strength = max(coverage, minStrength);
-  float4 inputColor = ${inputExpression};
-  float4 color = mix(inputColor, getColor(position, inputColor), strength);
-  return mix(base, color, layerOpacity * coverage / strength);
+  float weight = layerOpacity * (coverage < strength ? coverage / strength : sign(coverage));
+  float4 color = float4(0);
+  if (${inputExpression ? 'weight < 1' : 'true'}) {
+    color = ${readBase};
+  }
+  if (weight > 0) {
+    float4 inputColor = ${inputExpression ?? 'color'};
+    color = mix(color, mix(inputColor, getColor(position, inputColor), strength), weight);
+  }
+  return color;
 }
 `;
 }

@@ -23,18 +23,28 @@ const DITHER_PHASE_STEP = 24;
  * passes its own parameter to `eval`. Such inputs are evaluated in pixels, and
  * all others in artwork units.
  */
-export function hasDirectInputs({ isFinal, passes }: Draw): boolean {
+export function hasDirectInputs({ isFinal, passes, inputs }: Draw): boolean {
   'worklet';
-  return isFinal && !passes.some(pass => pass.isDisplacing || pass.sampleCount);
+  // Of the stored passes, only the small pass below a detail covers the outermost texels of a working surface.
+  const isCovered =
+    isFinal || (inputs.length === 1 && passes[0]?.detail !== undefined);
+  return (
+    isCovered && !passes.some(pass => pass.isDisplacing || pass.sampleCount)
+  );
 }
 
-function buildFinalMain(draw: Draw): string {
+function buildDirectReads(draw: Draw): string {
   'worklet';
   const directReads = hasDirectInputs(draw)
     ? draw.inputs.map(
         ({ index }) => `directTexel${index} = image${index}.eval(texel);`,
       )
     : [];
+  return directReads.join(' ');
+}
+
+function buildFinalMain(draw: Draw): string {
+  'worklet';
   return `
 uniform float2 gridOrigin;
 uniform float pixelSize;
@@ -42,17 +52,21 @@ uniform float pixelSize;
 half4 main(float2 texel) {
   halfExtent = -gridOrigin;
   float size = pixelSize;
-  ${directReads.join(' ')}
+  ${buildDirectReads(draw)}
   float4 color = getOutput${draw.outputIndex}(texel * size - halfExtent, float2x2(size));
   return ditherToLevels(color, texel, 0) * (1.0 / 255);
 }
 `;
 }
 
-function buildStoringMain({ grid, outputIndex }: Draw): string {
+function buildStoringMain(draw: Draw): string {
   'worklet';
-  // The outermost texels of an unrotated grid lie just past the overscan, where its inputs end.
-  const drawnPosition = grid.axis ? 'position' : 'clampToOverscan(position)';
+  const { grid, outputIndex } = draw;
+  // The outermost texels of an unrotated grid lie just past the overscan, where sampled inputs end.
+  const drawnPosition =
+    grid.axis || hasDirectInputs(draw)
+      ? 'position'
+      : 'clampToOverscan(position)';
   return `
 uniform float2 gridOrigin;
 uniform float2x2 texelAxes;
@@ -61,6 +75,7 @@ uniform float ditherPhase;
 half4 main(float2 texel) {
   halfExtent = -gridOrigin;
   float2x2 axes = texelAxes;
+  ${buildDirectReads(draw)}
   float2 position = axes * texel - halfExtent;
   float4 color = getOutput${outputIndex}(${drawnPosition}, axes);
   return encodeResidual(ditherToLevels(color, texel, ditherPhase), color) * (1.0 / 255);
@@ -95,16 +110,15 @@ export function buildDrawShader(draw: Draw, isOpaque: boolean): string {
 }
 
 /** Returns a string that is equal for two draws only if their shaders are, and is quicker to build. */
-export function getShaderKey(
-  { passes, inputs, isFinal }: Draw,
-  isOpaque: boolean,
-): string {
+export function getShaderKey(draw: Draw, isOpaque: boolean): string {
   'worklet';
+  const { passes, inputs, grid, isFinal } = draw;
+  const flags = [isFinal, isOpaque, !grid.axis, hasDirectInputs(draw)];
   const passKeys = passes.map(
-    ({ index, axis, blend, source }) =>
-      `${index} ${!axis} ${blend?.shape} ${blend?.baseIndex} ${source}`,
+    ({ index, blend, source }) =>
+      `${index} ${blend?.shape} ${blend?.baseIndex} ${source}`,
   );
-  return `${isFinal} ${isOpaque} ${JSON.stringify(inputs)} ${passKeys.join('')}`;
+  return JSON.stringify([flags, inputs]) + passKeys.join('');
 }
 
 export function getDrawUniforms(

@@ -49,6 +49,11 @@ export function listReadExtents(
       padding + 1 / Math.min(x, MIN_FITTING_DENSITY),
       padding + 1 / Math.min(y, MIN_FITTING_DENSITY),
     );
+    if (pass.detail) {
+      // The small pass below it is read directly, also from the texels just past the overscan.
+      extents[index - 1] = drawn;
+      continue;
+    }
     const changed = blend?.extent ? clampExtent(blend.extent, drawn) : drawn;
     const sampled = expandExtent(
       changed,

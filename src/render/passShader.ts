@@ -18,19 +18,24 @@ float2 clampToOverscan(float2 position) {
   return clamp(position, -limit, limit);
 }
 
+float2 getOverscanScale(float2 excess) {
+  return inversesqrt(1 + excess * excess / (OVERSCAN * OVERSCAN));
+}
+
 // Compresses everything outside the artwork into the overscan. A large
 // displacement would otherwise show a crease where sampling is clamped.
 float2 compressOverscan(float2 position) {
   float2 inside = clamp(position, -halfExtent, halfExtent);
-  float2 excess = position - inside;
-  return inside + excess * inversesqrt(1 + excess * excess / (OVERSCAN * OVERSCAN));
+  return mix(inside, position, getOverscanScale(position - inside));
 }
 
-// The derivative of \`compressOverscan\` on each axis.
-float2 getOverscanSlopes(float2 position) {
-  float2 excess = position - clamp(position, -halfExtent, halfExtent);
-  float2 scale = inversesqrt(1 + excess * excess / (OVERSCAN * OVERSCAN));
-  return scale * scale * scale;
+// Applies \`compressOverscan\` to a texel and its two edges.
+void compressTexel(inout float2 position, inout float2x2 edges) {
+  float2 inside = clamp(position, -halfExtent, halfExtent);
+  float2 scale = getOverscanScale(position - inside);
+  float2 slopes = scale * scale * scale;
+  edges = float2x2(edges[0] * slopes, edges[1] * slopes);
+  position = mix(inside, position, scale);
 }
 `;
 
@@ -63,12 +68,11 @@ float4 sampleDisplaced(float2 position, float strength) {
 `;
 }
 
-function getInputExpression({ index, isDisplacing, blend }: FramePass): string {
+function getInputExpression({ isDisplacing, blend }: FramePass): string {
   'worklet';
-  if (isDisplacing) {
-    return `sampleDisplaced(position, ${blend ? 'strength' : '1'})`;
-  }
-  return blend?.baseIndex === index - 1 ? 'base' : 'sampleInput(position)';
+  return isDisplacing
+    ? `sampleDisplaced(position, ${blend ? 'strength' : '1'})`
+    : 'sampleInput(position)';
 }
 
 /** Returns the name that a declaration of the pass at `passIndex` has in a shader. */
@@ -95,6 +99,7 @@ export function buildPassSource(
   'worklet';
   const { index, source, isDisplacing, blend } = pass;
   const inputExpression = getInputExpression(pass);
+  const isInputBase = !isDisplacing && blend?.baseIndex === index - 1;
   const passSource = `${FOOTPRINT_DECLARATIONS}
 // \`position\` must lie within the overscan, unless the input pass has an \`axis\`.
 float4 sampleInput(float2 position) {
@@ -102,7 +107,7 @@ float4 sampleInput(float2 position) {
 }
 ${source}
 ${isDisplacing ? buildDisplacementSource(index - 1) : ''}
-${blend ? buildBlendSource(blend, inputExpression, canReadBaseOnce) : ''}
+${blend ? buildBlendSource(blend, isInputBase ? undefined : inputExpression, canReadBaseOnce) : ''}
 float4 getPassColor(float2 position, float2x2 outputFootprint) {
   footprint = outputFootprint;
   return ${blend ? 'getBlendedColor(position)' : `getColor(position, ${inputExpression})`};

@@ -19,7 +19,9 @@ interface RunContext extends DrawContext {
 function replaceDetailPass(draw: Draw, replacement: ShaderPass): Draw {
   'worklet';
   const passes = draw.passes.map(pass =>
-    pass.detail ? { ...replacement, index: pass.index } : pass,
+    pass.detail
+      ? { ...replacement, index: pass.index, detail: pass.detail }
+      : pass,
   );
   return { ...draw, passes };
 }
