@@ -47,7 +47,10 @@ export function createMeshPass(
   const { xAxis, yAxis } = artworkToPlane;
   const planeSize = getPlaneSize(getCompositionAspect(design));
   // Large outputs get a finer field, which costs little beside their last pass.
-  const minResolution = 5 * Math.sqrt(Math.min(size.width, size.height));
+  // Folds get a finer one still, which narrows their strips.
+  const hasFolds = mesh.foldProfiles.length > 0;
+  const minResolution =
+    (hasFolds ? 5 : 3) * Math.sqrt(Math.min(size.width, size.height));
   const minScale = minResolution * getPixelsPerUnit(size);
   const densityX = Math.max(
     getMeshDensity(mesh, planeSize, xAxis),
@@ -86,7 +89,7 @@ export function createMeshPass(
     isGeneric: isDrawnOnce,
     density: Math.max(densityX, densityY),
     maxAxisDensity: { x: densityX, y: densityY },
-    detail: mesh.foldProfiles.length > 0 ? detail : undefined,
+    detail: hasFolds ? detail : undefined,
   };
 }
 
