@@ -86,6 +86,8 @@ export interface EffectDefinition<Key extends string = string> {
   createPasses(params: Record<Key, number>, context: PassContext): EffectPass[];
   /** True if the layer makes shapes of its own, which then travel with the design's motion. */
   isCarriedByMotion?(params: Record<Key, number>): boolean;
+  /** For an effect whose pattern can be as fine as a pixel: its cells per artwork unit. */
+  getPatternFrequency?(params: Record<Key, number>): number;
   /** For an effect that removes detail: lets the layers below it be drawn smaller. */
   getMaxInputDensity?(params: Record<Key, number>): number;
 }

@@ -1,4 +1,5 @@
 import type { ShaderPass } from '../shader/shaderPass';
+import { getItem } from '../utils/getItem';
 import type { EffectDefinition, PassContext } from './definition';
 import { addShift, getNoiseShift } from './layerLoop';
 import { NOISE_SHADER } from './noiseShader';
@@ -12,7 +13,6 @@ import {
   createDitherPass,
   createHalftonePass,
   createStipplePass,
-  getDitherInputDensity,
 } from './print/printPasses';
 
 /** In steps per second, at full intensity. */
@@ -22,6 +22,15 @@ export const FILM_STYLE = 0;
 const STIPPLE_STYLE = 1;
 const HALFTONE_STYLE = 2;
 const DITHER_STYLE = 3;
+
+/** In cells per artwork unit, indexed by style. */
+const FREQUENCY_RANGES = [
+  { finest: 1000, coarsest: 170 },
+  { finest: 720, coarsest: 90 },
+  { finest: 150, coarsest: 14 },
+  { finest: 380, coarsest: 40 },
+];
+const DITHER_INPUT_TEXELS_PER_CELL = 2;
 
 const parameters = {
   style: createChoiceParameter(
@@ -77,17 +86,22 @@ float4 getColor(float2 position, float4 inputColor) {
 }
 `;
 
+function getPatternFrequency({ style, size }: Record<Key, number>): number {
+  'worklet';
+  const { finest, coarsest } = getItem(FREQUENCY_RANGES, style);
+  return lerpExponential(finest, coarsest, size);
+}
+
 function createFilmPass(
   params: Record<Key, number>,
   context: PassContext,
 ): ShaderPass {
   'worklet';
-  const frequency = lerpExponential(1000, 170, params.size);
   const amplitude = 0.42 * params.amount;
   const pass = {
     source: FILM_SOURCE,
     uniforms: {
-      frequency,
+      frequency: getPatternFrequency(params),
       lumaAmplitude: amplitude * (1 - 0.35 * params.color),
       chromaAmplitude: amplitude * 1.2 * params.color,
     },
@@ -105,13 +119,14 @@ function createPasses(
   context: PassContext,
 ): ShaderPass[] {
   'worklet';
+  const printParams = { ...params, frequency: getPatternFrequency(params) };
   switch (params.style) {
     case STIPPLE_STYLE:
-      return [createStipplePass(params, context)];
+      return [createStipplePass(printParams, context)];
     case HALFTONE_STYLE:
-      return [createHalftonePass(params, context)];
+      return [createHalftonePass(printParams, context)];
     case DITHER_STYLE:
-      return [createDitherPass(params, context)];
+      return [createDitherPass(printParams, context)];
     default:
       return [createFilmPass(params, context)];
   }
@@ -120,7 +135,7 @@ function createPasses(
 function getMaxInputDensity(params: Record<Key, number>): number {
   'worklet';
   return params.style === DITHER_STYLE
-    ? getDitherInputDensity(params)
+    ? DITHER_INPUT_TEXELS_PER_CELL * getPatternFrequency(params)
     : Infinity;
 }
 
@@ -131,5 +146,6 @@ export const grain: EffectDefinition<Key> = {
   canAnimate: true,
   prefersHardEdge: true,
   createPasses,
+  getPatternFrequency,
   getMaxInputDensity,
 };

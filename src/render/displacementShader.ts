@@ -4,20 +4,29 @@ import {
   type Displacement,
 } from '../composition/animate/displacement';
 import { MOTION_DEFINITIONS } from '../motion/registry';
+import type { PassProgram } from '../shader/shaderPass';
+import type { AffineTransform } from '../utils/affineTransform';
 
 /** Fills the second half of a vector of pinned points. It is too far away to have any weight. */
 const DISTANT_POINT = { x: 1e4, y: 1e4 };
-/** In plane units. A pixel of a zoomed view is too small a step for 32-bit differences. */
+/** In the field's units. A pixel of a zoomed view is too small a step for 32-bit differences. */
 const DERIVATIVE_STEP = 0.001;
 
 const RESTING_SOURCE = `
-void moveToRest(inout float2 plane, inout float2x2 pixelAxes) {}
+void moveToRest(inout float2 position, inout float2x2 edges) {}
 `;
 
-const PIXEL_AXES_STATEMENT = `
-  pixelAxes = float2x2(
-    getRestPosition(plane + float2(${DERIVATIVE_STEP}, 0)) - rest,
-    getRestPosition(plane + float2(0, ${DERIVATIVE_STEP})) - rest) * pixelAxes * ${1 / DERIVATIVE_STEP};`;
+const EDGES_STATEMENT = `
+  float2x2 slopes = ${1 / DERIVATIVE_STEP} * float2x2(
+    getOffset(fieldPosition + float2(${DERIVATIVE_STEP}, 0)) - offset,
+    getOffset(fieldPosition + float2(0, ${DERIVATIVE_STEP})) - offset);
+  edges -= toArtwork * slopes * toField * edges;`;
+
+const FREE_OFFSET_SOURCE = `
+float2 getOffset(float2 fieldPosition) {
+  return getFieldOffset(fieldPosition);
+}
+`;
 
 const WEIGHT_SHADER = `
 float getAnchorWeight(float distance) {
@@ -55,7 +64,7 @@ float3 getRingTerm(float2 plane, float3 ring, float4 motion) {
 }
 `;
 
-/** A pin or a ring, as a statement of `getRestPosition` and the uniform that it reads. */
+/** A pin or a ring, as a statement of `getOffset` and the uniform that it reads. */
 interface Anchor {
   vectors: number[][];
   buildStatement: (uniformName: string) => string;
@@ -107,58 +116,78 @@ function listAnchors({ pins, rings }: Displacement): Anchor[] {
   return [...pointPairs, ...pinnedCurves, ...pinnedRings, ...movedRings];
 }
 
-/**
- * Returns SkSL that defines `moveToRest`, which replaces a position in plane
- * units by its resting position and, if `hasPixelAxes`, the edges of a pixel by
- * theirs. With a `displacement` it also defines `getRestPosition`.
- */
-export function buildDisplacementShader(
-  displacement: Displacement | undefined,
-  hasPixelAxes: boolean,
-): string {
+/** Returns a program that defines `getOffset`, in the field's units. It must match `getRestPosition`. */
+function createOffsetProgram(displacement: Displacement): PassProgram {
   'worklet';
-  if (!displacement) {
-    return RESTING_SOURCE;
-  }
   const anchors = listAnchors(displacement);
+  if (anchors.length === 0) {
+    return { source: FREE_OFFSET_SOURCE, uniforms: {} };
+  }
+  const { field, fieldWeight } = displacement;
+  const uniforms: Uniforms = {
+    fieldPlacement: [field.focus.x, field.focus.y, field.unit, fieldWeight],
+  };
+  anchors.forEach(({ vectors }, index) => {
+    uniforms[`anchor${index}`] = vectors.flat();
+  });
   const declarations = anchors.map(
     ({ vectors }, index) => `uniform float4 anchor${index}[${vectors.length}];`,
   );
   const statements = anchors.map(({ buildStatement }, index) =>
     buildStatement(`anchor${index}`),
   );
-  return `
-${MOTION_DEFINITIONS[displacement.field.style].source}
-${WEIGHT_SHADER}
+  const source = `${WEIGHT_SHADER}
 uniform float4 fieldPlacement;  // focus, unit, weight
 ${declarations.join('\n')}
 
-float2 getRestPosition(float2 plane) {
+float2 getOffset(float2 fieldPosition) {
   float4 placement = fieldPlacement;
-  float2 freeOffset = placement.z * getFieldOffset((plane - placement.xy) / placement.z);
-  float3 sum = float3(freeOffset, 1) * placement.w;
+  float2 plane = placement.xy + placement.z * fieldPosition;
+  float3 sum = float3(placement.z * getFieldOffset(fieldPosition), 1) * placement.w;
   float pinSum = 0;
   ${statements.join('\n  ')}
-  return plane - sum.xy / (sum.z + sqrt(pinSum));
-}
-
-void moveToRest(inout float2 plane, inout float2x2 pixelAxes) {
-  float2 rest = getRestPosition(plane);
-  ${hasPixelAxes ? PIXEL_AXES_STATEMENT : ''}
-  plane = rest;
+  return sum.xy / (placement.z * (sum.z + sqrt(pinSum)));
 }
 `;
+  return { source, uniforms };
 }
 
-export function getDisplacementUniforms(displacement: Displacement): Uniforms {
+/**
+ * Returns a program that defines `moveToRest`, which replaces a position in artwork
+ * units by its resting position and, if `isMovingEdges`, the edges of its texel by theirs.
+ */
+export function createDisplacementProgram(
+  displacement: Displacement | undefined,
+  artworkToPlane: AffineTransform,
+  isMovingEdges: boolean,
+): PassProgram {
   'worklet';
-  const { field, fieldWeight } = displacement;
-  const uniforms: Uniforms = {
-    ...field.uniforms,
-    fieldPlacement: [field.focus.x, field.focus.y, field.unit, fieldWeight],
+  if (!displacement) {
+    return { source: RESTING_SOURCE, uniforms: {} };
+  }
+  const { xAxis, yAxis, origin } = artworkToPlane;
+  const { style, focus, unit, uniforms } = displacement.field;
+  const offsetProgram = createOffsetProgram(displacement);
+  const toFieldUnits = (length: number) => length / unit;
+  return {
+    source: `${MOTION_DEFINITIONS[style].source}${offsetProgram.source}
+uniform float2x2 artworkToField;
+uniform float2 fieldOrigin;
+
+void moveToRest(inout float2 position, inout float2x2 edges) {
+  float2x2 toField = artworkToField;
+  float2x2 toArtwork = inverse(toField);
+  float2 fieldPosition = toField * position + fieldOrigin;
+  float2 offset = getOffset(fieldPosition);
+  ${isMovingEdges ? EDGES_STATEMENT : ''}
+  position -= toArtwork * offset;
+}
+`,
+    uniforms: {
+      ...uniforms,
+      ...offsetProgram.uniforms,
+      artworkToField: [xAxis.x, xAxis.y, yAxis.x, yAxis.y].map(toFieldUnits),
+      fieldOrigin: [origin.x - focus.x, origin.y - focus.y].map(toFieldUnits),
+    },
   };
-  listAnchors(displacement).forEach(({ vectors }, index) => {
-    uniforms[`anchor${index}`] = vectors.flat();
-  });
-  return uniforms;
 }

@@ -10,10 +10,8 @@ import { resolveEffectParams } from '../effects/resolveEffectParams';
 import { getHalfExtent, getPixelsPerUnit } from '../shader/artworkUnits';
 import type { ShaderPass } from '../shader/shaderPass';
 import { invertTransform } from '../utils/affineTransform';
-import {
-  buildDisplacementShader,
-  getDisplacementUniforms,
-} from './displacementShader';
+import type { Size } from '../utils/geometry';
+import { createDisplacementProgram } from './displacementShader';
 import { listFramePasses, type FramePass } from './framePasses';
 import { isBlended } from './layerBlend';
 import { createMeshPass, hasEdgeAtlas } from './mesh/meshPass';
@@ -27,23 +25,15 @@ import { countUniformVectors } from './uniformCount';
 
 /** OpenGL ES 3 guarantees 224. The rest is left for the uniforms that every shader has. */
 const MAX_MESH_VECTOR_COUNT = 216;
+/** In pixels. Interpolation weakens a pattern of this period by 5% at most. */
+const MIN_RESAMPLED_PERIOD = 10;
 
 function buildDisplaceSource(isInputExtended: boolean): string {
   'worklet';
   return `
-uniform float2x2 artworkToPlane;
-uniform float2 planeOrigin;
-
 float4 getColor(float2 position, float4 inputColor) {
-  float2x2 toPlane = artworkToPlane;
-  float2 origin = planeOrigin;
-  float2x2 toArtwork = inverse(toPlane);
-  float2 plane = toPlane * position + origin;
-  float2x2 pixelAxes = toPlane * footprint;
-  moveToRest(plane, pixelAxes);
-  footprint = toArtwork * pixelAxes;
-  float2 rest = toArtwork * (plane - origin);
-  return sampleInput(${isInputExtended ? 'rest' : 'compressOverscan(rest)'});
+  moveToRest(position, footprint);
+  return sampleInput(${isInputExtended ? 'position' : 'compressOverscan(position)'});
 }
 `;
 }
@@ -61,19 +51,15 @@ function createDisplacementPass(
   { density, maxAxisDensity, axis }: ShaderPass,
 ): ShaderPass {
   'worklet';
-  const { xAxis, yAxis, origin } = invertTransform(
-    getArtworkTransform(request.design, request.size),
+  // Moving the footprint triples the displacement's cost, so only a still does.
+  const { source, uniforms } = createDisplacementProgram(
+    displacement,
+    invertTransform(getArtworkTransform(request.design, request.size)),
+    !request.isPlayback,
   );
   return {
-    // Moving the footprint triples the displacement's cost, so only a still does.
-    source:
-      buildDisplacementShader(displacement, !request.isPlayback) +
-      buildDisplaceSource(axis !== undefined),
-    uniforms: {
-      ...getDisplacementUniforms(displacement),
-      artworkToPlane: [xAxis.x, xAxis.y, yAxis.x, yAxis.y],
-      planeOrigin: origin,
-    },
+    source: source + buildDisplaceSource(axis !== undefined),
+    uniforms,
     sampleRadius: getMaxOffset(request),
     sampleCount: 1,
     density,
@@ -103,6 +89,16 @@ function countCarriedLayers(
   return warpFlags.lastIndexOf(true) + 1;
 }
 
+function canResampleLayer(layer: EffectLayer, size: Size): boolean {
+  'worklet';
+  const { getPatternFrequency } = EFFECTS[layer.type];
+  const frequency = getPatternFrequency?.(resolveEffectParams(layer)) ?? 0;
+  return (
+    !layer.animated &&
+    getPixelsPerUnit(size) >= MIN_RESAMPLED_PERIOD * frequency
+  );
+}
+
 /** Returns whether the frames of a playback can share one stored resting picture. */
 function canStoreRestingPicture(
   request: FrameRequest,
@@ -115,15 +111,11 @@ function canStoreRestingPicture(
   }
   const { width, height } = request.region ?? size;
   const margin = (getMaxOffset(request) + OVERSCAN) * getPixelsPerUnit(size);
-  // Interpolating stored grain would weaken it.
   return (
     Math.max(width, height) + 2 * margin <= MAX_SURFACE_EDGE &&
-    !design.effects
+    design.effects
       .slice(0, carriedCount)
-      .some(
-        ({ visible, animated, type }) =>
-          visible && (animated || type === 'grain'),
-      )
+      .every(layer => !layer.visible || canResampleLayer(layer, size))
   );
 }
 

@@ -88,7 +88,7 @@ function getPinWeight(pins: Pins, position: Position): number {
   return Math.sqrt(squaredSum);
 }
 
-/** Returns the resting position of what is shown at `position`. Must match `getRestPosition` in the shader. */
+/** Returns the resting position of what is shown at `position`. Must match `getOffset` in the shader. */
 export function getRestPosition(
   { field, pins, rings, fieldWeight }: Displacement,
   position: Position,

@@ -8,7 +8,7 @@ import {
   getSlide,
   getStepIndex,
 } from '../layerLoop';
-import { getDirection, lerpExponential } from '../parameters';
+import { getDirection } from '../parameters';
 import { DITHER_SOURCE } from './ditherShader';
 import { selectInks } from './inks';
 import { buildPrintSource } from './printShader';
@@ -25,14 +25,12 @@ const HALFTONE_SLIDE = 0.3;
 const DITHER_STEP_LENGTH = 2;
 /** The steps after which the 8 × 8 matrix repeats. */
 const DITHER_CYCLE_STEP_COUNT = 4;
-const DITHER_INPUT_TEXELS_PER_CELL = 2;
-
-type PrintParams = Record<'shape' | 'size' | 'angle' | 'spread', number>;
 
 /** `frequency` is in cells per artwork unit. */
+type PrintParams = Record<'shape' | 'frequency' | 'angle' | 'spread', number>;
+
 function createPrintPass(
   screenSource: string,
-  frequency: number,
   params: PrintParams,
   { getPalette }: PassContext,
 ): ShaderPass {
@@ -42,7 +40,7 @@ function createPrintPass(
     source: buildPrintSource(screenSource, inks.length),
     uniforms: {
       inks,
-      frequency,
+      frequency: params.frequency,
       direction: getDirection(params.angle),
       minInkRatio: lerp(0.92, 0.04, Math.sqrt(params.spread)),
     },
@@ -57,8 +55,7 @@ export function createStipplePass(
   context: PassContext,
 ): ShaderPass {
   'worklet';
-  const frequency = lerpExponential(720, 90, params.size);
-  const pass = createPrintPass(STIPPLE_SOURCE, frequency, params, context);
+  const pass = createPrintPass(STIPPLE_SOURCE, params, context);
   return addShift(pass, context.loop, loop =>
     getNoiseShift(loop, STIPPLE_STEP_RATE),
   );
@@ -69,23 +66,12 @@ export function createHalftonePass(
   context: PassContext,
 ): ShaderPass {
   'worklet';
-  const frequency = lerpExponential(150, 14, params.size);
   const source = HALFTONE_SOURCES[params.shape] ?? DOTS_SOURCE;
-  const pass = createPrintPass(source, frequency, params, context);
+  const pass = createPrintPass(source, params, context);
   return addShift(pass, context.loop, loop => ({
     x: 0,
-    y: getSlide(loop, HALFTONE_SLIDE * frequency),
+    y: getSlide(loop, HALFTONE_SLIDE * params.frequency),
   }));
-}
-
-function getDitherFrequency({ size }: PrintParams): number {
-  'worklet';
-  return lerpExponential(380, 40, size);
-}
-
-export function getDitherInputDensity(params: PrintParams): number {
-  'worklet';
-  return DITHER_INPUT_TEXELS_PER_CELL * getDitherFrequency(params);
 }
 
 export function createDitherPass(
@@ -93,11 +79,10 @@ export function createDitherPass(
   context: PassContext,
 ): ShaderPass {
   'worklet';
-  const frequency = getDitherFrequency(params);
   const pass = {
-    ...createPrintPass(DITHER_SOURCE, frequency, params, context),
+    ...createPrintPass(DITHER_SOURCE, params, context),
     isDisplacing: true,
-    sampleRadius: 1 / frequency,
+    sampleRadius: 1 / params.frequency,
   };
   return addShift(pass, context.loop, loop => {
     const cycleCount = countSteps(

@@ -5,10 +5,7 @@ import { getHalfExtent } from '../../shader/artworkUnits';
 import type { PassProgram } from '../../shader/shaderPass';
 import type { AffineTransform } from '../../utils/affineTransform';
 import type { Position, Size } from '../../utils/geometry';
-import {
-  buildDisplacementShader,
-  getDisplacementUniforms,
-} from '../displacementShader';
+import { createDisplacementProgram } from '../displacementShader';
 
 /** Where the plane of the mesh lies on the artwork. */
 export interface MeshPlacement {
@@ -39,22 +36,25 @@ export function placeMeshProgram(
 ): PassProgram {
   'worklet';
   const { xAxis, yAxis, origin } = artworkToPlane;
+  const motion = createDisplacementProgram(
+    displacement,
+    artworkToPlane,
+    isAntialiased,
+  );
   return {
-    source: `${source}
-${buildDisplacementShader(displacement, isAntialiased)}
+    source: `${source}${motion.source}
 uniform float2x2 artworkToPlane;
 uniform float2 planeOrigin;
 
 float4 getColor(float2 position, float4 inputColor) {
-  float2x2 pixelAxes = ${isAntialiased ? 'artworkToPlane * footprint' : 'float2x2(1e-6)'};
-  float2 plane = artworkToPlane * position + planeOrigin;
-  moveToRest(plane, pixelAxes);
-  return getMeshColor(plane, pixelAxes);
+  moveToRest(position, footprint);
+  float2x2 toPlane = artworkToPlane;
+  return getMeshColor(toPlane * position + planeOrigin, ${isAntialiased ? 'toPlane * footprint' : 'float2x2(1e-6)'});
 }
 `,
     uniforms: {
       ...uniforms,
-      ...(displacement && getDisplacementUniforms(displacement)),
+      ...motion.uniforms,
       artworkToPlane: [xAxis.x, xAxis.y, yAxis.x, yAxis.y],
       planeOrigin: origin,
     },

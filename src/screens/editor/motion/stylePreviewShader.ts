@@ -1,16 +1,11 @@
 import type { Uniforms } from '@shopify/react-native-skia';
-import {
-  createDisplacement,
-  type Displacement,
-} from '../../../composition/animate/displacement';
+import { createDisplacement } from '../../../composition/animate/displacement';
 import { getPlaneTransform } from '../../../composition/planeUnits';
 import { INTENSITY_RANGE } from '../../../document/limits';
 import type { Design } from '../../../document/types';
 import type { MotionStyle } from '../../../motion/registry';
-import {
-  buildDisplacementShader,
-  getDisplacementUniforms,
-} from '../../../render/displacementShader';
+import { createDisplacementProgram } from '../../../render/displacementShader';
+import type { PassProgram } from '../../../shader/shaderPass';
 import { invertTransform } from '../../../utils/affineTransform';
 import type { Rect } from '../../../utils/geometry';
 import { addVector } from '../../../utils/vector';
@@ -19,22 +14,22 @@ import { addVector } from '../../../utils/vector';
 
 const MAIN_SOURCE = `
 uniform shader still;
-uniform float2x2 viewToPlane;
-uniform float2 planeOrigin;
 
 half4 main(float2 position) {
-  float2 rest = getRestPosition(viewToPlane * position + planeOrigin);
-  return still.eval(inverse(viewToPlane) * (rest - planeOrigin));
+  float2 rest = position;
+  float2x2 edges = float2x2(1);
+  moveToRest(rest, edges);
+  return still.eval(rest);
 }
 `;
 
 /** `loopPhase` must not be a whole number. A small picture needs the full intensity to show its style. */
-function createPreviewDisplacement(
+function createPreviewProgram(
   design: Design,
   style: MotionStyle,
   rect: Rect,
   loopPhase: number,
-): Displacement {
+): PassProgram {
   'worklet';
   const motion = {
     ...design.motion,
@@ -51,7 +46,12 @@ function createPreviewDisplacement(
   if (!displacement) {
     throw new Error(`loopPhase must not be an integer, got ${loopPhase}`);
   }
-  return displacement;
+  const planeToRect = getPlaneTransform(design, rect);
+  const viewToPlane = invertTransform({
+    ...planeToRect,
+    origin: addVector(planeToRect.origin, rect),
+  });
+  return createDisplacementProgram(displacement, viewToPlane, false);
 }
 
 /** The source depends on the design's pins and rings, and not on the time. */
@@ -60,8 +60,7 @@ export function buildPreviewShader(
   style: MotionStyle,
   rect: Rect,
 ): string {
-  const displacement = createPreviewDisplacement(design, style, rect, 0.5);
-  return buildDisplacementShader(displacement, false) + MAIN_SOURCE;
+  return createPreviewProgram(design, style, rect, 0.5).source + MAIN_SOURCE;
 }
 
 /** `rect` is where the still lies on the view. */
@@ -72,16 +71,5 @@ export function getPreviewUniforms(
   loopPhase: number,
 ): Uniforms {
   'worklet';
-  const planeToRect = getPlaneTransform(design, rect);
-  const { xAxis, yAxis, origin } = invertTransform({
-    ...planeToRect,
-    origin: addVector(planeToRect.origin, rect),
-  });
-  return {
-    ...getDisplacementUniforms(
-      createPreviewDisplacement(design, style, rect, loopPhase),
-    ),
-    viewToPlane: [xAxis.x, xAxis.y, yAxis.x, yAxis.y],
-    planeOrigin: origin,
-  };
+  return createPreviewProgram(design, style, rect, loopPhase).uniforms;
 }
