@@ -1,3 +1,4 @@
+import { average, rgb } from 'culori';
 import fc from 'fast-check';
 import { getFoldDistance } from '../../src/composition/foldEdge';
 import { createCurve, createRing } from '../support/folds';
@@ -70,7 +71,12 @@ it('two crossing folds confine each of four colours to its quadrant', () => {
   });
 });
 
-it('a pixel on a sharp edge that crosses a soft one is the mean of its two sides', () => {
+function mixGrayLevels(...levels) {
+  const grays = levels.map(level => `rgb(${level} ${level} ${level})`);
+  return Math.round(255 * rgb(average(grays, 'oklab')).g);
+}
+
+it('a pixel on a sharp edge that crosses a soft one is the OKLab mean of its two sides', () => {
   const design = createDesign(
     [
       [0.4, 0.1, '#404040'],
@@ -87,12 +93,11 @@ it('a pixel on a sharp edge that crosses a soft one is the mean of its two sides
   const [left, edge, right] = [0, 1, 2].map(x =>
     cropImage(image, { x, y: 0, width: 1, height: 400 }),
   );
-  const pixels = left.pixels.map(
-    (level, index) => (level + right.pixels[index]) / 2,
+  const pixels = left.pixels.map((level, index) =>
+    mixGrayLevels(level, right.pixels[index]),
   );
 
-  // The sides are mixed in OKLab, which departs a little from the mean of their levels.
-  expect(compareImages(edge, { ...edge, pixels }).max).toBeLessThanOrEqual(3);
+  expect(compareImages(edge, { ...edge, pixels }).max).toBeLessThanOrEqual(2);
 });
 
 it('a side with no point continues the mesh, behind six folds too', () => {
