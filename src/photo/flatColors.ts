@@ -63,10 +63,18 @@ function findPeaks(colors: PackedRgb[], tolerance: number): PackedRgb[] {
       candidates.push(color);
     }
   }
+  // Only the colours with a similar red level can be near a candidate.
+  const colorsByRed = Array.from({ length: 256 }, (): PackedRgb[] => []);
+  colors.forEach(color => colorsByRed[color >> 16]?.push(color));
   return candidates.filter(candidate => {
+    const red = candidate >> 16;
+    const nearby = colorsByRed.slice(
+      Math.max(red - outerRadius, 0),
+      red + outerRadius + 1,
+    );
     let innerCount = 0;
     let outerCount = 0;
-    for (const color of colors) {
+    for (const color of nearby.flat()) {
       const distance = getRgbDistance(candidate, color);
       if (distance <= tolerance) {
         innerCount++;
@@ -163,7 +171,16 @@ export function findFlatColors(
   image: PixelBuffer,
   pixelIndices: number[],
 ): FlatColors | null {
-  for (const tolerance of [LOSSLESS_TOLERANCE, LOSSY_TOLERANCE]) {
+  // A photo has too many colours for exact matches to cover it.
+  const colorCount = new Set(pixelIndices.map(index => readRgb(image, index)))
+    .size;
+  const maxExactColorCount =
+    MAX_FLAT_COLOR_COUNT + (1 - MIN_FLAT_FRACTION) * pixelIndices.length;
+  const tolerances =
+    colorCount > maxExactColorCount
+      ? [LOSSY_TOLERANCE]
+      : [LOSSLESS_TOLERANCE, LOSSY_TOLERANCE];
+  for (const tolerance of tolerances) {
     // A regular pattern repeats the blends on its edges, which would pass as flat colours.
     const colors = pixelIndices
       .filter(index => !isTransition(image, index, tolerance))

@@ -52,11 +52,13 @@ export function mergeBins(bins: ColorBin[]): ColorBin {
   let a = 0;
   let b = 0;
   let weight = 0;
-  for (const bin of bins) {
-    l += bin.l * bin.weight;
-    a += bin.a * bin.weight;
-    b += bin.b * bin.weight;
-    weight += bin.weight;
+  for (let index = 0; index < bins.length; index++) {
+    const bin = bins[index] as ColorBin;
+    const binWeight = bin.weight;
+    l += bin.l * binWeight;
+    a += bin.a * binWeight;
+    b += bin.b * binWeight;
+    weight += binWeight;
   }
   return { l: l / weight, a: a / weight, b: b / weight, weight };
 }

@@ -1,10 +1,12 @@
 import { decodeGamma } from '../color/conversion';
 import type { PixelBuffer } from '../render/types';
-import type { Position } from '../utils/geometry';
 import type { ColorBin } from './lab';
 
-/** A visible pixel. `weight` is its opacity; `x` and `y` are fractions of the image. */
-export interface LabPixel extends ColorBin, Position {}
+/** A visible pixel. `weight` is its opacity. */
+export interface LabPixel extends ColorBin {
+  /** Counted in row-major order. */
+  pixelIndex: number;
+}
 
 const LINEAR_BY_BYTE = Array.from({ length: 256 }, (_, byte) =>
   decodeGamma(byte / 255),
@@ -25,29 +27,26 @@ export function convertImageToLab({
   height,
 }: PixelBuffer): LabPixel[] {
   const labPixels: LabPixel[] = [];
-  for (let row = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      const offset = (row * width + column) * 4;
-      const alpha = pixels[offset + 3] ?? 0;
-      if (alpha === 0) {
-        continue;
-      }
-      const r = LINEAR_BY_BYTE[pixels[offset] ?? 0] ?? 0;
-      const g = LINEAR_BY_BYTE[pixels[offset + 1] ?? 0] ?? 0;
-      const b = LINEAR_BY_BYTE[pixels[offset + 2] ?? 0] ?? 0;
-      // The rows of the sRGB to XYZ matrix, divided by the D65 white point.
-      const fx = applyLabCurve(0.433892 * r + 0.376224 * g + 0.189884 * b);
-      const fy = applyLabCurve(0.212639 * r + 0.715169 * g + 0.072192 * b);
-      const fz = applyLabCurve(0.01775 * r + 0.109448 * g + 0.872802 * b);
-      labPixels.push({
-        l: 116 * fy - 16,
-        a: 500 * (fx - fy),
-        b: 200 * (fy - fz),
-        weight: alpha / 255,
-        x: (column + 0.5) / width,
-        y: (row + 0.5) / height,
-      });
+  for (let pixelIndex = 0; pixelIndex < width * height; pixelIndex++) {
+    const offset = pixelIndex * 4;
+    const alpha = pixels[offset + 3] ?? 0;
+    if (alpha === 0) {
+      continue;
     }
+    const r = LINEAR_BY_BYTE[pixels[offset] ?? 0] ?? 0;
+    const g = LINEAR_BY_BYTE[pixels[offset + 1] ?? 0] ?? 0;
+    const b = LINEAR_BY_BYTE[pixels[offset + 2] ?? 0] ?? 0;
+    // The rows of the sRGB to XYZ matrix, divided by the D65 white point.
+    const fx = applyLabCurve(0.433892 * r + 0.376224 * g + 0.189884 * b);
+    const fy = applyLabCurve(0.212639 * r + 0.715169 * g + 0.072192 * b);
+    const fz = applyLabCurve(0.01775 * r + 0.109448 * g + 0.872802 * b);
+    labPixels.push({
+      l: 116 * fy - 16,
+      a: 500 * (fx - fy),
+      b: 200 * (fy - fz),
+      weight: alpha / 255,
+      pixelIndex,
+    });
   }
   return labPixels;
 }

@@ -1,13 +1,16 @@
 import { convertRgbToLab65 } from 'culori/fn';
 import type { Color } from '../color/types';
+import { addScaled } from '../utils/addScaled';
 import { findMaxBy, sumBy } from '../utils/aggregate';
-import type { Position } from '../utils/geometry';
+import type { Position, Size } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
-import { shareBins } from './kMeans';
+import { measureAffinities } from './kMeans';
+import type { Lab } from './lab';
 import type { LabPixel } from './labPixels';
 
 const BLOCKS_PER_EDGE = 12;
-const PIXEL_STRIDE = 3;
+/** About 14 a block. A cell's coverage is a mean over a dozen blocks. */
+const MAX_SAMPLE_COUNT = 2000;
 /** The distance, as a fraction of the image, at which a pixel counts an eighth. */
 const CELL_RADIUS = 0.15;
 /** In Lab units. Sharing pixels between similar swatches keeps noise from deciding a cell. */
@@ -17,25 +20,44 @@ interface Block extends Position {
   swatchWeights: number[];
 }
 
+/** Returns each swatch's share of the weight of `pixels`. */
+function sharePixels(pixels: LabPixel[], swatches: Lab[]): number[] {
+  const weights = swatches.map(() => 0);
+  const affinities: number[] = [];
+  for (const pixel of pixels) {
+    const weightPerAffinity =
+      pixel.weight /
+      measureAffinities(pixel, swatches, SHARING_RADIUS, affinities);
+    addScaled(weights, affinities, weightPerAffinity);
+  }
+  return weights;
+}
+
 /** Divides the image into blocks, and the weight of each block among the swatches. */
-function measureBlocks(pixels: LabPixel[], palette: Color[]): Block[] {
+function measureBlocks(
+  pixels: LabPixel[],
+  { width, height }: Size,
+  palette: Color[],
+): Block[] {
   const swatches = palette.map(({ r, g, b }) => convertRgbToLab65({ r, g, b }));
   const groups = Array.from(
     { length: BLOCKS_PER_EDGE ** 2 },
     (): LabPixel[] => [],
   );
-  for (let index = 0; index < pixels.length; index += PIXEL_STRIDE) {
+  // An odd stride reads other columns in each row of a 128-pixel image.
+  const stride = Math.ceil(pixels.length / MAX_SAMPLE_COUNT) | 1;
+  for (let index = 0; index < pixels.length; index += stride) {
     const pixel = getItem(pixels, index);
-    const row = Math.floor(pixel.y * BLOCKS_PER_EDGE);
-    const column = Math.floor(pixel.x * BLOCKS_PER_EDGE);
+    const x = ((pixel.pixelIndex % width) + 0.5) / width;
+    const y = (Math.floor(pixel.pixelIndex / width) + 0.5) / height;
+    const row = Math.floor(y * BLOCKS_PER_EDGE);
+    const column = Math.floor(x * BLOCKS_PER_EDGE);
     getItem(groups, row * BLOCKS_PER_EDGE + column).push(pixel);
   }
   return groups.map((group, index) => ({
     x: ((index % BLOCKS_PER_EDGE) + 0.5) / BLOCKS_PER_EDGE,
     y: (Math.floor(index / BLOCKS_PER_EDGE) + 0.5) / BLOCKS_PER_EDGE,
-    swatchWeights: shareBins(group, swatches, SHARING_RADIUS).map(
-      ({ weight }) => weight,
-    ),
+    swatchWeights: sharePixels(group, swatches),
   }));
 }
 
@@ -48,11 +70,12 @@ function measureCoverage(
   const weights = new Array<number>(swatchCount).fill(0);
   for (const { x, y, swatchWeights } of blocks) {
     // The falloff never reaches 0, so a transparent cell takes its neighbours' colour.
-    const falloff =
-      (CELL_RADIUS ** 2 + (x - center.x) ** 2 + (y - center.y) ** 2) ** -3;
-    swatchWeights.forEach((weight, index) => {
-      weights[index] = (weights[index] ?? 0) + weight * falloff;
-    });
+    const deltaX = x - center.x;
+    const deltaY = y - center.y;
+    const softDistance =
+      CELL_RADIUS * CELL_RADIUS + deltaX * deltaX + deltaY * deltaY;
+    const falloff = 1 / (softDistance * softDistance * softDistance);
+    addScaled(weights, swatchWeights, falloff);
   }
   const totalWeight = sumBy(weights, weight => weight);
   return weights.map(weight => weight / totalWeight);
@@ -65,10 +88,11 @@ function measureCoverage(
  */
 export function placeSwatches(
   pixels: LabPixel[],
+  imageSize: Size,
   palette: Color[],
   cellCenters: Position[],
 ): number[] {
-  const blocks = measureBlocks(pixels, palette);
+  const blocks = measureBlocks(pixels, imageSize, palette);
   const cells = cellCenters.map(center => {
     const coverage = measureCoverage(blocks, palette.length, center);
     return { coverage, swatchIndex: coverage.indexOf(Math.max(...coverage)) };

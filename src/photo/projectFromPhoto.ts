@@ -36,7 +36,7 @@ export function createProjectFromPhoto(
   const pixels = convertImageToLab(sample);
   const palette = extractPalette(pixels, swatchCount);
   const positions = getGridPositions(GRID_SIZE, GRID_SIZE);
-  const points = placeSwatches(pixels, palette, positions).map(
+  const points = placeSwatches(pixels, sample, palette, positions).map(
     (swatchIndex, index) => ({
       id: createId(),
       ...getItem(positions, index),

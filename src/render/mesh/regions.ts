@@ -1,3 +1,4 @@
+import { addScaled } from '../../utils/addScaled';
 import { getItem } from '../../utils/getItem';
 import { getDotProduct } from '../../utils/solveLinearSystem';
 import type { WeightRow } from './factorizeWeights';
@@ -90,9 +91,7 @@ export function mixVisibilities(regions: RegionShare[]): number[] {
   const pointCount = firstRegion.visibilities.length;
   const sums = new Array<number>(pointCount).fill(0);
   for (const { share, visibilities } of regions) {
-    for (let index = 0; index < pointCount; index++) {
-      (sums[index] as number) += share * (visibilities[index] as number);
-    }
+    addScaled(sums, visibilities, share);
   }
   return sums;
 }
