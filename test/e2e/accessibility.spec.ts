@@ -1,5 +1,5 @@
 import axe from 'axe-core';
-import { runTour } from '../../dev/automation/tour/tour';
+import { runTour, SECTION_NAMES } from '../../dev/automation/tour/tour';
 import { MIN_TOUCH_SIZE } from '../../src/theme/tokens';
 import { openApp } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -61,15 +61,9 @@ function findSmallTargets(page) {
   );
 }
 
-test('every state passes axe in light and dark, and has 44 pt targets', async ({
-  page,
-}) => {
-  test.slow();
-  await openApp(page);
-  await page.addScriptTag({ content: axe.source });
+function createStopAuditor(page) {
   let colorScheme = 'light';
-
-  await runTour(page, async stopName => {
+  return async stopName => {
     await waitForFades(page);
     expect.soft(await findSmallTargets(page), stopName).toEqual([]);
     expect
@@ -89,5 +83,15 @@ test('every state passes axe in light and dark, and has 44 pt targets', async ({
         `${stopName}, ${colorScheme}`,
       )
       .toEqual([]);
+  };
+}
+
+for (const sectionName of SECTION_NAMES) {
+  test(`every ${sectionName} state passes axe in light and dark, and has 44 pt targets`, async ({
+    page,
+  }) => {
+    await openApp(page);
+    await page.addScriptTag({ content: axe.source });
+    await runTour(page, createStopAuditor(page), [sectionName]);
   });
-});
+}
