@@ -10,7 +10,8 @@ function groupByLabCell(
   cellSize: number,
 ): ColorBin[][] | null {
   const cells = new Map<number, ColorBin[]>();
-  for (const pixel of pixels) {
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index] as ColorBin;
     // The offset centres a cell on neutral grey and keeps each index positive.
     const key =
       ((pixel.l / cellSize) << 16) |

@@ -110,9 +110,11 @@ function isTransition(
   const color = readRgb(image, pixelIndex);
   const isBetweenNeighbors = (columnStep: number, rowStep: number) => {
     const previous = readNeighborRgb(image, pixelIndex, -columnStep, -rowStep);
+    if (getRgbDistance(color, previous) <= tolerance.distance / 2) {
+      return false;
+    }
     const next = readNeighborRgb(image, pixelIndex, columnStep, rowStep);
     return (
-      getRgbDistance(color, previous) > tolerance.distance / 2 &&
       getRgbDistance(color, next) > tolerance.distance / 2 &&
       getPathRatio(previous, color, next) <= tolerance.pathRatio
     );

@@ -9,7 +9,7 @@ import {
 
 const MAX_ITERATION_COUNT = 30;
 /** In Lab units. Once every step is shorter, the rest of them add up to no visible change. */
-const MIN_STEP = 0.1;
+const MIN_STEP = 0.05;
 /** The fraction of its last step that a centre repeats. It halves the iterations needed. */
 const MOMENTUM = 0.8;
 /** In Lab units: about the smallest difference that is visible. */
