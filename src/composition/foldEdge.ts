@@ -113,6 +113,8 @@ export function getPointsInsideRing<Point extends Position>(
 /** Returns a function that gives a position's signed distance from each of `folds`. */
 export function createDistanceReader(folds: Fold[], aspect: number) {
   const edges = folds.map(fold => createFoldEdge(fold, aspect));
-  return (position: Position) =>
-    edges.map(edge => getEdgeDistance(edge, mapToPlane(position, aspect)));
+  return (position: Position) => {
+    const planePosition = mapToPlane(position, aspect);
+    return edges.map(edge => getEdgeDistance(edge, planePosition));
+  };
 }

@@ -7,8 +7,9 @@ import {
   type ColorPredicate,
 } from './colorTerms';
 import type { Preset } from './preset';
+import { getSearchEntry } from './searchIndex';
 import { getStem, splitIntoWords, tokenizeQuery } from './searchQuery';
-import { getCoverage, getSearchEntry, type SearchEntry } from './searchTerms';
+import { getCoverage, type SearchEntry } from './searchTerms';
 import {
   findTermsByPrefix,
   isStopWordPrefix,

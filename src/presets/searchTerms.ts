@@ -90,7 +90,7 @@ function listDesignTerms({ effects, folds, motion }: Design): string[] {
   ];
 }
 
-function createSearchEntry(preset: Preset): SearchEntry {
+export function createSearchEntry(preset: Preset): SearchEntry {
   const { name, category, tags = [], aspectRatio, projectTemplate } = preset;
   const colors = findColorGroups(projectTemplate).flatMap(group => group.tones);
   const nameWords = splitIntoWords(name);
@@ -112,13 +112,4 @@ function createSearchEntry(preset: Preset): SearchEntry {
     stems: terms.map(getStem),
     colors,
   };
-}
-
-const entries = new WeakMap<Preset, SearchEntry>();
-
-/** Returns what a search can match in `preset`, derived on the first call. */
-export function getSearchEntry(preset: Preset): SearchEntry {
-  const entry = entries.get(preset) ?? createSearchEntry(preset);
-  entries.set(preset, entry);
-  return entry;
 }
