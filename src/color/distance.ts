@@ -9,8 +9,20 @@ export function getOklabDistance(
   return Math.hypot(first.l - second.l, first.a - second.a, first.b - second.b);
 }
 
+/** Colours are immutable, and a search for the nearest swatch compares each many times. */
+const oklabByColor = new WeakMap<Color, OklabColor>();
+
+function getCachedOklab(color: Color): OklabColor {
+  let oklab = oklabByColor.get(color);
+  if (!oklab) {
+    oklab = convertToOklab(color);
+    oklabByColor.set(color, oklab);
+  }
+  return oklab;
+}
+
 export function getColorDistance(first: Color, second: Color): number {
-  return getOklabDistance(convertToOklab(first), convertToOklab(second));
+  return getOklabDistance(getCachedOklab(first), getCachedOklab(second));
 }
 
 /** Orders colours from dark to light. */

@@ -1,7 +1,7 @@
 import { isOnAreaEdge } from '../composition/areaEdge';
 import { createDistanceReader } from '../composition/foldEdge';
 import { getCompositionAspect } from '../composition/framing';
-import type { EffectLayer, Fold, Project } from '../document/types';
+import type { EffectLayer, Fold, MeshPoint, Project } from '../document/types';
 import type { Position } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
 import { addVector } from '../utils/vector';
@@ -38,8 +38,15 @@ function moveCircleArea(
     : layer;
 }
 
-/** `keepsSides` is false when a point has to cross a fold, or crowd it. */
-function applyShifts(project: Project, shifts: Position[]) {
+/**
+ * `oldDistances` are those of each point from each fold. Returns `undefined`
+ * when a point has to cross a fold, or crowd it.
+ */
+function applyShifts(
+  project: Project,
+  shifts: Position[],
+  oldDistances: number[][],
+): Project | undefined {
   const [xSamples = [], ySamples = []] = (['x', 'y'] as const).map(axis =>
     project.points.map(({ x, y }, index) => ({
       x,
@@ -60,27 +67,28 @@ function applyShifts(project: Project, shifts: Position[]) {
     moveCircleArea(layer, movePosition),
   );
   const aspect = getCompositionAspect(project);
-  const getOldDistances = createDistanceReader(project.folds, aspect);
   const getNewDistances = createDistanceReader(folds, aspect);
-  const isOnSameSides = (start: Position, end: Position) => {
-    const newDistances = getNewDistances(end);
-    return getOldDistances(start).every(
+  const keepsSides = (pointIndex: number, position: Position) => {
+    const newDistances = getNewDistances(position);
+    return getItem(oldDistances, pointIndex).every(
       (distance, index) =>
         getItem(newDistances, index) * Math.sign(distance) >=
         Math.min(FOLD_CLEARANCE, Math.abs(distance) * MIN_DISTANCE_FRACTION),
     );
   };
 
-  const points = project.points.map((point, index) => {
-    const position = shiftPoint(point, getItem(shifts, index));
-    return isOnSameSides(point, position)
-      ? { ...point, ...position }
-      : { ...point, ...shiftPoint(point, getSharedShift(point)) };
-  });
-  const keepsSides = points.every((point, index) =>
-    isOnSameSides(getItem(project.points, index), point),
-  );
-  return { displaced: { ...project, points, folds, effects }, keepsSides };
+  const points: MeshPoint[] = [];
+  for (const [index, point] of project.points.entries()) {
+    let position = shiftPoint(point, getItem(shifts, index));
+    if (!keepsSides(index, position)) {
+      position = shiftPoint(point, getSharedShift(point));
+      if (!keepsSides(index, position)) {
+        return undefined;
+      }
+    }
+    points.push({ ...point, ...position });
+  }
+  return { ...project, points, folds, effects };
 }
 
 /**
@@ -88,13 +96,16 @@ function applyShifts(project: Project, shifts: Position[]) {
  * points around it. Shifts are reduced as needed to keep every point on its side of every fold.
  */
 export function displacePoints(project: Project, shifts: Position[]): Project {
+  const oldDistances = project.points.map(
+    createDistanceReader(project.folds, getCompositionAspect(project)),
+  );
   for (const scale of SHIFT_SCALES) {
     const scaledShifts = shifts.map(({ x, y }) => ({
       x: x * scale,
       y: y * scale,
     }));
-    const { displaced, keepsSides } = applyShifts(project, scaledShifts);
-    if (keepsSides) {
+    const displaced = applyShifts(project, scaledShifts, oldDistances);
+    if (displaced) {
       return displaced;
     }
   }

@@ -8,11 +8,13 @@ export function interpolateSamples(
   position: Position,
   samples: (Position & { value: number })[],
 ): number {
+  const smoothing = SMOOTHING_DISTANCE ** 2;
   let weightSum = 0;
   let valueSum = 0;
   for (const { x, y, value } of samples) {
-    const squaredDistance =
-      (x - position.x) ** 2 + (y - position.y) ** 2 + SMOOTHING_DISTANCE ** 2;
+    const deltaX = x - position.x;
+    const deltaY = y - position.y;
+    const squaredDistance = deltaX * deltaX + deltaY * deltaY + smoothing;
     const weight = 1 / (squaredDistance * squaredDistance);
     weightSum += weight;
     valueSum += weight * value;

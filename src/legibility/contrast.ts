@@ -14,19 +14,33 @@ export type WorstContrast = Record<TextColor, number>;
 
 export type Legibility = 'anyText' | 'largeText' | 'insufficient';
 
-const LINEAR_VALUES = Float32Array.from({ length: 256 }, (_, byte) =>
-  decodeGamma(byte / 255),
-);
+/** Luminance is summed in integers, and this is that of white. */
+const WHITE_LUMINANCE = 1e9;
+
+/** Returns the luminance that each level of a channel contributes. */
+function createLuminanceTable(weight: number): number[] {
+  return Array.from({ length: 256 }, (_, byte) =>
+    Math.round(WHITE_LUMINANCE * weight * decodeGamma(byte / 255)),
+  );
+}
+
+const LUMINANCE_TABLES = {
+  red: createLuminanceTable(0.2126),
+  green: createLuminanceTable(0.7152),
+  blue: createLuminanceTable(0.0722),
+};
 
 /** `pixels` is opaque sRGB RGBA. The loop makes no calls, because Hermes interprets it. */
 export function getWorstContrast(pixels: Uint8Array): WorstContrast {
-  let minLuminance = 1;
+  const { red, green, blue } = LUMINANCE_TABLES;
+  const byteCount = pixels.length;
+  let minLuminance = WHITE_LUMINANCE;
   let maxLuminance = 0;
-  for (let offset = 0; offset < pixels.length; offset += 4) {
+  for (let offset = 0; offset < byteCount; offset += 4) {
     const luminance =
-      0.2126 * (LINEAR_VALUES[pixels[offset] ?? 0] ?? 0) +
-      0.7152 * (LINEAR_VALUES[pixels[offset + 1] ?? 0] ?? 0) +
-      0.0722 * (LINEAR_VALUES[pixels[offset + 2] ?? 0] ?? 0);
+      (red[pixels[offset] as number] as number) +
+      (green[pixels[offset + 1] as number] as number) +
+      (blue[pixels[offset + 2] as number] as number);
     if (luminance < minLuminance) {
       minLuminance = luminance;
     }
@@ -35,8 +49,11 @@ export function getWorstContrast(pixels: Uint8Array): WorstContrast {
     }
   }
   return {
-    white: (1 + LUMINANCE_OFFSET) / (maxLuminance + LUMINANCE_OFFSET),
-    black: (minLuminance + LUMINANCE_OFFSET) / LUMINANCE_OFFSET,
+    white:
+      (1 + LUMINANCE_OFFSET) /
+      (maxLuminance / WHITE_LUMINANCE + LUMINANCE_OFFSET),
+    black:
+      (minLuminance / WHITE_LUMINANCE + LUMINANCE_OFFSET) / LUMINANCE_OFFSET,
   };
 }
 

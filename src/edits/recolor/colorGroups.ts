@@ -50,8 +50,12 @@ function estimateAreas(design: Design): Map<MeshPoint, number> {
     folds,
     getCompositionAspect(design),
   );
+  // One balanced ternary digit for each fold.
   const getSides = (position: Position) =>
-    getDistances(position).map(Math.sign).join();
+    getDistances(position).reduce(
+      (sides, distance) => 3 * sides + Math.sign(distance),
+      0,
+    );
   const pointSides = points.map(getSides);
   const sampleArea = 1 / (AREA_SAMPLE_POSITIONS.length + points.length);
   const areas = new Map(points.map(point => [point, sampleArea]));
