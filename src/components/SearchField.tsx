@@ -7,6 +7,7 @@ interface SearchFieldProps {
   placeholder: string;
   query: string;
   onChange: (query: string) => void;
+  onFocus?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,6 +16,7 @@ export function SearchField({
   placeholder,
   query,
   onChange,
+  onFocus,
   style,
 }: SearchFieldProps) {
   return (
@@ -25,6 +27,7 @@ export function SearchField({
       placeholder={placeholder}
       value={query}
       onChangeText={onChange}
+      onFocus={onFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

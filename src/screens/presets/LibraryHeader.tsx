@@ -9,8 +9,10 @@ import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { SearchField } from '../../components/SearchField';
 import { GRID_GUTTER, useCardGrid } from '../../components/useCardGrid';
+import { getPresets } from '../../presets/catalog';
 import { PRESET_CATEGORIES } from '../../presets/categories';
 import type { LibraryView } from '../../presets/libraryView';
+import { prepareSearch } from '../../presets/searchIndex';
 import type { PresetFilter } from '../../presets/sections';
 import { SPACING } from '../../theme/tokens';
 import { ColorControl } from './ColorControl';
@@ -65,6 +67,7 @@ export function LibraryHeader({
           placeholder={isRowWide ? 'Name, colour, look or use' : 'Search'}
           query={query}
           onChange={onQueryChange}
+          onFocus={() => void prepareSearch(getPresets())}
           style={styles.searchField}
         />
         <ShapeControl
