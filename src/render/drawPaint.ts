@@ -14,13 +14,13 @@ import {
   type AffineTransform,
 } from '../utils/affineTransform';
 import type { Position } from '../utils/geometry';
-import { getDrawUniforms, hasDirectInputs } from './drawShader';
-import { isGenericDraw, normalizeGenericDraw } from './genericDraw';
+import { getDrawUniforms } from './drawShader';
 import type { Draw } from './planDraws';
 import type { FramePlan } from './planFrame';
 import { getProgram, type ProgramCache } from './programCache';
+import { getShaderLayout } from './shaderLayout';
 import type { PooledSurface } from './surfacePool';
-import { getGridTransform } from './texelGrid';
+import { getGridTransform, type TexelGrid } from './texelGrid';
 
 export interface DrawOutput {
   draw: Draw;
@@ -41,15 +41,15 @@ function createMatrix({ xAxis, yAxis, origin }: AffineTransform): SkMatrix {
   return Skia.Matrix([...firstRow, ...secondRow, 0, 0, 1]);
 }
 
-/** Returns a shader that samples `output` in the coordinates that `reader` evaluates it in. */
+/** Returns a shader that samples `output` in the texels of `readerGrid`, or else in artwork units. */
 function createInputShader(
   { draw, pooled }: DrawOutput,
-  reader: Draw,
+  readerGrid: TexelGrid | undefined,
   halfExtent: Position,
 ): SkShader {
   'worklet';
-  const matrix = hasDirectInputs(reader)
-    ? createMatrix(invertTransform(getGridTransform(reader.grid, halfExtent)))
+  const matrix = readerGrid
+    ? createMatrix(invertTransform(getGridTransform(readerGrid, halfExtent)))
     : Skia.Matrix();
   matrix.concat(createMatrix(getGridTransform(draw.grid, halfExtent)));
   matrix.translate(draw.bounds.x, draw.bounds.y);
@@ -75,16 +75,16 @@ export function createPaint(
   { programs, plan, inputs }: DrawContext,
 ): SkPaint {
   'worklet';
-  const isGeneric = isGenericDraw(draw);
-  const shaderDraw = isGeneric ? normalizeGenericDraw(draw) : draw;
-  const program = getProgram(programs, shaderDraw, plan.isOpaque);
+  const layout = getShaderLayout(draw, plan.isOpaque);
+  const program = getProgram(programs, layout);
   const uniformValues = processUniforms(
     program,
-    getDrawUniforms(shaderDraw, plan.halfExtent),
+    getDrawUniforms(draw, layout, plan.halfExtent),
   );
-  const children = isGeneric
-    ? []
-    : inputs.map(input => createInputShader(input, draw, plan.halfExtent));
+  const readerGrid = layout.isDirect ? draw.grid : undefined;
+  const children = inputs
+    .slice(0, layout.inputs.length)
+    .map(input => createInputShader(input, readerGrid, plan.halfExtent));
   const shader = program.makeShaderWithChildren(uniformValues, children);
   const paint = Skia.Paint();
   paint.setAntiAlias(false);

@@ -12,38 +12,25 @@ import {
   SHARED_DECLARATIONS,
 } from './passShader';
 import type { Draw } from './planDraws';
+import type { ShaderLayout } from './shaderLayout';
 import { getGridTransform } from './texelGrid';
 
 /** Shifts the dither pattern between draws, so that their rounding errors cancel. */
 const DITHER_PHASE_STEP = 24;
 
-/**
- * Returns whether every input is read only at the pixel being drawn. Skia then
- * maps the coordinates per vertex instead of per pixel, provided that `main`
- * passes its own parameter to `eval`. Such inputs are evaluated in pixels, and
- * all others in artwork units.
- */
-export function hasDirectInputs({ isFinal, passes, inputs }: Draw): boolean {
+function buildDirectReads({ inputs, isDirect }: ShaderLayout): string {
   'worklet';
-  // Of the stored passes, only the small pass below a detail covers the outermost texels of a working surface.
-  const isCovered =
-    isFinal || (inputs.length === 1 && passes[0]?.detail !== undefined);
-  return (
-    isCovered && !passes.some(pass => pass.isDisplacing || pass.sampleCount)
-  );
+  return (isDirect ? inputs : [])
+    .map(({ index }) => `directTexel${index} = image${index}.eval(texel);`)
+    .join(' ');
 }
 
-function buildDirectReads(draw: Draw): string {
+function getOutputIndex({ passes, inputs }: ShaderLayout): number {
   'worklet';
-  const directReads = hasDirectInputs(draw)
-    ? draw.inputs.map(
-        ({ index }) => `directTexel${index} = image${index}.eval(texel);`,
-      )
-    : [];
-  return directReads.join(' ');
+  return passes.length + inputs.length - 1;
 }
 
-function buildFinalMain(draw: Draw): string {
+function buildFinalMain(layout: ShaderLayout): string {
   'worklet';
   return `
 uniform float2 gridOrigin;
@@ -52,21 +39,18 @@ uniform float pixelSize;
 half4 main(float2 texel) {
   halfExtent = -gridOrigin;
   float size = pixelSize;
-  ${buildDirectReads(draw)}
-  float4 color = getOutput${draw.outputIndex}(texel * size - halfExtent, float2x2(size));
+  ${buildDirectReads(layout)}
+  float4 color = getOutput${getOutputIndex(layout)}(texel * size - halfExtent, float2x2(size));
   return ditherToLevels(color, texel, 0) * (1.0 / 255);
 }
 `;
 }
 
-function buildStoringMain(draw: Draw): string {
+function buildStoringMain(layout: ShaderLayout): string {
   'worklet';
-  const { grid, outputIndex } = draw;
-  // The outermost texels of an unrotated grid lie just past the overscan, where sampled inputs end.
-  const drawnPosition =
-    grid.axis || hasDirectInputs(draw)
-      ? 'position'
-      : 'clampToOverscan(position)';
+  const drawnPosition = layout.isClamped
+    ? 'clampToOverscan(position)'
+    : 'position';
   return `
 uniform float2 gridOrigin;
 uniform float2x2 texelAxes;
@@ -75,9 +59,9 @@ uniform float ditherPhase;
 half4 main(float2 texel) {
   halfExtent = -gridOrigin;
   float2x2 axes = texelAxes;
-  ${buildDirectReads(draw)}
+  ${buildDirectReads(layout)}
   float2 position = axes * texel - halfExtent;
-  float4 color = getOutput${outputIndex}(${drawnPosition}, axes);
+  float4 color = getOutput${getOutputIndex(layout)}(${drawnPosition}, axes);
   return encodeResidual(ditherToLevels(color, texel, ditherPhase), color) * (1.0 / 255);
 }
 `;
@@ -86,7 +70,7 @@ half4 main(float2 texel) {
 /** Returns whether the base of the pass's blend is stored, and no later pass can compress it. */
 function canReadBaseOnce(
   { index, blend }: FramePass,
-  { passes, inputs }: Draw,
+  { passes, inputs }: ShaderLayout,
 ): boolean {
   'worklet';
   return (
@@ -95,34 +79,31 @@ function canReadBaseOnce(
   );
 }
 
-export function buildDrawShader(draw: Draw, isOpaque: boolean): string {
+export function buildDrawShader(layout: ShaderLayout): string {
   'worklet';
-  const isDirect = hasDirectInputs(draw);
+  const { passes, inputs, isFinal, isOpaque, isDirect } = layout;
   return [
     SHARED_DECLARATIONS,
     isOpaque ? OPAQUE_LEVELS_SHADER : TRANSLUCENT_LEVELS_SHADER,
-    ...draw.inputs.map(input => buildInputSource(input, isDirect)),
-    ...draw.passes.map(pass =>
-      buildPassSource(pass, canReadBaseOnce(pass, draw)),
-    ),
-    draw.isFinal ? buildFinalMain(draw) : buildStoringMain(draw),
+    ...inputs.map(input => buildInputSource(input, isDirect)),
+    ...passes.map(pass => buildPassSource(pass, canReadBaseOnce(pass, layout))),
+    isFinal ? buildFinalMain(layout) : buildStoringMain(layout),
   ].join('');
 }
 
-/** Returns a string that is equal for two draws only if their shaders are, and is quicker to build. */
-export function getShaderKey(draw: Draw, isOpaque: boolean): string {
+/** Returns a string that is equal for two layouts only if their shaders are, and is quicker to build. */
+export function getShaderKey({ passes, ...settings }: ShaderLayout): string {
   'worklet';
-  const { passes, inputs, grid, isFinal } = draw;
-  const flags = [isFinal, isOpaque, !grid.axis, hasDirectInputs(draw)];
   const passKeys = passes.map(
     ({ index, blend, source }) =>
       `${index} ${blend?.shape} ${blend?.baseIndex} ${source}`,
   );
-  return JSON.stringify([flags, inputs]) + passKeys.join('');
+  return JSON.stringify(settings) + passKeys.join('');
 }
 
 export function getDrawUniforms(
-  { passes, outputIndex, grid }: Draw,
+  { outputIndex, grid }: Draw,
+  { passes }: ShaderLayout,
   halfExtent: Position,
 ): Uniforms {
   'worklet';

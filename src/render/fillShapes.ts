@@ -9,8 +9,8 @@ import {
 import { applyTransform, invertTransform } from '../utils/affineTransform';
 import { getCorners, type Position, type Rect } from '../utils/geometry';
 import { createPaint, type DrawContext } from './drawPaint';
-import { isGenericDraw } from './genericDraw';
 import type { Draw } from './planDraws';
+import { isGeneratorDraw } from './shaderLayout';
 import { getGridTransform } from './texelGrid';
 
 /** A GPU snaps vertices to at least this many steps a texel, and would shift the shader's coordinates with them. */
@@ -38,7 +38,7 @@ export function fillRects(
   const paint = createPaint(draw, context);
   // Skia compiles a shader once for rectangles, and again for strips.
   rects.forEach(rect =>
-    isGenericDraw(draw)
+    isGeneratorDraw(draw)
       ? drawRectAsStrip(canvas, rect, paint)
       : canvas.drawRect(rect, paint),
   );

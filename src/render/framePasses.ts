@@ -52,11 +52,10 @@ function splitDetail(
   if (!detail) {
     return [pass];
   }
-  const density = Math.min(detail.density, densityLimit);
   const detailPass = {
     ...pass,
-    ...detail.program,
-    density,
+    uniforms: detail.uniforms,
+    density: densityLimit,
     maxAxisDensity: undefined,
   };
   return isWorthStoring(getAxisDensity(pass), getAxisDensity(detailPass))

@@ -8,13 +8,13 @@ import type { EffectLayer } from '../document/types';
 import { EFFECTS } from '../effects/registry';
 import { resolveEffectParams } from '../effects/resolveEffectParams';
 import { getHalfExtent, getPixelsPerUnit } from '../shader/artworkUnits';
-import type { ShaderPass } from '../shader/shaderPass';
+import { hasAtlas, type ShaderPass } from '../shader/shaderPass';
 import { invertTransform } from '../utils/affineTransform';
 import type { Size } from '../utils/geometry';
 import { createDisplacementProgram } from './displacementShader';
 import { listFramePasses, type FramePass } from './framePasses';
 import { isBlended } from './layerBlend';
-import { createMeshPass, hasEdgeAtlas } from './mesh/meshPass';
+import { createMeshPass } from './mesh/meshPass';
 import { getArtworkTransform } from './mesh/meshPlacement';
 import type { SolvedMesh } from './mesh/solveMesh';
 import { MAX_SURFACE_EDGE } from './passBounds';
@@ -142,7 +142,7 @@ export function listMovedPasses(
   if (carriedCount === 0) {
     const meshPass = createMeshPass(mesh, request, displacement);
     if (
-      (!hasStaticInput || hasEdgeAtlas(meshPass, size)) &&
+      (!hasStaticInput || hasAtlas(meshPass, getPixelsPerUnit(size))) &&
       countUniformVectors(meshPass) <= MAX_MESH_VECTOR_COUNT
     ) {
       return listFramePasses(meshPass, movedRequest);

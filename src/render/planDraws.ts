@@ -1,3 +1,4 @@
+import { hasAtlas } from '../shader/shaderPass';
 import type { Rect, Size } from '../utils/geometry';
 import { getItem } from '../utils/getItem';
 import type { Extent } from './extent';
@@ -93,7 +94,7 @@ function shouldInline(pass: FramePass, extent: Extent, usage: Usage): boolean {
   }
   if (
     usage.isStatic ||
-    pass.isGeneric ||
+    (pass.isGenerator && !hasAtlas(pass, pass.density)) ||
     isWorthStoring(density, usage.grid.density) ||
     (pass.detail && usage.isDisplaced)
   ) {

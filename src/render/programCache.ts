@@ -1,7 +1,7 @@
 import type { SkRuntimeEffect } from '@shopify/react-native-skia';
 import { compileShader } from '../shader/compileShader';
 import { buildDrawShader, getShaderKey } from './drawShader';
-import type { Draw } from './planDraws';
+import type { ShaderLayout } from './shaderLayout';
 
 /** More than the deepest stack of layers uses in one frame. */
 const MAX_PROGRAM_COUNT = 128;
@@ -11,13 +11,11 @@ export type ProgramCache = Map<string, SkRuntimeEffect>;
 
 export function getProgram(
   cache: ProgramCache,
-  draw: Draw,
-  isOpaque: boolean,
+  layout: ShaderLayout,
 ): SkRuntimeEffect {
   'worklet';
-  const key = getShaderKey(draw, isOpaque);
-  const program =
-    cache.get(key) ?? compileShader(buildDrawShader(draw, isOpaque));
+  const key = getShaderKey(layout);
+  const program = cache.get(key) ?? compileShader(buildDrawShader(layout));
   cache.delete(key);
   cache.set(key, program);
   if (cache.size > MAX_PROGRAM_COUNT) {

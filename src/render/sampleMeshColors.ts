@@ -10,7 +10,6 @@ import type { Color } from '../color/types';
 import type { Design } from '../document/types';
 import { compileShader } from '../shader/compileShader';
 import type { Position } from '../utils/geometry';
-import { buildDetailConstant } from './mesh/foldShading';
 import { createMeshScene } from './mesh/meshScene';
 import { getBlendSpace } from './mesh/pointColors';
 import { solveMesh } from './mesh/solveMesh';
@@ -71,10 +70,10 @@ export function sampleMeshColors(
   };
   const space = getBlendSpace(scene, 'p3');
   const { source, uniforms } = solveMesh(scene, space);
-  const program = compileShader(
-    buildDetailConstant(false) + source + MAIN_SOURCE,
+  const program = compileShader(source + MAIN_SOURCE);
+  const shader = program.makeShader(
+    processUniforms(program, { ...uniforms, detailScale: 1 }),
   );
-  const shader = program.makeShader(processUniforms(program, uniforms));
   const pixels = readShaderPixels(shader, positions);
   shader.dispose();
   program.dispose();

@@ -32,11 +32,12 @@ export interface DetailPlan {
   directStrips: Position[][];
 }
 
-/** Thin parts of a pass that need more texels than the rest of it. */
+/** Thin parts of a pass that need full resolution. */
 export interface PassDetail {
-  /** Replaces the pass's own, which leaves the detail out. */
-  program: PassProgram;
-  density: number;
+  /** They replace the pass's own, which leave the detail out. */
+  uniforms: Uniforms;
+  /** From this density the detail has an atlas, whose readers are cheap enough to inline. */
+  minAtlasDensity: number;
   createPlan(target: DetailTarget): DetailPlan;
 }
 
@@ -71,10 +72,13 @@ export interface ShaderPass {
    * samples along that axis only, and its output extends past the overscan.
    */
   axis?: Position;
-  /** Only for a pass that ignores its input. */
+  /**
+   * It ignores its input and is slow to compile. It is stored rather than inlined,
+   * so that one shader serves every density and every stack of layers.
+   */
+  isGenerator?: boolean;
+  /** Only for a generator. */
   detail?: PassDetail;
-  /** Many designs have this source, so it is stored rather than inlined. It must ignore its input. */
-  isGeneric?: boolean;
 }
 
 /** Returns its input. */
@@ -88,3 +92,9 @@ float4 getColor(float2 position, float4 inputColor) {
   sampleRadius: 0,
   density: Infinity,
 };
+
+/** Returns whether the detail of a pass, drawn at `density`, has an atlas. */
+export function hasAtlas({ detail }: ShaderPass, density: number): boolean {
+  'worklet';
+  return detail !== undefined && density >= detail.minAtlasDensity;
+}

@@ -23,7 +23,7 @@ function planStrips({ folds = DESIGN.folds, ...overrides }, meshCache) {
     { size: SIZE, ...overrides },
   );
   const plan = planFrame(request, meshCache);
-  const { atlas, directStrips } = planDetail(plan.draws.at(-1), plan);
+  const { atlas, directStrips } = planDetail(plan.draws[1], plan);
   return [directStrips, ...(atlas?.readers.map(({ strips }) => strips) ?? [])];
 }
 

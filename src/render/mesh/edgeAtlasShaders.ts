@@ -5,7 +5,6 @@ import { getItem } from '../../utils/getItem';
 import { ROW_GROWTH_COUNT, type AtlasLayout } from './edgeAtlas';
 import type { FoldProfile } from './foldProfile';
 import { getFoldUniform, SPLINE_SHADER } from './foldShader';
-import { buildDetailConstant } from './foldShading';
 import type { SolvedMesh } from './solveMesh';
 
 // Edge coordinates are `EdgeSample.parameter` and the signed distance from the
@@ -96,7 +95,7 @@ export function createAtlasWriter(
 ): PassProgram {
   'worklet';
   return {
-    source: `${buildDetailConstant(true)}${mesh.source}${WRITER_SHADER}
+    source: `${mesh.source}${WRITER_SHADER}
 uniform float2 atlasColumns[${columns.length}];
 
 float4 getColor(float2 position, float4 inputColor) {
@@ -110,6 +109,7 @@ float4 getColor(float2 position, float4 inputColor) {
 `,
     uniforms: {
       ...mesh.uniforms,
+      detailScale: 1,
       planePixelAxes: pixelAxes,
       atlasRows: [sideRowCount, rowScale],
       atlasColumns: columns.flatMap(({ start, density }) => [start, density]),

@@ -93,16 +93,12 @@ export function buildFoldSampler(
   const shared = `plane, pixelAxes, ${name}[0], ${name}[1], ${name}[2], ${name}[3]`;
   const ring = `sampleRing(${shared})`;
   const curve = `sampleCurve(${shared}, ${name}[4], ${name}[5])`;
-  const statements = {
-    ring: `return ${ring};`,
-    curve: `return ${curve};`,
-    any: `pixelAxes *= max(detailScale, 1e-4);
-  return ringFlags[${Math.floor(index / 4)}][${index % 4}] > 0 ? ${ring} : ${curve};`,
-  };
+  const isRing = `ringFlags[${Math.floor(index / 4)}][${index % 4}] > 0`;
+  const expressions = { ring, curve, any: `${isRing} ? ${ring} : ${curve}` };
   return `
 uniform float4 ${name}[${FOLD_VECTOR_COUNTS[shape]}];
 float3 sampleFold${index}(float2 plane, float2x2 pixelAxes) {
-  ${statements[shape]}
+  return ${expressions[shape]};
 }`;
 }
 

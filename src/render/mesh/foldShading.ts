@@ -5,15 +5,13 @@ const FALLOFF_LENGTH = 0.2;
 /** The narrowest shading is the eighth power of the broadest. */
 export const MIN_FALLOFF_LENGTH = FALLOFF_LENGTH / 8;
 
-/** Returns the SkSL constant that `FOLD_SHADING_SHADER` needs before it. At 0 a fold has no rim. */
-export function buildDetailConstant(hasDetail: boolean): string {
-  'worklet';
-  return `\nconst float detailScale = ${hasDetail ? 1 : 0};`;
-}
-
 // Shading is a float2 of shadow and light. `facing` runs from -1 to 1 as the
 // rim turns toward the light.
 export const FOLD_SHADING_SHADER = `
+// At 0 a fold has no rim and no antialiasing, so that as few texels as possible
+// differ from the smooth picture on their side of it. Otherwise it is 1.
+uniform float detailScale;
+
 // A soft edge rounds off the peak of its shading.
 float getShadingDepth(float distance, float halfWidth) {
   return length(float2(distance, 0.5 * halfWidth));

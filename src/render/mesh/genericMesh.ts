@@ -1,7 +1,6 @@
 import type { Uniform, Uniforms } from '@shopify/react-native-skia';
 import type { ColorSpace } from '../../color/types';
 import { MAX_FOLD_COUNT } from '../../document/limits';
-import type { PassProgram } from '../../shader/shaderPass';
 import { buildBlendShader } from './blendShader';
 import { FOLD_VECTOR_COUNTS, type FoldSlot } from './foldShader';
 import type { MeshScene } from './meshScene';
@@ -71,16 +70,4 @@ export function createGenericMesh(
     `uniform float4 ringFlags[${FLAG_VECTOR_COUNT}];` +
     buildMeshShader(pointCapacity, slots);
   return { ...mesh, source, uniforms };
-}
-
-/** Replaces `buildDetailConstant`, so that the small pass and the strips have one source. */
-export function addDetailUniform(
-  { source, uniforms }: SolvedMesh,
-  hasDetail: boolean,
-): PassProgram {
-  'worklet';
-  return {
-    source: `\nuniform float detailScale;${source}`,
-    uniforms: { ...uniforms, detailScale: hasDetail ? 1 : 0 },
-  };
 }

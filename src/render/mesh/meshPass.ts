@@ -5,12 +5,10 @@ import { getHalfExtent, getPixelsPerUnit } from '../../shader/artworkUnits';
 import type { DetailTarget, ShaderPass } from '../../shader/shaderPass';
 import { invertTransform } from '../../utils/affineTransform';
 import type { Position, Size } from '../../utils/geometry';
-import { getAxisDensity } from '../texelGrid';
 import type { FrameRequest } from '../types';
 import { MIN_PIXELS_PER_TEXEL } from './edgeAtlas';
 import { planEdgeDetail } from './edgeDetail';
-import { buildDetailConstant, MIN_FALLOFF_LENGTH } from './foldShading';
-import { addDetailUniform } from './genericMesh';
+import { MIN_FALLOFF_LENGTH } from './foldShading';
 import { getArtworkTransform, placeMeshProgram } from './meshPlacement';
 import type { SolvedMesh } from './solveMesh';
 
@@ -62,43 +60,28 @@ export function createMeshPass(
   );
   const halfExtent = getHalfExtent(size);
   const placement = { artworkToPlane, halfExtent, displacement };
-  // Without detail, a fold has no rim and no antialiasing, so that as few texels
-  // as possible differ from the smooth picture on their side of it.
-  const createProgram = (hasDetail: boolean) =>
-    isDrawnOnce
-      ? placeMeshProgram(addDetailUniform(mesh, hasDetail), placement, true)
-      : placeMeshProgram(
-          { ...mesh, source: buildDetailConstant(hasDetail) + mesh.source },
-          placement,
-          hasDetail,
-        );
+  const { source, uniforms } = placeMeshProgram(mesh, placement, !isPlayback);
+  const canUseAtlas = !isDrawnOnce && (isPlayback || !displacement);
   const edgeOptions = {
     density: { x: densityX, y: densityY },
-    canUseAtlas: !isDrawnOnce && (isPlayback || !displacement),
+    canUseAtlas,
     isStatic: isPlayback && design.motion.colorShift === 0,
   };
   const detail = {
-    program: createProgram(true),
-    density: Infinity,
+    uniforms: { ...uniforms, detailScale: 1 },
+    minAtlasDensity: canUseAtlas
+      ? MIN_PIXELS_PER_TEXEL * Math.sqrt(densityX * densityY)
+      : Infinity,
     createPlan: (target: DetailTarget) =>
       planEdgeDetail(mesh, placement, edgeOptions, target),
   };
   return {
-    ...createProgram(false),
+    source,
+    uniforms: { ...uniforms, detailScale: 0 },
     sampleRadius: 0,
-    isGeneric: isDrawnOnce,
+    isGenerator: true,
     density: Math.max(densityX, densityY),
     maxAxisDensity: { x: densityX, y: densityY },
     detail: hasFolds ? detail : undefined,
   };
-}
-
-/** Returns whether an artwork of `size` is large enough to draw the folds of `meshPass` from an atlas. */
-export function hasEdgeAtlas(meshPass: ShaderPass, size: Size): boolean {
-  'worklet';
-  const { x, y } = getAxisDensity(meshPass);
-  return (
-    meshPass.detail !== undefined &&
-    getPixelsPerUnit(size) >= MIN_PIXELS_PER_TEXEL * Math.sqrt(x * y)
-  );
 }

@@ -32,14 +32,14 @@ export function getArtworkTransform(
 export function placeMeshProgram(
   { source, uniforms }: PassProgram,
   { artworkToPlane, displacement }: MeshPlacement,
-  isAntialiased: boolean,
+  isMovingEdges: boolean,
 ): PassProgram {
   'worklet';
   const { xAxis, yAxis, origin } = artworkToPlane;
   const motion = createDisplacementProgram(
     displacement,
     artworkToPlane,
-    isAntialiased,
+    isMovingEdges,
   );
   return {
     source: `${source}${motion.source}
@@ -49,7 +49,7 @@ uniform float2 planeOrigin;
 float4 getColor(float2 position, float4 inputColor) {
   moveToRest(position, footprint);
   float2x2 toPlane = artworkToPlane;
-  return getMeshColor(toPlane * position + planeOrigin, ${isAntialiased ? 'toPlane * footprint' : 'float2x2(1e-6)'});
+  return getMeshColor(toPlane * position + planeOrigin, toPlane * footprint);
 }
 `,
     uniforms: {

@@ -53,6 +53,7 @@ function buildFoldStatements(foldCount: number, groupCount: number): string {
     float side${fold} = takeRegionSide(regionBits, share, edge${fold}.x);
     ${forGroups(group => `visible${group} *= getVisibility(sides${fold}[${group}], side${fold});`)}`;
   return `
+  pixelAxes *= max(detailScale, 1e-4);
   float4 ambient = float4(0);
   ${forGroups(group => `ambient += sumPointHues(weights${group}, pointHues[${group}]);`)}
   float2 shading = float2(0);
@@ -80,7 +81,7 @@ const SHADED_COLOR = 'applyShading(oklab, ambient.xy / ambient.w, shading)';
 /**
  * Returns SkSL that defines `getMeshColor`, from a position and the edges of a
  * pixel in plane units to a premultiplied colour. It must follow the source from
- * `buildDetailConstant` and `buildBlendShader`.
+ * `buildBlendShader`.
  */
 export function buildMeshShader(capacity: number, folds: FoldSlot[]): string {
   'worklet';
