@@ -1,6 +1,6 @@
 /** Pixels per point that a moving canvas can use, highest first. */
-const DENSITY_STEPS = [3, 2, 1.5, 1, 0.75, 0.5];
-const MIN_DENSITY = 0.5;
+const DENSITY_STEPS = [3, 2, 1.5, 1, 0.75, 0.5, 0.35];
+const MIN_DENSITY = Math.min(...DENSITY_STEPS);
 
 const TARGET_FRAME_MS = 1000 / 60;
 /** Midway between one and two refreshes at 60 Hz, and between two and three. */
