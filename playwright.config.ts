@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './dev/tools/chromium';
+import { getTestLaunchOptions } from './test/e2e/support/launchOptions';
 
 const port = Number(process.env.HUEFOLD_TEST_PORT ?? 5199);
 const viteOptions = '--config dev/vite.config.mts --mode test --logLevel error';
@@ -7,15 +7,15 @@ const viteOptions = '--config dev/vite.config.mts --mode test --logLevel error';
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '**/*.spec.ts',
-  // Each worker runs a browser with several busy threads.
-  workers: '75%',
+  fullyParallel: true,
+  workers: '100%',
   timeout: 240_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: getTestLaunchOptions(),
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',

@@ -129,11 +129,15 @@ export default defineConfig(({ mode }) => {
     // Only the Chromium tests use the build: a page loads it far faster than separate modules.
     build: {
       outDir: 'build/test-pages',
-      minify: false,
       modulePreload: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { input: TEST_PAGES, moduleTypes: { '.js': 'jsx' } },
+      rolldownOptions: {
+        input: TEST_PAGES,
+        moduleTypes: { '.js': 'jsx' },
+        // Every test parses the bundle, so it is minified. Stack traces keep their function names.
+        output: { keepNames: true },
+      },
     },
   };
 });

@@ -18,6 +18,9 @@ const MOTION = {
   seed: 1,
 };
 
+// Each run of the tool rebuilds the same Vite cache directory.
+test.describe.configure({ mode: 'default' });
+
 function runRenderTool(documentBytes, outputName, options = '') {
   const documentPath = test.info().outputPath('design.huefold');
   const outputPath = test.info().outputPath(outputName);

@@ -43,6 +43,7 @@ async function renderSample(page, { projectTemplate: design }, loopPhase = 0) {
       timeSec: loopPhase * design.motion.durationSec,
       size: { width: SAMPLE_SIZE, height: SAMPLE_SIZE },
       colorSpace: 'srgb',
+      isDrawnOnce: true,
     },
   );
   return [...pixels].filter((_, index) => index % 4 !== 3);
