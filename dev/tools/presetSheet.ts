@@ -113,7 +113,13 @@ function createCell(design: Project, timeSec: number, height: number): Cell {
   const width = Math.round(height * ASPECT_RATIO_VALUES[design.aspectRatio]);
   return {
     label: timeSec === 0 ? design.name : `${timeSec.toFixed(1)} s`,
-    request: { design, timeSec, size: { width, height }, colorSpace: 'srgb' },
+    request: {
+      design,
+      timeSec,
+      size: { width, height },
+      colorSpace: 'srgb',
+      isDrawnOnce: true,
+    },
   };
 }
 
