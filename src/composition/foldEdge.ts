@@ -101,6 +101,12 @@ export function getFoldDistance(
   return getEdgeDistance(edge, mapToPlane(position, aspect));
 }
 
+/** A softer fold blends its two sides, so it matters little which one a point is on. */
+export function isEdgeSharp({ sharpness }: Fold): boolean {
+  'worklet';
+  return sharpness >= 0.4;
+}
+
 export function getPointsInsideRing<Point extends Position>(
   ring: RingFold,
   points: Point[],

@@ -1,4 +1,8 @@
-import { createFoldEdge, getEdgeDistance } from '../composition/foldEdge';
+import {
+  createFoldEdge,
+  getEdgeDistance,
+  isEdgeSharp,
+} from '../composition/foldEdge';
 import { mapFromPlane, mapToPlane } from '../composition/planeUnits';
 import type { Fold } from '../document/types';
 import { getDistance, type Position } from '../utils/geometry';
@@ -6,8 +10,6 @@ import { addVector, getAngle, getUnitVector } from '../utils/vector';
 import { clampToComposition } from './meshPoints';
 import { EDGE_CLEARANCE } from './ringCore';
 
-/** A softer fold blends its two sides, so a point may be pushed across it. */
-const MIN_BLOCKING_SHARPNESS = 0.5;
 /** Turns about a ring's centre, in radians, that are tried in order. */
 const SEARCH_ANGLES = Array.from(
   { length: 49 },
@@ -79,7 +81,7 @@ export function pushOutside(
 ): Position {
   'worklet';
   const edges = otherFolds
-    .filter(fold => fold.sharpness >= MIN_BLOCKING_SHARPNESS)
+    .filter(isEdgeSharp)
     .map(fold => createFoldEdge(fold, aspect));
   const keepsSides = (candidate: Position) =>
     edges.every(edge => {

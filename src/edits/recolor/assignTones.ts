@@ -19,7 +19,14 @@ import {
 const MIN_CONTRAST_FRACTION = 0.6;
 const MAX_HEADROOM_FRACTION = 0.8;
 const SPLIT_SHIFT_RANGE = { min: -0.45, max: 0.42 };
-const SHADE_COST_WEIGHTS = { hue: 0.2, muddiness: 1.5, chromaLoss: 0.8 };
+const SHADE_COST_WEIGHTS = {
+  hue: 0.2,
+  muddiness: 1.5,
+  dullness: 0.5,
+  chromaLoss: 0.8,
+};
+/** The OKLCH hue, in degrees, whose most saturated colour is darkest: blue. */
+const DARKEST_HUE = 265;
 /** OKLab lightness per unit of distance, when a tone chooses between its group's swatches. */
 const POSITION_WEIGHT = 0.3;
 /** Draws a surplus swatch toward the part of the picture that has similar hues. */
@@ -67,6 +74,12 @@ function createCorrectionCurve(
   ];
 }
 
+/** Returns 0–1. Shades stay rich near `DARKEST_HUE`, and lose the swatch's character opposite it. */
+function getShadeDullness(swatch: NewSwatch, lightness: number): number {
+  const hueDistance = Math.abs(getHueDifference(DARKEST_HUE, swatch.hue)) / 180;
+  return hueDistance ** 2 * Math.max(0, swatch.lightness - lightness);
+}
+
 /**
  * Chooses the swatch that an unmatched group becomes a tint or shade of: one of
  * similar lightness, which replaces a similar hue and turns neither brown nor grey.
@@ -85,6 +98,7 @@ function chooseShadeSwatch(
       Math.abs(swatch.lightness - lightness) +
       (SHADE_COST_WEIGHTS.hue * Math.abs(hueChange)) / 180 +
       SHADE_COST_WEIGHTS.muddiness * getMuddiness(swatch, lightness) +
+      SHADE_COST_WEIGHTS.dullness * getShadeDullness(swatch, lightness) +
       SHADE_COST_WEIGHTS.chromaLoss *
         Math.max(0, keyTone.chroma - swatch.chroma)
     );
