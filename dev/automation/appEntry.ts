@@ -1,6 +1,7 @@
 import { StorageFullError } from '../../src/services/fileStore';
 import type { Services } from '../../src/services/services';
 import { loadSkia } from '../loadSkia';
+import './fontScale';
 
 // The browser entry with its services exposed, for tests and benchmarks.
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { IconName } from '../theme/iconName';
 import { createThemedStyles } from '../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens';
+import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -16,11 +16,7 @@ export function ArtworkBadge({ label, icon }: ArtworkBadgeProps) {
   return (
     <View style={styles.badge}>
       {icon && <Icon name={icon} size={10} color="artworkLight" />}
-      <AppText
-        variant="captionStrong"
-        color="artworkLight"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      >
+      <AppText variant="captionStrong" color="artworkLight" isCompact>
         {label}
       </AppText>
     </View>

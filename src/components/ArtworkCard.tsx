@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
 import {
-  MAX_COMPACT_FONT_SCALE,
   MIN_TOUCH_SIZE,
   RADIUS,
+  REGULAR_LAYOUT_MIN_WIDTH,
   SPACING,
 } from '../theme/tokens';
 import { formatSeconds } from '../utils/format';
@@ -43,6 +43,8 @@ export function ArtworkCard({
   longPressLabel,
 }: ArtworkCardProps) {
   const styles = useStyles();
+  const isNarrowWindow = useWindowDimensions().width < REGULAR_LAYOUT_MIN_WIDTH;
+  const isTitleBesideAccessory = caption === undefined;
   const duration =
     loopDurationSec === null ? null : formatSeconds(loopDurationSec);
   const labelParts = [title, caption, duration && `${duration} loop`];
@@ -63,18 +65,26 @@ export function ArtworkCard({
           {picture}
         </View>
 
-        <View style={styles.footer}>
+        <View
+          style={[styles.footer, isTitleBesideAccessory && styles.titleFooter]}
+        >
           <NameText
             name={title}
-            variant="strong"
-            style={caption === undefined && styles.lastLine}
+            variant={
+              isTitleBesideAccessory && isNarrowWindow
+                ? 'captionStrong'
+                : 'strong'
+            }
+            numberOfLines={isTitleBesideAccessory ? 2 : 1}
+            isCompact
+            style={isTitleBesideAccessory && styles.lastLine}
           />
           {caption !== undefined && (
             <AppText
               variant="caption"
               color="textMuted"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              isCompact
               style={[styles.lastLine, styles.caption]}
             >
               {caption}
@@ -103,7 +113,8 @@ const useStyles = createThemedStyles(({ colors, surfaces }) => ({
     paddingHorizontal: 12,
     paddingVertical: 9,
   },
-  lastLine: { marginRight: SPACING.xl },
+  titleFooter: { paddingVertical: 2 },
+  lastLine: { marginRight: 22 },
   caption: { marginBottom: SPACING.xs },
   // The accessory is a sibling of the card, since screen readers cannot reach nested buttons.
   accessory: { position: 'absolute', right: 0, bottom: 0 },

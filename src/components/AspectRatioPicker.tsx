@@ -5,7 +5,7 @@ import {
   type AspectRatio,
 } from '../document/aspectRatio';
 import { createThemedStyles } from '../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { AspectShape } from './AspectShape';
 import { PressableScale } from './PressableScale';
@@ -51,7 +51,7 @@ export function AspectRatioPicker({
             <AppText
               variant="captionStrong"
               color={isSelected ? 'accentText' : 'text'}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              isCompact
             >
               {ratio}
             </AppText>

@@ -14,6 +14,8 @@ interface ChipProps {
   icon?: IconName;
   /** Drawn before the label, for choices that an icon cannot show. */
   picture?: ReactNode;
+  /** Sets the label as a caption. */
+  isDense?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,6 +27,7 @@ export function Chip({
   onPress,
   icon,
   picture,
+  isDense,
   disabled,
   style,
 }: ChipProps) {
@@ -42,7 +45,11 @@ export function Chip({
     >
       {picture}
       {icon && <Icon name={icon} size={16} color={contentColor} />}
-      <AppText variant="strong" color={contentColor} numberOfLines={1}>
+      <AppText
+        variant={isDense ? 'captionStrong' : 'strong'}
+        color={contentColor}
+        numberOfLines={1}
+      >
         {label}
       </AppText>
     </PressableScale>

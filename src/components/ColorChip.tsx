@@ -43,5 +43,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.checkerDark,
   },
   trailingCell: { alignSelf: 'flex-end' },
-  outline: { position: 'absolute', borderWidth: 1, borderColor: colors.border },
+  outline: {
+    position: 'absolute',
+    borderWidth: 1,
+    borderColor: colors.swatchOutline,
+  },
 }));

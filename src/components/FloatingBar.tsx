@@ -1,4 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { IconName } from '../theme/iconName';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
@@ -6,8 +7,11 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 
+/** The bar is lower than this in a short window. */
 export const FLOATING_BAR_HEIGHT = 66;
-const BAR_PADDING = 6;
+const REGULAR_METRICS = { height: FLOATING_BAR_HEIGHT, padding: 6 };
+const SHORT_METRICS = { height: 54, padding: 3 };
+const ITEM_RADIUS = RADIUS.bar - REGULAR_METRICS.padding;
 /** Five labels must fit across a 320 pt window. */
 const MAX_LABEL_SCALE = 1.1;
 
@@ -24,6 +28,10 @@ interface FloatingBarProps<Key extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
+export function useFloatingBarMetrics() {
+  return useIsShortWindow() ? SHORT_METRICS : REGULAR_METRICS;
+}
+
 /** The dark bar shared by the home tabs and the Editor's tools. */
 export function FloatingBar<Key extends string>({
   items,
@@ -32,8 +40,10 @@ export function FloatingBar<Key extends string>({
   style,
 }: FloatingBarProps<Key>) {
   const styles = useStyles();
+  const metrics = useFloatingBarMetrics();
+  const borderRadius = ITEM_RADIUS + metrics.padding;
   return (
-    <View role="tablist" style={[styles.bar, style]}>
+    <View role="tablist" style={[styles.bar, metrics, { borderRadius }, style]}>
       {items.map(({ key, label, icon }) => {
         const isActive = key === activeKey;
         const color = isActive ? 'onAccent' : 'onBar';
@@ -64,10 +74,7 @@ export function FloatingBar<Key extends string>({
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   bar: {
-    height: FLOATING_BAR_HEIGHT,
     flexDirection: 'row',
-    padding: BAR_PADDING,
-    borderRadius: RADIUS.bar,
     borderWidth: 1,
     borderColor: colors.barBorder,
     backgroundColor: colors.bar,
@@ -78,7 +85,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    borderRadius: RADIUS.bar - BAR_PADDING,
+    borderRadius: ITEM_RADIUS,
   },
   activeItem: { backgroundColor: colors.accent },
 }));

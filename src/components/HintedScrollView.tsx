@@ -11,13 +11,19 @@ import { useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
 
-/** Overflow up to this height is only padding. */
-const MAX_IGNORED_OVERFLOW = SPACING.lg;
+/** Overflow up to this height past the padding is a control's own blank margin. */
+const MAX_IGNORED_OVERFLOW = SPACING.xs;
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface HintedScrollViewProps {
   contentContainerStyle: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+function getBottomPadding(style: StyleProp<ViewStyle>): number {
+  const { paddingBottom, paddingVertical, padding } =
+    StyleSheet.flatten(style) ?? {};
+  return Number(paddingBottom ?? paddingVertical ?? padding ?? 0);
 }
 
 /** Scrolls on the panel colour. While content lies below, its lower edge fades behind a chevron. */
@@ -35,8 +41,10 @@ export function HintedScrollView({
     metrics.current = { ...metrics.current, ...changes };
     const { contentHeight, visibleHeight, offset } = metrics.current;
     setIsScrollable(contentHeight > visibleHeight);
+    const contentBottom =
+      contentHeight - getBottomPadding(contentContainerStyle);
     setHasContentBelow(
-      contentHeight - visibleHeight - offset > MAX_IGNORED_OVERFLOW,
+      contentBottom - visibleHeight - offset > MAX_IGNORED_OVERFLOW,
     );
   };
 
@@ -79,10 +87,11 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, flexShrink: 1 },
   hint: {
     position: 'absolute',
-    left: 0,
-    right: 0,
+    // Keeps clear of a centred panel's rounded corners.
+    left: SPACING.sm,
+    right: SPACING.sm,
     bottom: 0,
-    height: SPACING.xl,
+    height: SPACING.lg,
     alignItems: 'center',
     justifyContent: 'flex-end',
     pointerEvents: 'none',

@@ -1,15 +1,18 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFontScale } from '../hooks/useFontScale';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { IconName } from '../theme/iconName';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
+import { HintedScrollView } from './HintedScrollView';
 import { IconBadge } from './IconBadge';
 import { ModalPanel } from './overlay/ModalPanel';
 
-/** At the default text size. */
+/** Both are at the default text size. */
+const DIALOG_WIDTH = 380;
 const MIN_GRID_COLUMN_WIDTH = 140;
 
 interface DialogAction {
@@ -35,6 +38,7 @@ export function MessageDialog({
   onDismiss,
 }: MessageDialogProps) {
   const fontScale = useFontScale();
+  const hasIcon = !useIsShortWindow() || fontScale === 1;
   const insets = useSafeAreaInsets();
   const marginVertical = Math.max(insets.top, insets.bottom) + SPACING.md;
   const gridStyle = actions.length > 2 && {
@@ -47,13 +51,13 @@ export function MessageDialog({
       <ModalPanel
         placement="center"
         onClose={onDismiss}
-        style={[styles.dialog, { marginVertical }]}
+        style={[
+          styles.dialog,
+          { width: DIALOG_WIDTH * fontScale, marginVertical },
+        ]}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          <IconBadge icon={icon} size={44} />
+        <HintedScrollView contentContainerStyle={styles.content}>
+          {hasIcon && <IconBadge icon={icon} size={44} />}
           <AppText role="heading" variant="title" numberOfLines={3}>
             {title}
           </AppText>
@@ -67,15 +71,23 @@ export function MessageDialog({
               />
             ))}
           </View>
-        </ScrollView>
+        </HintedScrollView>
       </ModalPanel>
     </AppModal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: 380, maxWidth: '88%', borderRadius: RADIUS.sheet },
-  content: { gap: SPACING.sm, padding: SPACING.lg },
+  dialog: {
+    maxWidth: '88%',
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.sheet,
+  },
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+  },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

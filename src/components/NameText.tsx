@@ -5,14 +5,20 @@ import { AppText } from './AppText';
 
 interface NameTextProps extends Pick<
   ComponentProps<typeof AppText>,
-  'role' | 'variant' | 'color' | 'maxFontSizeMultiplier'
+  'role' | 'variant' | 'color' | 'isCompact' | 'numberOfLines'
 > {
   name: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A name on one line. It is truncated before its "copy" suffix, which tells it from the original. */
-export function NameText({ name, role, style, ...textProps }: NameTextProps) {
+/** A name that is truncated before its "copy" suffix, which tells it from the original. */
+export function NameText({
+  name,
+  role,
+  numberOfLines = 1,
+  style,
+  ...textProps
+}: NameTextProps) {
   const { baseName, suffix } = splitCopySuffix(name);
   return (
     <View
@@ -20,7 +26,11 @@ export function NameText({ name, role, style, ...textProps }: NameTextProps) {
       role={role}
       style={[styles.row, style]}
     >
-      <AppText {...textProps} numberOfLines={1} style={styles.baseName}>
+      <AppText
+        {...textProps}
+        numberOfLines={suffix === '' ? numberOfLines : 1}
+        style={styles.baseName}
+      >
         {baseName}
       </AppText>
       {suffix !== '' && (

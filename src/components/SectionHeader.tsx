@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '../theme/iconName';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 
@@ -24,11 +24,7 @@ export function SectionHeader({
         {title}
       </AppText>
       {caption !== undefined && (
-        <AppText
-          variant="caption"
-          color="textMuted"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
+        <AppText variant="caption" color="textMuted" isCompact>
           {caption}
         </AppText>
       )}

@@ -15,6 +15,8 @@ interface SegmentedControlProps<Value> {
   options: SegmentOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sets the labels as captions, and narrows the gaps. */
+  isDense?: boolean;
 }
 
 /** A row of chips that share its width, and wrap when they do not fit. */
@@ -23,9 +25,14 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isDense,
 }: SegmentedControlProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.row, isDense && styles.denseRow]}
+    >
       {options.map(option => (
         <Chip
           key={option.value}
@@ -33,6 +40,7 @@ export function SegmentedControl<Value extends string | number>({
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          isDense={isDense}
           style={styles.segment}
         />
       ))}
@@ -42,5 +50,6 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  denseRow: { gap: 2 },
   segment: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

@@ -53,6 +53,7 @@ export function Sheet({
             name={title}
             role="heading"
             variant="title"
+            numberOfLines={isWide ? 1 : 2}
             style={styles.title}
           />
           <IconButton

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import { DENSE_TEXT_STYLE } from '../theme/typography';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
 import { Slider, type SliderProps } from './Slider';
@@ -10,6 +11,8 @@ import { SliderValueField } from './SliderValueField';
 const READOUT_PADDING = 12;
 
 interface SliderRowProps extends Omit<SliderProps, 'onReadoutTap'> {
+  /** Sets the label and the readout at a caption's size. */
+  isDense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +40,7 @@ export function SliderRow(props: SliderRowProps) {
     [props],
   );
   const valueText = props.formatValue(draggedValue ?? props.value);
+  const textStyle = props.isDense && DENSE_TEXT_STYLE;
 
   return (
     <View style={props.style}>
@@ -45,7 +49,7 @@ export function SliderRow(props: SliderRowProps) {
           aria-hidden
           variant="label"
           numberOfLines={1}
-          style={[styles.label, isTyping && styles.hidden]}
+          style={[styles.label, textStyle, isTyping && styles.hidden]}
         >
           {props.label}
         </AppText>
@@ -55,7 +59,7 @@ export function SliderRow(props: SliderRowProps) {
             onPress={() => setIsTyping(true)}
             style={styles.readout}
           >
-            <AppText variant="readout" color="accentText">
+            <AppText variant="readout" color="accentText" style={textStyle}>
               {valueText}
             </AppText>
           </PressableScale>

@@ -65,7 +65,7 @@ export function SliderValueField(props: SliderValueFieldProps) {
         variant="captionStrong"
         color={isRefused ? 'danger' : 'textMuted'}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        isCompact
         style={styles.caption}
       >
         {isRefused ? rangeText : label}

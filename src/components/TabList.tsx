@@ -2,11 +2,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
 import { createThemedStyles } from '../theme/theme';
-import {
-  MAX_COMPACT_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  SPACING,
-} from '../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 
 export interface TabListProps<Section> {
   /** Names the tab list for screen readers. */
@@ -41,7 +37,7 @@ export function TabList<Section extends string>({
             variant="heading"
             color={tab.section === activeSection ? 'accentText' : 'textMuted'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            isCompact
           >
             {tab.label}
           </AppText>

@@ -1,11 +1,16 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../services/services';
 import { createSettingsStore } from '../storage/settingsStore';
 import { createThumbnailCache } from '../storage/thumbnails/thumbnailCache';
+import {
+  CompactFontScaleContext,
+  getCompactFontScale,
+} from '../theme/compactFontScale';
 import { createPaperTheme } from '../theme/libraryThemes';
 import { ThemeContext, useSystemTheme } from '../theme/theme';
 import { ServicesContext } from './servicesContext';
@@ -35,6 +40,7 @@ export function AppProviders({ services, children }: AppProvidersProps) {
   const [thumbnailCache] = useState(() => createThumbnailCache(services));
   const theme = useSystemTheme();
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  const compactFontScale = getCompactFontScale(useWindowDimensions().width);
 
   return (
     <GestureHandlerRootView>
@@ -44,7 +50,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
             <QueryClientProvider client={queryClient}>
               <ThumbnailCacheContext value={thumbnailCache}>
                 <ThemeContext value={theme}>
-                  <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+                  <CompactFontScaleContext value={compactFontScale}>
+                    <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+                  </CompactFontScaleContext>
                 </ThemeContext>
               </ThumbnailCacheContext>
             </QueryClientProvider>

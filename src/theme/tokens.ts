@@ -13,6 +13,8 @@ export const FONT_FAMILY = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const DISABLED_OPACITY = 0.4;
+/** A window or panel below this width is narrow. */
+export const REGULAR_LAYOUT_MIN_WIDTH = 360;
 export const WIDE_LAYOUT_MIN_WIDTH = 700;
 export const MAX_FONT_SCALE = 1.6;
 /** For titles, which are large already, and for text in a space that cannot grow. */

@@ -37,4 +37,7 @@ export const TEXT_STYLES = StyleSheet.create({
   },
 });
 
+/** Reduces a label to a caption's size, and keeps its line height. */
+export const DENSE_TEXT_STYLE = { fontSize: 12 };
+
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -15,6 +15,7 @@ export async function tourEffects(page: Page, visitStop: VisitStop) {
   await selectTab(page, 'Effects');
   await visitStop('effects-empty');
   await pressButton(page, 'Add Chromatic aberration');
+  await visitStop('effects-chromatic');
   await addAnotherEffect(page, 'Glass');
   await visitStop('effects-settings');
   await selectTab(page, 'Area');

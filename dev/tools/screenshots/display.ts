@@ -86,10 +86,6 @@ export async function openEmulatedDevice(
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const client = await page.context().newCDPSession(page);
   await openApp(page, installPendingRenderCounter);
-  await page.addScriptTag({
-    type: 'module',
-    url: '/dev/tools/pages/fontScale.ts',
-  });
 
   async function setDisplay({ size, scheme, text }: Display) {
     const { insets, ...viewport } = DEVICES[size];

@@ -66,6 +66,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   panel: {
     flexShrink: 1,
     backgroundColor: colors.panel,
-    boxShadow: shadows.bar,
+    // In dark mode only the outline separates the panel from the scrim.
+    boxShadow: `0px 0px 0px 1px ${colors.border}, ${shadows.bar}`,
   },
 }));

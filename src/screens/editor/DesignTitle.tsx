@@ -4,12 +4,7 @@ import { NameText } from '../../components/NameText';
 import { PressableScale } from '../../components/PressableScale';
 import { Sheet } from '../../components/Sheet';
 import { getDisplayName } from '../../document/projectName';
-import {
-  MAX_COMPACT_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  SPACING,
-} from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { RenameForm } from '../gallery/RenameForm';
 import { useRenameDraft } from '../gallery/useRenameDraft';
 import { useEditor, useEditorState } from './editorContext';
@@ -55,7 +50,7 @@ export function DesignTitle({ isHidden }: { isHidden: boolean }) {
             role="heading"
             variant="heading"
             color="onStage"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            isCompact
           />
         </PressableScale>
       )}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TabList, type TabListProps } from '../../components/TabList';
 import { createThemedStyles } from '../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 
 export type SectionTab<Section> = TabListProps<Section>['tabs'][number];
 
@@ -28,7 +28,7 @@ export function SectionTabs<Section extends string>({
           aria-live="polite"
           variant="captionStrong"
           color="textMuted"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          isCompact
           style={styles.status}
         >
           {statusText}

@@ -21,6 +21,8 @@ interface SwatchChoicesProps {
   selectedIndex: number;
   /** The current colour, when it is none of `choices`. */
   customColor?: Color;
+  /** Wraps in a phone's panel too, where no control follows the row. */
+  isAlwaysWrapped?: boolean;
   onSelect: (swatch: Swatch, index: number) => void;
   onPickCustom: () => void;
 }
@@ -31,6 +33,7 @@ export function SwatchChoices({
   choices,
   selectedIndex,
   customColor,
+  isAlwaysWrapped,
   onSelect,
   onPickCustom,
 }: SwatchChoicesProps) {
@@ -62,7 +65,7 @@ export function SwatchChoices({
     />
   );
 
-  if (isTall) {
+  if (isTall || isAlwaysWrapped) {
     return (
       <View role="radiogroup" aria-label={label} style={styles.wrappedRow}>
         {swatchButtons}

@@ -5,6 +5,10 @@ import {
   FloatingBar,
   type FloatingBarItem,
 } from '../../components/FloatingBar';
+import {
+  CompactFontScaleContext,
+  getCompactFontScale,
+} from '../../theme/compactFontScale';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { CanvasPanel } from './canvas/CanvasPanel';
@@ -76,7 +80,9 @@ export function ToolDock({ layout, bottomInset }: ToolDockProps) {
   return (
     <View style={dockStyle}>
       <View role="tabpanel" style={[styles.panel, panelStyle]}>
-        <Panel />
+        <CompactFontScaleContext value={getCompactFontScale(layout.panelWidth)}>
+          <Panel />
+        </CompactFontScaleContext>
       </View>
       <FloatingBar
         items={TOOL_ITEMS}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BackButton } from '../../components/BackButton';
 import { IconButton } from '../../components/IconButton';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { SPACING } from '../../theme/tokens';
 import { DesignTitle } from './DesignTitle';
 import { useEditor, useEditorState } from './editorContext';
@@ -14,8 +15,9 @@ const MIN_WIDTH_WITH_NAME = 300;
 
 /** The bar's row, led by Back. */
 export function TopBarFrame({ children }: { children?: ReactNode }) {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isShortWindow && styles.shortBar]}>
       <BackButton color="onStage" />
       {children}
     </View>
@@ -62,6 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     paddingRight: SPACING.md,
   },
+  shortBar: { paddingTop: SPACING.xs, paddingBottom: 0 },
   actions: {
     flexDirection: 'row',
     marginLeft: 'auto',

@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FLOATING_BAR_HEIGHT } from '../../components/FloatingBar';
+import { useFloatingBarMetrics } from '../../components/FloatingBar';
 import type { Project } from '../../document/types';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRendererWarmUp } from '../../hooks/useRendererWarmUp';
 import { createThemedStyles } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
@@ -30,7 +31,9 @@ export const Workspace = memo(function Workspace({
   const insets = useSafeAreaInsets();
   const layout = useEditorLayout();
   const hasInspector = layout.kind === 'inspector';
-  const bottomInset = Math.max(insets.bottom, SPACING.md);
+  const toolBarHeight = useFloatingBarMetrics().height;
+  const minBottomInset = useIsShortWindow() ? 6 : SPACING.md;
+  const bottomInset = Math.max(insets.bottom, minBottomInset);
   const stageWidth =
     windowSize.width -
     insets.left -
@@ -39,7 +42,7 @@ export const Workspace = memo(function Workspace({
   // The keyboard may cover what lies below the panel, which leaves the canvas more room.
   const heightBelowPanel = hasInspector
     ? insets.bottom
-    : FLOATING_BAR_HEIGHT + bottomInset;
+    : toolBarHeight + bottomInset;
 
   return (
     <EditorContext value={editor}>

@@ -1,10 +1,16 @@
 import { useWindowDimensions } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
-import { WIDE_LAYOUT_MIN_WIDTH } from '../../theme/tokens';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  WIDE_LAYOUT_MIN_WIDTH,
+} from '../../theme/tokens';
 import type { Size } from '../../utils/geometry';
 import { clamp } from '../../utils/math';
 
-const PANEL_HEIGHT = { fraction: 0.3, min: 188, max: 224 };
+/** Holds every tool's controls at the default text size. */
+const PANEL_HEIGHT = 224;
+/** Of the window's height, up to which large text enlarges the panel. */
+const MAX_PANEL_HEIGHT_FRACTION = 0.34;
 const INSPECTOR_WIDTH = { fraction: 0.42, min: 312, max: 390 };
 /** A landscape window shorter than this has no room for tools below the canvas. */
 const SHORT_WINDOW_HEIGHT = 500;
@@ -20,16 +26,22 @@ export function getEditorLayout(
   const isShortLandscape = width > height && height < SHORT_WINDOW_HEIGHT;
   if (width >= WIDE_LAYOUT_MIN_WIDTH || isShortLandscape) {
     const { fraction, min, max } = INSPECTOR_WIDTH;
+    const maxWidth = max * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
     return {
       kind: 'inspector',
-      panelWidth: clamp(Math.round(width * fraction), min, max),
+      panelWidth: Math.round(clamp(width * fraction, min, maxWidth)),
     };
   }
-  const { fraction, min, max } = PANEL_HEIGHT;
   return {
     kind: 'stacked',
     panelWidth: width,
-    panelHeight: clamp(Math.round(height * fraction), min, max * fontScale),
+    panelHeight: Math.round(
+      clamp(
+        height * MAX_PANEL_HEIGHT_FRACTION,
+        PANEL_HEIGHT,
+        PANEL_HEIGHT * fontScale,
+      ),
+    ),
   };
 }
 

@@ -5,7 +5,7 @@ import { hasMovement } from '../../composition/animatePoints';
 import { isRunning, type ExportJob } from '../../export/exportJob';
 import { resizePlan, type ExportPlan } from '../../export/exportPlan';
 import { createThemedStyles } from '../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { formatSizeList, listOutputFacts, listPlanFacts } from './exportFacts';
 import { ExportPreview } from './ExportPreview';
 
@@ -62,7 +62,7 @@ export function ExportStage({
         <AppText
           variant="caption"
           color="onStageMuted"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          isCompact
           style={styles.sizeList}
         >
           {formatSizeList(plans)}
@@ -71,18 +71,10 @@ export function ExportStage({
       <View style={styles.facts}>
         {facts.map(({ label, value }) => (
           <View key={label} accessible style={styles.fact}>
-            <AppText
-              variant="readout"
-              color="onStage"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
+            <AppText variant="readout" color="onStage" isCompact>
               {value}
             </AppText>
-            <AppText
-              variant="caption"
-              color="onStageMuted"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
+            <AppText variant="caption" color="onStageMuted" isCompact>
               {label}
             </AppText>
           </View>

@@ -11,11 +11,13 @@ import type { OutputFile } from '../../services/fileExchange';
 import { describeError } from '../../utils/errors';
 
 interface StyledProps {
+  hasIcon: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 function CopySnippetButton({
   snippet,
+  hasIcon,
   style,
 }: StyledProps & { snippet: string }) {
   const { clipboard } = useServices();
@@ -31,7 +33,7 @@ function CopySnippetButton({
   return (
     <Button
       label="Copy HTML"
-      icon="code-slash-outline"
+      icon={hasIcon ? 'code-slash-outline' : undefined}
       onPress={() => copySnippet()}
       style={style}
     />
@@ -43,7 +45,12 @@ interface WallpaperButtonProps extends StyledProps {
   file: OutputFile;
 }
 
-function WallpaperButton({ wallpaper, file, style }: WallpaperButtonProps) {
+function WallpaperButton({
+  wallpaper,
+  file,
+  hasIcon,
+  style,
+}: WallpaperButtonProps) {
   const { keyValueStore } = useServices();
   const { mutate: setWallpaper, isPending } = useMutation({
     mutationFn: () => {
@@ -56,7 +63,7 @@ function WallpaperButton({ wallpaper, file, style }: WallpaperButtonProps) {
   return (
     <Button
       label="Set as wallpaper"
-      icon="phone-portrait-outline"
+      icon={hasIcon ? 'phone-portrait-outline' : undefined}
       isBusy={isPending}
       onPress={() => setWallpaper()}
       style={style}
@@ -67,7 +74,7 @@ function WallpaperButton({ wallpaper, file, style }: WallpaperButtonProps) {
 /** The action that only some results have: HTML for web videos, the wallpaper for one still. */
 export function OutputAction({
   outputs,
-  style,
+  ...styledProps
 }: StyledProps & { outputs: ExportOutput[] }) {
   const { wallpaper } = useServices();
   const snippets = outputs.flatMap(({ plan, size, path, poster }) =>
@@ -81,7 +88,7 @@ export function OutputAction({
       : [],
   );
   if (snippets.length > 0) {
-    return <CopySnippetButton snippet={snippets.join('\n')} style={style} />;
+    return <CopySnippetButton snippet={snippets.join('\n')} {...styledProps} />;
   }
   const [output] = outputs;
   const isOneStill = outputs.length === 1 && output?.plan.format !== 'mp4';
@@ -89,7 +96,7 @@ export function OutputAction({
     wallpaper &&
     output &&
     isOneStill && (
-      <WallpaperButton wallpaper={wallpaper} file={output} style={style} />
+      <WallpaperButton wallpaper={wallpaper} file={output} {...styledProps} />
     )
   );
 }

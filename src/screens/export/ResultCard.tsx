@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,6 +13,9 @@ import { SPACING } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 import { getItem } from '../../utils/getItem';
 import { OutputAction } from './OutputAction';
+
+/** In a narrower window the two actions share a row only without their icons. */
+const MIN_WIDTH_WITH_ICONS = 390;
 
 function describeFailures(failures: ExportFailure[]): string {
   const names = failures.map(({ plan }) =>
@@ -43,6 +46,7 @@ export function ResultCard({
 }: ResultCardProps) {
   const fileCount = listOutputFiles(outputs).length;
   const { path, poster } = getItem(outputs, 0);
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -79,10 +83,14 @@ export function ResultCard({
         <Notice key={stepDown.detail} tone="warning" {...stepDown} />
       ))}
       <View style={styles.actions}>
-        <OutputAction outputs={outputs} style={styles.action} />
+        <OutputAction
+          outputs={outputs}
+          hasIcon={hasIcons}
+          style={styles.action}
+        />
         <Button
           label="Export another"
-          icon="options-outline"
+          icon={hasIcons ? 'options-outline' : undefined}
           onPress={onChangeOptions}
           style={styles.action}
         />
@@ -96,5 +104,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   labels: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  action: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

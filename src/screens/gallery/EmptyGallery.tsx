@@ -8,7 +8,7 @@ import { useFontScale } from '../../hooks/useFontScale';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../theme/theme';
-import { SPACING } from '../../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { SHOWCASE_ASPECT, ShowcaseFan } from './ShowcaseFan';
 import { useStartOptions } from './useStartOptions';
 
@@ -35,6 +35,8 @@ export function EmptyGallery() {
     availableHeight - TEXT_AND_OPTIONS_HEIGHT * fontScale,
     (window.width - 2 * SPACING.md) / SHOWCASE_ASPECT,
   );
+  // With large text in a short window, the descriptions would push the options under the tab bar.
+  const hasDescriptions = !isShortWindow || fontScale < MAX_COMPACT_FONT_SCALE;
 
   return (
     <View style={[styles.container, { minHeight: availableHeight }]}>
@@ -46,9 +48,11 @@ export function EmptyGallery() {
       <AppText role="heading" variant="title" style={styles.centeredText}>
         No designs yet
       </AppText>
-      <AppText color="textMuted" style={styles.centeredText}>
-        Shape colour, add glass and grain, set it moving. Export at up to 8K.
-      </AppText>
+      {hasDescriptions && (
+        <AppText color="textMuted" style={styles.centeredText}>
+          Shape colour, add glass and grain, set it moving. Export at up to 8K.
+        </AppText>
+      )}
       <View style={styles.options}>
         {options.map(({ label, description, icon, onPress }) => (
           <PressableScale
@@ -62,7 +66,7 @@ export function EmptyGallery() {
               <AppText variant="strong" style={!isWide && styles.centeredText}>
                 {label}
               </AppText>
-              {isWide && (
+              {isWide && hasDescriptions && (
                 <AppText variant="caption" color="textMuted">
                   {description}
                 </AppText>
@@ -92,8 +96,6 @@ const useStyles = createThemedStyles(({ surfaces }) => ({
     flex: 1,
     alignItems: 'center',
     gap: SPACING.sm,
-
-    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
   },
   wideOption: {

@@ -4,7 +4,7 @@ import type { Project } from '../../document/types';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Photo } from '../../photo/loadPhoto';
 import { createThemedStyles, useTheme } from '../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { ImportIllustration } from './ImportIllustration';
 import { PhotoComparison } from './PhotoComparison';
 
@@ -44,11 +44,7 @@ export function ImportStage({ photo, project, isLoading }: ImportStageProps) {
           <AppText variant="title" color="onStage" style={styles.text}>
             Turn a photo into a gradient
           </AppText>
-          <AppText
-            color="onStageMuted"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={styles.text}
-          >
+          <AppText color="onStageMuted" isCompact style={styles.text}>
             Its colours and layout become a mesh. The photo stays on this
             device.
           </AppText>

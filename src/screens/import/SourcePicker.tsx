@@ -26,7 +26,6 @@ export function SourcePicker({ status, hasPhoto, onPick }: SourcePickerProps) {
         <Notice
           tone="warning"
           message="Photo access is off. Choose a file instead or allow access in Settings"
-          detail="Huefold isn't allowed to open your photo library."
           action={
             photos.openAccessSettings && (
               <Button

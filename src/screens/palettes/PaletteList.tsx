@@ -4,6 +4,7 @@ import { BUNDLED_PALETTES } from '../../color/bundledPalettes';
 import { areColorListsEqual } from '../../color/equality';
 import type { Color, NamedPalette } from '../../color/types';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { SPACING } from '../../theme/tokens';
 import { EditPaletteSheet } from './EditPaletteSheet';
@@ -25,7 +26,8 @@ export function PaletteList({
   onSelect,
 }: PaletteListProps) {
   const savedPalettes = useSavedPalettes();
-  const cellStyle = useIsWideLayout() ? styles.quarter : styles.third;
+  const wideCellStyle = useIsShortWindow() ? styles.sixth : styles.quarter;
+  const cellStyle = useIsWideLayout() ? wideCellStyle : styles.third;
   const [editedPalette, setEditedPalette] = useState<NamedPalette | null>(null);
 
   const renderGrid = (
@@ -79,4 +81,5 @@ const styles = StyleSheet.create({
   },
   third: { width: '33.3%' },
   quarter: { width: '25%' },
+  sixth: { width: '16.6%' },
 });

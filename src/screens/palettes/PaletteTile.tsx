@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { PaletteBar } from '../../components/PaletteBar';
 import { PressableScale } from '../../components/PressableScale';
 import { createThemedStyles } from '../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 import { ArtworkButton } from '../ArtworkButton';
 
@@ -48,7 +48,7 @@ export function PaletteTile({
           variant="captionStrong"
           color={isSelected ? 'accentText' : 'text'}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          isCompact
           style={styles.name}
         >
           {name}

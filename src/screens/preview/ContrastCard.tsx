@@ -14,12 +14,7 @@ import {
 } from '../../legibility/contrast';
 import type { ColorRole } from '../../theme/colors';
 import { createThemedStyles, useTheme } from '../../theme/theme';
-import {
-  MAX_COMPACT_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  SPACING,
-} from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { CONTRAST_CARD_HEIGHT } from './previewLayout';
 import { TEXT_COLOR_OPTIONS } from './textColorOptions';
 
@@ -50,21 +45,13 @@ function Verdict({
   const verdict = VERDICTS[rateLegibility(ratio)];
   return (
     <>
-      <AppText maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} variant="strong">
+      <AppText isCompact variant="strong">
         {`${TEXT_COLOR_OPTIONS[textColor].label} reads ${isBetterColor ? 'better' : 'worse'}`}
       </AppText>
-      <AppText
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        variant="caption"
-        color="textMuted"
-      >
+      <AppText isCompact variant="caption" color="textMuted">
         {`${formatContrastRatio(ratio)} at worst${isAnimated ? ' in the loop' : ''}`}
       </AppText>
-      <AppText
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        variant="captionStrong"
-        color={verdict.color}
-      >
+      <AppText isCompact variant="captionStrong" color={verdict.color}>
         {verdict.text}
       </AppText>
     </>
@@ -93,7 +80,7 @@ export function ContrastCard({
           />
         ) : (
           <AppText
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            isCompact
             variant="label"
             color={query.isError ? 'danger' : 'textMuted'}
           >
@@ -132,7 +119,7 @@ export function ContrastCard({
                   style={[styles.swatch, { backgroundColor: colors[role] }]}
                 >
                   <AppText
-                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                    isCompact
                     variant="captionStrong"
                     color={inverseRole}
                   >

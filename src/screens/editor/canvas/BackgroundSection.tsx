@@ -47,18 +47,15 @@ export function BackgroundSection({
           selectedIndex={choices.findIndex(({ swatch }) =>
             areColorsEqual(swatch, fill),
           )}
+          isAlwaysWrapped
           onSelect={swatch => applyEdit(FILL_LABEL, createFillEdit(swatch))}
           onPickCustom={onPickColor}
         />
         <SectionHint>
-          This fill shows through points that are not fully opaque.
+          {isFillHidden
+            ? 'Every point is opaque, so this fill is hidden. To see it, lower the opacity of a swatch in Colours.'
+            : 'This fill shows through points that are not fully opaque.'}
         </SectionHint>
-        {isFillHidden && (
-          <SectionHint>
-            Every point here is opaque. To see the fill, lower the opacity of a
-            swatch in Colours.
-          </SectionHint>
-        )}
       </ControlGroup>
     </SectionBody>
   );

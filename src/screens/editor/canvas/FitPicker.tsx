@@ -11,7 +11,7 @@ import { setAspectRatio } from '../../../edits/canvas';
 import { updateFrame } from '../../../edits/frame';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { createThemedStyles } from '../../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '../../../theme/tokens';
+import { RADIUS, SPACING } from '../../../theme/tokens';
 import { fitAspectInside } from '../../../utils/geometry';
 import { useEditor, useEditorState } from '../editorContext';
 import { usePanelShape } from '../usePanelShape';
@@ -58,7 +58,7 @@ export function FitPicker() {
         aria-hidden
         variant="captionStrong"
         color="textMuted"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        isCompact
         style={!isTall && styles.sideCaption}
       >
         {caption}
@@ -83,7 +83,7 @@ export function FitPicker() {
               <AppText
                 variant="captionStrong"
                 color={isSelected ? 'accentText' : 'text'}
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                isCompact
                 style={styles.label}
               >
                 {label}

@@ -11,10 +11,10 @@ import {
 } from '../../../edits/frame';
 import { formatDegrees, formatPercent } from '../../../utils/format';
 import { ActionRow, type Action } from '../ActionRow';
+import { ControlGrid } from '../ControlGrid';
 import { useEditor, useEditorState } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
 import { ControlGroup, SectionBody, SectionHint } from '../SectionLayout';
-import { SliderGrid } from '../SliderGrid';
 import { usePanelShape } from '../usePanelShape';
 
 const OFFSETS = [
@@ -70,7 +70,7 @@ export function ReframeSection() {
     <SectionBody>
       <ControlGroup icon="move" title="Reframe">
         <ActionRow actions={actions} />
-        <SliderGrid minSliderWidth={130}>
+        <ControlGrid minCellWidth={108} maxColumnCount={2}>
           {OFFSETS.map(({ key, label }) => (
             <EditSliderRow
               key={key}
@@ -108,7 +108,7 @@ export function ReframeSection() {
               updateFrame(project, { rotation })
             }
           />
-        </SliderGrid>
+        </ControlGrid>
         {isTall && (
           <SectionHint>
             Drag the design to one side to leave the other calm for a headline.

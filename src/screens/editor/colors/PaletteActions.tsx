@@ -4,6 +4,7 @@ import { showToast } from '../../../components/Toast';
 import { createRemix } from '../../../edits/remix';
 import { shufflePalette } from '../../../edits/shuffle';
 import { createVariation } from '../../../edits/variation';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { SPACING } from '../../../theme/tokens';
 import { useEditor } from '../editorContext';
 import { usePanelShape } from '../usePanelShape';
@@ -21,6 +22,10 @@ const SHEETS = [
   { label: 'Explore', icon: 'apps-outline' },
 ] as const;
 
+/** Fits both labels at the default text size, so that the row does not shift when it is tapped. */
+const COUNTERPART_LABEL_WIDTH = 48;
+const ICON_WIDTH = 24;
+
 type RandomEdit = (typeof RANDOM_EDITS)[number];
 
 interface PaletteActionsProps {
@@ -30,6 +35,9 @@ interface PaletteActionsProps {
 export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
   const { store, applyEdit } = useEditor();
   const { isNarrow, isTall } = usePanelShape();
+  const hasIcons = isTall || !isNarrow;
+  const counterpartWidth =
+    COUNTERPART_LABEL_WIDTH * useFontScale() + (hasIcons ? ICON_WIDTH : 0);
 
   const applyRandomEdit = ({ label, generate }: RandomEdit) => {
     const { project } = store.getState();
@@ -52,7 +60,7 @@ export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
           <Button
             key={edit.label}
             label={edit.label}
-            icon={isNarrow && !isTall ? undefined : edit.icon}
+            icon={hasIcons ? edit.icon : undefined}
             isRepeatable
             onPress={() => applyRandomEdit(edit)}
             style={[styles.button, isTall && index === 0 && styles.wholeRow]}
@@ -64,12 +72,14 @@ export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
           <Button
             key={sheet.label}
             label={sheet.label}
-            icon={sheet.icon}
+            icon={hasIcons ? sheet.icon : undefined}
             onPress={() => onOpenSheet(sheet.label)}
             style={styles.button}
           />
         ))}
-        <CounterpartButton style={[styles.button, styles.counterpart]} />
+        <CounterpartButton
+          style={[styles.button, { flexBasis: counterpartWidth }]}
+        />
       </View>
     </View>
   );
@@ -78,8 +88,6 @@ export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
 const styles = StyleSheet.create({
   rows: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  // Fits both of its labels, so that the row does not shift when it is tapped.
-  counterpart: { minWidth: '29%', flexGrow: 0 },
   wholeRow: { width: '100%' },
   button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

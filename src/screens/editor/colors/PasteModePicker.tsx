@@ -8,7 +8,7 @@ import type { Project } from '../../../document/types';
 import { spreadColors } from '../../../edits/spreadColors';
 import { recolorDesign } from '../../../edits/recolor/recolorDesign';
 import { createThemedStyles } from '../../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '../../../theme/tokens';
+import { RADIUS, SPACING } from '../../../theme/tokens';
 import { DesignTile } from './DesignTile';
 
 export const PASTE_MODES = [
@@ -67,7 +67,7 @@ export function PasteModePicker({
           <AppText
             variant="strong"
             color={mode === value ? 'accentText' : 'text'}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            isCompact
             style={styles.label}
           >
             {mode.label}

@@ -50,7 +50,7 @@ export function EffectPicker({ onAdded, onCancel }: EffectPickerProps) {
         onBack={hasLayers ? onCancel : undefined}
       >
         {!hasLayers && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" isCompact>
             No effects yet
           </AppText>
         )}
@@ -76,6 +76,7 @@ export function EffectPicker({ onAdded, onCancel }: EffectPickerProps) {
             </View>
             <AppText
               variant={isTall ? 'strong' : 'captionStrong'}
+              isCompact
               style={styles.label}
             >
               {EFFECTS[type].label}

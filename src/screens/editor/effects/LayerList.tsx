@@ -82,6 +82,7 @@ export function LayerList({
             aria-live="polite"
             variant="caption"
             color="textMuted"
+            isCompact
             style={styles.limitNote}
           >
             {`A design holds up to ${MAX_EFFECT_LAYER_COUNT} layers.\nDelete one to add another.`}

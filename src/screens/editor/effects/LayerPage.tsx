@@ -6,7 +6,9 @@ import { hasDefaultSettings, resetLayer } from '../../../edits/effectLayers';
 import { EFFECTS } from '../../../effects/registry';
 import { SPACING } from '../../../theme/tokens';
 import { useEditor } from '../editorContext';
+import { usePanelShape } from '../usePanelShape';
 import { AreaSettings } from './area/AreaSettings';
+import { getShortLabel } from './layerParameters';
 import { LayerSettings } from './LayerSettings';
 import { PanelHeader } from './PanelHeader';
 import { VisibilityButton } from './VisibilityButton';
@@ -20,13 +22,14 @@ interface LayerPageProps {
 export function LayerPage({ layer, section, onBack }: LayerPageProps) {
   const { applyEdit, selectEffectsPage } = useEditor();
   const { label, icon } = EFFECTS[layer.type];
+  const tabLabel = usePanelShape().isNarrow ? getShortLabel(layer) : label;
   return (
     <>
       <PanelHeader icon={icon} onBack={onBack}>
         <TabList
           label="Layer sections"
           tabs={[
-            { section: 'settings', label, style: styles.effectTab },
+            { section: 'settings', label: tabLabel, style: styles.effectTab },
             { section: 'area', label: 'Area', style: styles.areaTab },
           ]}
           activeSection={section}
@@ -57,6 +60,6 @@ export function LayerPage({ layer, section, onBack }: LayerPageProps) {
 
 const styles = StyleSheet.create({
   tabs: { flex: 1 },
-  effectTab: { flexShrink: 1, paddingHorizontal: SPACING.sm + 2 },
-  areaTab: { paddingHorizontal: SPACING.sm + 2 },
+  effectTab: { flexShrink: 1, paddingHorizontal: SPACING.sm },
+  areaTab: { paddingHorizontal: SPACING.sm },
 });

@@ -19,7 +19,12 @@ import { createThemedStyles } from '../../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/tokens';
 import { createId } from '../../../utils/id';
 import { useEditor, useEditorState } from '../editorContext';
-import { summarizeLayer } from './layerParameters';
+import { usePanelShape } from '../usePanelShape';
+import {
+  getShortLabel,
+  getSummaryParts,
+  summarizeLayer,
+} from './layerParameters';
 import { VisibilityButton } from './VisibilityButton';
 
 /** The drag handle, which screen readers and arrow keys also move up and down. */
@@ -66,6 +71,7 @@ export function LayerRow({ layer, isSelected }: LayerRowProps) {
   const playHaptic = useHaptics();
   const canDuplicate = useEditorState(state => canAddLayer(state.project));
   const { label } = EFFECTS[layer.type];
+  const { isNarrow } = usePanelShape();
   const summary = summarizeLayer(layer);
 
   const handleDuplicate = () => {
@@ -89,17 +95,19 @@ export function LayerRow({ layer, isSelected }: LayerRowProps) {
           variant="strong"
           color={layer.visible ? 'text' : 'textMuted'}
           numberOfLines={1}
+          isCompact
         >
-          {label}
+          {isNarrow ? getShortLabel(layer) : label}
         </AppText>
         <View style={styles.summary}>
           <AppText
             variant="caption"
             color="textMuted"
             numberOfLines={1}
+            isCompact
             style={styles.summaryText}
           >
-            {summary}
+            {isNarrow ? getSummaryParts(layer)[0] : summary}
           </AppText>
           <Icon name="chevron-forward" size={11} color="textMuted" />
         </View>
@@ -145,5 +153,6 @@ const useStyles = createThemedStyles(({ surfaces }) => ({
     borderRadius: RADIUS.badge,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  summaryText: { flexShrink: 1 },
+  // The chevron may use the blank margin of the button beside it.
+  summaryText: { flexShrink: 0, maxWidth: '100%' },
 }));

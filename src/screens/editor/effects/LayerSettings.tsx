@@ -7,11 +7,15 @@ import { EFFECTS } from '../../../effects/registry';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { formatPercent } from '../../../utils/format';
 import { useEditor, useEditorState } from '../editorContext';
+import { useEditorLayout } from '../editorLayout';
 import { EditSliderRow } from '../EditSliderRow';
 import { AnimateSwitch } from './AnimateSwitch';
-import { LayerControls, useCellStyle } from './LayerControls';
-import { getLayerParameters } from './layerParameters';
+import { LayerControls } from './LayerControls';
+import { getLayerParameters, isFullRowParameter } from './layerParameters';
 import { ParameterControl } from './ParameterControl';
+
+/** A phone's panel holds three rows of two controls. */
+const TWO_COLUMN_CELL_COUNT = 6;
 
 function MoveButtons({ layerId }: { layerId: string }) {
   const { applyEdit, selectEffectsPage } = useEditor();
@@ -50,10 +54,19 @@ function MoveButtons({ layerId }: { layerId: string }) {
 
 /** The controls of one layer, generated from its effect's definition. */
 export function LayerSettings({ layer }: { layer: EffectLayer }) {
-  const cellStyle = useCellStyle();
+  const isStacked = useEditorLayout().kind === 'stacked';
+  const parameters = getLayerParameters(layer);
+  const { canAnimate } = EFFECTS[layer.type];
+  const parameterCellCount =
+    parameters.length + parameters.filter(isFullRowParameter).length;
+  const cellCount = parameterCellCount + (canAnimate ? 2 : 1);
+
   return (
-    <LayerControls footer={<MoveButtons layerId={layer.id} />}>
-      {getLayerParameters(layer).map(parameter => (
+    <LayerControls
+      maxColumnCount={isStacked && cellCount > TWO_COLUMN_CELL_COUNT ? 3 : 2}
+      footer={<MoveButtons layerId={layer.id} />}
+    >
+      {parameters.map(parameter => (
         <ParameterControl
           key={parameter.key}
           layerId={layer.id}
@@ -69,9 +82,8 @@ export function LayerSettings({ layer }: { layer: EffectLayer }) {
         createEdit={opacity => project =>
           setLayerOpacity(project, layer.id, opacity)
         }
-        style={cellStyle}
       />
-      {EFFECTS[layer.type].canAnimate && <AnimateSwitch layer={layer} />}
+      {canAnimate && <AnimateSwitch layer={layer} />}
     </LayerControls>
   );
 }

@@ -47,6 +47,7 @@ export function PanelHeader({
           role="heading"
           variant="heading"
           numberOfLines={1}
+          isCompact
           style={styles.title}
         >
           {title}

@@ -4,10 +4,14 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { ProjectEdit } from '../../../document/types';
 import { setLayerParameter } from '../../../edits/effectLayers';
 import { createDifferentSeed } from '../../../utils/random';
+import { useGridCell } from '../ControlGrid';
 import { useEditor } from '../editorContext';
 import { EditSliderRow } from '../EditSliderRow';
-import { useCellStyle } from './LayerControls';
-import { formatRangeValue, type LayerParameter } from './layerParameters';
+import {
+  formatRangeValue,
+  isFullRowParameter,
+  type LayerParameter,
+} from './layerParameters';
 import { PictureChoice } from './PictureChoice';
 
 interface ParameterControlProps {
@@ -17,10 +21,11 @@ interface ParameterControlProps {
 
 export function ParameterControl({
   layerId,
-  parameter: { key, definition, value },
+  parameter,
 }: ParameterControlProps) {
+  const { key, definition, value } = parameter;
   const { applyEdit } = useEditor();
-  const cellStyle = useCellStyle();
+  const { style: cellStyle, isDense } = useGridCell();
   const createEdit =
     (newValue: number): ProjectEdit =>
     project =>
@@ -38,7 +43,6 @@ export function ParameterControl({
           step={definition.step}
           formatValue={newValue => formatRangeValue(definition, newValue)}
           createEdit={createEdit}
-          style={cellStyle}
         />
       );
     case 'choice':
@@ -55,7 +59,7 @@ export function ParameterControl({
       ) : (
         <View
           style={[
-            definition.appliesWhen ? cellStyle : styles.fullRow,
+            isFullRowParameter(parameter) ? styles.fullRow : cellStyle,
             styles.choice,
           ]}
         >
@@ -65,6 +69,7 @@ export function ParameterControl({
               label,
               value: index,
             }))}
+            isDense={isDense}
             value={value}
             onChange={commitValue}
           />
@@ -77,6 +82,7 @@ export function ParameterControl({
             label={`New ${definition.label.toLowerCase()}`}
             icon="dice-outline"
             onPress={() => commitValue(createDifferentSeed(value))}
+            style={styles.seedButton}
           />
         </View>
       );
@@ -87,4 +93,5 @@ const styles = StyleSheet.create({
   fullRow: { width: '100%' },
   choice: { marginBottom: 6 },
   seed: { marginBottom: 10 },
+  seedButton: { paddingHorizontal: 0 },
 });

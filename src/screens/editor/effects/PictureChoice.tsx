@@ -4,15 +4,11 @@ import { AppText } from '../../../components/AppText';
 import { DesignImage } from '../../../components/DesignImage';
 import { PressableScale } from '../../../components/PressableScale';
 import type { ChoiceParameter } from '../../../effects/definition';
-import { useFontScale } from '../../../hooks/useFontScale';
 import { createThemedStyles } from '../../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, RADIUS } from '../../../theme/tokens';
+import { RADIUS } from '../../../theme/tokens';
 import { useEditorState } from '../editorContext';
 import { usePanelShape } from '../usePanelShape';
 import { CLOSE_UP_SIZE, createCloseUpDesign, findCloseUp } from './closeUp';
-
-/** At the default text size, four options fit across every panel. */
-const MIN_OPTION_WIDTH = 62;
 
 interface PictureChoiceProps {
   layerId: string;
@@ -33,7 +29,6 @@ export function PictureChoice({
   const styles = useStyles();
   const project = useEditorState(state => state.project);
   const { isTall } = usePanelShape();
-  const flexBasis = MIN_OPTION_WIDTH * useFontScale();
   const closeUp = useMemo(() => findCloseUp(project), [project]);
 
   return (
@@ -45,7 +40,7 @@ export function PictureChoice({
           aria-label={label}
           aria-checked={index === value}
           onPress={() => onChange(index)}
-          style={[styles.option, isTall && styles.tallOption, { flexBasis }]}
+          style={[styles.option, isTall && styles.tallOption]}
         >
           <View style={styles.frame}>
             <DesignImage
@@ -65,7 +60,7 @@ export function PictureChoice({
             <AppText
               variant="captionStrong"
               color={index === value ? 'onAccent' : 'artworkLight'}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              isCompact
             >
               {label}
             </AppText>
@@ -78,7 +73,7 @@ export function PictureChoice({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  option: { flexGrow: 1, height: 48, borderRadius: RADIUS.control },
+  option: { flex: 1, height: 48, borderRadius: RADIUS.control },
   tallOption: { height: CLOSE_UP_SIZE.height },
   frame: {
     position: 'absolute',
@@ -106,7 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     left: 0,
     bottom: 0,
-    paddingHorizontal: 7,
+    paddingHorizontal: 6,
     paddingVertical: 1,
     borderTopRightRadius: RADIUS.badge,
     borderBottomLeftRadius: RADIUS.control,

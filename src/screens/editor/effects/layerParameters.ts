@@ -14,6 +14,11 @@ export interface LayerParameter {
   value: number;
 }
 
+/** Returns the name of a layer's effect for a narrow panel. */
+export function getShortLabel({ type }: EffectLayer): string {
+  return type === 'chromatic' ? 'Chromatic' : EFFECTS[type].label;
+}
+
 export function formatRangeValue(
   definition: RangeParameter,
   value: number,
@@ -21,6 +26,11 @@ export function formatRangeValue(
   return definition.unit === 'percent'
     ? formatPercent(value)
     : formatDegrees(value);
+}
+
+/** True for the choice of a layer's mode, whose control has a row of its own. */
+export function isFullRowParameter({ definition }: LayerParameter): boolean {
+  return definition.kind === 'choice' && !definition.appliesWhen;
 }
 
 /** Returns the parameters that apply in the layer's current mode, in display order. */
@@ -37,9 +47,9 @@ export function getLayerParameters(layer: EffectLayer): LayerParameter[] {
 }
 
 /** Returns the layer's mode, then its area, or its opacity if reduced, or else its first slider. */
-export function summarizeLayer(layer: EffectLayer): string {
+export function getSummaryParts(layer: EffectLayer): string[] {
   if (!layer.visible) {
-    return 'Hidden';
+    return ['Hidden'];
   }
   const parameters = getLayerParameters(layer);
   const [mode] = parameters.flatMap(({ definition, value }) =>
@@ -53,5 +63,9 @@ export function summarizeLayer(layer: EffectLayer): string {
   const setting =
     layer.opacity < 1 ? `Opacity ${formatPercent(layer.opacity)}` : firstSlider;
   const detail = layer.area ? AREA_LABELS[layer.area.shape] : setting;
-  return [mode, detail].filter(Boolean).join(' · ');
+  return [mode, detail].filter(part => part !== undefined);
+}
+
+export function summarizeLayer(layer: EffectLayer): string {
+  return getSummaryParts(layer).join(' · ');
 }

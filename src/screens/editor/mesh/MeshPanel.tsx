@@ -3,6 +3,7 @@ import { setPointColor } from '../../../edits/pointColor';
 import { ColorEditor } from '../colors/ColorEditor';
 import { useEditorState } from '../editorContext';
 import { getSelectedPoint } from '../editorStore';
+import { usePanelShape } from '../usePanelShape';
 import { BlendSection } from './BlendSection';
 import { FoldSection } from './folds/FoldSection';
 import { MeshSectionTabs } from './MeshSectionTabs';
@@ -14,6 +15,7 @@ type MeshPage = 'sections' | 'gridSize' | 'pointColor';
 export function MeshPanel() {
   const point = useEditorState(getSelectedPoint);
   const section = useEditorState(state => state.meshSection);
+  const { isTall } = usePanelShape();
   const [page, setPage] = useState<MeshPage>('sections');
   const showSections = () => setPage('sections');
 
@@ -31,7 +33,7 @@ export function MeshPanel() {
       />
     );
   }
-  if (page === 'gridSize') {
+  if (page === 'gridSize' && !isTall) {
     return <GridSizePage onClose={showSections} />;
   }
   return (

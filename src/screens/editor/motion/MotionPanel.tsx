@@ -10,6 +10,7 @@ import { useFontScale } from '../../../hooks/useFontScale';
 import { MOTION_DEFINITIONS } from '../../../motion/registry';
 import { useTheme } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
+import { ControlGrid, useGridCell } from '../ControlGrid';
 import { useEditorState } from '../editorContext';
 import { useEditorLayout } from '../editorLayout';
 import { PanelScrollView } from '../PanelScrollView';
@@ -21,25 +22,43 @@ import { Timeline } from './Timeline';
 import { useMotionActions } from './useMotionActions';
 
 /** Both are at the default text size. */
-const MIN_COLUMN_WIDTH = 136;
+const MIN_SINGLE_ROW_WIDTH = 300;
 const MIN_REGULAR_WIDTH = 372;
 
-function CompactMotionPanel() {
+function PathButtons({ hasPinIcon }: { hasPinIcon: boolean }) {
   const { surfaces } = useTheme();
-  const { setEnabled, selectStyle, rerollPaths } = useMotionActions();
+  const { rerollPaths } = useMotionActions();
+  return (
+    <View style={[useGridCell().style, styles.row]}>
+      <IconButton
+        label="New paths"
+        icon="dice-outline"
+        isRepeatable
+        onPress={rerollPaths}
+        style={surfaces.control}
+      />
+      <PinButton hasIcon={hasPinIcon} style={styles.pinButton} />
+    </View>
+  );
+}
+
+function CompactMotionPanel() {
+  const { setEnabled, selectStyle } = useMotionActions();
   const { enabled, style } = useEditorState(state => state.project.motion);
   const fontScale = useFontScale();
-  const isNarrow = useEditorLayout().panelWidth < MIN_REGULAR_WIDTH * fontScale;
-  const cellStyle = {
-    flexGrow: 1,
-    flexBasis: MIN_COLUMN_WIDTH * fontScale,
-  };
+  const { panelWidth } = useEditorLayout();
+  const isNarrow = panelWidth < MIN_REGULAR_WIDTH * fontScale;
+  const isSwitchAbove = panelWidth < MIN_SINGLE_ROW_WIDTH * fontScale;
 
   return (
     <PanelScrollView>
-      <View style={styles.row}>
-        <View>
-          <AppText aria-hidden variant="label" style={styles.switchLabel}>
+      <View style={isSwitchAbove ? styles.stack : styles.row}>
+        <View style={isSwitchAbove && styles.row}>
+          <AppText
+            aria-hidden
+            variant="label"
+            style={isSwitchAbove ? styles.fill : styles.switchLabel}
+          >
             Motion
           </AppText>
           <View style={styles.switch}>
@@ -54,19 +73,10 @@ function CompactMotionPanel() {
       </View>
       <View style={styles.timing}>
         <Timeline />
-        <View style={styles.grid}>
-          <MotionSliders style={[cellStyle, styles.slider]} />
-          <View style={[cellStyle, styles.row]}>
-            <IconButton
-              label="New paths"
-              icon="dice-outline"
-              isRepeatable
-              onPress={rerollPaths}
-              style={surfaces.control}
-            />
-            <PinButton hasIcon={!isNarrow} style={styles.pinButton} />
-          </View>
-        </View>
+        <ControlGrid minCellWidth={136} maxColumnCount={2}>
+          <MotionSliders />
+          <PathButtons hasPinIcon={!isNarrow} />
+        </ControlGrid>
       </View>
     </PanelScrollView>
   );
@@ -127,12 +137,11 @@ export function MotionPanel() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  stack: { gap: SPACING.sm },
   pinButton: { flex: 1, paddingHorizontal: 0 },
 
   // The switch, the timeline and the sliders have blank margins inside their touch targets.
   switchLabel: { textAlign: 'center', marginTop: -SPACING.xs },
   switch: { marginVertical: -7 },
-  timing: { gap: SPACING.xs, marginTop: -SPACING.xs },
-  slider: { marginBottom: -6 },
+  timing: { gap: 2, marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
 });

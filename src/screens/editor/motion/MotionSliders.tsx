@@ -1,4 +1,3 @@
-import type { StyleProp, ViewStyle } from 'react-native';
 import {
   DURATION_SEC_RANGE,
   INTENSITY_RANGE,
@@ -14,8 +13,7 @@ function createMotionEdit(changes: Partial<Motion>): ProjectEdit {
   return project => updateMotion(project, { enabled: true, ...changes });
 }
 
-/** `style` applies to each slider. */
-export function MotionSliders({ style }: { style?: StyleProp<ViewStyle> }) {
+export function MotionSliders() {
   const motion = useEditorState(state => state.project.motion);
   return (
     <>
@@ -26,7 +24,6 @@ export function MotionSliders({ style }: { style?: StyleProp<ViewStyle> }) {
         step={1}
         formatValue={String}
         createEdit={intensity => createMotionEdit({ intensity })}
-        style={style}
       />
       <EditSliderRow
         label="Loop"
@@ -35,7 +32,6 @@ export function MotionSliders({ style }: { style?: StyleProp<ViewStyle> }) {
         step={0.5}
         formatValue={formatSeconds}
         createEdit={durationSec => createMotionEdit({ durationSec })}
-        style={style}
       />
       <EditSliderRow
         label="Colour shift"
@@ -44,7 +40,6 @@ export function MotionSliders({ style }: { style?: StyleProp<ViewStyle> }) {
         step={0.01}
         formatValue={formatPercent}
         createEdit={colorShift => createMotionEdit({ colorShift })}
-        style={style}
       />
     </>
   );

@@ -11,11 +11,18 @@ export function UnsavedBanner({ onRetry }: { onRetry: () => void }) {
   return (
     <View role="alert" aria-live="polite" style={styles.banner}>
       <Icon name="warning" size={18} color="warning" />
-      <AppText variant="strong" color="warning" style={styles.message}>
+      <AppText
+        variant="strong"
+        isCompact
+        color="warning"
+        style={styles.message}
+      >
         Changes not saved
       </AppText>
       <PressableScale aria-label="Retry" onPress={onRetry} style={styles.retry}>
-        <AppText variant="strong">Retry</AppText>
+        <AppText variant="strong" isCompact>
+          Retry
+        </AppText>
       </PressableScale>
     </View>
   );

@@ -9,7 +9,6 @@ import {
   createCandidates,
   type CandidateKind,
 } from '../../../../edits/candidates';
-import { MAX_COMPACT_FONT_SCALE } from '../../../../theme/tokens';
 import { createId } from '../../../../utils/id';
 import { useEditor, useEditorState } from '../../editorContext';
 import { CandidateTile } from './CandidateTile';
@@ -45,7 +44,7 @@ export function ExploreSheet({ onClose }: { onClose: () => void }) {
           <AppText
             variant="caption"
             color="textMuted"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            isCompact
             style={styles.hint}
           >
             Tap one to use it, or + to keep it as a new design.

@@ -3,7 +3,7 @@ import { AppText } from '../../../../components/AppText';
 import { PressableScale } from '../../../../components/PressableScale';
 import type { CandidateKind } from '../../../../edits/candidates';
 import { createThemedStyles } from '../../../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../../../theme/tokens';
+import { SPACING } from '../../../../theme/tokens';
 
 const KIND_OPTIONS: { kind: CandidateKind; label: string }[] = [
   { kind: 'variation', label: 'Variations' },
@@ -35,7 +35,7 @@ export function KindPicker({ value, isCompact, onChange }: KindPickerProps) {
           <AppText
             variant={isCompact ? 'captionStrong' : 'strong'}
             color={kind === value ? 'accentText' : 'text'}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            isCompact
           >
             {label}
           </AppText>

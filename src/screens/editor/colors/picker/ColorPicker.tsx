@@ -43,7 +43,7 @@ export function ColorPicker({
   onClose,
 }: ColorPickerProps) {
   const styles = useStyles();
-  const { isShort, isTall, isNarrow } = usePanelShape();
+  const { isTall, isNarrow } = usePanelShape();
   const fontScale = useFontScale();
   const picker = usePickerState(initialColor, onChange, onCommit);
   const { value, previewValue, commitValue } = picker;
@@ -55,11 +55,7 @@ export function ColorPicker({
   };
 
   return (
-    <View
-      role="group"
-      aria-label={title}
-      style={isShort ? styles.shortStack : styles.stack}
-    >
+    <View role="group" aria-label={title} style={styles.stack}>
       {isTall && <SectionHeader icon="color-palette" title={title} />}
       <View style={styles.valueRow}>
         <ColorTextField
@@ -97,7 +93,7 @@ export function ColorPicker({
             ]
           }
         >
-          {!isTall && !isShort && (
+          {!isTall && (
             <AppText
               role="heading"
               variant="heading"
@@ -135,7 +131,6 @@ export function ColorPicker({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   stack: { gap: SPACING.md },
-  shortStack: { gap: SPACING.sm, marginVertical: -SPACING.xs },
   valueRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   doneButton: { backgroundColor: colors.accent },
   controls: { gap: SPACING.md },

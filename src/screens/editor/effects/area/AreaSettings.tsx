@@ -13,7 +13,7 @@ import { useEditor } from '../../editorContext';
 import { EditSliderRow } from '../../EditSliderRow';
 import { SectionHint } from '../../SectionLayout';
 import { usePanelShape } from '../../usePanelShape';
-import { LayerControls, useCellStyle } from '../LayerControls';
+import { LayerControls } from '../LayerControls';
 import { SwitchCell } from '../SwitchCell';
 import { AreaGlyph } from './AreaGlyph';
 import { AREA_FIELDS, AREA_LABELS } from './areaShapes';
@@ -23,7 +23,6 @@ const TURN_RANGE = { min: 0, max: 360 };
 
 function AreaControls({ layerId, area }: { layerId: string; area: LayerArea }) {
   const { applyEdit } = useEditor();
-  const cellStyle = useCellStyle();
   const fields = AREA_FIELDS[area.shape];
   const createAreaEdit =
     (changes: Partial<LayerArea>): ProjectEdit =>
@@ -39,7 +38,6 @@ function AreaControls({ layerId, area }: { layerId: string; area: LayerArea }) {
         step={0.01}
         formatValue={formatPercent}
         createEdit={feather => createAreaEdit({ feather })}
-        style={cellStyle}
       />
       <SwitchCell
         label="Invert"
@@ -57,7 +55,6 @@ function AreaControls({ layerId, area }: { layerId: string; area: LayerArea }) {
           step={0.01}
           formatValue={formatPercent}
           createEdit={size => createAreaEdit({ size })}
-          style={cellStyle}
         />
       )}
       {fields.includes('angle') && (
@@ -68,7 +65,6 @@ function AreaControls({ layerId, area }: { layerId: string; area: LayerArea }) {
           step={1}
           formatValue={formatDegrees}
           createEdit={angle => createAreaEdit({ angle })}
-          style={cellStyle}
         />
       )}
     </>

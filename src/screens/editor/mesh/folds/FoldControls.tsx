@@ -7,10 +7,10 @@ import {
   type FoldAmount,
 } from '../../../../edits/folds';
 import { formatPercent } from '../../../../utils/format';
+import { ControlGrid } from '../../ControlGrid';
 import { useEditor } from '../../editorContext';
 import { EditSliderRow } from '../../EditSliderRow';
 import { ActionRow, type Action } from '../../ActionRow';
-import { SliderGrid } from '../../SliderGrid';
 import { useFoldActions } from './useFoldActions';
 
 const AMOUNTS: { amount: FoldAmount; label: string }[] = [
@@ -66,7 +66,7 @@ export function FoldControls({ fold, onAdd }: FoldControlsProps) {
   return (
     <>
       <ActionRow actions={actions} hasIcons={!onAdd} />
-      <SliderGrid minSliderWidth={130}>
+      <ControlGrid minCellWidth={130} maxColumnCount={2}>
         {AMOUNTS.map(({ amount, label }) => (
           <EditSliderRow
             key={amount}
@@ -80,7 +80,7 @@ export function FoldControls({ fold, onAdd }: FoldControlsProps) {
             }
           />
         ))}
-      </SliderGrid>
+      </ControlGrid>
     </>
   );
 }

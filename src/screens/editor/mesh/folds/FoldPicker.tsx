@@ -11,13 +11,8 @@ import { addHorizon } from '../../../../edits/foldPlacement/addHorizon';
 import { addRing } from '../../../../edits/foldPlacement/addRing';
 import { canAddFold } from '../../../../edits/folds';
 import { createThemedStyles } from '../../../../theme/theme';
-import {
-  MAX_COMPACT_FONT_SCALE,
-  RADIUS,
-  SPACING,
-} from '../../../../theme/tokens';
+import { RADIUS, SPACING } from '../../../../theme/tokens';
 import { useEditor, useEditorState } from '../../editorContext';
-import { usePanelShape } from '../../usePanelShape';
 import { useFoldActions } from './useFoldActions';
 
 const PICTURE_LONG_EDGE_PX = 400;
@@ -38,7 +33,6 @@ interface TileProps {
 function Tile({ label, actionLabel, onPress, children }: TileProps) {
   const styles = useStyles();
   const canAdd = useEditorState(state => canAddFold(state.project));
-  const { isShort } = usePanelShape();
   return (
     <PressableScale
       aria-label={actionLabel}
@@ -46,11 +40,11 @@ function Tile({ label, actionLabel, onPress, children }: TileProps) {
       onPress={onPress}
       style={styles.tile}
     >
-      <View style={isShort ? styles.shortFrame : styles.frame}>{children}</View>
+      <View style={styles.frame}>{children}</View>
       <AppText
         variant="strong"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        isCompact
         style={styles.label}
       >
         {label}
@@ -116,8 +110,7 @@ export function FoldPicker() {
 const useStyles = createThemedStyles(({ surfaces }) => ({
   tiles: { flexDirection: 'row', gap: SPACING.sm },
   tile: { flex: 1, gap: SPACING.xs, borderRadius: RADIUS.control },
-  frame: { height: 106 },
-  shortFrame: { height: 64 },
+  frame: { height: 98 },
   picture: { flex: 1, borderRadius: RADIUS.control },
   drawPicture: {
     ...surfaces.control,

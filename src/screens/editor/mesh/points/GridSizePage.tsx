@@ -5,12 +5,14 @@ import { useAndroidBack } from '../../../../hooks/useAndroidBack';
 import { SPACING } from '../../../../theme/tokens';
 import { useEditorState } from '../../editorContext';
 import { PanelScrollView } from '../../PanelScrollView';
+import { usePanelShape } from '../../usePanelShape';
 import { GridSizePicker } from './GridSizePicker';
 import { useGridLabel } from './useGridLabel';
 
 export function GridSizePage({ onClose }: { onClose: () => void }) {
   const pointCount = useEditorState(state => state.project.points.length);
   const gridLabel = useGridLabel();
+  const { isNarrow } = usePanelShape();
   useAndroidBack(onClose);
   return (
     <PanelScrollView>
@@ -18,7 +20,7 @@ export function GridSizePage({ onClose }: { onClose: () => void }) {
         <SectionHeader
           icon="grid"
           title="Grid size"
-          caption={`${gridLabel.full} · ${pointCount} points`}
+          caption={isNarrow ? undefined : `${gridLabel} · ${pointCount} points`}
           style={styles.title}
         />
         <Button label="Done" variant="primary" onPress={onClose} />

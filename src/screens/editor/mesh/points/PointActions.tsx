@@ -51,8 +51,8 @@ export function PointActions({ onPickGridSize }: PointActionsProps) {
   if (onPickGridSize) {
     actions.unshift({
       icon: 'grid-outline',
-      label: gridLabel.short,
-      accessibilityLabel: `Grid size, ${gridLabel.full}`,
+      label: gridLabel,
+      accessibilityLabel: `Grid size, ${gridLabel}`,
       onPress: onPickGridSize,
     });
   }

@@ -4,10 +4,10 @@ import { movePoint, setPointInfluence } from '../../../../edits/meshPoints';
 import { findShownSwatchIndex } from '../../../../edits/pointColor';
 import { assignPointSwatch } from '../../../../edits/swatches';
 import { formatPercent } from '../../../../utils/format';
+import { ControlGrid } from '../../ControlGrid';
 import { useEditor, useEditorState } from '../../editorContext';
 import { EditSliderRow } from '../../EditSliderRow';
 import { SwatchChoices } from '../../SwatchChoices';
-import { SliderGrid } from '../../SliderGrid';
 
 const AXES = [
   { axis: 'x', label: 'Across' },
@@ -41,7 +41,7 @@ export function PointControls({ point, onPickColor }: PointControlsProps) {
         }
         onPickCustom={onPickColor}
       />
-      <SliderGrid minSliderWidth={108}>
+      <ControlGrid minCellWidth={108} maxColumnCount={3}>
         <EditSliderRow
           label="Influence"
           value={point.influence}
@@ -65,7 +65,7 @@ export function PointControls({ point, onPickColor }: PointControlsProps) {
             }
           />
         ))}
-      </SliderGrid>
+      </ControlGrid>
     </>
   );
 }

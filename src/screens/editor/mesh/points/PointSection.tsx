@@ -25,7 +25,7 @@ export function PointSection({
   return (
     <SectionBody>
       {isTall && (
-        <ControlGroup icon="grid" title="Grid size" caption={gridLabel.full}>
+        <ControlGroup icon="grid" title="Grid size" caption={gridLabel}>
           <GridSizePicker />
         </ControlGroup>
       )}
