@@ -1,7 +1,8 @@
 import { COPY_PASS, type DetailAtlas } from '../shader/shaderPass';
 import { isSameData } from '../utils/isSameData';
-import type { DrawContext, DrawOutput } from './drawPaint';
+import type { DrawContext } from './drawPaint';
 import { fillRects } from './fillShapes';
+import type { DrawOutput } from './inputSampler';
 import { acquireSurface, type SurfacePool } from './surfacePool';
 import { X_AXIS } from './texelGrid';
 

@@ -1,68 +1,27 @@
 import {
   BlendMode,
-  FilterMode,
-  MipmapMode,
   processUniforms,
   Skia,
-  TileMode,
-  type SkMatrix,
   type SkPaint,
-  type SkShader,
 } from '@shopify/react-native-skia';
+import { invertTransform } from '../utils/affineTransform';
+import { buildDrawShader, getDrawUniforms, getShaderKey } from './drawShader';
 import {
-  invertTransform,
-  type AffineTransform,
-} from '../utils/affineTransform';
-import type { Position } from '../utils/geometry';
-import { getDrawUniforms } from './drawShader';
+  createSampler,
+  createWarpedSampler,
+  type DrawOutput,
+} from './inputSampler';
 import type { Draw } from './planDraws';
 import type { FramePlan } from './planFrame';
 import { getProgram, type ProgramCache } from './programCache';
 import { getShaderLayout } from './shaderLayout';
-import type { PooledSurface } from './surfacePool';
-import { getGridTransform, type TexelGrid } from './texelGrid';
-
-export interface DrawOutput {
-  draw: Draw;
-  pooled: PooledSurface;
-}
+import { getGridTransform } from './texelGrid';
 
 export interface DrawContext {
   programs: ProgramCache;
   plan: FramePlan;
   /** In the order of the draw's `inputs`. */
   inputs: DrawOutput[];
-}
-
-function createMatrix({ xAxis, yAxis, origin }: AffineTransform): SkMatrix {
-  'worklet';
-  const firstRow = [xAxis.x, yAxis.x, origin.x];
-  const secondRow = [xAxis.y, yAxis.y, origin.y];
-  return Skia.Matrix([...firstRow, ...secondRow, 0, 0, 1]);
-}
-
-/** Returns a shader that samples `output` in the texels of `readerGrid`, or else in artwork units. */
-function createInputShader(
-  { draw, pooled }: DrawOutput,
-  readerGrid: TexelGrid | undefined,
-  halfExtent: Position,
-): SkShader {
-  'worklet';
-  const matrix = readerGrid
-    ? createMatrix(invertTransform(getGridTransform(readerGrid, halfExtent)))
-    : Skia.Matrix();
-  matrix.concat(createMatrix(getGridTransform(draw.grid, halfExtent)));
-  matrix.translate(draw.bounds.x, draw.bounds.y);
-  const image = pooled.surface.makeImageSnapshot();
-  const shader = image.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    FilterMode.Linear,
-    MipmapMode.None,
-    matrix,
-  );
-  image.dispose();
-  return shader;
 }
 
 /**
@@ -75,16 +34,27 @@ export function createPaint(
   { programs, plan, inputs }: DrawContext,
 ): SkPaint {
   'worklet';
-  const layout = getShaderLayout(draw, plan.isOpaque);
-  const program = getProgram(programs, layout);
+  const { halfExtent, isOpaque } = plan;
+  const layout = getShaderLayout(draw, isOpaque);
+  const program = getProgram(programs, getShaderKey(layout), () =>
+    buildDrawShader(layout),
+  );
   const uniformValues = processUniforms(
     program,
-    getDrawUniforms(draw, layout, plan.halfExtent),
+    getDrawUniforms(draw, layout, halfExtent),
   );
-  const readerGrid = layout.isDirect ? draw.grid : undefined;
-  const children = inputs
-    .slice(0, layout.inputs.length)
-    .map(input => createInputShader(input, readerGrid, plan.halfExtent));
+  const transforms = layout.isDirect
+    ? [invertTransform(getGridTransform(draw.grid, halfExtent))]
+    : [];
+  const children = inputs.slice(0, layout.inputs.length).map(input => {
+    const readerIndex = input.draw.outputIndex + 1;
+    const warp = draw.passes.find(
+      ({ index }) => index === readerIndex,
+    )?.inputWarp;
+    return warp
+      ? createWarpedSampler(input, transforms, halfExtent, warp, programs)
+      : createSampler(input, transforms, halfExtent);
+  });
   const shader = program.makeShaderWithChildren(uniformValues, children);
   const paint = Skia.Paint();
   paint.setAntiAlias(false);

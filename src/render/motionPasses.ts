@@ -3,19 +3,20 @@ import {
   createDisplacement,
   type Displacement,
 } from '../composition/animate/displacement';
-import { getAmplitude } from '../composition/animate/loop';
 import type { EffectLayer } from '../document/types';
 import { EFFECTS } from '../effects/registry';
 import { resolveEffectParams } from '../effects/resolveEffectParams';
-import { getHalfExtent, getPixelsPerUnit } from '../shader/artworkUnits';
-import { hasAtlas, type ShaderPass } from '../shader/shaderPass';
-import { invertTransform } from '../utils/affineTransform';
+import { getPixelsPerUnit } from '../shader/artworkUnits';
+import { hasAtlas } from '../shader/shaderPass';
 import type { Size } from '../utils/geometry';
-import { createDisplacementProgram } from './displacementShader';
+import {
+  createDisplacementPass,
+  createWarpPasses,
+  getMaxOffset,
+} from './displacementPasses';
 import { listFramePasses, type FramePass } from './framePasses';
 import { isBlended } from './layerBlend';
 import { createMeshPass } from './mesh/meshPass';
-import { getArtworkTransform } from './mesh/meshPlacement';
 import type { SolvedMesh } from './mesh/solveMesh';
 import { MAX_SURFACE_EDGE } from './passBounds';
 import { OVERSCAN } from './passShader';
@@ -27,45 +28,6 @@ import { countUniformVectors } from './uniformCount';
 const MAX_MESH_VECTOR_COUNT = 216;
 /** In pixels. Interpolation weakens a pattern of this period by 5% at most. */
 const MIN_RESAMPLED_PERIOD = 10;
-
-function buildDisplaceSource(isInputExtended: boolean): string {
-  'worklet';
-  return `
-float4 getColor(float2 position, float4 inputColor) {
-  moveToRest(position, footprint);
-  return sampleInput(${isInputExtended ? 'position' : 'compressOverscan(position)'});
-}
-`;
-}
-
-/** Returns the longest displacement, in artwork units. */
-function getMaxOffset({ design, size }: FrameRequest): number {
-  'worklet';
-  const { x, y } = getHalfExtent(size);
-  return getAmplitude(design.motion) * 2 * Math.max(x, y);
-}
-
-function createDisplacementPass(
-  displacement: Displacement,
-  request: FrameRequest,
-  { density, maxAxisDensity, axis }: ShaderPass,
-): ShaderPass {
-  'worklet';
-  // Moving the footprint triples the displacement's cost, so only a still does.
-  const { source, uniforms } = createDisplacementProgram(
-    displacement,
-    invertTransform(getArtworkTransform(request.design, request.size)),
-    !request.isPlayback,
-  );
-  return {
-    source: source + buildDisplaceSource(axis !== undefined),
-    uniforms,
-    sampleRadius: getMaxOffset(request),
-    sampleCount: 1,
-    density,
-    maxAxisDensity,
-  };
-}
 
 /**
  * Returns how many of the lowest layers travel with the mesh. A layer that makes
@@ -153,14 +115,13 @@ export function listMovedPasses(
   return listFramePasses(
     { ...createMeshPass(mesh, request), axis },
     movedRequest,
-    (layerId, input) =>
-      layerId === effects[carriedCount - 1]?.id
-        ? [
-            {
-              ...createDisplacementPass(displacement, request, input),
-              hasStaticInput,
-            },
-          ]
-        : [],
+    (layerId, input) => {
+      if (layerId !== effects[carriedCount - 1]?.id) {
+        return [];
+      }
+      return hasStaticInput
+        ? createWarpPasses(displacement, request, input)
+        : [createDisplacementPass(displacement, request, input)];
+    },
   );
 }

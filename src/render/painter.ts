@@ -1,7 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { isSameData } from '../utils/isSameData';
 import type { AtlasCache } from './atlasCache';
-import type { DrawOutput } from './drawPaint';
+import type { DrawOutput } from './inputSampler';
 import { createMeshCache, type MeshCache } from './mesh/meshCache';
 import type { Draw } from './planDraws';
 import { planFrame, type FramePlan } from './planFrame';

@@ -127,7 +127,8 @@ function gatherPasses(
       continue;
     }
     const pass = getItem(framePasses, index);
-    const isStatic = pass.isReusable || framePasses[index + 1]?.hasStaticInput;
+    const isStatic =
+      pass.isReusable || Boolean(framePasses[index + 1]?.inputWarp);
     const usage = { grid, evaluationCount, isDisplaced, isStatic };
     const isInlined =
       index === outputIndex ||

@@ -1,7 +1,5 @@
 import type { SkRuntimeEffect } from '@shopify/react-native-skia';
 import { compileShader } from '../shader/compileShader';
-import { buildDrawShader, getShaderKey } from './drawShader';
-import type { ShaderLayout } from './shaderLayout';
 
 /** More than the deepest stack of layers uses in one frame. */
 const MAX_PROGRAM_COUNT = 128;
@@ -11,11 +9,11 @@ export type ProgramCache = Map<string, SkRuntimeEffect>;
 
 export function getProgram(
   cache: ProgramCache,
-  layout: ShaderLayout,
+  key: string,
+  buildSource: () => string,
 ): SkRuntimeEffect {
   'worklet';
-  const key = getShaderKey(layout);
-  const program = cache.get(key) ?? compileShader(buildDrawShader(layout));
+  const program = cache.get(key) ?? compileShader(buildSource());
   cache.delete(key);
   cache.set(key, program);
   if (cache.size > MAX_PROGRAM_COUNT) {

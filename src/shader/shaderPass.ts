@@ -1,4 +1,5 @@
 import type { Uniforms } from '@shopify/react-native-skia';
+import type { AffineTransform } from '../utils/affineTransform';
 import type { Position, Rect } from '../utils/geometry';
 
 export type PassProgram = Pick<ShaderPass, 'source' | 'uniforms'>;
@@ -41,6 +42,15 @@ export interface PassDetail {
   createPlan(target: DetailTarget): DetailPlan;
 }
 
+/**
+ * A whole runtime effect that displaces its one child shader. Skia maps a pixel
+ * to its coordinates per vertex, which a pass inside a shader must do per pixel.
+ */
+export interface InputWarp extends PassProgram {
+  /** From artwork units to the coordinates of the effect and of its child. */
+  transform: AffineTransform;
+}
+
 /** One step of a frame. Lengths are in the units of `artworkUnits.ts`. */
 export interface ShaderPass {
   /**
@@ -59,8 +69,8 @@ export interface ShaderPass {
   isDisplacing?: boolean;
   /** The input samples per texel, for a `source` that calls `sampleInput`. */
   sampleCount?: number;
-  /** Later frames have the same input, so it is stored rather than inlined. */
-  hasStaticInput?: boolean;
+  /** The input is stored, and read through this. */
+  inputWarp?: InputWarp;
   /** The output has a pattern as fine as a pixel, which interpolation would weaken. */
   hasFinePattern?: boolean;
   /** Texels per unit that the output needs. `Infinity` means full resolution. */
