@@ -45,6 +45,14 @@ export function fillRects(
   paint.dispose();
 }
 
+/** Joins triangle strips into one by degenerate triangles. */
+function joinStrips(strips: Position[][]): Position[] {
+  'worklet';
+  return strips.flatMap(strip =>
+    strip.slice(0, 1).concat(strip, strip.slice(-1)),
+  );
+}
+
 /** Fills the parts of triangle `strips`, in artwork units, that lie inside `rects`. */
 export function fillStrips(
   canvas: SkCanvas,
@@ -65,14 +73,16 @@ export function fillStrips(
     const { x, y } = applyTransform(toTexels, position);
     return { x: snapCoordinate(x), y: snapCoordinate(y) };
   };
-  const meshes = strips.map(strip =>
-    Skia.MakeVertices(VertexMode.TriangleStrip, strip.map(getVertex)),
+  const mesh = Skia.MakeVertices(
+    VertexMode.TriangleStrip,
+    joinStrips(strips).map(getVertex),
   );
   rects.forEach(rect => {
     canvas.save();
     canvas.clipRect(rect, ClipOp.Intersect, false);
-    meshes.forEach(mesh => canvas.drawVertices(mesh, BlendMode.Src, paint));
+    canvas.drawVertices(mesh, BlendMode.Src, paint);
     canvas.restore();
   });
-  [paint, ...meshes].forEach(object => object.dispose());
+  paint.dispose();
+  mesh.dispose();
 }

@@ -1,5 +1,7 @@
-import { createVividGrid } from '../render/support/designs';
-import { compareImages } from '../render/support/pixels';
+import fc from 'fast-check';
+import { curveArbitrary, ringArbitrary } from '../render/support/arbitraries';
+import { createVividGrid, withLayers } from '../render/support/designs';
+import { compareImages, cropImage } from '../render/support/pixels';
 import { createCurve, createRing } from '../support/folds';
 import { expect } from './support/fixtures';
 import { test } from './support/renderFixture';
@@ -44,7 +46,50 @@ test('the strips along folds cover every pixel that enlarging would blur', async
     );
 
     expect(difference.shareWithinOneLevel).toBeGreaterThan(0.99);
-    // The GPU snaps a strip's vertices to 1/16 pixel, which moves an edge by as much.
+    // As much as moving the sharpest edge by 1/16 pixel changes it.
     expect(difference.max).toBeLessThanOrEqual(16);
   }
 });
+
+test('any folds and framing match a direct render', async ({ render }) => {
+  const size = { width: 720, height: 720 };
+  const property = fc.asyncProperty(
+    fc.tuple(curveArbitrary, curveArbitrary, ringArbitrary, ringArbitrary),
+    fc.record({ rotation: fc.nat(180), mirrored: fc.boolean() }),
+    async (folds, frame) => {
+      const grid = createVividGrid(3, { aspectRatio: '1:1', folds });
+      const design = { ...grid, frame: { ...grid.frame, ...frame } };
+      const difference = compareImages(
+        await render(design, { size }),
+        await render(design, { size, isDirect: true }),
+      );
+
+      expect(difference.shareWithinOneLevel).toBeGreaterThan(0.99);
+      expect(difference.max).toBeLessThanOrEqual(24);
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 8, endOnFailure: true });
+});
+
+for (const [name, layers] of [
+  ['alone', []],
+  ['under a warp', [{ type: 'warp', params: { amount: 0.2 } }]],
+]) {
+  test(`a tile of folds ${name} matches the same pixels of the whole frame`, async ({
+    render,
+  }) => {
+    const size = { width: 1280, height: 720 };
+    const region = { x: 401, y: 153, width: 600, height: 400 };
+    const design = withLayers(
+      createVividGrid(3, { aspectRatio: '16:9', folds: FOLDS }),
+      layers,
+    );
+    const difference = compareImages(
+      await render(design, { size, region }),
+      cropImage(await render(design, { size }), region),
+    );
+
+    expect(difference.max).toBeLessThanOrEqual(2);
+    expect(difference.mean).toBeLessThan(0.05);
+  });
+}

@@ -1,9 +1,11 @@
+import { Skia } from '@shopify/react-native-skia';
 import fc from 'fast-check';
 import { getPresets } from '../../src/presets/catalog';
 import { listDrawParts } from '../../src/render/drawParts';
 import { createPainter } from '../../src/render/painter';
 import { planFrame } from '../../src/render/planFrame';
 import { getAxisDensity } from '../../src/render/texelGrid';
+import { createRing } from '../support/folds';
 import { layerArbitrary } from './support/arbitraries';
 import { createArea } from './support/areas';
 import { createCpuSurface, renderDesign } from './support/cpuRenderer';
@@ -82,6 +84,31 @@ describe('a painter that has drawn a frame', () => {
       painter,
     );
     expect(painter.meshCache.mesh.result).toBe(mesh);
+  });
+
+  it('does not compile the mesh again for a lower density or another layer', () => {
+    const painter = createPainter(createCpuSurface);
+    const design = { ...GRID, folds: [createRing([0.5, 0.8], 0.3)] };
+    const renderCenter = (edge, layers) =>
+      renderDesign(
+        withLayers(design, layers),
+        {
+          size: { width: edge, height: edge },
+          region: { x: edge / 2, y: 0, width: 1, height: edge },
+        },
+        painter,
+      );
+    renderCenter(1200, []);
+    const compile = jest.spyOn(Skia.RuntimeEffect, 'Make');
+
+    renderCenter(1200, [{ type: 'grain' }]);
+    renderCenter(300, [{ type: 'grain' }]);
+    renderCenter(100, [{ type: 'vignette' }]);
+    const sources = compile.mock.calls.map(([source]) => source);
+    expect(sources).not.toHaveLength(0);
+    expect(sources.filter(source => source.includes('kernelX'))).toHaveLength(
+      0,
+    );
   });
 
   it('draws nothing below the edited layer', () => {

@@ -28,6 +28,8 @@ export const MIN_PIXELS_PER_TEXEL = 4;
 /** The position of `EdgeSample.parameter` on the atlas's x axis is `1 + (parameter - start) * density`. */
 export interface AtlasColumns extends EdgeSpan {
   density: number;
+  /** The greatest distance from the edge that the band can hold. */
+  maxReach: number;
 }
 
 export interface AtlasLayout {
@@ -62,17 +64,20 @@ export function createAtlasLayout(
 ): AtlasLayout {
   'worklet';
   const texelSize = getTexelSize(grid);
+  const maxReach = MAX_REACH_TEXELS * texelSize;
   const rowScale = ROW_GROWTH_COUNT * MIN_ROW_SPACING * pixelSize;
   return {
-    columns: profiles.map(({ edge }) => ({
-      ...getEdgeSpan(edge, grid.corners),
-      density:
-        edge.shape === 'ring'
-          ? Math.max(edge.radius / texelSize, 1 / MAX_COLUMN_ANGLE)
-          : 1 / texelSize,
-    })),
-    sideRowCount:
-      Math.ceil(getRowOffset(MAX_REACH_TEXELS * texelSize, rowScale)) + 1,
+    columns: profiles.map(({ edge }) => {
+      const span = getEdgeSpan(edge, grid.corners);
+      return edge.shape === 'curve'
+        ? { ...span, density: 1 / texelSize, maxReach }
+        : {
+            ...span,
+            density: Math.max(edge.radius / texelSize, 1 / MAX_COLUMN_ANGLE),
+            maxReach: Math.min(maxReach, edge.radius),
+          };
+    }),
+    sideRowCount: Math.ceil(getRowOffset(maxReach, rowScale)) + 1,
     rowScale,
     texelSize,
   };
@@ -90,34 +95,10 @@ export function canHoldSegment(
   const columnCount = endColumn - getColumn(foldColumns, first);
   return (
     endColumn < MAX_SURFACE_EDGE &&
-    Math.max(first.restReach, second.restReach) <
-      MAX_REACH_TEXELS * texelSize &&
+    Math.max(first.restReach, second.restReach) < foldColumns.maxReach &&
     getDistance(first.rest, second.rest) <
       MAX_COLUMN_LENGTH_TEXELS * texelSize * columnCount
   );
-}
-
-/** Returns the texels that the strip through `sections` reads. */
-export function getAtlasRect(
-  { columns, sideRowCount, rowScale, texelSize }: AtlasLayout,
-  foldIndex: number,
-  sections: StripSection[],
-): Rect {
-  'worklet';
-  const foldColumns = getItem(columns, foldIndex);
-  const reach = Math.max(...sections.map(({ restReach }) => restReach));
-  const rowCount = Math.ceil(getRowOffset(reach, rowScale)) + 1;
-  // Motion bends the ends of a strip away from their columns.
-  const margin = 1 + reach / texelSize;
-  const start = getColumn(foldColumns, getItem(sections, 0));
-  const end = getColumn(foldColumns, getItem(sections, sections.length - 1));
-  const x = Math.max(Math.floor(start - margin), 0);
-  return {
-    x,
-    y: (2 * foldIndex + 1) * sideRowCount - rowCount,
-    width: Math.min(Math.ceil(end + margin), MAX_SURFACE_EDGE + 1) - x,
-    height: 2 * rowCount,
-  };
 }
 
 /** Returns all texels of the band of one fold. */
@@ -133,4 +114,31 @@ export function getBandRect(
     width: Math.min(Math.ceil(length * density) + 2, MAX_SURFACE_EDGE + 1),
     height: 2 * sideRowCount,
   };
+}
+
+/** Returns the part of a band that the strips through `sections` read. */
+export function getReadRect(
+  layout: AtlasLayout,
+  foldIndex: number,
+  sections: StripSection[],
+): Rect {
+  'worklet';
+  const band = getBandRect(layout, foldIndex);
+  const reach = Math.max(...sections.map(({ restReach }) => restReach));
+  const rowCount = Math.ceil(getRowOffset(reach, layout.rowScale)) + 1;
+  const rows = {
+    y: band.y + layout.sideRowCount - rowCount,
+    height: 2 * rowCount,
+  };
+  const foldColumns = getItem(layout.columns, foldIndex);
+  // At the seam of a whole ring, a pixel may read either end of the band.
+  if (foldColumns.length === 2 * Math.PI) {
+    return { ...band, ...rows };
+  }
+  const columns = sections.map(section => getColumn(foldColumns, section));
+  // Motion bends the ends of a strip away from their columns.
+  const margin = 1 + reach / layout.texelSize;
+  const x = Math.max(Math.floor(Math.min(...columns) - margin), 0);
+  const end = Math.min(Math.ceil(Math.max(...columns) + margin), band.width);
+  return { ...rows, x, width: end - x };
 }

@@ -1,6 +1,6 @@
 import type { Fold } from '../../document/types';
 import type { PassProgram } from '../../shader/shaderPass';
-import type { Position } from '../../utils/geometry';
+import type { Position, Rect } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
 import { ROW_GROWTH_COUNT, type AtlasLayout } from './edgeAtlas';
 import type { FoldProfile } from './foldProfile';
@@ -60,7 +60,8 @@ float2 getEdgeOffsets(float2 plane, float start) {
 };
 
 const READER_SHADER = `
-uniform float4 band;  // start, columns per parameter, row of the edge, rowScale
+uniform float2 bandColumns;  // start, density
+uniform float3 bandRows;  // row of the edge, greatest offset from it, rowScale
 
 // The inverse of the writer's getRowDistance.
 float getRowOffset(float distance, float rowScale) {
@@ -69,10 +70,11 @@ float getRowOffset(float distance, float rowScale) {
 }
 
 float4 getMeshColor(float2 plane, float2x2 pixelAxes) {
-  float4 placement = band;
-  float2 offsets = getEdgeOffsets(plane, placement.x);
-  float2 texel = float2(1 + offsets.x * placement.y, placement.z + getRowOffset(offsets.y, placement.w));
-  return sampleInput(texel - halfExtent);
+  float2 columns = bandColumns;
+  float3 rows = bandRows;
+  float2 offsets = getEdgeOffsets(plane, columns.x);
+  float rowOffset = clamp(getRowOffset(offsets.y, rows.z), -rows.y, rows.y);
+  return sampleInput(float2(1 + offsets.x * columns.y, rows.x + rowOffset) - halfExtent);
 }
 `;
 
@@ -117,11 +119,12 @@ float4 getColor(float2 position, float4 inputColor) {
   };
 }
 
-/** Returns a program that defines `getMeshColor`, as the mesh's does, within the band of one fold. */
+/** Returns a program that defines `getMeshColor`, as the mesh's does, from `rect` in the band of one fold. */
 export function createAtlasReader(
   profile: FoldProfile,
   foldIndex: number,
-  { columns, sideRowCount, rowScale }: AtlasLayout,
+  { columns, rowScale }: AtlasLayout,
+  rect: Rect,
 ): PassProgram {
   'worklet';
   const { start, density } = getItem(columns, foldIndex);
@@ -129,7 +132,8 @@ export function createAtlasReader(
     source: EDGE_OFFSET_SHADERS[profile.edge.shape] + READER_SHADER,
     uniforms: {
       fold: getFoldUniform(profile),
-      band: [start, density, (2 * foldIndex + 1) * sideRowCount, rowScale],
+      bandColumns: [start, density],
+      bandRows: [rect.y + rect.height / 2, (rect.height - 1) / 2, rowScale],
     },
   };
 }

@@ -7,8 +7,8 @@ import { callMemoized } from '../../utils/memoCache';
 import { OVERSCAN } from '../passShader';
 import {
   createAtlasLayout,
-  getAtlasRect,
   getBandRect,
+  getReadRect,
   MIN_PIXELS_PER_TEXEL,
 } from './edgeAtlas';
 import { createAtlasReader, createAtlasWriter } from './edgeAtlasShaders';
@@ -123,22 +123,24 @@ export function planEdgeDetail(
     return { directStrips };
   }
 
-  const rects = foldStrips.flatMap(({ atlasRuns }, foldIndex) =>
-    isStatic
-      ? [getBandRect(layout, foldIndex)]
-      : atlasRuns.map(sections => getAtlasRect(layout, foldIndex, sections)),
+  const readers = foldStrips.flatMap(
+    ({ atlasRuns, atlasStrips }, foldIndex) => {
+      if (atlasRuns.length === 0) {
+        return [];
+      }
+      const rect = getReadRect(layout, foldIndex, atlasRuns.flat());
+      const profile = getItem(foldProfiles, foldIndex);
+      const reader = createAtlasReader(profile, foldIndex, layout, rect);
+      const program = placeMeshProgram(reader, placement, false);
+      return [{ program, strips: atlasStrips, rect }];
+    },
   );
-  const readers = foldStrips.map(({ atlasStrips }, foldIndex) => {
-    const profile = getItem(foldProfiles, foldIndex);
-    const reader = createAtlasReader(profile, foldIndex, layout);
-    return {
-      program: placeMeshProgram(reader, placement, false),
-      strips: atlasStrips,
-    };
-  });
+  const rects = isStatic
+    ? foldProfiles.map((_, foldIndex) => getBandRect(layout, foldIndex))
+    : readers.map(({ rect }) => rect);
   const writer = createAtlasWriter(mesh, layout, [pixelX, pixelY]);
   return {
-    atlas: rects.length > 0 ? { writer, rects, readers } : undefined,
+    atlas: readers.length > 0 ? { writer, rects, readers } : undefined,
     directStrips,
   };
 }

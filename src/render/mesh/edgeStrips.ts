@@ -54,13 +54,15 @@ export function listStripSections(
     const reach = halfWidth + filterRadius;
     const positive = widthScale * Math.max(reach, positiveReach) + chordError;
     const negative = widthScale * Math.max(reach, negativeReach) + chordError;
-    const offsetGain = offset.x * normal.x + offset.y * normal.y;
+    // Where a curve turns level between two samples, the whole offset is distance.
+    const offsetLength = Math.hypot(rest.offset.x, rest.offset.y);
     return {
       positive: { x: x + offset.x * positive, y: y + offset.y * positive },
       negative: { x: x - offset.x * negative, y: y - offset.y * negative },
       rest,
       restReach:
-        (offsetGain * Math.max(positive, negative) + chordError) / widthScale,
+        (offsetLength * (Math.max(positive, negative) + chordError)) /
+        widthScale,
     };
   });
 }

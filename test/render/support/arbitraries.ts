@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { AREA_SHAPES } from '../../../src/effects/layerArea';
 import { EFFECT_TYPES, EFFECTS } from '../../../src/effects/registry';
+import { createCurve, createRing } from '../../support/folds';
 
 function createValueArbitrary(parameter) {
   switch (parameter.kind) {
@@ -46,3 +47,36 @@ export const layerArbitrary = fc.oneof(
     }),
   ),
 );
+
+const foldSettingsArbitrary = fc.record({
+  sharpness: fc.constantFrom(1, 0.9, 0.7),
+  fade: fc.constantFrom(0, 0.3, 1),
+  shadow: fractionArbitrary,
+  light: fractionArbitrary,
+  flipped: fc.boolean(),
+});
+
+/** Generates a curve from the left edge to the right one. */
+export const curveArbitrary = fc
+  .tuple(
+    fc.array(fractionArbitrary, { minLength: 2, maxLength: 5 }),
+    foldSettingsArbitrary,
+  )
+  .map(([heights, settings]) =>
+    createCurve(
+      heights.map((y, index) => [index / (heights.length - 1), y]),
+      settings,
+    ),
+  );
+
+/** Generates a ring whose top lies on the composition. */
+export const ringArbitrary = fc
+  .tuple(
+    fractionArbitrary,
+    fractionArbitrary,
+    fc.constantFrom(0.01, 0.05, 0.3, 2),
+    foldSettingsArbitrary,
+  )
+  .map(([x, y, radius, settings]) =>
+    createRing([x, y + radius], radius, settings),
+  );
