@@ -16,6 +16,13 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx,js}'],
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+    // These are large and already compiled.
+    'node_modules/react-native/Libraries/Renderer/implementations/',
+    'node_modules/react-native-paper/lib/commonjs/.*\\.js$',
   ],
+  // Each global lookup in Jest's context runs an interceptor. These become module parameters.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'Symbol'],
+  testSequencer: './test/support/testSequencer.js',
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
