@@ -2,6 +2,9 @@ import type { Displacement } from '../composition/animate/displacement';
 import { getPathTransforms } from '../composition/animate/movedPosition';
 import { applyTransform, type AffineTransform } from '../utils/affineTransform';
 import { getDistance, type Position } from '../utils/geometry';
+import { clamp } from '../utils/math';
+
+const MAX_OFFSET_SLOPE = 2;
 
 /** A position on a fold's edge, in plane units. */
 export interface EdgeSample extends Position {
@@ -17,6 +20,15 @@ export interface EdgeSample extends Position {
   widthScale?: number;
 }
 
+/** The offset of a steep curve runs far along the edge, where the sample's transform does not hold. */
+function shortenOffset({ normal, offset }: EdgeSample): Position {
+  'worklet';
+  const alongEdge = offset.y * normal.x - offset.x * normal.y;
+  const excess =
+    alongEdge - clamp(alongEdge, -MAX_OFFSET_SLOPE, MAX_OFFSET_SLOPE);
+  return { x: offset.x + excess * normal.y, y: offset.y - excess * normal.x };
+}
+
 function moveSample(
   sample: EdgeSample,
   transform: AffineTransform,
@@ -24,7 +36,8 @@ function moveSample(
 ): EdgeSample {
   'worklet';
   const { xAxis, yAxis } = transform;
-  const { normal, offset } = sample;
+  const { normal } = sample;
+  const offset = shortenOffset(sample);
   const normalX = yAxis.y * normal.x - xAxis.y * normal.y;
   const normalY = xAxis.x * normal.y - yAxis.x * normal.x;
   const lengthScale = Math.hypot(normalX, normalY);
@@ -42,7 +55,9 @@ function moveSample(
       x: (xAxis.x * offset.x + yAxis.x * offset.y) / widthScale,
       y: (xAxis.y * offset.x + yAxis.y * offset.y) / widthScale,
     },
-    chordError: sample.chordError * widthScale + bendError,
+    chordError:
+      sample.chordError * widthScale +
+      bendError * Math.hypot(offset.x, offset.y),
     widthScale,
   };
 }

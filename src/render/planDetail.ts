@@ -1,4 +1,4 @@
-import type { DetailPlan } from '../shader/shaderPass';
+import { hasAtlas, type DetailPlan } from '../shader/shaderPass';
 import { applyTransform } from '../utils/affineTransform';
 import { getCorners } from '../utils/geometry';
 import type { Draw } from './planDraws';
@@ -11,13 +11,14 @@ export function planDetail(
   plan: FramePlan,
 ): DetailPlan | undefined {
   'worklet';
-  const detail = passes[0]?.detail;
+  const [pass] = passes;
   const input = plan.draws.find(draw => draw.outputIndex === inputs[0]?.index);
-  if (!detail || !input) {
+  if (!pass?.detail || !input) {
     return undefined;
   }
   const gridTransform = getGridTransform(grid, plan.halfExtent);
-  return detail.createPlan({
+  return pass.detail.createPlan({
+    hasAtlas: hasAtlas(pass, grid.density.x),
     texelSize: 1 / Math.min(input.grid.density.x, input.grid.density.y),
     pixelAxes: gridTransform,
     corners: getCorners(bounds).map(corner =>

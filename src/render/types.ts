@@ -24,8 +24,8 @@ export interface FrameRequest {
    */
   editedLayerId?: string;
   /**
-   * Only `timeSec` changes from frame to frame. The resting picture is kept on a
-   * surface and displaced, which widens a hard edge by up to a pixel.
+   * Only `timeSec` changes from frame to frame. Unless its edges come from an atlas, the
+   * resting picture is kept on a surface and displaced, which widens them by up to a pixel.
    */
   isPlayback?: boolean;
   /**

@@ -12,6 +12,7 @@ export interface DetailTarget {
   pixelAxes: { xAxis: Position; yAxis: Position };
   /** Those of the part that is drawn. */
   corners: Position[];
+  hasAtlas: boolean;
 }
 
 /**

@@ -51,24 +51,31 @@ test('the strips along folds cover every pixel that enlarging would blur', async
   }
 });
 
-test('any folds and framing match a direct render', async ({ render }) => {
+test('any folds, framing and motion match a direct render', async ({
+  render,
+}) => {
   const size = { width: 720, height: 720 };
   const property = fc.asyncProperty(
     fc.tuple(curveArbitrary, curveArbitrary, ringArbitrary, ringArbitrary),
     fc.record({ rotation: fc.nat(180), mirrored: fc.boolean() }),
-    async (folds, frame) => {
+    fc.nat(3),
+    async (folds, frame, timeSec) => {
       const grid = createVividGrid(3, { aspectRatio: '1:1', folds });
-      const design = { ...grid, frame: { ...grid.frame, ...frame } };
+      const design = {
+        ...grid,
+        frame: { ...grid.frame, ...frame },
+        motion: { ...grid.motion, enabled: true, intensity: 100 },
+      };
       const difference = compareImages(
-        await render(design, { size }),
-        await render(design, { size, isDirect: true }),
+        await render(design, { size, timeSec }),
+        await render(design, { size, timeSec, isDirect: true }),
       );
 
       expect(difference.shareWithinOneLevel).toBeGreaterThan(0.99);
       expect(difference.max).toBeLessThanOrEqual(24);
     },
   );
-  await fc.assert(property, { seed: 1, numRuns: 8, endOnFailure: true });
+  await fc.assert(property, { seed: 1, numRuns: 12, endOnFailure: true });
 });
 
 for (const [name, layers] of [

@@ -1,10 +1,11 @@
+import { Skia } from '@shopify/react-native-skia';
 import { createPainter, disposePainter } from '../../src/render/painter';
 import { planDetail } from '../../src/render/planDetail';
 import { planFrame } from '../../src/render/planFrame';
 import { createCurve, createRing } from '../support/folds';
 import { createCpuSurface, renderDesign } from './support/cpuRenderer';
 import { createRamp, createRequest } from './support/designs';
-import { compareImages, getChannel } from './support/pixels';
+import { compareImages, getChannel, getMaxMagnitude } from './support/pixels';
 
 const SIZE = { width: 1080, height: 1080 };
 const ROW = { size: SIZE, region: { x: 340, y: 540, width: 400, height: 1 } };
@@ -82,4 +83,40 @@ it('disposePainter frees the surface of the atlas', () => {
 
   disposePainter(painter);
   expect(dispose).toHaveBeenCalledTimes(1);
+});
+
+it('a strip round a tight bend reads only written texels', () => {
+  const zigzag = createCurve(
+    [
+      [0, 0.4],
+      [0.25, 1],
+      [0.5, 0.6],
+      [0.75, 0.9],
+      [1, 0.2],
+    ],
+    { sharpness: 0.9 },
+  );
+  const design = {
+    ...DESIGN,
+    folds: [zigzag],
+    frame: { ...DESIGN.frame, rotation: 6 },
+  };
+  const painter = createPainter((width, height) => {
+    const surface = createCpuSurface(width, height);
+    surface.getCanvas().clear(Skia.Color('lime'));
+    return surface;
+  });
+  const image = renderDesign(
+    design,
+    {
+      size: { width: 720, height: 720 },
+      region: { x: 110, y: 640, width: 80, height: 70 },
+    },
+    painter,
+  );
+
+  const reds = getChannel(image, 0);
+  const tints = getChannel(image, 1).map((green, index) => green - reds[index]);
+  expect(painter.atlasCache.entry).not.toBeNull();
+  expect(getMaxMagnitude(tints)).toBeLessThanOrEqual(1);
 });

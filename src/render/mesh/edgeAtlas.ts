@@ -1,4 +1,4 @@
-import { getDistance, type Rect } from '../../utils/geometry';
+import { getDistance, type Position, type Rect } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
 import { MAX_SURFACE_EDGE } from '../passBounds';
 import { getTexelSize, type FieldGrid } from './edgeReach';
@@ -40,6 +40,8 @@ export interface AtlasLayout {
   /** The rows are evenly spaced up to about this distance from an edge. */
   rowScale: number;
   texelSize: number;
+  /** The two edges of a resting pixel. */
+  pixelAxes: Position[];
 }
 
 /** Must match `getRowOffset` in the reader's shader. */
@@ -60,10 +62,12 @@ function getColumn(
 export function createAtlasLayout(
   profiles: FoldProfile[],
   grid: FieldGrid,
-  pixelSize: number,
+  pixelX: Position,
+  pixelY: Position,
 ): AtlasLayout {
   'worklet';
   const texelSize = getTexelSize(grid);
+  const pixelSize = getTexelSize({ texelX: pixelX, texelY: pixelY });
   const maxReach = MAX_REACH_TEXELS * texelSize;
   const rowScale = ROW_GROWTH_COUNT * MIN_ROW_SPACING * pixelSize;
   return {
@@ -80,6 +84,7 @@ export function createAtlasLayout(
     sideRowCount: Math.ceil(getRowOffset(maxReach, rowScale)) + 1,
     rowScale,
     texelSize,
+    pixelAxes: [pixelX, pixelY],
   };
 }
 

@@ -5,14 +5,9 @@ import { getCorners, type Position, type Rect } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
 import { callMemoized } from '../../utils/memoCache';
 import { OVERSCAN } from '../passShader';
-import {
-  createAtlasLayout,
-  getBandRect,
-  getReadRect,
-  MIN_PIXELS_PER_TEXEL,
-} from './edgeAtlas';
+import { createAtlasLayout, getBandRect, getReadRect } from './edgeAtlas';
 import { createAtlasReader, createAtlasWriter } from './edgeAtlasShaders';
-import { getTexelSize, type FieldGrid } from './edgeReach';
+import type { FieldGrid } from './edgeReach';
 import { planFoldStrips } from './foldStrips';
 import { placeMeshProgram, type MeshPlacement } from './meshPlacement';
 import type { SolvedMesh } from './solveMesh';
@@ -20,8 +15,8 @@ import type { SolvedMesh } from './solveMesh';
 interface EdgeOptions {
   /** That of the small pass. */
   density: Position;
-  /** The atlas antialiases an edge as it lies at rest, so motion widens or narrows it. */
-  canUseAtlas: boolean;
+  /** Each moved sample is refined from the one before, so its tiles all sample whole edges. */
+  isMovingStill: boolean;
   /** Later frames have the same mesh, so the atlas is written whole, once. */
   isStatic: boolean;
 }
@@ -48,7 +43,7 @@ function expandRect({ x, y, width, height }: Rect, margin: number): Rect {
 /** `density` gives the proportions of the small pass's texels. */
 function createFieldGrid(
   { artworkToPlane, halfExtent, displacement }: MeshPlacement,
-  { density, canUseAtlas }: EdgeOptions,
+  { density, isMovingStill }: EdgeOptions,
   target: DetailTarget,
 ): FieldGrid {
   'worklet';
@@ -69,8 +64,6 @@ function createFieldGrid(
     ),
   );
   const drawnBounds = getBoundingBox(target.corners.map(toPlane));
-  // Each moved sample is refined from the one before, so the tiles of a moving still all sample whole edges.
-  const isMovingStill = !canUseAtlas;
   return {
     corners,
     restCorners: isMovingStill
@@ -91,7 +84,6 @@ export function planEdgeDetail(
 ): DetailPlan {
   'worklet';
   const { foldProfiles, cache } = mesh;
-  const { canUseAtlas, isStatic } = options;
   const { artworkToPlane, displacement } = placement;
   // An unchanged grid keeps its reference, by which each fold's steps then compare it.
   const grid = callMemoized(
@@ -103,11 +95,8 @@ export function planEdgeDetail(
   const linearPart = { ...artworkToPlane, origin: { x: 0, y: 0 } };
   const pixelX = applyTransform(linearPart, target.pixelAxes.xAxis);
   const pixelY = applyTransform(linearPart, target.pixelAxes.yAxis);
-  const pixelSize = getTexelSize({ texelX: pixelX, texelY: pixelY });
-  const hasAtlas =
-    canUseAtlas && getTexelSize(grid) >= MIN_PIXELS_PER_TEXEL * pixelSize;
-  const layout = hasAtlas
-    ? createAtlasLayout(foldProfiles, grid, pixelSize)
+  const layout = target.hasAtlas
+    ? createAtlasLayout(foldProfiles, grid, pixelX, pixelY)
     : undefined;
   const planeToArtwork = invertTransform(artworkToPlane);
   const foldStrips = foldProfiles.map((_, foldIndex) =>
@@ -131,14 +120,14 @@ export function planEdgeDetail(
       const rect = getReadRect(layout, foldIndex, atlasRuns.flat());
       const profile = getItem(foldProfiles, foldIndex);
       const reader = createAtlasReader(profile, foldIndex, layout, rect);
-      const program = placeMeshProgram(reader, placement, false);
+      const program = placeMeshProgram(reader, placement);
       return [{ program, strips: atlasStrips, rect }];
     },
   );
-  const rects = isStatic
+  const rects = options.isStatic
     ? foldProfiles.map((_, foldIndex) => getBandRect(layout, foldIndex))
     : readers.map(({ rect }) => rect);
-  const writer = createAtlasWriter(mesh, layout, [pixelX, pixelY]);
+  const writer = createAtlasWriter(mesh, layout);
   return {
     atlas: readers.length > 0 ? { writer, rects, readers } : undefined,
     directStrips,

@@ -1,12 +1,11 @@
 import {
   projectOnAxis,
-  type CurveEdge,
   type FoldEdge,
   type RingEdge,
 } from '../../composition/foldEdge';
-import { evaluateSpline } from '../../composition/spline';
 import type { Position } from '../../utils/geometry';
 import type { EdgeSample } from '../edgeSamples';
+import { sampleCurve } from './curveSamples';
 
 const MIN_RING_SEGMENT_COUNT = 12;
 
@@ -48,46 +47,20 @@ export function getEdgeSpan(edge: FoldEdge, corners: Position[]): EdgeSpan {
   return { start, length: Math.max(...extents) - start };
 }
 
-function sampleCurve(
-  { axis, spline }: CurveEdge,
+/** Returns the steps through a span that cover `part`, and one more at each end. */
+function listStepPositions(
   { start, length }: EdgeSpan,
   part: EdgeSpan,
   step: number,
-): EdgeSample[] {
+): number[] {
   'worklet';
   const partStart = part.start - start;
   const firstIndex = Math.floor(Math.max(partStart, 0) / step);
   const lastIndex = Math.ceil(Math.min(partStart + part.length, length) / step);
-  const samples: EdgeSample[] = [];
-  let current = evaluateSpline(spline, start + firstIndex * step);
-  let previousSlope = evaluateSpline(
-    spline,
-    start + (firstIndex - 1) * step,
-  ).slope;
-  for (let index = firstIndex; index <= lastIndex; index++) {
-    const x = start + index * step;
-    const { y, slope } = current;
-    current = evaluateSpline(spline, start + (index + 1) * step);
-    const slopeChange = Math.max(
-      Math.abs(current.slope - slope),
-      Math.abs(previousSlope - slope),
-    );
-    const cosine = 1 / Math.sqrt(1 + slope * slope);
-    const maxSecant = Math.sqrt(1 + (Math.abs(slope) + slopeChange / 2) ** 2);
-    samples.push({
-      x: x * axis.x - y * axis.y,
-      y: x * axis.y + y * axis.x,
-      parameter: x,
-      normal: {
-        x: -(axis.y + slope * axis.x) * cosine,
-        y: (axis.x - slope * axis.y) * cosine,
-      },
-      offset: { x: -axis.y * maxSecant, y: axis.x * maxSecant },
-      chordError: (slopeChange * step) / (8 * maxSecant),
-    });
-    previousSlope = slope;
-  }
-  return samples;
+  return Array.from(
+    { length: lastIndex - firstIndex + 3 },
+    (_, index) => start + (firstIndex + index - 1) * step,
+  );
 }
 
 function sampleRing(
@@ -137,5 +110,5 @@ export function sampleEdge(
   const part = getEdgeSpan(edge, partCorners);
   return edge.shape === 'ring'
     ? sampleRing(edge, span, part, step)
-    : sampleCurve(edge, span, part, step);
+    : sampleCurve(edge, listStepPositions(span, part, step), step, corners);
 }

@@ -10,7 +10,7 @@ import { FOLD_SHADING_SHADER } from './foldShading';
 import { FOLD_SIDES_SHADER } from './foldSides';
 
 /** The half width, in pixels, at which coverage rises from 10% to 90% over one pixel. */
-const PIXEL_HALF_WIDTH = 0.95;
+export const PIXEL_HALF_WIDTH = 0.95;
 
 export const SPLINE_SHADER = `
 // line: intercept, slope. Returns y and the slope.

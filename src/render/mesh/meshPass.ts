@@ -60,18 +60,17 @@ export function createMeshPass(
   );
   const halfExtent = getHalfExtent(size);
   const placement = { artworkToPlane, halfExtent, displacement };
-  const { source, uniforms } = placeMeshProgram(mesh, placement, !isPlayback);
-  const canUseAtlas = !isDrawnOnce && (isPlayback || !displacement);
+  const { source, uniforms } = placeMeshProgram(mesh, placement);
   const edgeOptions = {
     density: { x: densityX, y: densityY },
-    canUseAtlas,
+    isMovingStill: displacement !== undefined && !isPlayback,
     isStatic: isPlayback && design.motion.colorShift === 0,
   };
   const detail = {
     uniforms: { ...uniforms, detailScale: 1 },
-    minAtlasDensity: canUseAtlas
-      ? MIN_PIXELS_PER_TEXEL * Math.sqrt(densityX * densityY)
-      : Infinity,
+    minAtlasDensity: isDrawnOnce
+      ? Infinity
+      : MIN_PIXELS_PER_TEXEL * Math.sqrt(densityX * densityY),
     createPlan: (target: DetailTarget) =>
       planEdgeDetail(mesh, placement, edgeOptions, target),
   };

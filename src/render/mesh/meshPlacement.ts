@@ -32,15 +32,10 @@ export function getArtworkTransform(
 export function placeMeshProgram(
   { source, uniforms }: PassProgram,
   { artworkToPlane, displacement }: MeshPlacement,
-  isMovingEdges: boolean,
 ): PassProgram {
   'worklet';
   const { xAxis, yAxis, origin } = artworkToPlane;
-  const motion = createDisplacementProgram(
-    displacement,
-    artworkToPlane,
-    isMovingEdges,
-  );
+  const motion = createDisplacementProgram(displacement, artworkToPlane, true);
   return {
     source: `${source}${motion.source}
 uniform float2x2 artworkToPlane;
