@@ -5,7 +5,7 @@ import { useServices } from '../providers/servicesContext';
 declare function requestIdleCallback(callback: () => void): number;
 declare function cancelIdleCallback(callbackId: number): void;
 
-/** Starts the background render thread once the JS thread is idle. It compiles no shader. */
+/** Starts the background render thread once the JS thread is idle. It draws no design. */
 export function useRenderThreadPreparation(): void {
   const { renderer } = useServices();
 

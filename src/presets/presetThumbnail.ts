@@ -7,7 +7,7 @@ import { applyLibraryView, type LibraryView } from './libraryView';
 import type { Preset } from './preset';
 
 /** In pixels. They are few, so that most changes of layout keep a card's file. */
-const SHORT_EDGES = [384, 576, 768, 1080];
+const SHORT_EDGES = [384, 480, 576, 768, 1080];
 const MAX_UPSCALE = 1.2;
 
 /** Keys, at any depth, that differ between two copies of one design. */

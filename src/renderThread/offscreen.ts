@@ -31,12 +31,6 @@ export function createOffscreen(platform: RenderPlatform): Offscreen {
   return { platform, targets: { createSurface, surfaces: [] } };
 }
 
-/** Skia creates a thread's GPU context with its first surface. */
-export function createGpuContext({ targets }: Offscreen): void {
-  'worklet';
-  acquireSurface(targets, { width: 1, height: 1 }, []);
-}
-
 /** `offscreen` stays usable, and allocates again when it next paints. */
 export function releaseOffscreen(offscreen: Offscreen): void {
   'worklet';

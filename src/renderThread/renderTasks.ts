@@ -1,7 +1,8 @@
 import { isFrameOpaque } from '../render/planFrame';
 import type { FrameRequest, PixelBuffer } from '../render/types';
 import { createRasterImage, encodeAndDisposeImage } from './imageCodec';
-import { createGpuContext, paintPixels } from './offscreen';
+import { initializeGpu } from './initializeGpu';
+import { paintPixels } from './offscreen';
 import type { RenderContext } from './renderContext';
 import {
   encodeStill,
@@ -20,7 +21,7 @@ interface Task<Input, Output> {
 }
 
 interface RenderTaskTypes {
-  createGpuContext: Task<undefined, void>;
+  initializeGpu: Task<undefined, void>;
   paintPixels: Task<FrameRequest, PixelBuffer>;
   paintImage: Task<EncodeInput, Uint8Array>;
   paintStillTile: Task<TileInput, void>;
@@ -55,7 +56,7 @@ const RENDER_TASKS: {
     input: TaskInput<Name>,
   ) => TaskResult<Name>;
 } = {
-  createGpuContext,
+  initializeGpu,
   paintPixels,
   paintImage,
   paintStillTile,

@@ -61,7 +61,7 @@ export function createThreadedRenderer(
   }
 
   return {
-    prepareThread: () => enqueueGpuTask('createGpuContext', undefined),
+    prepareThread: () => enqueueGpuTask('initializeGpu', undefined),
 
     renderPixels: (request, options) =>
       enqueueGpuTask('paintPixels', request, options),
