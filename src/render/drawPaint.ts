@@ -10,16 +10,14 @@ import {
   createSampler,
   createWarpedSampler,
   type DrawOutput,
+  type SamplerContext,
 } from './inputSampler';
 import type { Draw } from './planDraws';
-import type { FramePlan } from './planFrame';
-import { getProgram, type ProgramCache } from './programCache';
+import { getProgram } from './programCache';
 import { getShaderLayout } from './shaderLayout';
 import { getGridTransform } from './texelGrid';
 
-export interface DrawContext {
-  programs: ProgramCache;
-  plan: FramePlan;
+export interface DrawContext extends SamplerContext {
   /** In the order of the draw's `inputs`. */
   inputs: DrawOutput[];
 }
@@ -29,11 +27,9 @@ export interface DrawContext {
  * of the inputs, so it must be disposed of at once: Skia copies a surface that is
  * drawn on while its snapshot lives.
  */
-export function createPaint(
-  draw: Draw,
-  { programs, plan, inputs }: DrawContext,
-): SkPaint {
+export function createPaint(draw: Draw, context: DrawContext): SkPaint {
   'worklet';
+  const { programs, plan, inputs } = context;
   const { halfExtent, isOpaque } = plan;
   const layout = getShaderLayout(draw, isOpaque);
   const program = getProgram(programs, getShaderKey(layout), () =>
@@ -52,8 +48,8 @@ export function createPaint(
       ({ index }) => index === readerIndex,
     )?.inputWarp;
     return warp
-      ? createWarpedSampler(input, transforms, halfExtent, warp, programs)
-      : createSampler(input, transforms, halfExtent);
+      ? createWarpedSampler(input, transforms, context, warp)
+      : createSampler(input, transforms, context);
   });
   const shader = program.makeShaderWithChildren(uniformValues, children);
   const paint = Skia.Paint();

@@ -6,7 +6,8 @@ import { createMeshCache, type MeshCache } from './mesh/meshCache';
 import type { Draw } from './planDraws';
 import { planFrame, type FramePlan } from './planFrame';
 import { disposePrograms, type ProgramCache } from './programCache';
-import { runDraw } from './runDraw';
+import { runDraw, storeDraw } from './runDraw';
+import { getSurfaceSize } from './surfaceBlocks';
 import {
   acquireSurface,
   disposeSurfaces,
@@ -90,8 +91,12 @@ export function paintPlan(
       output => isReusable(output) || isReadBy(output.draw, draws.slice(index)),
     );
     const busySurfaces = outputs.map(output => output.pooled);
-    const pooled = acquireSurface(pool, draw.bounds, busySurfaces);
-    runDraw(pooled.canvas, draw, context);
+    const pooled = acquireSurface(
+      pool,
+      getSurfaceSize(draw.bounds),
+      busySurfaces,
+    );
+    storeDraw(pooled.canvas, draw, context);
     outputs.push({ draw, pooled });
   });
   painter.lastFrame = { plan, outputs };

@@ -11,10 +11,12 @@ import {
 } from './extent';
 import type { FramePass } from './framePasses';
 import { MAX_SUPERSAMPLING_RADIUS } from './inputShader';
+import { MAX_TEXTURE_EDGE } from './surfaceBlocks';
 import { getAxisDensity, X_AXIS } from './texelGrid';
 
-/** The texture limit of the smallest GPUs, less the texels added by rounding outward. */
-export const MAX_SURFACE_EDGE = 4096 - 4;
+/** The most that `getTexelBounds` adds by rounding outward. */
+const ROUNDING_TEXEL_COUNT = 4;
+export const MAX_SURFACE_EDGE = MAX_TEXTURE_EDGE - ROUNDING_TEXEL_COUNT;
 /** `getFittingDensity` stays above this, because no extent is as long as 8 units. */
 const MIN_FITTING_DENSITY = MAX_SURFACE_EDGE / 8;
 
@@ -88,4 +90,12 @@ export function getFittingDensity(extent: Extent): Position {
     x: MAX_SURFACE_EDGE / (extent.right - extent.left),
     y: MAX_SURFACE_EDGE / (extent.bottom - extent.top),
   };
+}
+
+/** Returns how many rows of `extent`, at `rowDensity`, fit side by side on one surface. */
+export function countFittingBlocks(extent: Extent, rowDensity: number): number {
+  'worklet';
+  const width =
+    (extent.right - extent.left) * rowDensity + ROUNDING_TEXEL_COUNT;
+  return Math.max(Math.floor(MAX_TEXTURE_EDGE / width), 1);
 }

@@ -4,6 +4,7 @@ import { getItem } from '../utils/getItem';
 import type { Extent } from './extent';
 import type { FramePass } from './framePasses';
 import {
+  countFittingBlocks,
   getFittingDensity,
   getTexelBounds,
   listReadExtents,
@@ -80,7 +81,10 @@ function getStoredGrid(pass: FramePass, extent: Extent): TexelGrid {
   const fitting = getFittingDensity(extent);
   return {
     axis: pass.axis,
-    density: { x: Math.min(x, fitting.x), y: Math.min(y, fitting.y) },
+    density: {
+      x: Math.min(x, fitting.x),
+      y: Math.min(y, fitting.y * countFittingBlocks(extent, x)),
+    },
   };
 }
 

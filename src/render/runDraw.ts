@@ -11,6 +11,7 @@ import { listDrawParts } from './drawParts';
 import { fillRects, fillStrips } from './fillShapes';
 import { planDetail } from './planDetail';
 import type { Draw } from './planDraws';
+import { listBlocks } from './surfaceBlocks';
 
 interface RunContext extends DrawContext {
   atlasCache: AtlasCache;
@@ -54,18 +55,19 @@ function prepareDetail(
   };
 }
 
-/** Replaces the pixels of `canvas` from (0, 0) with the texels in `draw.bounds`. */
+/** Replaces the pixels of `canvas` from (`left`, 0) with the texels in `draw.bounds`. */
 export function runDraw(
   canvas: SkCanvas,
   draw: Draw,
   context: RunContext,
+  left = 0,
 ): void {
   'worklet';
   const detail = planDetail(draw, context.plan);
   const fillWithDetail = detail && prepareDetail(canvas, detail, context);
   const saveCount = canvas.save();
   try {
-    canvas.translate(-draw.bounds.x, -draw.bounds.y);
+    canvas.translate(left - draw.bounds.x, -draw.bounds.y);
     listDrawParts(draw).forEach(({ passes, rects }) => {
       if (fillWithDetail) {
         fillWithDetail({ ...draw, passes }, rects);
@@ -76,4 +78,16 @@ export function runDraw(
   } finally {
     canvas.restoreToCount(saveCount);
   }
+}
+
+/** As `runDraw`, for the canvas of a working surface. */
+export function storeDraw(
+  canvas: SkCanvas,
+  draw: Draw,
+  context: RunContext,
+): void {
+  'worklet';
+  listBlocks(draw.bounds).forEach((bounds, index) =>
+    runDraw(canvas, { ...draw, bounds }, context, index * bounds.width),
+  );
 }

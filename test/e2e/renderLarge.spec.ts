@@ -1,6 +1,7 @@
 import { createArea } from '../render/support/areas';
 import { createVividGrid, withLayers } from '../render/support/designs';
 import { compareImages } from '../render/support/pixels';
+import { createFlatProject } from '../support/projects';
 import { expect } from './support/fixtures';
 import { test } from './support/renderFixture';
 
@@ -32,4 +33,40 @@ test('a crop at 7680 matches a render with no density cap', async ({
     expect.soft(difference.shareWithinOneLevel, name).toBeGreaterThan(0.999);
     expect.soft(difference.max, name).toBeLessThanOrEqual(2);
   }
+});
+
+test('a directional blur under a warp keeps full resolution at 7680', async ({
+  render,
+}) => {
+  const ribs = { type: 'glass', params: { size: 0, strength: 0, light: 1 } };
+  // A blur along the ribs of a flat colour changes nothing.
+  const blur = { type: 'blur', params: { style: 1, angle: 90 } };
+  const warp = { type: 'warp' };
+  const renderLayers = layers =>
+    render(withLayers(createFlatProject('#4060C0'), layers), {
+      size: CROP.size,
+      region: { x: 2800, y: 3800, width: 2048, height: 32 },
+    });
+  const difference = compareImages(
+    await renderLayers([ribs, blur, warp]),
+    await renderLayers([ribs, warp]),
+  );
+  // The warp magnifies the stored ribs. With 4096 rows in all, they differ by 54 levels.
+  expect(difference.max).toBeLessThanOrEqual(16);
+});
+
+test('a blur of over 4096 rows has no seam between its blocks', async ({
+  render,
+}) => {
+  const ribs = { type: 'glass', params: { angle: 90, strength: 0, light: 1 } };
+  const blur = { type: 'blur', params: { style: 1, angle: 0 } };
+  const renderLayers = layers =>
+    render(withLayers(createFlatProject('#4060C0'), layers), {
+      size: { width: 40, height: 6000 },
+    });
+  const difference = compareImages(
+    await renderLayers([ribs, blur]),
+    await renderLayers([ribs]),
+  );
+  expect(difference.max).toBeLessThanOrEqual(2);
 });

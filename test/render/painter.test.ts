@@ -7,6 +7,7 @@ import {
   paintFrame,
 } from '../../src/render/painter';
 import { planFrame } from '../../src/render/planFrame';
+import { getSurfaceSize } from '../../src/render/surfaceBlocks';
 import { createFlatProject } from '../support/projects';
 import { layerArbitrary } from './support/arbitraries';
 import {
@@ -153,7 +154,7 @@ describe('painter resources', () => {
         const design = withLayers(createVividGrid(3), layers);
         const edges = planFrame(
           createRequest(design, { size, region }),
-        ).draws.flatMap(({ bounds }) => [bounds.width, bounds.height]);
+        ).draws.flatMap(({ bounds }) => Object.values(getSurfaceSize(bounds)));
         expect(Math.max(...edges)).toBeLessThanOrEqual(4096);
       },
     );

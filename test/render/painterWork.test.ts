@@ -1,10 +1,12 @@
 import { Skia } from '@shopify/react-native-skia';
 import fc from 'fast-check';
+import { EFFECT_TYPES } from '../../src/effects/registry';
 import { getPresets } from '../../src/presets/catalog';
 import { listDrawParts } from '../../src/render/drawParts';
 import { createPainter } from '../../src/render/painter';
 import { planFrame } from '../../src/render/planFrame';
 import { getAxisDensity } from '../../src/render/texelGrid';
+import { isSameData } from '../../src/utils/isSameData';
 import { createRing } from '../support/folds';
 import { layerArbitrary } from './support/arbitraries';
 import { createArea } from './support/areas';
@@ -14,6 +16,10 @@ import { compareImages } from './support/pixels';
 
 const GRID = createVividGrid(2);
 const FULL_HD = { width: 1920, height: 1080 };
+const TILE_8K = {
+  size: { width: 7680, height: 7680 },
+  region: { x: 1920, y: 1920, width: 1920, height: 1920 },
+};
 
 /** Returns the texels that are drawn on working surfaces, as a fraction of the frame's pixels. */
 function measureStoredShare(layers) {
@@ -60,16 +66,35 @@ describe('the plan of a frame', () => {
   });
 
   it('lowers the density of no preset for a tile at 7680', () => {
-    const tile = {
-      size: { width: 7680, height: 7680 },
-      region: { x: 1920, y: 1920, width: 1920, height: 1920 },
-    };
     for (const { id, projectTemplate } of getPresets()) {
-      const { draws } = planFrame(createRequest(projectTemplate, tile));
+      const { draws } = planFrame(createRequest(projectTemplate, TILE_8K));
       expect({ [id]: draws.map(({ grid }) => grid.density) }).toEqual({
         [id]: draws.map(({ passes }) => getAxisDensity(passes.at(-1))),
       });
     }
+  });
+
+  it('lowers the density of no three different default layers for a tile at 7680', () => {
+    const layers = [
+      ...EFFECT_TYPES.map(type => ({ type })),
+      { type: 'blur', params: { style: 1, angle: 40 } },
+    ];
+    const design = { ...GRID, folds: [createRing([0.5, 0.8], 0.3)] };
+    const stacks = layers.flatMap(first =>
+      layers.flatMap(second => layers.map(third => [first, second, third])),
+    );
+    const isCapped = ({ grid, passes }) =>
+      !isSameData(grid.density, getAxisDensity(passes.at(-1)));
+    const cappedStacks = stacks
+      .filter(stack => new Set(stack.map(({ type }) => type)).size === 3)
+      .filter(stack =>
+        planFrame(createRequest(withLayers(design, stack), TILE_8K)).draws.some(
+          isCapped,
+        ),
+      );
+    expect(
+      cappedStacks.map(stack => stack.map(({ type }) => type).join()),
+    ).toEqual([]);
   });
 });
 
