@@ -17,9 +17,11 @@ export interface RepeatableProps {
   isRepeatable?: boolean;
 }
 
-/** A press by keyboard or screen reader has absent or zero coordinates. */
-function getPressPosition(event: GestureResponderEvent): Position | null {
-  const { pageX, pageY } = event.nativeEvent;
+/** A press by keyboard or screen reader has no `nativeEvent`, or absent or zero coordinates. */
+function getPressPosition({
+  nativeEvent,
+}: Partial<GestureResponderEvent>): Position | null {
+  const { pageX = 0, pageY = 0 } = nativeEvent ?? {};
   return pageX || pageY ? { x: pageX, y: pageY } : null;
 }
 
