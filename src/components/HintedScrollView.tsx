@@ -71,7 +71,12 @@ export function HintedScrollView({
       {hasContentBelow && (
         <View style={styles.hint}>
           <LinearGradient
-            colors={[colors.panelTransparent, colors.panel, colors.panel]}
+            colors={[
+              colors.panelTransparent,
+              colors.panel,
+              colors.panel,
+              colors.panel,
+            ]}
             start={{ x: 0, y: 0 }}
             end={{ x: 0, y: 1 }}
             style={StyleSheet.absoluteFill}
@@ -91,7 +96,7 @@ const styles = StyleSheet.create({
     left: SPACING.sm,
     right: SPACING.sm,
     bottom: 0,
-    height: SPACING.lg,
+    height: 22,
     alignItems: 'center',
     justifyContent: 'flex-end',
     pointerEvents: 'none',

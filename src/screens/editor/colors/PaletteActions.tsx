@@ -4,7 +4,6 @@ import { showToast } from '../../../components/Toast';
 import { createRemix } from '../../../edits/remix';
 import { shufflePalette } from '../../../edits/shuffle';
 import { createVariation } from '../../../edits/variation';
-import { useFontScale } from '../../../hooks/useFontScale';
 import { SPACING } from '../../../theme/tokens';
 import { useEditor } from '../editorContext';
 import { usePanelShape } from '../usePanelShape';
@@ -22,10 +21,6 @@ const SHEETS = [
   { label: 'Explore', icon: 'apps-outline' },
 ] as const;
 
-/** Fits both labels at the default text size, so that the row does not shift when it is tapped. */
-const COUNTERPART_LABEL_WIDTH = 48;
-const ICON_WIDTH = 24;
-
 type RandomEdit = (typeof RANDOM_EDITS)[number];
 
 interface PaletteActionsProps {
@@ -36,8 +31,6 @@ export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
   const { store, applyEdit } = useEditor();
   const { isNarrow, isTall } = usePanelShape();
   const hasIcons = isTall || !isNarrow;
-  const counterpartWidth =
-    COUNTERPART_LABEL_WIDTH * useFontScale() + (hasIcons ? ICON_WIDTH : 0);
 
   const applyRandomEdit = ({ label, generate }: RandomEdit) => {
     const { project } = store.getState();
@@ -77,9 +70,7 @@ export function PaletteActions({ onOpenSheet }: PaletteActionsProps) {
             style={styles.button}
           />
         ))}
-        <CounterpartButton
-          style={[styles.button, { flexBasis: counterpartWidth }]}
-        />
+        <CounterpartButton hasIcon={hasIcons} style={styles.button} />
       </View>
     </View>
   );

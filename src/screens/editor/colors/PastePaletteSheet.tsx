@@ -77,6 +77,6 @@ export function PastePaletteSheet({ form, onClose }: PastePaletteSheetProps) {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row' },
   column: { flex: 1 },
 });
