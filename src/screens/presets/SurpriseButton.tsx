@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
 import { createThemedStyles } from '../../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 
 /** A pill in the top right corner of the banner. */
 export function SurpriseButton({ onPress }: { onPress: () => void }) {
@@ -16,11 +16,7 @@ export function SurpriseButton({ onPress }: { onPress: () => void }) {
     >
       <View style={styles.pill}>
         <Icon name="dice-outline" size={17} color="artworkLight" />
-        <AppText
-          variant="captionStrong"
-          color="artworkLight"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
+        <AppText variant="captionStrong" color="artworkLight" isCompact>
           Surprise me
         </AppText>
       </View>
