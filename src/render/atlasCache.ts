@@ -6,12 +6,20 @@ import type { DrawOutput } from './inputSampler';
 import { acquireSurface, type SurfacePool } from './surfacePool';
 import { X_AXIS } from './texelGrid';
 
+const MIN_SURFACE_EDGE = 512;
+
 type AtlasContents = Pick<DetailAtlas, 'writer' | 'rects'>;
 
 /** One surface, and the last atlas written on it. */
 export interface AtlasCache {
   pool: SurfacePool;
   entry: { contents: AtlasContents; output: DrawOutput } | null;
+}
+
+/** Resizing a ring changes the atlas's width in every frame, and must seldom reallocate it. */
+function roundUpLength(length: number): number {
+  'worklet';
+  return Math.max(MIN_SURFACE_EDGE, 2 ** Math.ceil(Math.log2(length)));
 }
 
 function writeAtlas(
@@ -31,7 +39,11 @@ function writeAtlas(
     bounds: { x: 0, y: 0, width, height },
     isFinal: false,
   };
-  const pooled = acquireSurface(pool, draw.bounds, []);
+  const pooled = acquireSurface(
+    pool,
+    { width: roundUpLength(width), height: roundUpLength(height) },
+    [],
+  );
   fillRects(pooled.canvas, draw, { ...context, inputs: [] }, rects);
   return { draw, pooled };
 }

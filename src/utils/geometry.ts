@@ -32,3 +32,25 @@ export function fitAspectInside(aspect: number, bounds: Size): Size {
   const width = Math.min(bounds.width, bounds.height * aspect);
   return { width, height: width / aspect };
 }
+
+export function getBoundingBox(positions: Position[]): Rect {
+  'worklet';
+  const xs = positions.map(({ x }) => x);
+  const ys = positions.map(({ y }) => y);
+  const x = Math.min(...xs);
+  const y = Math.min(...ys);
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+export function expandRect(
+  { x, y, width, height }: Rect,
+  margin: number,
+): Rect {
+  'worklet';
+  return {
+    x: x - margin,
+    y: y - margin,
+    width: width + 2 * margin,
+    height: height + 2 * margin,
+  };
+}

@@ -1,7 +1,12 @@
 import { MAX_AMPLITUDE } from '../../composition/animate/loop';
 import type { DetailPlan, DetailTarget } from '../../shader/shaderPass';
 import { applyTransform, invertTransform } from '../../utils/affineTransform';
-import { getCorners, type Position, type Rect } from '../../utils/geometry';
+import {
+  expandRect,
+  getBoundingBox,
+  getCorners,
+  type Position,
+} from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
 import { callMemoized } from '../../utils/memoCache';
 import { OVERSCAN } from '../passShader';
@@ -19,25 +24,6 @@ interface EdgeOptions {
   isMovingStill: boolean;
   /** Later frames have the same mesh, so the atlas is written whole, once. */
   isStatic: boolean;
-}
-
-function getBoundingBox(positions: Position[]): Rect {
-  'worklet';
-  const xs = positions.map(({ x }) => x);
-  const ys = positions.map(({ y }) => y);
-  const x = Math.min(...xs);
-  const y = Math.min(...ys);
-  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
-}
-
-function expandRect({ x, y, width, height }: Rect, margin: number): Rect {
-  'worklet';
-  return {
-    x: x - margin,
-    y: y - margin,
-    width: width + 2 * margin,
-    height: height + 2 * margin,
-  };
 }
 
 /** `density` gives the proportions of the small pass's texels. */

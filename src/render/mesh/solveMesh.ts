@@ -157,7 +157,13 @@ export function solveMesh(
   return {
     source:
       buildBlendShader(blendSpace, outputSpace) +
-      callMemoized(cache, 'source', buildMeshShader, capacity, folds),
+      callMemoized(
+        cache,
+        'source',
+        buildMeshShader,
+        capacity,
+        folds.map(({ shape }) => ({ shape })),
+      ),
     uniforms,
     foldProfiles,
     resolution: estimateResolution(kernels, colors, coefficients, flow),
