@@ -1,8 +1,16 @@
 import axe from 'axe-core';
+import {
+  EDITED_DESIGN_NAME,
+  LONG_DESIGN_NAME,
+} from '../../dev/automation/tour/samples';
 import { runTour, SECTION_NAMES } from '../../dev/automation/tour/tour';
 import { MIN_TOUCH_SIZE } from '../../src/theme/tokens';
 import { openApp } from './support/app';
 import { expect, test } from './support/fixtures';
+import {
+  findClippedTexts,
+  findScrolledOutControls,
+} from './support/textLayout';
 
 const TARGET_SELECTOR = [
   ...['button', 'radio', 'slider', 'switch', 'tab'].map(
@@ -11,6 +19,11 @@ const TARGET_SELECTOR = [
   'input:not([readonly])',
   'textarea',
 ].join();
+
+/** They repeat the layer list's drag handle, below a layer's settings. */
+const SCROLLED_OUT_LABELS = ['Move up', 'Move down'];
+
+test.use({ viewport: { width: 320, height: 568 } });
 
 /** Contrast is measured on the final colours, so no fade may be under way. */
 function waitForFades(page) {
@@ -61,6 +74,20 @@ function findSmallTargets(page) {
   );
 }
 
+/** Only a design's name may be truncated. */
+async function findHiddenContent(page) {
+  const hasDesignName = text =>
+    text.includes(EDITED_DESIGN_NAME) || text.includes(LONG_DESIGN_NAME);
+  const labels = await findScrolledOutControls(page);
+  const texts = await findClippedTexts(page);
+  return {
+    scrolledOutLabels: labels.filter(
+      label => !SCROLLED_OUT_LABELS.includes(label),
+    ),
+    clippedTexts: texts.filter(text => !hasDesignName(text)),
+  };
+}
+
 function createStopAuditor(page) {
   let colorScheme = 'light';
   return async stopName => {
@@ -83,11 +110,15 @@ function createStopAuditor(page) {
         `${stopName}, ${colorScheme}`,
       )
       .toEqual([]);
+
+    expect
+      .soft(await findHiddenContent(page), stopName)
+      .toEqual({ scrolledOutLabels: [], clippedTexts: [] });
   };
 }
 
 for (const sectionName of SECTION_NAMES) {
-  test(`every ${sectionName} state passes axe in light and dark, and has 44 pt targets`, async ({
+  test(`every ${sectionName} state passes axe in light and dark, has 44 pt targets, and fits a small phone`, async ({
     page,
   }) => {
     await openApp(page);
