@@ -18,6 +18,7 @@ import {
   canAddFold,
   clampFoldPosition,
   findFold,
+  getRingPointIdPrefix,
   isOrb,
 } from './folds';
 import { clampToComposition } from './meshPoints';
@@ -97,7 +98,7 @@ function addOrbCopy(project: Project, copy: RingFold): Project {
       ...clampToComposition(
         addVector(center, getVector(copy.center, point), getScale(point)),
       ),
-      id: `${copy.id}-${index}`,
+      id: `${getRingPointIdPrefix(copy.id)}${index}`,
     }),
   );
   const points = [...project.points, ...copiedPoints];

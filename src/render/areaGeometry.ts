@@ -11,6 +11,7 @@ import {
   type AffineTransform,
 } from '../utils/affineTransform';
 import type { Position, Size } from '../utils/geometry';
+import { convertToDegrees } from '../utils/math';
 
 /** How far a Half's widest feather reaches from its edge, in plane units. */
 const MAX_HALF_FEATHER = 1;
@@ -86,7 +87,7 @@ export function placeArea(
   'worklet';
   const toPlane = invertTransform(getPlaneTransform(framing, canvasSize));
   const { x, y } = transformNormal(toPlane, placement.normal);
-  const angle = ((Math.atan2(y, x) * 180) / Math.PI + 360) % 360;
+  const angle = (convertToDegrees(Math.atan2(y, x)) + 360) % 360;
   const { scale } = measureArea({ ...area, angle }, framing, canvasSize);
   return {
     ...area,
