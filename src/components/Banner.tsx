@@ -4,6 +4,7 @@ import {
   View,
   type ImageSourcePropType,
 } from 'react-native';
+import { useIsLandscapePhone } from '../hooks/useIsLandscapePhone';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
@@ -22,9 +23,16 @@ interface BannerProps {
 export function Banner({ title, subtitle, image }: BannerProps) {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
+  const hasSubtitle = !useIsLandscapePhone();
 
   return (
-    <View style={[styles.banner, isShortWindow && styles.shortBanner]}>
+    <View
+      style={[
+        styles.banner,
+        isShortWindow && styles.shortBanner,
+        !hasSubtitle && styles.titleBanner,
+      ]}
+    >
       <Image
         aria-hidden
         source={image}
@@ -39,13 +47,15 @@ export function Banner({ title, subtitle, image }: BannerProps) {
       >
         {title}
       </AppText>
-      <AppText
-        variant="label"
-        color="artworkLight"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      >
-        {subtitle}
-      </AppText>
+      {hasSubtitle && (
+        <AppText
+          variant="label"
+          color="artworkLight"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {subtitle}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -61,5 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.bar,
   },
   shortBanner: { minHeight: 0 },
+  titleBanner: { paddingVertical: 9 },
   image: { ...StyleSheet.absoluteFill, width: 'auto', height: 'auto' },
 }));

@@ -1,4 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -23,6 +24,7 @@ export function SearchField({
     <TextField
       label={label}
       isLabelHidden
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       icon="search"
       placeholder={placeholder}
       value={query}

@@ -98,7 +98,7 @@ const useStyles = createThemedStyles(({ colors, surfaces }) => ({
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     paddingVertical: 10,
     borderTopWidth: 1,

@@ -72,6 +72,7 @@ export function LayerRow({ layer, isSelected }: LayerRowProps) {
   const canDuplicate = useEditorState(state => canAddLayer(state.project));
   const { label } = EFFECTS[layer.type];
   const { isNarrow } = usePanelShape();
+  const title = isNarrow ? getShortLabel(layer) : label;
   const summary = summarizeLayer(layer);
 
   const handleDuplicate = () => {
@@ -87,7 +88,7 @@ export function LayerRow({ layer, isSelected }: LayerRowProps) {
     <View style={[styles.row, isSelected && styles.selectedRow]}>
       <ReorderHandle layer={layer} />
       <PressableScale
-        aria-label={`Adjust ${label}, ${summary}`}
+        aria-label={`Adjust ${title}, ${summary}`}
         onPress={() => selectEffectsPage('settings', layer.id)}
         style={styles.title}
       >
@@ -97,7 +98,7 @@ export function LayerRow({ layer, isSelected }: LayerRowProps) {
           numberOfLines={1}
           isCompact
         >
-          {isNarrow ? getShortLabel(layer) : label}
+          {title}
         </AppText>
         <View style={styles.summary}>
           <AppText
