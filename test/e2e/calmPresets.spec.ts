@@ -1,6 +1,5 @@
 import { ASPECT_RATIO_VALUES } from '../../src/document/aspectRatio';
 import { getCounterpartAppearance } from '../../src/edits/counterpart/createCounterpart';
-import { measureLoopContrast } from '../../src/legibility/measureLoopContrast';
 import { getPresets } from '../../src/presets/catalog';
 import { expect } from './support/fixtures';
 import { test } from './support/renderFixture';
@@ -25,17 +24,16 @@ const calmPresets = getPresets().filter(({ tags }) => tags?.includes('calm'));
 
 for (const { name, projectTemplate } of calmPresets) {
   test(`${name} keeps slide and web text at 4.5:1 across its loop`, async ({
-    render,
+    measureContrast,
   }) => {
     const { motion, aspectRatio } = projectTemplate;
     const design = { ...projectTemplate, motion: { ...motion, enabled: true } };
     const textColor =
       getCounterpartAppearance(design) === 'light' ? 'white' : 'black';
-    const renderer = { renderPixels: request => render(design, request) };
     const webPlacement = getWebPlacement(ASPECT_RATIO_VALUES[aspectRatio]);
 
     for (const placement of [WIDESCREEN_PLACEMENT, webPlacement]) {
-      const contrast = await measureLoopContrast(renderer, design, placement);
+      const contrast = await measureContrast(design, placement);
       expect(contrast[textColor]).toBeGreaterThanOrEqual(4.5);
     }
   });

@@ -3,7 +3,6 @@ import path from 'node:path';
 import * as v from 'valibot';
 import { projectSchema } from '../../src/document/schema';
 import { getWorstContrast } from '../../src/legibility/contrast';
-import { measureLoopContrast } from '../../src/legibility/measureLoopContrast';
 import { createRing } from '../support/folds';
 import {
   createFlatProject,
@@ -34,30 +33,28 @@ const THIN_EDGE_DESIGNS = {
   }),
 };
 
-function measureSlideContrast(render, design) {
-  const renderer = { renderPixels: request => render(request.design, request) };
-  return measureLoopContrast(renderer, design, SLIDE);
-}
-
 for (const [name, design] of Object.entries(THIN_EDGE_DESIGNS)) {
   test(`the worst contrast includes ${name}, within 10% of a 4K slide`, async ({
     render,
+    measureContrast,
   }) => {
     const { pixels } = await render(design, {
       size: SLIDE.artworkSize,
       region: SLIDE.textRect,
     });
     const expected = getWorstContrast(pixels);
-    const { white, black } = await measureSlideContrast(render, design);
+    const { white, black } = await measureContrast(design, SLIDE);
     expect(Math.abs(white / expected.white - 1)).toBeLessThan(0.1);
     expect(Math.abs(black / expected.black - 1)).toBeLessThan(0.1);
   });
 }
 
-test('specks of film grain do not lower the contrast', async ({ render }) => {
+test('specks of film grain do not lower the contrast', async ({
+  measureContrast,
+}) => {
   const design = createFlatProject('#606060');
   const effects = createLayers([{ type: 'grain' }]);
-  expect(await measureSlideContrast(render, { ...design, effects })).toEqual(
-    await measureSlideContrast(render, design),
+  expect(await measureContrast({ ...design, effects }, SLIDE)).toEqual(
+    await measureContrast(design, SLIDE),
   );
 });

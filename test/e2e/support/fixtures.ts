@@ -7,25 +7,28 @@ const IGNORED_CONSOLE_MESSAGES = [
   /`useNativeDriver` is not supported/,
 ];
 
+function isProblem(message) {
+  return (
+    ['error', 'warning'].includes(message.type()) &&
+    !IGNORED_CONSOLE_MESSAGES.some(pattern => pattern.test(message.text()))
+  );
+}
+
 /** Playwright's `test`, which also fails on any console error or warning. */
 export const test = baseTest.extend({
   /** A test that causes an error on purpose empties this array after asserting on it. */
   consoleProblems: [
     async ({ page }, provide) => {
       const problems = [];
-      page.on('pageerror', error =>
-        problems.push(error.stack ?? error.message),
-      );
-      page.on('console', message => {
-        const isProblem = ['error', 'warning'].includes(message.type());
-        const isIgnored = IGNORED_CONSOLE_MESSAGES.some(pattern =>
-          pattern.test(message.text()),
-        );
-        if (isProblem && !isIgnored) {
+      const recordError = error => problems.push(error.stack ?? error.message);
+      const recordMessage = message => {
+        if (isProblem(message)) {
           problems.push(message.text());
         }
-      });
+      };
+      page.on('pageerror', recordError).on('console', recordMessage);
       await provide(problems);
+      page.off('pageerror', recordError).off('console', recordMessage);
       expect(problems).toEqual([]);
     },
     { auto: true },

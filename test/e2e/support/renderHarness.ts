@@ -1,11 +1,21 @@
 import { fromByteArray } from 'base64-js';
 import { createWebGlTarget } from '../../../dev/webGlTarget';
-import { createPainter, paintPlan } from '../../../src/render/painter';
+import { measureLoopContrast } from '../../../src/legibility/measureLoopContrast';
+import {
+  createPainter,
+  disposePainter,
+  paintPlan,
+} from '../../../src/render/painter';
 import { planFrame } from '../../../src/render/planFrame';
 import { readSurface } from '../../render/support/cpuRenderer';
 
 const target = createWebGlTarget(document.createElement('canvas'));
-const painter = createPainter(target.createSurface);
+let painter = createPainter(target.createSurface);
+
+export function replacePainter() {
+  disposePainter(painter);
+  painter = createPainter(target.createSurface);
+}
 
 /**
  * Replans a frame as one draw that evaluates every pass at every sample, with
@@ -24,13 +34,21 @@ function planDirectFrame(request) {
   return { ...plan, draws: [draw] };
 }
 
-/** Renders `request` on WebGL and returns its RGBA bytes as base64. */
-export function renderBase64Pixels({ isDirect, ...request }) {
+function renderPixels({ isDirect, ...request }) {
   const { width, height } = request.region ?? request.size;
   const surface = target.createSurface(width, height);
   const plan = isDirect ? planDirectFrame(request) : planFrame(request);
   paintPlan(painter, surface.getCanvas(), plan);
-  const { pixels } = readSurface(surface);
+  const image = readSurface(surface);
   surface.dispose();
-  return fromByteArray(pixels);
+  return image;
+}
+
+/** Renders `request` on WebGL and returns its RGBA bytes as base64. */
+export function renderBase64Pixels(request) {
+  return fromByteArray(renderPixels(request).pixels);
+}
+
+export function measureContrast({ design, placement }) {
+  return measureLoopContrast({ renderPixels }, design, placement);
 }
