@@ -47,6 +47,12 @@ test('arrow keys adjust a focused slider, not the selected point', async ({
   expect(points[4].x).toBe(0.5);
 });
 
+test('Enter selects a focused tab', async ({ page }) => {
+  const tab = page.getByRole('tab', { name: 'Canvas' });
+  await tab.press('Enter');
+  await expect(tab).toHaveAttribute('aria-selected', 'true');
+});
+
 test('Space plays and pauses without pressing the last clicked button', async ({
   page,
 }) => {

@@ -1,16 +1,19 @@
-import {
-  createFlatProject,
-  createLayers,
-  createProject,
-} from '../support/projects';
+import { createFlatProject, createLayers } from '../support/projects';
 import { getButton, selectOption, selectTab } from './support/app';
 import {
   getCanvasPosition,
   openDesign,
   openEditor,
   readCanvasPixels,
-  readSavedProject,
 } from './support/editor';
+import {
+  dragLayer,
+  expectLayerRows,
+  getReorderHandle,
+  grabLayer,
+  openEffectsTab,
+  readEditedLayers,
+} from './support/effectsTab';
 import { getMeanDifference } from './support/exportedFiles';
 import { expect, test } from './support/fixtures';
 import { dragFinger, getCenter, startTouch } from '../../dev/automation/touch';
@@ -21,41 +24,11 @@ const TWELVE_LAYERS = [...Array(11).fill('grain'), 'blur'].map(type => ({
   visible: false,
 }));
 
-const getReorderHandle = (page, label) =>
-  page.getByRole('slider', { name: `Reorder ${label}` });
-
-async function openEffectsTab(page, layerSpecs) {
-  const project = createProject({ effects: createLayers(layerSpecs) });
-  await openEditor(page, project);
-  await selectTab(page, 'Effects');
-  return project;
-}
-
-/** Returns the saved layers, bottom first, once an edit has been made. */
-async function readEditedLayers(page) {
-  await expect(getButton(page, 'Undo')).toBeEnabled();
-  return (await readSavedProject(page)).effects;
-}
-
 /** Returns a function that gives the canvas's mean difference from its present pixels. */
 async function watchCanvas(page) {
   const initial = await readCanvasPixels(page);
   return async () =>
     getMeanDifference((await readCanvasPixels(page)).data, initial.data);
-}
-
-/** Touches a layer's handle and waits for the haptic that confirms the grab. */
-async function grabLayer(page, label) {
-  await page.evaluate(() => {
-    window.hapticEvents = [];
-    window.services.haptics.playFeedback = event =>
-      window.hapticEvents.push(event);
-  });
-  const handle = getReorderHandle(page, label);
-  await handle.tap({ trial: true });
-  const touch = await startTouch(page, [await getCenter(handle)]);
-  await page.waitForFunction(() => window.hapticEvents.includes('grab'));
-  return touch;
 }
 
 test('acceptance 6: dragging Blur above Grain changes the preview and survives a relaunch', async ({
@@ -66,11 +39,8 @@ test('acceptance 6: dragging Blur above Grain changes the preview and survives a
     { type: 'grain', params: { amount: 1, size: 1 } },
   ]);
   const getCanvasChange = await watchCanvas(page);
-  const topPosition = await getCenter(getReorderHandle(page, 'Grain'));
 
-  const touch = await grabLayer(page, 'Blur');
-  await touch.moveTo([topPosition]);
-  await page.waitForFunction(() => window.hapticEvents.includes('reorder'));
+  const touch = await dragLayer(page, 'Blur', 'Grain');
   await touch.release();
 
   await expect.poll(getCanvasChange).toBeGreaterThan(2);
@@ -82,10 +52,7 @@ test('acceptance 6: dragging Blur above Grain changes the preview and survives a
   await page.reload();
   await openDesign(page, project.name);
   await selectTab(page, 'Effects');
-  await expect(page.getByRole('button', { name: /^Adjust/ })).toHaveText([
-    /^Blur/,
-    /^Grain/,
-  ]);
+  await expectLayerRows(page, ['Blur', 'Grain']);
 });
 
 test('acceptance 7: Duplicate puts a copy with its own id directly above the original', async ({
