@@ -1,7 +1,11 @@
 import type { Displacement } from '../composition/animate/displacement';
 import { getAmplitude } from '../composition/animate/loop';
 import { getHalfExtent } from '../shader/artworkUnits';
-import { COPY_PASS, type ShaderPass } from '../shader/shaderPass';
+import {
+  COPY_PASS,
+  type PassDetail,
+  type ShaderPass,
+} from '../shader/shaderPass';
 import { invertTransform } from '../utils/affineTransform';
 import {
   createDisplacementProgram,
@@ -9,7 +13,7 @@ import {
 } from './displacementShader';
 import { getArtworkTransform } from './mesh/meshPlacement';
 import { OVERSCAN } from './passShader';
-import { X_AXIS } from './texelGrid';
+import { getAxisDensity, X_AXIS } from './texelGrid';
 import type { FrameRequest } from './types';
 
 /** Continues its input past the overscan. */
@@ -82,4 +86,33 @@ export function createWarpPasses(
   };
   const passes = axis ? [warpPass] : [EXTENSION_PASS, warpPass];
   return passes.map(pass => ({ ...pass, density, maxAxisDensity }));
+}
+
+/**
+ * Returns `detail` over a small pass that is moved from the stored `restingPass`.
+ * Both have twice the density, so that together they blur an edge no further.
+ */
+export function addStoredSmallPass(
+  detail: PassDetail,
+  restingPass: ShaderPass,
+  displacement: Displacement,
+  request: FrameRequest,
+): PassDetail {
+  'worklet';
+  const { x, y } = getAxisDensity(restingPass);
+  const storedPass = {
+    ...restingPass,
+    detail: undefined,
+    density: 2 * restingPass.density,
+    maxAxisDensity: { x: 2 * x, y: 2 * y },
+  };
+  return {
+    ...detail,
+    smallPasses: [
+      storedPass,
+      ...createWarpPasses(displacement, request, storedPass),
+    ],
+    createPlan: target =>
+      detail.createPlan({ ...target, texelSize: 2 * target.texelSize }),
+  };
 }

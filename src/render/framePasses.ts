@@ -59,7 +59,7 @@ function splitDetail(
     maxAxisDensity: undefined,
   };
   return isWorthStoring(getAxisDensity(pass), getAxisDensity(detailPass))
-    ? [pass, { ...detailPass, detail }]
+    ? [...(detail.smallPasses ?? [pass]), { ...detailPass, detail }]
     : [detailPass];
 }
 

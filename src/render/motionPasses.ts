@@ -10,6 +10,7 @@ import { getPixelsPerUnit } from '../shader/artworkUnits';
 import { hasAtlas } from '../shader/shaderPass';
 import type { Size } from '../utils/geometry';
 import {
+  addStoredSmallPass,
   createDisplacementPass,
   createWarpPasses,
   getMaxOffset,
@@ -100,28 +101,35 @@ export function listMovedPasses(
 
   const hasStaticInput = canStoreRestingPicture(request, carriedCount);
 
-  // Inside the mesh's own pass the displacement resamples no edge.
-  if (carriedCount === 0) {
-    const meshPass = createMeshPass(mesh, request, displacement);
-    if (
-      (!hasStaticInput || hasAtlas(meshPass, getPixelsPerUnit(size))) &&
-      countUniformVectors(meshPass) <= MAX_MESH_VECTOR_COUNT
-    ) {
-      return listFramePasses(meshPass, movedRequest);
-    }
-  }
   // An `axis` extends the mesh past the overscan, as far as the displacement reads.
   const axis = carriedCount === 0 ? X_AXIS : undefined;
-  return listFramePasses(
-    { ...createMeshPass(mesh, request), axis },
-    movedRequest,
-    (layerId, input) => {
-      if (layerId !== effects[carriedCount - 1]?.id) {
-        return [];
-      }
-      return hasStaticInput
-        ? createWarpPasses(displacement, request, input)
-        : [createDisplacementPass(displacement, request, input)];
-    },
-  );
+  const restingPass = { ...createMeshPass(mesh, request), axis };
+
+  // Inside the mesh's own pass the displacement resamples no edge.
+  const movedPass = createMeshPass(mesh, request, displacement);
+  if (
+    carriedCount === 0 &&
+    countUniformVectors(movedPass) <= MAX_MESH_VECTOR_COUNT
+  ) {
+    if (!hasStaticInput) {
+      return listFramePasses(movedPass, movedRequest);
+    }
+    if (movedPass.detail && hasAtlas(movedPass, getPixelsPerUnit(size))) {
+      const detail = addStoredSmallPass(
+        movedPass.detail,
+        restingPass,
+        displacement,
+        request,
+      );
+      return listFramePasses({ ...movedPass, detail }, movedRequest);
+    }
+  }
+  return listFramePasses(restingPass, movedRequest, (layerId, input) => {
+    if (layerId !== effects[carriedCount - 1]?.id) {
+      return [];
+    }
+    return hasStaticInput
+      ? createWarpPasses(displacement, request, input)
+      : [createDisplacementPass(displacement, request, input)];
+  });
 }

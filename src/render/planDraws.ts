@@ -50,8 +50,8 @@ interface Usage {
   evaluationCount: number;
   /** Some pass samples away from its own position. */
   isDisplaced: boolean;
-  /** The output is the same in later frames. */
-  isStatic?: boolean;
+  /** Later frames reuse the output, or its reader needs a surface. */
+  mustStore?: boolean;
 }
 
 /** Returns extents at least as large as those of any tile of `size`, so that all tiles get one plan. */
@@ -97,7 +97,7 @@ function shouldInline(pass: FramePass, extent: Extent, usage: Usage): boolean {
     return usage.evaluationCount <= MAX_EVALUATION_COUNT;
   }
   if (
-    usage.isStatic ||
+    usage.mustStore ||
     (pass.isGenerator && !hasAtlas(pass, pass.density)) ||
     isWorthStoring(density, usage.grid.density) ||
     (pass.detail && usage.isDisplaced)
@@ -131,9 +131,11 @@ function gatherPasses(
       continue;
     }
     const pass = getItem(framePasses, index);
-    const isStatic =
-      pass.isReusable || Boolean(framePasses[index + 1]?.inputWarp);
-    const usage = { grid, evaluationCount, isDisplaced, isStatic };
+    const reader = framePasses[index + 1];
+    const mustStore = Boolean(
+      pass.isReusable || reader?.inputWarp || reader?.detail,
+    );
+    const usage = { grid, evaluationCount, isDisplaced, mustStore };
     const isInlined =
       index === outputIndex ||
       (shouldInline(pass, getItem(largestExtents, index), usage) &&

@@ -40,6 +40,8 @@ export interface PassDetail {
   uniforms: Uniforms;
   /** From this density the detail has an atlas, whose readers are cheap enough to inline. */
   minAtlasDensity: number;
+  /** They replace the small pass, and draw the same picture with less work. */
+  smallPasses?: ShaderPass[];
   createPlan(target: DetailTarget): DetailPlan;
 }
 

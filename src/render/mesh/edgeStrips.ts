@@ -46,7 +46,14 @@ export function listStripSections(
   return samples.map((sample, index) => {
     const { x, y, normal, offset, chordError, widthScale = 1 } = sample;
     const rest = restSamples[index] as EdgeSample;
-    const filterRadius = getFilterRadius(grid, normal) / widthScale;
+    const movedRadius = getFilterRadius(grid, normal) / widthScale;
+    // Playback filters the small pass twice at half of the radius: at rest, and moved.
+    const filterRadius = displacement
+      ? Math.max(
+          movedRadius,
+          (movedRadius + getFilterRadius(grid, rest.normal)) / 2,
+        )
+      : movedRadius;
     const halfWidth = getHalfWidth(profile, rest);
     if (halfWidth > getSmoothHalfWidth(filterRadius)) {
       return { positive: sample, negative: sample, rest, restReach: 0 };
