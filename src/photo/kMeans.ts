@@ -112,7 +112,6 @@ function applyMomentum(previousCenters: Lab[], centers: Lab[]): Lab[] {
 export function runKMeans(
   bins: ColorBin[],
   initialCenters: ColorBin[],
-  iterationCount = MAX_ITERATION_COUNT,
 ): Cluster[] {
   const sharedBins = bins.map(({ l, a, b, weight }) => ({
     l,
@@ -124,7 +123,7 @@ export function runKMeans(
   }));
   let centers = initialCenters;
   let previousCenters = centers;
-  for (let iteration = 0; iteration < iterationCount; iteration++) {
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const predictedCenters = applyMomentum(previousCenters, centers);
     previousCenters = centers;
     centers = moveCenters(sharedBins, predictedCenters);

@@ -9,8 +9,7 @@ import type { Lab } from './lab';
 import type { LabPixel } from './labPixels';
 
 const BLOCKS_PER_EDGE = 12;
-/** About 14 a block. A cell's coverage is a mean over a dozen blocks. */
-const MAX_SAMPLE_COUNT = 2000;
+const PIXEL_STRIDE = 3;
 /** The distance, as a fraction of the image, at which a pixel counts an eighth. */
 const CELL_RADIUS = 0.15;
 /** In Lab units. Sharing pixels between similar swatches keeps noise from deciding a cell. */
@@ -44,9 +43,7 @@ function measureBlocks(
     { length: BLOCKS_PER_EDGE ** 2 },
     (): LabPixel[] => [],
   );
-  // An odd stride reads other columns in each row of a 128-pixel image.
-  const stride = Math.ceil(pixels.length / MAX_SAMPLE_COUNT) | 1;
-  for (let index = 0; index < pixels.length; index += stride) {
+  for (let index = 0; index < pixels.length; index += PIXEL_STRIDE) {
     const pixel = getItem(pixels, index);
     const x = ((pixel.pixelIndex % width) + 0.5) / width;
     const y = (Math.floor(pixel.pixelIndex / width) + 0.5) / height;

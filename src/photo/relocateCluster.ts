@@ -10,9 +10,6 @@ import { getSquaredDistance, type ColorBin } from './lab';
 
 /** Copies of one photo differ by a few percent in error, so a smaller gain would separate their palettes. */
 const MIN_ERROR_REDUCTION = 0.04;
-/** By this iteration the error is within about 2% of its final value. */
-const TRIAL_ITERATION_COUNT = 8;
-const REFINING_ITERATION_COUNT = 12;
 
 /** Returns the squared error added by giving the bins of `cluster` to its nearest neighbour. */
 function getRemovalCost(cluster: Cluster, clusters: Cluster[]): number {
@@ -39,19 +36,7 @@ export function relocateCluster(
     ...others.filter(other => other !== removed),
     ...splitCluster(worst),
   ].map(({ mean }) => mean);
-  const error = sumBy(clusters, getSquaredError);
-  const getErrorReduction = (candidate: Cluster[]) =>
-    error - sumBy(candidate, getSquaredError);
-  const trial = runKMeans(bins, seeds, TRIAL_ITERATION_COUNT);
-  if (getErrorReduction(trial) <= (MIN_ERROR_REDUCTION / 2) * error) {
-    return clusters;
-  }
-  const relocated = runKMeans(
-    bins,
-    trial.map(({ mean }) => mean),
-    REFINING_ITERATION_COUNT,
-  );
-  return getErrorReduction(relocated) > MIN_ERROR_REDUCTION * error
-    ? relocated
-    : clusters;
+  const relocated = runKMeans(bins, seeds);
+  const maxError = (1 - MIN_ERROR_REDUCTION) * sumBy(clusters, getSquaredError);
+  return sumBy(relocated, getSquaredError) < maxError ? relocated : clusters;
 }
