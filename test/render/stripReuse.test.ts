@@ -23,7 +23,8 @@ function planStrips({ folds = DESIGN.folds, ...overrides }, meshCache) {
     { size: SIZE, ...overrides },
   );
   const plan = planFrame(request, meshCache);
-  const { atlas, directStrips } = planDetail(plan.draws[1], plan);
+  const detailDraw = plan.draws.find(({ passes }) => passes[0].detail);
+  const { atlas, directStrips } = planDetail(detailDraw, plan);
   return [directStrips, ...(atlas?.readers.map(({ strips }) => strips) ?? [])];
 }
 
