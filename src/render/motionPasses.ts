@@ -103,33 +103,37 @@ export function listMovedPasses(
 
   // An `axis` extends the mesh past the overscan, as far as the displacement reads.
   const axis = carriedCount === 0 ? X_AXIS : undefined;
-  const restingPass = { ...createMeshPass(mesh, request), axis };
+  const createRestingPass = () => ({ ...createMeshPass(mesh, request), axis });
 
   // Inside the mesh's own pass the displacement resamples no edge.
-  const movedPass = createMeshPass(mesh, request, displacement);
-  if (
-    carriedCount === 0 &&
-    countUniformVectors(movedPass) <= MAX_MESH_VECTOR_COUNT
-  ) {
+  const movedPass =
+    carriedCount === 0
+      ? createMeshPass(mesh, request, displacement)
+      : undefined;
+  if (movedPass && countUniformVectors(movedPass) <= MAX_MESH_VECTOR_COUNT) {
     if (!hasStaticInput) {
       return listFramePasses(movedPass, movedRequest);
     }
     if (movedPass.detail && hasAtlas(movedPass, getPixelsPerUnit(size))) {
       const detail = addStoredSmallPass(
         movedPass.detail,
-        restingPass,
+        createRestingPass(),
         displacement,
         request,
       );
       return listFramePasses({ ...movedPass, detail }, movedRequest);
     }
   }
-  return listFramePasses(restingPass, movedRequest, (layerId, input) => {
-    if (layerId !== effects[carriedCount - 1]?.id) {
-      return [];
-    }
-    return hasStaticInput
-      ? createWarpPasses(displacement, request, input)
-      : [createDisplacementPass(displacement, request, input)];
-  });
+  return listFramePasses(
+    createRestingPass(),
+    movedRequest,
+    (layerId, input) => {
+      if (layerId !== effects[carriedCount - 1]?.id) {
+        return [];
+      }
+      return hasStaticInput
+        ? createWarpPasses(displacement, request, input)
+        : [createDisplacementPass(displacement, request, input)];
+    },
+  );
 }
