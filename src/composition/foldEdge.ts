@@ -74,13 +74,15 @@ export function getEdgeDistance(
   if (edge.shape === 'ring') {
     return edge.radius - getDistance(edge.center, planePosition);
   }
-  const { x, y } = projectOnAxis(edge.axis, planePosition);
-  const sample = evaluateSpline(edge.spline, x);
-  const height = y - sample.y;
-  const distance = height / Math.sqrt(1 + sample.slope * sample.slope);
+  // `projectOnAxis` is written out, because each frame calls this hundreds of times.
+  const { x, y } = planePosition;
+  const { axis, spline } = edge;
+  const { y: curveY, slope } = evaluateSpline(spline, x * axis.x + y * axis.y);
+  const height = y * axis.x - x * axis.y - curveY;
+  const distance = height / Math.sqrt(1 + slope * slope);
   const squared = distance * distance;
   const remoteness = squared / (squared + TANGENT_REACH * TANGENT_REACH);
-  const remoteSlope = REMOTE_SLOPE_SCALE * sample.slope;
+  const remoteSlope = REMOTE_SLOPE_SCALE * slope;
   const remoteDistance = height / Math.sqrt(1 + remoteSlope * remoteSlope);
   return lerp(distance, remoteDistance, remoteness);
 }

@@ -66,11 +66,12 @@ export function evaluateSpline(
   let slope = spline.slope;
   for (let index = 0; index < knots.length; index++) {
     const span = x - (knots[index] as number);
-    if (span > 0) {
-      const term = (weights[index] as number) * span * span;
-      y += term * span;
-      slope += 3 * term;
+    if (span <= 0) {
+      break;
     }
+    const term = (weights[index] as number) * span * span;
+    y += term * span;
+    slope += 3 * term;
   }
   return { y, slope };
 }

@@ -12,8 +12,7 @@ function countVectors(uniform: Uniform): number {
 
 export function countUniformVectors({ uniforms, blend }: LayerPass): number {
   'worklet';
-  return Object.values({ ...uniforms, ...blend?.uniforms }).reduce<number>(
-    (count, uniform) => count + countVectors(uniform),
-    0,
-  );
+  return Object.values(
+    blend ? { ...uniforms, ...blend.uniforms } : uniforms,
+  ).reduce<number>((count, uniform) => count + countVectors(uniform), 0);
 }

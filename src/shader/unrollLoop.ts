@@ -4,7 +4,9 @@ export function unrollLoop(
   buildStatements: (index: number) => string,
 ): string {
   'worklet';
-  return Array.from({ length: count }, (_, index) =>
-    buildStatements(index),
-  ).join('\n');
+  let source = '';
+  for (let index = 0; index < count; index++) {
+    source += `${buildStatements(index)}\n`;
+  }
+  return source;
 }

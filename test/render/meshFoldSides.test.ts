@@ -114,44 +114,50 @@ it('a side with no point continues the mesh, behind six folds too', () => {
   ).toBeLessThan(0.5);
 });
 
-it('the pixel under each handle off an edge is its colour within 2 levels', () => {
-  const EDGE = 1080;
-  const grid = createVividGrid(3, { aspectRatio: '1:1' });
-  const snapToPixel = fraction => (Math.floor(fraction * EDGE) + 0.5) / EDGE;
-  const points = grid.points.map(point => ({
-    ...point,
-    x: snapToPixel(point.x),
-    y: snapToPixel(point.y),
-  }));
+it.each([
+  [3, 30],
+  [6, 6],
+])(
+  'the pixel under each handle off an edge is its colour within 2 levels, with %i points a row',
+  (gridSize, numRuns) => {
+    const EDGE = 1080;
+    const grid = createVividGrid(gridSize, { aspectRatio: '1:1' });
+    const snapToPixel = fraction => (Math.floor(fraction * EDGE) + 0.5) / EDGE;
+    const points = grid.points.map(point => ({
+      ...point,
+      x: snapToPixel(point.x),
+      y: snapToPixel(point.y),
+    }));
 
-  const property = fc.property(foldsArbitrary, folds => {
-    points
-      .filter(point =>
-        folds.every(fold => Math.abs(getFoldDistance(fold, point, 1)) > 0.01),
-      )
-      .forEach(({ x, y, color }) => {
-        const image = renderDesign(
-          { ...grid, points, folds },
-          {
-            size: { width: EDGE, height: EDGE },
-            region: {
-              x: Math.floor(x * EDGE),
-              y: Math.floor(y * EDGE),
-              width: 1,
-              height: 1,
+    const property = fc.property(foldsArbitrary, folds => {
+      points
+        .filter(point =>
+          folds.every(fold => Math.abs(getFoldDistance(fold, point, 1)) > 0.01),
+        )
+        .forEach(({ x, y, color }) => {
+          const image = renderDesign(
+            { ...grid, points, folds },
+            {
+              size: { width: EDGE, height: EDGE },
+              region: {
+                x: Math.floor(x * EDGE),
+                y: Math.floor(y * EDGE),
+                width: 1,
+                height: 1,
+              },
             },
-          },
-        );
-        const expected = [color.r, color.g, color.b, 1].map(value =>
-          Math.round(255 * value),
-        );
-        expect(
-          compareImages(image, createFlatImage(image, expected)).max,
-        ).toBeLessThanOrEqual(2);
-      });
-  });
-  fc.assert(property, { seed: 1, numRuns: 30, endOnFailure: true });
-});
+          );
+          const expected = [color.r, color.g, color.b, 1].map(value =>
+            Math.round(255 * value),
+          );
+          expect(
+            compareImages(image, createFlatImage(image, expected)).max,
+          ).toBeLessThanOrEqual(2);
+        });
+    });
+    fc.assert(property, { seed: 1, numRuns, endOnFailure: true });
+  },
+);
 
 it.each([
   ['one position', () => 0.5],

@@ -39,14 +39,36 @@ it('the full blend is within 0.1 levels of the colour of each separate point', (
     fc.property(pointsArbitrary, fractionArbitrary, (points, softness) => {
       const { layout, kernels, coefficients } = solvePoints(points, softness);
       const errors = layout.squaredDistances.map((row, rowIndex) => {
-        const weights = getKernelWeights(kernels, row);
+        const { weights, weightSum } = getKernelWeights(
+          kernels,
+          row,
+          row.map(() => 1),
+        );
         const terms = coefficients.map(({ l }, index) => l * weights[index]);
-        const mean = sumBy(terms, Number) / sumBy(weights, Number);
+        const mean = sumBy(terms, Number) / weightSum;
         return Math.abs(mean - points[rowIndex].l);
       });
       expect(Math.max(...errors)).toBeLessThan(0.1 / 255);
     }),
     PROPERTY_OPTIONS,
+  );
+});
+
+it('repeated colours give the blend of colours that differ slightly', () => {
+  const scene = createMeshScene(createVividGrid(4));
+  const points = scene.points.map((point, index) => ({
+    ...point,
+    color: { ...point.color, g: point.color.g + 1e-9 * index },
+  }));
+  const listBlendValues = ({ uniforms }) => [
+    ...uniforms.arcBias,
+    ...uniforms.hueLimits,
+    ...uniforms.solvedL,
+  ];
+  expect(listBlendValues(solveMesh(scene, 'srgb'))).toEqual(
+    listBlendValues(solveMesh({ ...scene, points }, 'srgb')).map(value =>
+      expect.closeTo(value, 5),
+    ),
   );
 });
 

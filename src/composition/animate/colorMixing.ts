@@ -61,6 +61,11 @@ export function mixColors(
   return { l, a: a * gain, b: b * gain, alpha: start.alpha };
 }
 
+function isOnGamutBoundary({ r, g, b }: Color): boolean {
+  'worklet';
+  return Math.min(r, g, b) === 0 || Math.max(r, g, b) === 1;
+}
+
 /**
  * Clips `oklab` to the gamut of `space`, then restores the hue that clipping
  * changed. This takes a fifth of the conversions of a search for the chroma.
@@ -69,7 +74,11 @@ export function clipKeepingHue(oklab: OklabColor, space: ColorSpace): Color {
   'worklet';
   const chroma = Math.hypot(oklab.a, oklab.b) + 1e-9;
   let color = convertFromOklab(oklab, space);
-  for (let count = 0; count < HUE_CORRECTION_COUNT; count++) {
+  for (
+    let count = 0;
+    count < HUE_CORRECTION_COUNT && isOnGamutBoundary(color);
+    count++
+  ) {
     const { l, a, b, alpha } = convertToOklab(color);
     const scale = Math.hypot(a, b) / chroma;
     color = convertFromOklab(

@@ -53,19 +53,29 @@ float2 retractHue(float2 mean, float4 moments, float3 plainMix) {
 function getArcBias(colors: OklabColor[], hueRange: HueRange): number[] {
   'worklet';
   const sum = { a: 0, b: 0, closeness: 0, weight: 1e-9 };
-  colors.forEach(({ a, b }, firstIndex) => {
+  const countsByColor = new Map<OklabColor, number>();
+  colors.forEach(color =>
+    countsByColor.set(color, (countsByColor.get(color) ?? 0) + 1),
+  );
+  const distinctColors = [...countsByColor.keys()];
+  const counts = [...countsByColor.values()];
+  distinctColors.forEach(({ a, b }, firstIndex) => {
     for (let index = 0; index < firstIndex; index++) {
-      const second = colors[index] as OklabColor;
+      const second = distinctColors[index] as OklabColor;
       const opposition = -(a * second.a + b * second.b);
       if (opposition > 0) {
         const cross = a * second.b - b * second.a;
         const tolerance = SIDE_TOLERANCE * opposition;
         const side = cross / Math.sqrt(cross * cross + tolerance * tolerance);
-        sum.a += opposition * side * (second.b - b);
-        sum.b += opposition * side * (a - second.a);
+        const weight =
+          opposition *
+          (counts[firstIndex] as number) *
+          (counts[index] as number);
+        sum.a += weight * side * (second.b - b);
+        sum.b += weight * side * (a - second.a);
         // A pair that already passes wide of grey needs a smaller bias.
-        sum.closeness += opposition / (1 + (8 * Math.abs(cross)) / opposition);
-        sum.weight += opposition;
+        sum.closeness += weight / (1 + (8 * Math.abs(cross)) / opposition);
+        sum.weight += weight;
       }
     }
   });

@@ -72,7 +72,10 @@ export function createFlow(amount: number, seed: number): Flow {
 /** Must match `compressExterior` in `FLOW_SHADER`. */
 function compressExterior(x: number, y: number): Position {
   'worklet';
-  const excess = Math.max(Math.hypot(x, y) - CORNER_RADIUS, 0);
+  const excess = Math.hypot(x, y) - CORNER_RADIUS;
+  if (excess <= 0) {
+    return { x, y };
+  }
   const radius = CORNER_RADIUS + (MARGIN * excess) / Math.hypot(excess, MARGIN);
   const scale = radius / (CORNER_RADIUS + excess);
   const turn = (EXTERIOR_TURN * excess * excess) / (excess * excess + 1);

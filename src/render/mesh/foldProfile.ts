@@ -100,19 +100,22 @@ export function createFoldProfile(fold: Fold, aspect: number): FoldProfile {
   const edge = createFoldEdge(fold, aspect);
   const widthScale = edge.shape === 'ring' ? Math.min(1, 2 * edge.radius) : 1;
   return {
-    ...(edge.shape === 'ring'
-      ? getRingLighting(edge, aspect)
-      : getCurveLighting(edge)),
     fold,
     edge,
     minHalfWidth: widthScale * MAX_SOFT_HALF_WIDTH * (1 - fold.sharpness) ** 2,
     fadeHalfWidth: widthScale * MAX_FADE_HALF_WIDTH * fold.fade ** 2,
+    ...(edge.shape === 'ring'
+      ? getRingLighting(edge, aspect)
+      : getCurveLighting(edge)),
   };
 }
 
 /** Must match `getHalfWidth` in `FOLD_PROFILE_SHADER`. */
 export function getHalfWidth(profile: FoldProfile, { x, y }: Position): number {
   'worklet';
+  if (profile.fadeHalfWidth === 0) {
+    return profile.minHalfWidth;
+  }
   const { fadeGradient, fadeOffset } = profile;
   const progress = Math.abs(
     fadeGradient.x * x + fadeGradient.y * y + fadeOffset,

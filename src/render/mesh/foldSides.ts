@@ -16,6 +16,8 @@ const MIN_SOLVED_HALF_WIDTH = 0.01;
 
 /** Past this many crossing distances, `1 − exp(−depth²)` rounds to 1 and the coverage is 0 or 1. */
 const MAX_CROSSING_DEPTH = 6;
+const POSITIVE_SIDE = { side: 1 - MIN_VISIBILITY, coverage: 1 };
+const NEGATIVE_SIDE = { side: MIN_VISIBILITY - 1, coverage: 0 };
 
 /** Where each point lies relative to one fold. */
 export interface FoldSides {
@@ -68,14 +70,14 @@ export function getPointSide(planePosition: Position, profile: FoldProfile) {
   const distance = getEdgeDistance(edge, planePosition);
   const halfWidth = getHalfWidth(profile, planePosition);
   const depth = distance / (scale * CROSSING_DISTANCE + halfWidth / 3);
-  const fullSide = depth > 0 ? 1 - MIN_VISIBILITY : MIN_VISIBILITY - 1;
+  const fullSide = depth > 0 ? POSITIVE_SIDE : NEGATIVE_SIDE;
   if (Math.abs(depth) > MAX_CROSSING_DEPTH) {
-    return { side: fullSide, coverage: depth > 0 ? 1 : 0 };
+    return fullSide;
   }
   const limit = Math.abs(distance) / (2 * scale * MIN_SOLVED_HALF_WIDTH);
   const coverage = getCoverage(distance, halfWidth + Number.EPSILON);
   return {
-    side: fullSide * (1 - Math.exp(-depth * depth)),
+    side: fullSide.side * (1 - Math.exp(-depth * depth)),
     coverage: clamp(coverage, 0.5 - limit, 0.5 + limit),
   };
 }

@@ -1,4 +1,5 @@
 import { lerp } from '../../utils/math';
+import type { WeightRow } from './factorizeWeights';
 import type { BentPosition } from './flow';
 import type { PointLayout } from './pointLayout';
 
@@ -6,6 +7,10 @@ import type { PointLayout } from './pointLayout';
 const MIN_SPACING = 0.06;
 /** A neighbour that a fold hides counts as this much further away, in quadrature. */
 const HIDDEN_DISTANCE = 0.9;
+/** A smaller share of a spacing's sum changes the spacing by under 0.2%. */
+const MIN_HIDDEN_SHARE = 0.01;
+/** A point behind two folds has less, and changes another's colour by about a hundredth of a level. */
+const MIN_SUMMED_VISIBILITY = 1e-9;
 /** Kernel radius over neighbour spacing, at softness 0 and 1. */
 const MIN_RADIUS_RATIO = 0.66;
 const MAX_RADIUS_RATIO = 1.62;
@@ -16,19 +21,48 @@ export interface Kernel extends BentPosition {
   radiusSquared: number;
 }
 
-/** Must match `getKernelWeights` in the mesh shader. */
+/** Returns each kernel's weight times its visibility. Must match `getKernelWeights` in the mesh shader. */
 export function getKernelWeights(
   kernels: Kernel[],
   squaredDistances: number[],
-): number[] {
+  visibilities: number[],
+): WeightRow {
   'worklet';
-  const weights = squaredDistances.slice();
+  const weights = new Array<number>(kernels.length).fill(0);
+  let weightSum = 0;
   for (let index = kernels.length - 1; index >= 0; index--) {
-    const { gain, radiusSquared } = kernels[index] as Kernel;
-    const root = gain / ((squaredDistances[index] as number) + radiusSquared);
-    weights[index] = root * root * root;
+    const visibility = visibilities[index] as number;
+    if (visibility > MIN_SUMMED_VISIBILITY) {
+      const { gain, radiusSquared } = kernels[index] as Kernel;
+      const root = gain / ((squaredDistances[index] as number) + radiusSquared);
+      const weight = visibility * root * root * root;
+      weights[index] = weight;
+      weightSum += weight;
+    }
   }
-  return weights;
+  return { weights, weightSum };
+}
+
+/** Returns the sum of `share / distance⁶` over the points other than `centerIndex`. */
+function sumNeighborWeights(
+  centerIndex: number,
+  squaredDistances: number[],
+  gains: number[],
+  shares: number[],
+): number {
+  'worklet';
+  const minFalloff = MIN_SPACING * MIN_SPACING;
+  let weightSum = 0;
+  for (let index = gains.length - 1; index >= 0; index--) {
+    const share = shares[index] as number;
+    if (share > MIN_SUMMED_VISIBILITY && index !== centerIndex) {
+      const falloff =
+        (squaredDistances[index] as number) / (gains[index] as number) +
+        minFalloff;
+      weightSum += share / (falloff * falloff * falloff);
+    }
+  }
+  return weightSum;
 }
 
 /** Returns a smooth minimum of the distances from point `centerIndex` to the others. */
@@ -39,21 +73,21 @@ function getSpacing(
   visibilities: number[],
 ): number {
   'worklet';
-  const minFalloff = MIN_SPACING * MIN_SPACING;
   const hiddenSquared = HIDDEN_DISTANCE * HIDDEN_DISTANCE;
-  let weightSum = 0;
-  for (let index = gains.length - 1; index >= 0; index--) {
-    if (index === centerIndex) {
-      continue;
-    }
-    const gain = gains[index] as number;
-    const visibility = visibilities[index] as number;
-    const falloff = (squaredDistances[index] as number) / gain + minFalloff;
-    weightSum += visibility / (falloff * falloff * falloff);
-    if (visibility < 1) {
-      const hidden = falloff + hiddenSquared / gain;
-      weightSum += (1 - visibility) / (hidden * hidden * hidden);
-    }
+  const maxHiddenSum = gains.length / hiddenSquared ** 3;
+  let weightSum = sumNeighborWeights(
+    centerIndex,
+    squaredDistances,
+    gains,
+    visibilities,
+  );
+  if (maxHiddenSum > MIN_HIDDEN_SHARE * weightSum) {
+    weightSum += sumNeighborWeights(
+      centerIndex,
+      squaredDistances.map(squared => squared + hiddenSquared),
+      gains,
+      visibilities.map(visibility => 1 - visibility),
+    );
   }
   return Math.pow(weightSum, -1 / 6);
 }

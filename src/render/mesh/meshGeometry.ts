@@ -1,7 +1,7 @@
 import { getItem } from '../../utils/getItem';
 import { factorizeWeights, type FactorRow } from './factorizeWeights';
 import type { FoldSides } from './foldSides';
-import { createKernels, getKernelWeights, type Kernel } from './kernels';
+import { createKernels, type Kernel } from './kernels';
 import type { PointLayout } from './pointLayout';
 import { listPointRegions, mixRegionWeights, mixVisibilities } from './regions';
 
@@ -24,7 +24,8 @@ export function createMeshGeometry(
   const rows = pointRegions.map((regions, rowIndex) => {
     const { weights, weightSum } = mixRegionWeights(
       regions,
-      getKernelWeights(kernels, getItem(squaredDistances, rowIndex)),
+      kernels,
+      getItem(squaredDistances, rowIndex),
     );
     // Damping pulls a kernel's value toward its point's colour, instead of letting it overshoot.
     const rowDamping = getItem(closeNeighbors, rowIndex).reduce(

@@ -7,6 +7,7 @@ import {
 import type { Color, ColorSpace } from '../../color/types';
 import { getDistance, type Position } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
+import { isSameData } from '../../utils/isSameData';
 import { lerp } from '../../utils/math';
 import { expandGamut, getToeSteepness } from './gamut';
 import type { MeshScene } from './meshScene';
@@ -80,7 +81,30 @@ export function replaceFaintColors(
   });
 }
 
-/** Returns the colour that the blend must reach for each of `colors`, before gamut compression. */
+function getPointColor(color: Color, fill: Color): PointColor {
+  'worklet';
+  const converted = convertToSpace(color, fill.space);
+  const filled = color.a < 1 ? compositeColors(converted, fill) : converted;
+  const linear = convertToLinear(filled);
+  const { l, a, b, alpha } = convertLinearToOklab(
+    expandGamut(linear),
+    fill.space,
+    filled.a,
+  );
+  return {
+    l,
+    a,
+    b,
+    alpha,
+    toeSteepness: getToeSteepness(linear),
+    displayed: convertLinearToOklab(linear, fill.space, alpha),
+  };
+}
+
+/**
+ * Returns the colour that the blend must reach for each of `colors`, before gamut
+ * compression. Equal colours, as of points that follow one swatch, share one object.
+ */
 export function getPointColors(
   colors: Color[],
   backgroundColor: Color,
@@ -88,22 +112,12 @@ export function getPointColors(
 ): PointColor[] {
   'worklet';
   const fill = convertToSpace(backgroundColor, blendSpace);
-  return colors.map(color => {
-    const converted = convertToSpace(color, blendSpace);
-    const filled = color.a < 1 ? compositeColors(converted, fill) : converted;
-    const linear = convertToLinear(filled);
-    const { l, a, b, alpha } = convertLinearToOklab(
-      expandGamut(linear),
-      blendSpace,
-      filled.a,
+  const results: PointColor[] = [];
+  for (const color of colors) {
+    const firstIndex = colors.findIndex(
+      other => other.r === color.r && isSameData(other, color),
     );
-    return {
-      l,
-      a,
-      b,
-      alpha,
-      toeSteepness: getToeSteepness(linear),
-      displayed: convertLinearToOklab(linear, blendSpace, alpha),
-    };
-  });
+    results.push(results[firstIndex] ?? getPointColor(color, fill));
+  }
+  return results;
 }

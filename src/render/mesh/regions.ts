@@ -3,6 +3,7 @@ import { getItem } from '../../utils/getItem';
 import { getDotProduct } from '../../utils/solveLinearSystem';
 import type { WeightRow } from './factorizeWeights';
 import type { FoldSides } from './foldSides';
+import { getKernelWeights, type Kernel } from './kernels';
 
 /** A region with less than this share of a point's colour changes it by a quarter of a level at most. */
 const MIN_REGION_SHARE = 1e-3;
@@ -14,24 +15,41 @@ export interface RegionShare {
   visibilities: number[];
 }
 
-/** Bit k of `regionBits` is set for the positive side of fold k. Must match the shader's `getVisibility`. */
+/** Returns `visibilities` as seen from one side of a fold. Must match the shader's `getVisibility`. */
+function hideFarSide(
+  visibilities: number[],
+  { sides }: FoldSides,
+  isPositive: boolean,
+): number[] {
+  'worklet';
+  const results = visibilities.slice();
+  for (let index = sides.length - 1; index >= 0; index--) {
+    const side = sides[index] as number;
+    if (isPositive ? side < 0 : side > 0) {
+      (results[index] as number) *= isPositive ? 1 + side : 1 - side;
+    }
+  }
+  return results;
+}
+
+/**
+ * Bit k of `regionBits` is set for the positive side of fold k. `heap` is a binary heap with
+ * a level for each fold, through which regions share the work of their common first sides.
+ */
 function getRegionVisibilities(
   folds: FoldSides[],
   regionBits: number,
-  pointCount: number,
+  heap: number[][],
 ): number[] {
   'worklet';
-  const visibilities = new Array<number>(pointCount).fill(1);
-  folds.forEach(({ sides }, foldIndex) => {
-    const isPositive = (regionBits & (1 << foldIndex)) !== 0;
-    for (let index = 0; index < pointCount; index++) {
-      const side = sides[index] as number;
-      if (isPositive ? side < 0 : side > 0) {
-        (visibilities[index] as number) *= isPositive ? 1 + side : 1 - side;
-      }
-    }
+  let nodeIndex = 0;
+  folds.forEach((fold, foldIndex) => {
+    const sideBit = (regionBits >> foldIndex) & 1;
+    const parent = heap[nodeIndex] as number[];
+    nodeIndex = 2 * nodeIndex + 1 + sideBit;
+    heap[nodeIndex] ??= hideFarSide(parent, fold, sideBit === 1);
   });
-  return visibilities;
+  return heap[nodeIndex] as number[];
 }
 
 /** Splits the colour at one point between the two sides of each edge that the point lies within. */
@@ -44,9 +62,12 @@ function splitByCoverage(folds: FoldSides[], pointIndex: number) {
     const { coverages } = folds[foldIndex] as FoldSides;
     const coverage = coverages[pointIndex] as number;
     const foldBit = 1 << foldIndex;
-    const farCoverage = coverage > 0.5 ? 1 - coverage : coverage;
     ownBits |= coverage > 0.5 ? foldBit : 0;
-    const splitCount = farCoverage > 0 ? regions.length : 0;
+    if (coverage === 0 || coverage === 1) {
+      continue;
+    }
+    const farCoverage = Math.min(coverage, 1 - coverage);
+    const splitCount = regions.length;
     for (let index = 0; index < splitCount; index++) {
       const region = getItem(regions, index);
       const farShare = region.share * farCoverage;
@@ -65,13 +86,10 @@ export function listPointRegions(
   pointCount: number,
 ): RegionShare[][] {
   'worklet';
+  const heap = [new Array<number>(pointCount).fill(1)];
   const visibilitiesByRegion: number[][] = [];
   const getVisibilities = (bits: number) =>
-    (visibilitiesByRegion[bits] ??= getRegionVisibilities(
-      folds,
-      bits,
-      pointCount,
-    ));
+    (visibilitiesByRegion[bits] ??= getRegionVisibilities(folds, bits, heap));
   return Array.from({ length: pointCount }, (_, pointIndex) => {
     const { ownBits, regions } = splitByCoverage(folds, pointIndex);
     return regions.map(({ share, farBits }) => ({
@@ -96,29 +114,34 @@ export function mixVisibilities(regions: RegionShare[]): number[] {
   return sums;
 }
 
-/**
- * Returns each point's weight in the colour at a position, and overwrites the
- * kernels' `weights` there. Must match the loop over regions in the mesh shader.
- */
+/** Returns each point's weight in the colour at a position. Must match the loop over regions in the mesh shader. */
 export function mixRegionWeights(
   regions: RegionShare[],
-  weights: number[],
+  kernels: Kernel[],
+  squaredDistances: number[],
 ): WeightRow {
   'worklet';
-  const pointCount = weights.length;
-  const normalizedRegions =
-    regions.length === 1
-      ? regions
-      : regions.map(({ share, visibilities }) => ({
-          share: share / getDotProduct(weights, visibilities, 0, pointCount),
-          visibilities,
-        }));
-  const scales = mixVisibilities(normalizedRegions);
-  let weightSum = 0;
-  for (let index = 0; index < pointCount; index++) {
-    const weight = (weights[index] as number) * (scales[index] as number);
-    weights[index] = weight;
-    weightSum += weight;
+  if (regions.length === 1) {
+    return getKernelWeights(
+      kernels,
+      squaredDistances,
+      mixVisibilities(regions),
+    );
   }
-  return { weights, weightSum };
+  const pointCount = kernels.length;
+  const { weights, weightSum } = getKernelWeights(
+    kernels,
+    squaredDistances,
+    new Array<number>(pointCount).fill(1),
+  );
+  const normalizedRegions = regions.map(({ share, visibilities }) => ({
+    share:
+      (share * weightSum) / getDotProduct(weights, visibilities, 0, pointCount),
+    visibilities,
+  }));
+  return getKernelWeights(
+    kernels,
+    squaredDistances,
+    mixVisibilities(normalizedRegions),
+  );
 }

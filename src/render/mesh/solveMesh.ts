@@ -48,10 +48,11 @@ export interface SolvedMesh {
 
 function getBlendUniforms(colors: PointColor[]): Uniforms {
   'worklet';
+  const distinctColors = [...new Set(colors)];
   const channels = (['l', 'a', 'b'] as const).map(channel =>
-    colors.map(color => color[channel]),
+    distinctColors.map(color => color[channel]),
   );
-  const displayedColors = colors.map(color => color.displayed);
+  const displayedColors = distinctColors.map(color => color.displayed);
   const hueRange = getHueRange(displayedColors);
   return {
     ...getChromaUniforms(colors, hueRange),
