@@ -133,6 +133,18 @@ describe('the pixel under a handle', () => {
     });
     fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
   });
+
+  it('is its colour within 2 levels where a channel is just above zero', () => {
+    const handles = [
+      { x: 400, y: 400, levels: [0, 255, 255], influence: 1 },
+      { x: 510, y: 400, levels: [0, 255, 4], influence: 1 },
+      { x: 620, y: 400, levels: [4, 255, 0], influence: 1 },
+      { x: 400, y: 510, levels: [255, 255, 0], influence: 1 },
+    ];
+    expect(
+      getMaxHandleError(handles, { softness: 1 }, 'srgb'),
+    ).toBeLessThanOrEqual(2);
+  });
 });
 
 describe('coincident points', () => {

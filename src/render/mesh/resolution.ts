@@ -9,6 +9,8 @@ import type { Channels } from './solveCoefficients';
 
 const FULL_RANGE_LEVELS = 255;
 const MAX_HANDLE_RESOLUTION = 3000;
+/** Most frames of a drag then keep their texels, and the strips that depend on them. */
+const RESOLUTION_STEP = 8;
 
 /** Returns the texels per unit that keep such a feature within `tolerance` levels, on both axes together. */
 function getFeatureResolution(
@@ -57,7 +59,7 @@ function getHandleResolution(
   return getFeatureResolution(
     1 / (slope * (3 + toeSteepness)),
     FULL_RANGE_LEVELS / 8,
-    1.5,
+    1,
   );
 }
 
@@ -75,8 +77,9 @@ export function estimateResolution(
     const contrast = Math.hypot(solved.l - l, solved.a - a, solved.b - b);
     return getHandleResolution(getItem(kernels, index), toeSteepness, contrast);
   });
-  return Math.max(
+  const resolution = Math.max(
     getFieldResolution(kernels, flow),
     Math.min(Math.max(...handleResolutions), MAX_HANDLE_RESOLUTION),
   );
+  return RESOLUTION_STEP * Math.ceil(resolution / RESOLUTION_STEP);
 }
