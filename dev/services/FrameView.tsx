@@ -1,14 +1,15 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import {
-  createPainter,
-  disposePainter,
-  paintFrame,
-} from '../../src/render/painter';
+  paintLiveFrame,
+  type FrameTimer,
+} from '../../src/render/paintLiveFrame';
+import { createPainter, disposePainter } from '../../src/render/painter';
 import type {
   FrameViewProps,
   ViewFrame,
 } from '../../src/services/platformViews';
+import { waitForGpu } from '../waitForGpu';
 import { createWebGlTarget } from '../webGlTarget';
 
 /** Creates a canvas element in `container`, and the functions that draw on and remove it. */
@@ -26,7 +27,7 @@ function createCanvasPresenter(
   webGl.drawingBufferColorSpace = colorSpace === 'p3' ? 'display-p3' : 'srgb';
 
   return {
-    presentFrame(frame: ViewFrame | null) {
+    presentFrame(frame: ViewFrame | null, timer: FrameTimer) {
       canvas.hidden = frame === null;
       if (!frame || webGl.isContextLost()) {
         return;
@@ -39,10 +40,16 @@ function createCanvasPresenter(
         height: `${height}px`,
       });
       const surface = target.getCanvasSurface(frame.request.region);
-      paintFrame(painter, surface.getCanvas(), {
-        ...frame.request,
-        colorSpace,
-      });
+      const finishDraws = () => {
+        surface.flush();
+        waitForGpu(webGl);
+      };
+      paintLiveFrame(
+        painter,
+        { canvas: surface.getCanvas(), finishDraws },
+        { ...frame.request, colorSpace },
+        timer,
+      );
       surface.flush();
     },
 
@@ -55,7 +62,7 @@ function createCanvasPresenter(
   };
 }
 
-export function FrameView({ frame, cornerRadius }: FrameViewProps) {
+export function FrameView({ frame, timer, cornerRadius }: FrameViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const presenterRef = useRef<ReturnType<typeof createCanvasPresenter>>(null);
   // Skia's objects do not survive a lost context, so each loss replaces the presenter.
@@ -76,8 +83,8 @@ export function FrameView({ frame, cornerRadius }: FrameViewProps) {
 
   useAnimatedReaction(
     () => frame.get(),
-    viewFrame => presenterRef.current?.presentFrame(viewFrame),
-    [frame, contextLossCount],
+    viewFrame => presenterRef.current?.presentFrame(viewFrame, timer),
+    [frame, timer, contextLossCount],
   );
 
   return (

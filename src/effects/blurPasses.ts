@@ -67,7 +67,11 @@ function createGaussianPasses(
     passes.unshift({ ...boxPass, ...getGrid(kernelDensity) });
   }
   if (outputDensity > kernelDensity) {
-    passes.push({ ...boxPass, ...getGrid(outputDensity) });
+    passes.push({
+      ...boxPass,
+      ...getGrid(outputDensity),
+      isAlwaysStored: true,
+    });
   }
   return { passes, outputDensity };
 }

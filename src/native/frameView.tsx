@@ -11,12 +11,8 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { isUIRuntime, scheduleOnUI } from 'react-native-worklets';
 import type { ColorSpace } from '../color/types';
-import {
-  createPainter,
-  disposePainter,
-  paintFrame,
-  type Painter,
-} from '../render/painter';
+import { paintLiveFrame, type FrameTimer } from '../render/paintLiveFrame';
+import { createPainter, disposePainter, type Painter } from '../render/painter';
 import {
   acquireSurface,
   disposeSurfaces,
@@ -46,6 +42,7 @@ function paintViewFrame(
   resources: ViewResources,
   { request, destination }: ViewFrame,
   colorSpace: ColorSpace,
+  timer: FrameTimer,
 ): void {
   'worklet';
   const createSurface = createSurfaceFactory(colorSpace);
@@ -57,7 +54,12 @@ function paintViewFrame(
     { width, height },
     [],
   );
-  paintFrame(resources.painter, canvas, { ...request, colorSpace });
+  paintLiveFrame(
+    resources.painter,
+    { canvas, finishDraws: () => surface.flush(true) },
+    { ...request, colorSpace },
+    timer,
+  );
   // The Canvas component holds its own reference to the image that is on screen.
   resources.paintedFrame?.image.dispose();
   resources.paintedFrame = {
@@ -81,7 +83,11 @@ function releaseResources(resources: ViewResources): void {
 export function createFrameView(
   colorSpace: ColorSpace,
 ): ComponentType<FrameViewProps> {
-  return memo(function FrameView({ frame, cornerRadius }: FrameViewProps) {
+  return memo(function FrameView({
+    frame,
+    timer,
+    cornerRadius,
+  }: FrameViewProps) {
     const resources = useSharedValue<ViewResources>({});
     // Unlike a reaction, a derived value is ordered before the canvas's update in the same frame.
     const paintedFrame = useDerivedValue(() => {
@@ -92,7 +98,7 @@ export function createFrameView(
       // A null frame keeps the last image, because a paused Android activity is still visible.
       const viewFrame = frame.get();
       if (viewFrame) {
-        paintViewFrame(resources.get(), viewFrame, colorSpace);
+        paintViewFrame(resources.get(), viewFrame, colorSpace, timer);
       }
       return resources.get().paintedFrame;
     });

@@ -9,7 +9,7 @@ import { getHalfExtent, getPixelsPerUnit } from '../shader/artworkUnits';
 import { COPY_PASS, type ShaderPass } from '../shader/shaderPass';
 import { getItem } from '../utils/getItem';
 import { addLayerBlend, isBlended, type LayerPass } from './layerBlend';
-import { getAxisDensity, isWorthStoring } from './texelGrid';
+import { getAxisDensity, getDensityScale, isWorthStoring } from './texelGrid';
 import type { FrameRequest } from './types';
 
 /** A pass reads the output of the one before it. Its density is finite. */
@@ -20,7 +20,7 @@ export interface FramePass extends LayerPass {
 }
 
 /** Returns the highest density whose detail is still visible through `layers`. */
-function getDensityLimit(layers: EffectLayer[], pixelsPerUnit: number): number {
+function getDensityLimit(layers: EffectLayer[], request: FrameRequest): number {
   'worklet';
   const limits = layers.map(layer => {
     const { getMaxInputDensity } = EFFECTS[layer.type];
@@ -28,7 +28,10 @@ function getDensityLimit(layers: EffectLayer[], pixelsPerUnit: number): number {
       ? getMaxInputDensity(layer.params)
       : Infinity;
   });
-  return Math.min(pixelsPerUnit, ...limits);
+  return Math.min(
+    getPixelsPerUnit(request.size),
+    getDensityScale(request) * Math.min(...limits),
+  );
 }
 
 function getLoop({ design, timeSec }: FrameRequest): LayerLoop | undefined {
@@ -78,7 +81,7 @@ export function listFramePasses(
     .filter(layer => layer.visible && layer.opacity > 0)
     .map(layer => ({ ...layer, params: resolveEffectParams(layer) }));
   const getLimitBelow = (layerIndex: number) =>
-    getDensityLimit(layers.slice(layerIndex), getPixelsPerUnit(size));
+    getDensityLimit(layers.slice(layerIndex), request);
 
   const passes: FramePass[] = [];
   const appendBelow = (layerIndex: number, newPasses: LayerPass[]) => {

@@ -112,10 +112,16 @@ export function paintFrame(
   paintPlan(painter, canvas, planFrame(request, painter.meshCache));
 }
 
-export function disposePainter(painter: Painter): void {
+/** Makes the next frame run all of its draws. */
+export function discardOutputs(painter: Painter): void {
   'worklet';
   painter.lastFrame = null;
   painter.atlasCache.entry = null;
+}
+
+export function disposePainter(painter: Painter): void {
+  'worklet';
+  discardOutputs(painter);
   disposeSurfaces(painter.pool);
   disposeSurfaces(painter.atlasCache.pool);
   disposePrograms(painter.programs);

@@ -50,7 +50,7 @@ interface Usage {
   evaluationCount: number;
   /** Some pass samples away from its own position. */
   isDisplaced: boolean;
-  /** Later frames reuse the output, or its reader needs a surface. */
+  /** Later frames reuse the output, or the pass or its reader needs a surface. */
   mustStore?: boolean;
 }
 
@@ -133,7 +133,10 @@ function gatherPasses(
     const pass = getItem(framePasses, index);
     const reader = framePasses[index + 1];
     const mustStore = Boolean(
-      pass.isReusable || reader?.inputWarp || reader?.detail,
+      pass.isAlwaysStored ||
+      pass.isReusable ||
+      reader?.inputWarp ||
+      reader?.detail,
     );
     const usage = { grid, evaluationCount, isDisplaced, mustStore };
     const isInlined =
@@ -142,8 +145,10 @@ function gatherPasses(
         inputs.length < MAX_INPUT_COUNT &&
         vectorCount + countUniformVectors(pass) <= MAX_UNIFORM_VECTOR_COUNT);
     if (!isInlined) {
+      // A pass that needs less than its reader's density has no hard edge.
       const isSupersampled =
         !pass.isReusable &&
+        pass.density >= Math.max(grid.density.x, grid.density.y) &&
         !isWorthStoring(getAxisDensity(pass), grid.density) &&
         passes.some(({ isDisplacing }) => isDisplacing);
       inputs.unshift({ index, isSupersampled });

@@ -1,6 +1,7 @@
 import type { ShaderPass } from '../shader/shaderPass';
 import type { AffineTransform } from '../utils/affineTransform';
 import type { Position } from '../utils/geometry';
+import type { FrameRequest } from './types';
 
 export const X_AXIS: Position = { x: 1, y: 0 };
 
@@ -24,6 +25,12 @@ export function getAxisDensity({
     x: Math.min(density, maxAxisDensity?.x ?? density),
     y: Math.min(density, maxAxisDensity?.y ?? density),
   };
+}
+
+/** Returns the factor by which a draft lowers a density that does not depend on the frame's size. */
+export function getDensityScale({ draftScale = 1 }: FrameRequest): number {
+  'worklet';
+  return Math.sqrt(draftScale);
 }
 
 /** Returns whether a pass is cheaper on its own surface of `density` than inlined at `readerDensity`. */

@@ -33,6 +33,15 @@ export interface FrameRequest {
    * more than running them. The mesh uses a slower one that most designs share.
    */
   isDrawnOnce?: boolean;
+  /**
+   * Below 1, the frame is a draft: `size` is this fraction of its size on screen.
+   * The small mesh and the input of an even blur then have this fraction of their texels.
+   */
+  draftScale?: number;
+  /** An edit is in progress, and a frame at rest will follow it. */
+  isDragged?: boolean;
+  /** The strips along folds use the small mesh's shader, which is slower than an atlas. */
+  isAtlasDisabled?: boolean;
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
+import type { FrameTimer } from '../render/paintLiveFrame';
 import type { FrameRequest } from '../render/types';
 import type { Position, Rect } from '../utils/geometry';
 
@@ -23,6 +24,7 @@ export interface ViewFrame {
 export interface FrameViewProps {
   /** The view paints once for each new value, with no React render. */
   frame: DerivedValue<ViewFrame | null>;
+  timer: FrameTimer;
   cornerRadius: number;
 }
 

@@ -74,6 +74,8 @@ export interface ShaderPass {
   sampleCount?: number;
   /** The input is stored, and read through this. */
   inputWarp?: InputWarp;
+  /** It is small, so only the smallest frames would inline it, which would compile another shader. */
+  isAlwaysStored?: boolean;
   /** The output has a pattern as fine as a pixel, which interpolation would weaken. */
   hasFinePattern?: boolean;
   /** Texels per unit that the output needs. `Infinity` means full resolution. */

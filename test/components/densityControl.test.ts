@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   createDensityState,
   recordFrameTime,
+  recordPaintTime,
   recordRefreshInterval,
 } from '../../src/components/liveCanvas/densityControl';
 
@@ -61,6 +62,16 @@ test('the density recovers from a stall within half a second', () => {
 test('a device at its limit seldom leaves the density that it sustains', () => {
   const densities = simulateDevice({ refreshMs: 16.7, fullDensityMs: 60 });
   expect(countOtherValues(densities, 1.5)).toBeLessThanOrEqual(10);
+});
+
+test.each([
+  [10, 3],
+  [24, 3],
+  [60, 1.5],
+  [400, 0.5],
+])('one timed frame of %i ms sets the density to %d', (paintMs, expected) => {
+  const state = recordPaintTime(createDensityState(SCREEN_DENSITY), paintMs);
+  expect(state.density).toBe(expected);
 });
 
 describe('at 30 Hz', () => {

@@ -24,7 +24,7 @@ interface LiveCanvasProps {
   artworkRect: ReadableValue<Rect>;
   viewSize: Size;
   cornerRadius?: number;
-  /** Lets the first frame of a drag use the lower density too. */
+  /** Absent on a canvas that cannot be dragged. */
   isDragging?: ReadableValue<boolean>;
 }
 
@@ -47,8 +47,15 @@ export const LiveCanvas = memo(function LiveCanvas({
 }: LiveCanvasProps) {
   const { FrameView } = useServices().views;
   const isInForeground = useIsAppInForeground();
-  const { density, hasRepeatedChanges, recordChange, resetMeasurements } =
-    useAdaptiveDensity(isDragging);
+  const {
+    density,
+    screenDensity,
+    hasRepeatedChanges,
+    repaintCount,
+    timer,
+    recordChange,
+    resetMeasurements,
+  } = useAdaptiveDensity(isDragging);
   const editedLayerId = useSharedValue<string | undefined>(undefined);
   const isPlayback = useSharedValue(false);
 
@@ -63,7 +70,7 @@ export const LiveCanvas = memo(function LiveCanvas({
         editedLayerId.set(findEditedLayerId(current, previous));
         isPlayback.set(hasOnlyPhaseChanged(current, previous));
         if (
-          countVisibleLayers(current.design) <
+          countVisibleLayers(current.design) !==
           countVisibleLayers(previous.design)
         ) {
           resetMeasurements();
@@ -74,6 +81,8 @@ export const LiveCanvas = memo(function LiveCanvas({
   );
 
   const frame = useDerivedValue<ViewFrame | null>(() => {
+    // Reading it makes it an input of the frame.
+    repaintCount.get();
     const visible = getVisibleRegion(
       artworkRect.get(),
       viewSize,
@@ -85,16 +94,22 @@ export const LiveCanvas = memo(function LiveCanvas({
     }
     const { size, region, destination } = visible;
     const timeSec = loopPhase.get() * design.get().motion.durationSec;
-    // A canvas at rest is drawn without reuse, as a still is.
-    const reuse = hasRepeatedChanges.get() && {
-      editedLayerId: editedLayerId.get(),
-      isPlayback: isPlayback.get(),
-    };
+    const draftScale = density.get() / screenDensity;
+    const isChanging = hasRepeatedChanges.get();
+    // Playback mostly keeps its small mesh, so a draft would save it no time. A canvas at rest is drawn as a still is.
+    const options =
+      isChanging && isPlayback.get()
+        ? { isPlayback: true }
+        : {
+            draftScale,
+            isDragged: isChanging || draftScale < 1,
+            editedLayerId: isChanging ? editedLayerId.get() : undefined,
+          };
     return {
-      request: { design: design.get(), timeSec, size, region, ...reuse },
+      request: { design: design.get(), timeSec, size, region, ...options },
       destination,
     };
   });
 
-  return <FrameView frame={frame} cornerRadius={cornerRadius} />;
+  return <FrameView frame={frame} timer={timer} cornerRadius={cornerRadius} />;
 });

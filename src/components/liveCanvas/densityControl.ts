@@ -17,6 +17,8 @@ const BACKOFF_FACTOR = 4;
 
 export interface DensityState {
   density: number;
+  /** The density rests on a timed frame, or on slow ones. Until then it is the screen's. */
+  isMeasured: boolean;
   /** The display refreshes at 30 Hz, as in a low-power mode. */
   isHalfRate: boolean;
   slowFrameTimesMs: number[];
@@ -33,6 +35,7 @@ export function createDensityState(density: number): DensityState {
   'worklet';
   return {
     density,
+    isMeasured: false,
     isHalfRate: false,
     slowFrameTimesMs: [],
     fastFrameCount: 0,
@@ -42,18 +45,39 @@ export function createDensityState(density: number): DensityState {
   };
 }
 
+function getTargetMs({ isHalfRate }: DensityState): number {
+  'worklet';
+  return TARGET_FRAME_MS * (isHalfRate ? 2 : 1);
+}
+
+function isFrameSlow({ isHalfRate }: DensityState, frameMs: number): boolean {
+  'worklet';
+  return frameMs > (isHalfRate ? HALF_RATE_LIMIT_MS : FULL_RATE_LIMIT_MS);
+}
+
+function getStepBelow(density: number): number {
+  'worklet';
+  return DENSITY_STEPS.find(step => step < density) ?? MIN_DENSITY;
+}
+
+/** `paintMs` is the time of a frame at `state.density`. It grows with the density squared. */
+function getSustainableDensity(state: DensityState, paintMs: number): number {
+  'worklet';
+  return getStepBelow(state.density * Math.sqrt(getTargetMs(state) / paintMs));
+}
+
 function lowerDensity(state: DensityState, frameMs: number): DensityState {
   'worklet';
-  const targetMs = TARGET_FRAME_MS * (state.isHalfRate ? 2 : 1);
-  // A frame waits half a refresh on average, and the rest grows with the density squared.
-  const maxDensity = state.isProbing
-    ? state.density
-    : state.density * Math.sqrt(targetMs / (frameMs - targetMs / 2));
+  // A frame waits half a refresh on average.
+  const paintMs = frameMs - getTargetMs(state) / 2;
   // A failed probe returns one step and backs off, so that a device at its limit seldom alternates densities.
   const backoff = state.isProbing ? BACKOFF_FACTOR : 1;
   return {
     ...state,
-    density: DENSITY_STEPS.find(step => step < maxDensity) ?? MIN_DENSITY,
+    density: state.isProbing
+      ? getStepBelow(state.density)
+      : getSustainableDensity(state, paintMs),
+    isMeasured: true,
     slowFrameTimesMs: [],
     fastFrameCount: 0,
     recoveryFrameCount: Math.min(
@@ -80,7 +104,11 @@ function recordSlowFrame(state: DensityState, frameMs: number): DensityState {
   }
   // Fewer pixels were no faster, so the display sets the rate.
   return isStillHalfRate
-    ? { ...createDensityState(halfRateDensity), isHalfRate: true }
+    ? {
+        ...createDensityState(halfRateDensity),
+        isMeasured: true,
+        isHalfRate: true,
+      }
     : lowerDensity(state, Math.min(...slowFrameTimesMs));
 }
 
@@ -121,9 +149,22 @@ export function recordFrameTime(
 ): DensityState {
   'worklet';
   const isHalfRate = state.isHalfRate && frameMs > FULL_RATE_LIMIT_MS;
-  return frameMs > (isHalfRate ? HALF_RATE_LIMIT_MS : FULL_RATE_LIMIT_MS)
-    ? recordSlowFrame({ ...state, isHalfRate }, frameMs)
-    : recordFastFrame({ ...state, isHalfRate }, maxDensity);
+  const rateState = { ...state, isHalfRate };
+  return isFrameSlow(rateState, frameMs)
+    ? recordSlowFrame(rateState, frameMs)
+    : recordFastFrame(rateState, maxDensity);
+}
+
+/** `paintMs` is the time of one frame's draws at the screen's density, with no compilation. */
+export function recordPaintTime(
+  state: DensityState,
+  paintMs: number,
+): DensityState {
+  'worklet';
+  const density = isFrameSlow(state, paintMs)
+    ? getSustainableDensity(state, paintMs)
+    : state.density;
+  return { ...state, density, isMeasured: true, slowFrameTimesMs: [] };
 }
 
 /** `intervalMs` is the time between frames in which nothing was painted. */

@@ -1,12 +1,15 @@
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
   useDerivedValue,
   useSharedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
+import type { FrameTimer } from '../../render/paintLiveFrame';
 import {
   createDensityState,
   recordFrameTime,
+  recordPaintTime,
   recordRefreshInterval,
 } from './densityControl';
 
@@ -20,6 +23,9 @@ const IDLE_FRAME_LIMIT = 16;
  * Returns the pixels per point to paint at, and a worklet to call on each
  * change of the picture. During a drag, or while changes keep arriving, the
  * density is what the device can sustain.
+ *
+ * `timer` measures one frame, so that a drag starts at that density. A design's
+ * first frame compiles shaders instead, so `repaintCount` then asks for another.
  */
 export function useAdaptiveDensity(
   isDragging?: Pick<DerivedValue<boolean>, 'get'>,
@@ -29,6 +35,8 @@ export function useAdaptiveDensity(
   const hasRepeatedChanges = useSharedValue(false);
   const isMonitoring = useSharedValue(false);
   const hasNewChange = useSharedValue(false);
+  const repaintCount = useSharedValue(0);
+  const canDrag = isDragging !== undefined;
   const density = useDerivedValue(() =>
     hasRepeatedChanges.get() || isDragging?.get()
       ? Math.min(screenDensity, densityState.get().density)
@@ -63,6 +71,9 @@ export function useAdaptiveDensity(
         );
         isMonitoring.set(false);
         hasRepeatedChanges.set(false);
+        if (canDrag && !densityState.get().isMeasured) {
+          repaintCount.set(repaintCount.get() + 1);
+        }
       }
     };
     isMonitoring.set(true);
@@ -79,11 +90,33 @@ export function useAdaptiveDensity(
     }
   };
 
-  /** Restarts from the screen's density, for when frames have become cheaper. */
+  /** Restarts from the screen's density, for when the cost of a frame has changed. */
   const resetMeasurements = () => {
     'worklet';
     densityState.set(createDensityState(screenDensity));
   };
 
-  return { density, hasRepeatedChanges, recordChange, resetMeasurements };
+  const timer = useMemo<FrameTimer>(
+    () => ({
+      isEnabled: () => {
+        'worklet';
+        return !densityState.get().isMeasured;
+      },
+      recordTime: paintMs => {
+        'worklet';
+        densityState.set(recordPaintTime(densityState.get(), paintMs));
+      },
+    }),
+    [densityState],
+  );
+
+  return {
+    density,
+    screenDensity,
+    hasRepeatedChanges,
+    repaintCount,
+    timer,
+    recordChange,
+    resetMeasurements,
+  };
 }

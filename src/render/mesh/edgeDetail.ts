@@ -17,7 +17,7 @@ import { planFoldStrips } from './foldStrips';
 import { placeMeshProgram, type MeshPlacement } from './meshPlacement';
 import type { SolvedMesh } from './solveMesh';
 
-interface EdgeOptions {
+interface EdgeOptions extends Pick<FieldGrid, 'densityScale'> {
   /** That of the small pass. */
   density: Position;
   /** Each moved sample is refined from the one before, so its tiles all sample whole edges. */
@@ -29,7 +29,7 @@ interface EdgeOptions {
 /** `density` gives the proportions of the small pass's texels. */
 function createFieldGrid(
   { artworkToPlane, halfExtent, displacement }: MeshPlacement,
-  { density, isMovingStill }: EdgeOptions,
+  { density, densityScale, isMovingStill }: EdgeOptions,
   target: DetailTarget,
 ): FieldGrid {
   'worklet';
@@ -56,6 +56,7 @@ function createFieldGrid(
       ? corners
       : getCorners(expandRect(drawnBounds, displacement?.field.amplitude ?? 0)),
     drawnBounds,
+    densityScale,
     texelX: { x: xAxis.x * texelWidth, y: xAxis.y * texelWidth },
     texelY: { x: yAxis.x * texelHeight, y: yAxis.y * texelHeight },
   };

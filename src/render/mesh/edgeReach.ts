@@ -20,6 +20,8 @@ export interface FieldGrid {
   /** The two edges of a texel. */
   texelX: Position;
   texelY: Position;
+  /** A draft's density over that of the full frame. Edges and shading that are smooth there get no strip. */
+  densityScale: number;
 }
 
 /** Returns the edge of a square with the area of a texel. */

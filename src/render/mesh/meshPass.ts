@@ -5,6 +5,7 @@ import { getHalfExtent, getPixelsPerUnit } from '../../shader/artworkUnits';
 import type { DetailTarget, ShaderPass } from '../../shader/shaderPass';
 import { invertTransform } from '../../utils/affineTransform';
 import type { Position, Size } from '../../utils/geometry';
+import { getDensityScale } from '../texelGrid';
 import type { FrameRequest } from '../types';
 import { MIN_PIXELS_PER_TEXEL } from './edgeAtlas';
 import { planEdgeDetail } from './edgeDetail';
@@ -37,10 +38,17 @@ function getMeshDensity(
 /** Returns the pass that draws `mesh` on the artwork of a request. */
 export function createMeshPass(
   mesh: SolvedMesh,
-  { design, size, isPlayback = false, isDrawnOnce = false }: FrameRequest,
+  request: FrameRequest,
   displacement?: Displacement,
 ): ShaderPass {
   'worklet';
+  const {
+    design,
+    size,
+    isPlayback = false,
+    isDrawnOnce,
+    isAtlasDisabled,
+  } = request;
   const artworkToPlane = invertTransform(getArtworkTransform(design, size));
   const { xAxis, yAxis } = artworkToPlane;
   const planeSize = getPlaneSize(getCompositionAspect(design));
@@ -50,12 +58,13 @@ export function createMeshPass(
   const minResolution =
     (hasFolds ? 5 : 3) * Math.sqrt(Math.min(size.width, size.height));
   const minScale = minResolution * getPixelsPerUnit(size);
+  const densityScale = getDensityScale(request);
   const densityX = Math.max(
-    getMeshDensity(mesh, planeSize, xAxis),
+    densityScale * getMeshDensity(mesh, planeSize, xAxis),
     minScale / size.width,
   );
   const densityY = Math.max(
-    getMeshDensity(mesh, planeSize, yAxis),
+    densityScale * getMeshDensity(mesh, planeSize, yAxis),
     minScale / size.height,
   );
   const halfExtent = getHalfExtent(size);
@@ -63,14 +72,16 @@ export function createMeshPass(
   const { source, uniforms } = placeMeshProgram(mesh, placement);
   const edgeOptions = {
     density: { x: densityX, y: densityY },
+    densityScale,
     isMovingStill: displacement !== undefined && !isPlayback,
     isStatic: isPlayback && design.motion.colorShift === 0,
   };
   const detail = {
     uniforms: { ...uniforms, detailScale: 1 },
-    minAtlasDensity: isDrawnOnce
-      ? Infinity
-      : MIN_PIXELS_PER_TEXEL * Math.sqrt(densityX * densityY),
+    minAtlasDensity:
+      isDrawnOnce || isAtlasDisabled
+        ? Infinity
+        : MIN_PIXELS_PER_TEXEL * Math.sqrt(densityX * densityY),
     createPlan: (target: DetailTarget) =>
       planEdgeDetail(mesh, placement, edgeOptions, target),
   };

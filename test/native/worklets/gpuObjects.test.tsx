@@ -70,11 +70,21 @@ describe('the isolated runtime', () => {
   });
 });
 
+const timer = {
+  isEnabled: () => {
+    'worklet';
+    return true;
+  },
+  recordTime: () => {
+    'worklet';
+  },
+};
+
 /** Mounts a live canvas, paints each of `requests` on the UI runtime, and unmounts it. */
 function paintRequests(requests) {
   const FrameView = createFrameView('srgb');
   const frame = createSharedValue(null);
-  render(<FrameView frame={frame} cornerRadius={0} />);
+  render(<FrameView frame={frame} timer={timer} cornerRadius={0} />);
   for (const request of requests) {
     frame.set({ request, destination: request.region });
     act(() => runFrame(16));
