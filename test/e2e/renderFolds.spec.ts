@@ -56,7 +56,15 @@ test('any folds, framing and motion match a direct render', async ({
 }) => {
   const size = { width: 720, height: 720 };
   const property = fc.asyncProperty(
-    fc.tuple(curveArbitrary, curveArbitrary, ringArbitrary, ringArbitrary),
+    // Six folds have the longest segments.
+    fc.tuple(
+      curveArbitrary,
+      curveArbitrary,
+      curveArbitrary,
+      ringArbitrary,
+      ringArbitrary,
+      ringArbitrary,
+    ),
     fc.record({ rotation: fc.nat(180), mirrored: fc.boolean() }),
     fc.nat(3),
     async (folds, frame, timeSec) => {

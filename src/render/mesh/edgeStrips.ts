@@ -13,6 +13,10 @@ import { sampleEdge } from './edgeSpan';
 import { getHalfWidth, type FoldProfile } from './foldProfile';
 
 const SEGMENT_LENGTH_TEXELS = 7;
+/** More folds than this get longer segments and so wider strips, which bounds the time to plan them. */
+const MAX_FINE_FOLD_COUNT = 3;
+/** In plane units. Motion bends an edge about evenly over this length, as `chordError` assumes. */
+const MAX_SEGMENT_LENGTH = 0.09;
 
 /** Two vertices of the triangle strip that covers an edge's reach, in plane units. */
 export interface StripSection {
@@ -23,9 +27,15 @@ export interface StripSection {
   restReach: number;
 }
 
-export function listRestSamples(edge: FoldEdge, grid: FieldGrid): EdgeSample[] {
+export function listRestSamples(
+  edge: FoldEdge,
+  grid: FieldGrid,
+  foldCount: number,
+): EdgeSample[] {
   'worklet';
-  const step = SEGMENT_LENGTH_TEXELS * getTexelSize(grid);
+  const lengthTexels =
+    SEGMENT_LENGTH_TEXELS * Math.max(1, foldCount / MAX_FINE_FOLD_COUNT);
+  const step = Math.min(lengthTexels * getTexelSize(grid), MAX_SEGMENT_LENGTH);
   return sampleEdge(edge, grid.corners, grid.restCorners, step);
 }
 
@@ -37,7 +47,7 @@ export function listStripSections(
 ): StripSection[] {
   'worklet';
   const { fold } = profile;
-  const texelSize = getTexelSize(grid);
+  const texelSize = grid.densityScale * getTexelSize(grid);
   const samples = displacement
     ? moveEdgeSamples(restSamples, displacement)
     : restSamples;
@@ -55,7 +65,7 @@ export function listStripSections(
         )
       : movedRadius;
     const halfWidth = getHalfWidth(profile, rest);
-    if (halfWidth > getSmoothHalfWidth(filterRadius)) {
+    if (halfWidth > getSmoothHalfWidth(grid.densityScale * filterRadius)) {
       return { positive: sample, negative: sample, rest, restReach: 0 };
     }
     const reach = halfWidth + filterRadius;

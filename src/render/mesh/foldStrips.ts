@@ -90,6 +90,7 @@ export function planFoldStrips(
     listRestSamples,
     profile.edge,
     grid,
+    foldProfiles.length,
   );
   const sections = callMemoized(
     cache,
