@@ -17,6 +17,8 @@ export interface FramePass extends LayerPass {
   index: number;
   /** The output is the input of the layer being edited, so later frames can reuse it. */
   isReusable?: boolean;
+  /** The output has less than a draft's density. It is read with one sample, so that its reader keeps the shader it has at rest. */
+  isDraftQuality?: boolean;
 }
 
 /** Returns the highest density whose detail is still visible through `layers`. */
@@ -76,7 +78,7 @@ export function listFramePasses(
   ) => ShaderPass[],
 ): FramePass[] {
   'worklet';
-  const { design, size, colorSpace, editedLayerId } = request;
+  const { design, size, colorSpace, editedLayerId, draftScale = 1 } = request;
   const layers = design.effects
     .filter(layer => layer.visible && layer.opacity > 0)
     .map(layer => ({ ...layer, params: resolveEffectParams(layer) }));
@@ -88,7 +90,8 @@ export function listFramePasses(
     const densityLimit = getLimitBelow(layerIndex);
     newPasses.forEach(pass => {
       const density = Math.min(pass.density, densityLimit);
-      passes.push({ ...pass, density, index: passes.length });
+      const isDraftQuality = draftScale < 1 && density < getPixelsPerUnit(size);
+      passes.push({ ...pass, density, isDraftQuality, index: passes.length });
     });
   };
   // Directly above the mesh, the `layerId` is undefined.

@@ -29,7 +29,7 @@ export function paintLiveFrame(
     paintPlan(painter, canvas, plan);
     return;
   }
-  // The time predicts that of a dragged frame, which reuses no output.
+  // Outside playback, the time must predict that of a drag, which reuses no output.
   if (!request.isPlayback) {
     discardOutputs(painter);
   }

@@ -20,6 +20,8 @@ export interface Painter {
   programs: ProgramCache;
   meshCache: MeshCache;
   atlasCache: AtlasCache;
+  /** Set by `planLiveFrame` for the rest of a drag. */
+  isAtlasDisabled?: boolean;
   /** The last plan painted, and those of its outputs that are still on a surface. */
   lastFrame: { plan: FramePlan; outputs: DrawOutput[] } | null;
 }

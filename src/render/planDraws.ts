@@ -145,10 +145,9 @@ function gatherPasses(
         inputs.length < MAX_INPUT_COUNT &&
         vectorCount + countUniformVectors(pass) <= MAX_UNIFORM_VECTOR_COUNT);
     if (!isInlined) {
-      // A pass that needs less than its reader's density has no hard edge.
       const isSupersampled =
         !pass.isReusable &&
-        pass.density >= Math.max(grid.density.x, grid.density.y) &&
+        !pass.isDraftQuality &&
         !isWorthStoring(getAxisDensity(pass), grid.density) &&
         passes.some(({ isDisplacing }) => isDisplacing);
       inputs.unshift({ index, isSupersampled });

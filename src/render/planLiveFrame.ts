@@ -30,14 +30,18 @@ function hasUncompiledStrips(
  */
 export function planLiveFrame(
   request: FrameRequest,
-  { meshCache, programs }: Painter,
+  painter: Painter,
 ): FramePlan {
   'worklet';
-  const plan = planFrame(request, meshCache);
-  const wouldStall =
-    request.isDragged &&
-    plan.draws.some(draw => hasUncompiledStrips(draw, plan, programs));
-  return wouldStall
-    ? planFrame({ ...request, isAtlasDisabled: true }, meshCache)
-    : plan;
+  const { meshCache, programs } = painter;
+  if (!request.isDragged || !painter.isAtlasDisabled) {
+    const plan = planFrame(request, meshCache);
+    painter.isAtlasDisabled =
+      request.isDragged &&
+      plan.draws.some(draw => hasUncompiledStrips(draw, plan, programs));
+    if (!painter.isAtlasDisabled) {
+      return plan;
+    }
+  }
+  return planFrame({ ...request, isAtlasDisabled: true }, meshCache);
 }

@@ -74,7 +74,7 @@ export interface ShaderPass {
   sampleCount?: number;
   /** The input is stored, and read through this. */
   inputWarp?: InputWarp;
-  /** It is small, so only the smallest frames would inline it, which would compile another shader. */
+  /** The pass is never inlined. Its `density` is low, so only the smallest frames would gain, at the cost of another shader. */
   isAlwaysStored?: boolean;
   /** The output has a pattern as fine as a pixel, which interpolation would weaken. */
   hasFinePattern?: boolean;

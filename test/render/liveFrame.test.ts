@@ -19,7 +19,7 @@ let painter;
 let timer;
 let finishDraws;
 
-/** The rings cross when `secondY` is between 0.1 and 0.6. */
+/** The rings cross when `secondY` is between 0.35 and 0.65, and are apart above that. */
 function createRings(secondY) {
   const folds = [
     createRing([0.4, 0.3], 0.2, SHADED),
@@ -130,6 +130,7 @@ describe('when a fold first crosses another', () => {
   });
 
   it('a later drag uses the atlas again', () => {
+    paintCrossing(true);
     paintCrossing(false);
     painter.atlasCache.entry = null;
     paintDesign(createRings(0.57), { ...column, isDragged: true });

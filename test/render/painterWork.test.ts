@@ -47,6 +47,17 @@ describe('the plan of a frame', () => {
     expect(measureStoredShare([{ type: 'glass' }, blur])).toBeLessThan(1);
   });
 
+  it('supersamples a slight blur that glass compresses', () => {
+    const design = withLayers(
+      { ...GRID, folds: [createRing([0.5, 0.5], 0.25)] },
+      [{ type: 'blur', params: { amount: 0.12 } }, { type: 'glass' }],
+    );
+    const { draws } = planFrame(
+      createRequest(design, { size: { width: 1080, height: 1080 } }),
+    );
+    expect(draws.at(-1).inputs).toMatchObject([{ isSupersampled: true }]);
+  });
+
   it('blurs only the surroundings of a small area', () => {
     const area = createArea('circle', { size: 0.1 });
     const blur = { type: 'blur', params: { amount: 0.1 }, area };

@@ -50,6 +50,7 @@ export const LiveCanvas = memo(function LiveCanvas({
   const {
     density,
     screenDensity,
+    isMoving,
     hasRepeatedChanges,
     repaintCount,
     timer,
@@ -81,7 +82,7 @@ export const LiveCanvas = memo(function LiveCanvas({
   );
 
   const frame = useDerivedValue<ViewFrame | null>(() => {
-    // Reading it makes it an input of the frame.
+    // This read makes each new `repaintCount` produce a new frame.
     repaintCount.get();
     const visible = getVisibleRegion(
       artworkRect.get(),
@@ -94,15 +95,14 @@ export const LiveCanvas = memo(function LiveCanvas({
     }
     const { size, region, destination } = visible;
     const timeSec = loopPhase.get() * design.get().motion.durationSec;
-    const draftScale = density.get() / screenDensity;
     const isChanging = hasRepeatedChanges.get();
     // Playback mostly keeps its small mesh, so a draft would save it no time. A canvas at rest is drawn as a still is.
     const options =
       isChanging && isPlayback.get()
         ? { isPlayback: true }
         : {
-            draftScale,
-            isDragged: isChanging || draftScale < 1,
+            draftScale: density.get() / screenDensity,
+            isDragged: isMoving.get(),
             editedLayerId: isChanging ? editedLayerId.get() : undefined,
           };
     return {

@@ -17,7 +17,7 @@ const BACKOFF_FACTOR = 4;
 
 export interface DensityState {
   density: number;
-  /** The density rests on a timed frame, or on slow ones. Until then it is the screen's. */
+  /** A timed frame or slow frames have set `density`. Until then it is the screen's. */
   isMeasured: boolean;
   /** The display refreshes at 30 Hz, as in a low-power mode. */
   isHalfRate: boolean;

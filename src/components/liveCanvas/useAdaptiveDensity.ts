@@ -37,8 +37,11 @@ export function useAdaptiveDensity(
   const hasNewChange = useSharedValue(false);
   const repaintCount = useSharedValue(0);
   const canDrag = isDragging !== undefined;
+  const isMoving = useDerivedValue(
+    () => hasRepeatedChanges.get() || Boolean(isDragging?.get()),
+  );
   const density = useDerivedValue(() =>
-    hasRepeatedChanges.get() || isDragging?.get()
+    isMoving.get()
       ? Math.min(screenDensity, densityState.get().density)
       : screenDensity,
   );
@@ -113,6 +116,7 @@ export function useAdaptiveDensity(
   return {
     density,
     screenDensity,
+    isMoving,
     hasRepeatedChanges,
     repaintCount,
     timer,

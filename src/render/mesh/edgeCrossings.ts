@@ -1,6 +1,11 @@
 import { getEdgeDistance, type FoldEdge } from '../../composition/foldEdge';
 import type { EdgeSample } from '../edgeSamples';
-import { getShadingReach, getSmoothHalfWidth } from './edgeReach';
+import {
+  getShadingReach,
+  getSmoothHalfWidth,
+  getTexelSize,
+  type FieldGrid,
+} from './edgeReach';
 import type { StripSection } from './edgeStrips';
 import { getHalfWidth, type FoldProfile } from './foldProfile';
 
@@ -35,10 +40,12 @@ export function findCrossedSegments(
   sections: StripSection[],
   otherProfiles: FoldProfile[],
   distances: number[][],
-  texelSize: number,
+  grid: FieldGrid,
 ): boolean[] {
   'worklet';
-  const smoothHalfWidth = getSmoothHalfWidth(texelSize);
+  const texelSize = getTexelSize(grid);
+  const fullFrameTexelSize = grid.densityScale * texelSize;
+  const smoothHalfWidth = getSmoothHalfWidth(fullFrameTexelSize);
   return sections.slice(1).map((second, index) => {
     const first = sections[index] as StripSection;
     const reach =
@@ -55,8 +62,8 @@ export function findCrossedSegments(
       const otherReach = Math.max(
         startWidth,
         endWidth,
-        getShadingReach(profile, true, texelSize),
-        getShadingReach(profile, false, texelSize),
+        getShadingReach(profile, true, fullFrameTexelSize),
+        getShadingReach(profile, false, fullFrameTexelSize),
       );
       return (
         Math.min(startWidth, endWidth) <= smoothHalfWidth &&

@@ -47,12 +47,20 @@ export function listStripSections(
 ): StripSection[] {
   'worklet';
   const { fold } = profile;
-  const texelSize = grid.densityScale * getTexelSize(grid);
+  const fullFrameTexelSize = grid.densityScale * getTexelSize(grid);
   const samples = displacement
     ? moveEdgeSamples(restSamples, displacement)
     : restSamples;
-  const positiveReach = getShadingReach(profile, !fold.flipped, texelSize);
-  const negativeReach = getShadingReach(profile, fold.flipped, texelSize);
+  const positiveReach = getShadingReach(
+    profile,
+    !fold.flipped,
+    fullFrameTexelSize,
+  );
+  const negativeReach = getShadingReach(
+    profile,
+    fold.flipped,
+    fullFrameTexelSize,
+  );
   return samples.map((sample, index) => {
     const { x, y, normal, offset, chordError, widthScale = 1 } = sample;
     const rest = restSamples[index] as EdgeSample;

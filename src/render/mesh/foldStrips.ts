@@ -119,7 +119,7 @@ export function planFoldStrips(
     sections,
     otherProfiles,
     distances,
-    getTexelSize(grid),
+    grid,
   );
   return callMemoized(
     cache,

@@ -89,6 +89,13 @@ describe('before a frame is timed', () => {
   });
 });
 
+test('a drag at the screen density lasts while the finger is still', () => {
+  recordPaintTime(5);
+  startDrag();
+  advanceUntilIdle();
+  expect(readFrame().request).toMatchObject({ draftScale: 1, isDragged: true });
+});
+
 describe('after a slow timed frame', () => {
   test('the canvas at rest is not repainted', () => {
     const firstFrame = readFrame();
