@@ -1,17 +1,19 @@
 import fc from 'fast-check';
 import {
   createDensityState,
+  listDensitySteps,
   recordFrameTime,
   recordPaintTime,
   recordRefreshInterval,
 } from '../../src/components/liveCanvas/densityControl';
 
 const SCREEN_DENSITY = 3;
+const PHONE_STATE = createDensityState(SCREEN_DENSITY, listDensitySteps(390));
 
 function getDensityAfter(frameTimesMs, initialDensity = SCREEN_DENSITY) {
   return frameTimesMs.reduce(
     (state, frameMs) => recordFrameTime(state, frameMs, SCREEN_DENSITY),
-    { ...createDensityState(SCREEN_DENSITY), density: initialDensity },
+    { ...PHONE_STATE, density: initialDensity },
   ).density;
 }
 
@@ -19,7 +21,7 @@ function getDensityAfter(frameTimesMs, initialDensity = SCREEN_DENSITY) {
 function simulateDevice({
   refreshMs,
   fullDensityMs,
-  initialState = createDensityState(SCREEN_DENSITY),
+  initialState = PHONE_STATE,
 }) {
   let state = initialState;
   return Array.from({ length: 600 }, () => {
@@ -36,7 +38,7 @@ function countOtherValues(values, expected) {
 }
 
 test('an unmeasured canvas starts at the screen density', () => {
-  expect(createDensityState(SCREEN_DENSITY).density).toBe(3);
+  expect(PHONE_STATE.density).toBe(3);
 });
 
 test('a device that keeps up stays at the screen density', () => {
@@ -70,9 +72,24 @@ test.each([
   [60, 1.5],
   [400, 0.5],
 ])('one timed frame of %i ms sets the density to %d', (paintMs, expected) => {
-  const state = recordPaintTime(createDensityState(SCREEN_DENSITY), paintMs);
+  const state = recordPaintTime(PHONE_STATE, paintMs);
   expect(state.density).toBe(expected);
 });
+
+test.each([
+  [320, 0.35],
+  [430, 0.35],
+  [1024, 0.18],
+])(
+  'a window of %i points has a lowest density of %d',
+  (windowEdge, expected) => {
+    const state = createDensityState(
+      SCREEN_DENSITY,
+      listDensitySteps(windowEdge),
+    );
+    expect(recordPaintTime(state, 10_000).density).toBe(expected);
+  },
+);
 
 describe('at 30 Hz', () => {
   const refreshMs = 33.3;
@@ -83,10 +100,7 @@ describe('at 30 Hz', () => {
   });
 
   test('a fast device makes no trial once idle frames have shown the rate', () => {
-    const initialState = recordRefreshInterval(
-      createDensityState(SCREEN_DENSITY),
-      refreshMs,
-    );
+    const initialState = recordRefreshInterval(PHONE_STATE, refreshMs);
     const densities = simulateDevice({
       refreshMs,
       fullDensityMs: 10,
@@ -101,7 +115,7 @@ describe('at 30 Hz', () => {
   });
 });
 
-test('the density stays between 0.35 pixels per point and the screen density', () => {
+test('on a phone the density stays between 0.35 pixels per point and the screen density', () => {
   fc.assert(
     fc.property(
       fc.array(fc.integer({ min: 1, max: 2000 }), { maxLength: 400 }),

@@ -1,6 +1,7 @@
 /** Pixels per point that a moving canvas can use, highest first. */
-const DENSITY_STEPS = [3, 2, 1.5, 1, 0.75, 0.5, 0.35];
-const MIN_DENSITY = Math.min(...DENSITY_STEPS);
+const DENSITY_STEPS = [3, 2, 1.5, 1, 0.75, 0.5, 0.35, 0.25, 0.18];
+/** Along the window's short edge. With fewer pixels a fold's shape is lost. */
+const MIN_PIXEL_COUNT = 112;
 
 const TARGET_FRAME_MS = 1000 / 60;
 /** Midway between one and two refreshes at 60 Hz, and between two and three. */
@@ -17,6 +18,8 @@ const BACKOFF_FACTOR = 4;
 
 export interface DensityState {
   density: number;
+  /** Those of `DENSITY_STEPS` that the window allows. */
+  steps: number[];
   /** A timed frame or slow frames have set `density`. Until then it is the screen's. */
   isMeasured: boolean;
   /** The display refreshes at 30 Hz, as in a low-power mode. */
@@ -31,10 +34,20 @@ export interface DensityState {
   halfRateDensity: number | null;
 }
 
-export function createDensityState(density: number): DensityState {
+/** `windowEdge` is the window's short edge, in points. */
+export function listDensitySteps(windowEdge: number): number[] {
+  'worklet';
+  return DENSITY_STEPS.filter(step => step * windowEdge >= MIN_PIXEL_COUNT);
+}
+
+export function createDensityState(
+  density: number,
+  steps: number[],
+): DensityState {
   'worklet';
   return {
     density,
+    steps,
     isMeasured: false,
     isHalfRate: false,
     slowFrameTimesMs: [],
@@ -55,15 +68,18 @@ function isFrameSlow({ isHalfRate }: DensityState, frameMs: number): boolean {
   return frameMs > (isHalfRate ? HALF_RATE_LIMIT_MS : FULL_RATE_LIMIT_MS);
 }
 
-function getStepBelow(density: number): number {
+function getStepBelow({ steps }: DensityState, density: number): number {
   'worklet';
-  return DENSITY_STEPS.find(step => step < density) ?? MIN_DENSITY;
+  return steps.find(step => step < density) ?? Math.min(...steps);
 }
 
 /** `paintMs` is the time of a frame at `state.density`. It grows with the density squared. */
 function getSustainableDensity(state: DensityState, paintMs: number): number {
   'worklet';
-  return getStepBelow(state.density * Math.sqrt(getTargetMs(state) / paintMs));
+  return getStepBelow(
+    state,
+    state.density * Math.sqrt(getTargetMs(state) / paintMs),
+  );
 }
 
 function lowerDensity(state: DensityState, frameMs: number): DensityState {
@@ -75,7 +91,7 @@ function lowerDensity(state: DensityState, frameMs: number): DensityState {
   return {
     ...state,
     density: state.isProbing
-      ? getStepBelow(state.density)
+      ? getStepBelow(state, state.density)
       : getSustainableDensity(state, paintMs),
     isMeasured: true,
     slowFrameTimesMs: [],
@@ -105,7 +121,7 @@ function recordSlowFrame(state: DensityState, frameMs: number): DensityState {
   // Fewer pixels were no faster, so the display sets the rate.
   return isStillHalfRate
     ? {
-        ...createDensityState(halfRateDensity),
+        ...createDensityState(halfRateDensity, state.steps),
         isMeasured: true,
         isHalfRate: true,
       }
@@ -128,7 +144,7 @@ function recordFastFrame(
       halfRateDensity: null,
     };
   }
-  const higherSteps = DENSITY_STEPS.filter(step => step > state.density);
+  const higherSteps = state.steps.filter(step => step > state.density);
   const density = Math.min(maxDensity, ...higherSteps);
   return {
     ...state,

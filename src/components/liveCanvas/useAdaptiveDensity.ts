@@ -8,6 +8,7 @@ import {
 import type { FrameTimer } from '../../render/paintLiveFrame';
 import {
   createDensityState,
+  listDensitySteps,
   recordFrameTime,
   recordPaintTime,
   recordRefreshInterval,
@@ -30,8 +31,11 @@ const IDLE_FRAME_LIMIT = 16;
 export function useAdaptiveDensity(
   isDragging?: Pick<DerivedValue<boolean>, 'get'>,
 ) {
-  const { scale: screenDensity } = useWindowDimensions();
-  const densityState = useSharedValue(createDensityState(screenDensity));
+  const { scale: screenDensity, width, height } = useWindowDimensions();
+  const windowEdge = Math.min(width, height);
+  const densityState = useSharedValue(
+    createDensityState(screenDensity, listDensitySteps(windowEdge)),
+  );
   const hasRepeatedChanges = useSharedValue(false);
   const isMonitoring = useSharedValue(false);
   const hasNewChange = useSharedValue(false);
@@ -96,7 +100,9 @@ export function useAdaptiveDensity(
   /** Restarts from the screen's density, for when the cost of a frame has changed. */
   const resetMeasurements = () => {
     'worklet';
-    densityState.set(createDensityState(screenDensity));
+    densityState.set(
+      createDensityState(screenDensity, listDensitySteps(windowEdge)),
+    );
   };
 
   const timer = useMemo<FrameTimer>(

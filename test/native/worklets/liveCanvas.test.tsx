@@ -19,7 +19,7 @@ const SCREEN_DENSITY = 3;
 const SLOW_PAINT_MS = 60;
 
 Dimensions.set({
-  window: { ...VIEW_SIZE, scale: SCREEN_DENSITY, fontScale: 1 },
+  window: { width: 390, height: 844, scale: SCREEN_DENSITY, fontScale: 1 },
 });
 
 let design;
