@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createCurve, createRing } from '../support/folds';
 import { closeToPosition } from '../support/positions';
 import { createProject } from '../support/projects';
-import { renderWorkspace, settle } from './workspaceDriver';
+import { countGuideLines, renderWorkspace, settle } from './workspaceDriver';
 
 const curve = createCurve([
   [0.1, 0.2],
@@ -35,6 +35,20 @@ beforeEach(() => {
   workspace = renderWorkspace(project);
   act(() => workspace.editor.selectMeshSection('folds'));
   settle();
+});
+
+describe('the lines along folds', () => {
+  test('trace only the dragged fold, before it is selected too', () => {
+    dragOnStage({ x: 0.5, y: 0.2 }, [0, 20]);
+    settle();
+    expect(countGuideLines()).toEqual({ dashed: 1, dotted: 0 });
+  });
+
+  test('trace the others again after the drag', () => {
+    dragOnStage({ x: 0.5, y: 0.2 }, [0, 20]).release();
+    settle();
+    expect(countGuideLines()).toEqual({ dashed: 1, dotted: 1 });
+  });
 });
 
 describe('a screen reader', () => {

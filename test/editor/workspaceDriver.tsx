@@ -4,6 +4,7 @@ import { Dimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AppProviders } from '../../src/providers/AppProviders';
 import { useEditor } from '../../src/screens/editor/editorContext';
+import { GuideLines } from '../../src/screens/editor/stage/GuideLines';
 import { useStage } from '../../src/screens/editor/stage/stageContext';
 import { toStagePosition } from '../../src/screens/editor/stage/stageMapping';
 import { Workspace } from '../../src/screens/editor/Workspace';
@@ -65,6 +66,17 @@ export function resizeWindow(size) {
 
 /** The stage's detector is the first, and the panel's controls follow. */
 export const listDetectors = () => screen.UNSAFE_getAllByType(GestureDetector);
+
+/** Returns the number of lines of each style over the artwork. */
+export function countGuideLines() {
+  const { layers } = screen.UNSAFE_getByType(GuideLines).props;
+  return Object.fromEntries(
+    layers.map(({ lineStyle, polylines }) => [
+      lineStyle,
+      polylines.get().length,
+    ]),
+  );
+}
 
 /** Puts a finger on a control. Its events run on the UI thread only, until `settle`. */
 export function touchControl(detector, start) {

@@ -60,7 +60,7 @@ export function MotionOverlay() {
 
   return (
     <ZoomableSurface gesture={handles.gesture}>
-      {selectedFold && <FoldLines />}
+      {selectedFold && <FoldLines grabbedId={handles.grabbedId} />}
       <MotionPath />
       <PinMarkers />
       {hasFolds && <WholeFoldHandles handles={handles} />}

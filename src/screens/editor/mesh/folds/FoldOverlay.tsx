@@ -47,7 +47,7 @@ export function FoldOverlay({ onAddPoint }: FoldOverlayProps) {
     <ZoomableSurface gesture={handles.gesture}>
       {folds.length > 0 && (
         <GuideFade>
-          <FoldLines />
+          <FoldLines grabbedId={handles.grabbedId} />
           <PointMarkers />
           <FoldHandles handles={handles} />
         </GuideFade>

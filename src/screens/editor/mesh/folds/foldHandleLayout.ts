@@ -108,3 +108,8 @@ export function getFoldTargets(
     ? getCurveTargets(fold, aspect)
     : getRingTargets(fold, aspect, mapping);
 }
+
+export function isTargetOfFold(targetId: string, { id }: Fold): boolean {
+  'worklet';
+  return targetId === id || targetId.startsWith(`${id}/`);
+}
