@@ -11,11 +11,19 @@ import { useTheme } from '../../../theme/theme';
 import type { Position, Rect } from '../../../utils/geometry';
 
 const OUTLINE_WIDTH = 0.75;
-const LINE_STYLES = {
-  solid: { width: 3, opacity: 1, intervals: null },
-  dashed: { width: 1.5, opacity: 1, intervals: [4, 7] },
+/** A dashed line follows each frame of a drag, and round caps and joins are slow to stroke. */
+const LINE_STYLES: Record<'solid' | 'dashed' | 'dotted', LineStyle> = {
+  solid: { width: 3, opacity: 1 },
+  dashed: { width: 1.5, opacity: 1, intervals: [4, 7], isAngular: true },
   dotted: { width: 1.5, opacity: 0.7, intervals: [0.5, 7] },
 };
+
+interface LineStyle {
+  width: number;
+  opacity: number;
+  intervals?: number[];
+  isAngular?: boolean;
+}
 
 interface GuideLayer {
   /** In stage points. */
@@ -44,14 +52,14 @@ function LayerPaths({
   clip,
   colors,
 }: GuideLayer & { colors: ThemeColors }) {
-  const { width, opacity, intervals } = LINE_STYLES[lineStyle];
+  const { width, opacity, intervals, isAngular } = LINE_STYLES[lineStyle];
   const path = useDerivedValue(() => formatSvgPath(polylines.get()));
 
   return (
     <Group
       style="stroke"
-      strokeCap="round"
-      strokeJoin="round"
+      strokeCap={isAngular ? 'square' : 'round'}
+      strokeJoin={isAngular ? 'bevel' : 'round'}
       opacity={opacity}
       clip={clip}
     >
