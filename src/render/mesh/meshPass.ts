@@ -56,7 +56,7 @@ export function createMeshPass(
   // Folds get a finer one still, which narrows their strips.
   const hasFolds = mesh.foldProfiles.length > 0;
   const minResolution =
-    (hasFolds ? 5 : 3) * Math.sqrt(Math.min(size.width, size.height));
+    (hasFolds ? 5 : 2.25) * Math.sqrt(Math.min(size.width, size.height));
   const minScale = minResolution * getPixelsPerUnit(size);
   const densityScale = getDensityScale(request);
   const densityX = Math.max(
