@@ -2,6 +2,7 @@ import { getItem } from '../utils/getItem';
 import type { Color } from './types';
 
 export function areColorsEqual(first: Color, second: Color): boolean {
+  'worklet';
   return (
     first.r === second.r &&
     first.g === second.g &&

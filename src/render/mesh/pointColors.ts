@@ -4,10 +4,10 @@ import {
   convertToSpace,
   type OklabColor,
 } from '../../color/conversion';
+import { areColorsEqual } from '../../color/equality';
 import type { Color, ColorSpace } from '../../color/types';
 import { getDistance, type Position } from '../../utils/geometry';
 import { getItem } from '../../utils/getItem';
-import { isSameData } from '../../utils/isSameData';
 import { lerp } from '../../utils/math';
 import { expandGamut, getToeSteepness } from './gamut';
 import type { MeshScene } from './meshScene';
@@ -114,9 +114,7 @@ export function getPointColors(
   const fill = convertToSpace(backgroundColor, blendSpace);
   const results: PointColor[] = [];
   for (const color of colors) {
-    const firstIndex = colors.findIndex(
-      other => other.r === color.r && isSameData(other, color),
-    );
+    const firstIndex = colors.findIndex(other => areColorsEqual(other, color));
     results.push(results[firstIndex] ?? getPointColor(color, fill));
   }
   return results;
