@@ -44,6 +44,15 @@ describe('the lines along folds', () => {
     expect(countGuideLines()).toEqual({ dashed: 1, dotted: 0 });
   });
 
+  test('trace every fold after an undo interrupts the drag', () => {
+    dragOnStage({ x: 0.5, y: 0.2 }, [0, 20]);
+    settle();
+    act(() => workspace.editor.undo());
+    settle();
+    const { dashed, dotted } = countGuideLines();
+    expect(dashed + dotted).toBe(2);
+  });
+
   test('trace the others again after the drag', () => {
     dragOnStage({ x: 0.5, y: 0.2 }, [0, 20]).release();
     settle();
